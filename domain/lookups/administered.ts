@@ -1,0 +1,26 @@
+import type { Role, User } from "../model";
+import type { Search } from "../search";
+import type { Documents } from "../stored";
+import { is, type Condition, type Lookup } from "./lookup";
+
+export type AdministeredCollection = "users" | "departments" | "costCentres" | "deliveryLocations";
+
+const byName = <C extends AdministeredCollection>(collection: C, ...conditions: Condition[]): Lookup<Documents[C]> => ({
+  collection,
+  anyOf: [conditions],
+  orderBy: ["sortKey", "asc"],
+});
+
+export const allOf = <C extends AdministeredCollection>(collection: C) => byName(collection);
+
+export const namesakesIn = <C extends "departments" | "costCentres">(collection: C, sortKey: string) =>
+  byName(collection, ["sortKey", ">=", sortKey], ["sortKey", "<=", sortKey]);
+
+export const costCentresOf = (departmentId: string) => byName("costCentres", is("departmentId", departmentId));
+
+export const activeUsersWith = (role: Role) => byName("users", ["roles", "array-contains", role], is("active", true));
+
+export const usersMatching = ({ terms: [term, ...alsoTerms] }: Search): Lookup<User> => ({
+  ...byName("users", ["searchTerms", "array-contains", term]),
+  alsoTerms,
+});

@@ -1,0 +1,28 @@
+import type { Collection } from "../stored";
+
+export type Condition = readonly [
+  field: string,
+  op: "==" | "in" | "array-contains" | ">=" | "<=" | "<",
+  value: unknown,
+];
+
+/**
+ * A Firestore query for documents of type `T`, as plain data. App and server run no other kind, so a test can hold
+ * every possible query against `firestore.indexes.json`.
+ */
+export interface Lookup<T> {
+  collection: Collection;
+  /** A document matches when it meets every condition of at least one branch. */
+  anyOf: Condition[][];
+  orderBy: readonly [field: string, direction: "asc" | "desc"];
+  /** Search terms beyond the one that Firestore can test; the reader checks them. */
+  alsoTerms?: string[];
+  /** Never set: it only carries the type. */
+  found?: T;
+}
+
+export const is = (field: string, value: unknown): Condition => [field, "==", value];
+
+/** The conditions of the filters that are set. */
+export const given = (...conditions: (Condition | false | "" | null | undefined)[]) =>
+  conditions.filter((condition): condition is Condition => Boolean(condition));

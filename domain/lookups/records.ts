@@ -1,0 +1,97 @@
+import { holds, readsEverything, type Person } from "../access";
+import { dayEnd, dayStart, firstOfMonth } from "../days";
+import { KINDS, type AnyRecord, type Day, type Kind, type Status } from "../model";
+import type { Search } from "../search";
+import { collectionOf } from "../stored";
+import { OPEN_ORDER, OPEN_REQUEST } from "../workflow";
+import { given, is, type Condition, type Lookup } from "./lookup";
+
+export type RecordLookups = Lookup<AnyRecord>[];
+
+export interface ListFilters {
+  status?: Status;
+  departmentId?: string;
+  from?: Day;
+  to?: Day;
+  mine?: boolean;
+}
+
+// Firestore allows a query 30 branches and 100 parts in all; someone who heads more departments gets several queries.
+const MAX_BRANCHES = 14;
+const NEWEST_FIRST = ["createdAt", "desc"] as const;
+
+function find(
+  kinds: readonly Kind[],
+  branches: Condition[][],
+  orderBy: Lookup<AnyRecord>["orderBy"] = NEWEST_FIRST,
+): RecordLookups {
+  const groups = Array.from({ length: Math.ceil(branches.length / MAX_BRANCHES) }, (_, group) =>
+    branches.slice(group * MAX_BRANCHES, (group + 1) * MAX_BRANCHES),
+  );
+  return kinds.flatMap((kind) => groups.map((anyOf) => ({ collection: collectionOf[kind], anyOf, orderBy })));
+}
+
+/**
+ * Rules are not filters: each branch must itself prove that the viewer may read what it finds. Other people's
+ * never-submitted records stay out unless a status is asked for.
+ */
+function visibleTo(viewer: Person, filters: ListFilters, ...more: Condition[]): Condition[][] {
+  const { status, departmentId, from, to, mine } = filters;
+  const inDepartment = departmentId ? is("departmentId", departmentId) : null;
+  const submitted = status ? null : is("everSubmitted", true);
+
+  const branches: Condition[][] = [];
+  if (holds(viewer, "requester")) branches.push(given(is("requesterId", viewer.id), inDepartment));
+  if (!mine && readsEverything(viewer)) {
+    branches.push(given(submitted, inDepartment));
+  } else if (!mine && holds(viewer, "hod")) {
+    const headed = viewer.headedDepartmentIds.filter((id) => !departmentId || id === departmentId);
+    branches.push(given(is("hodId", viewer.id), inDepartment));
+    branches.push(...headed.map((id) => given(submitted, is("departmentId", id))));
+  }
+
+  const shared = given(
+    status && is("status", status),
+    from ? ["createdAt", ">=", dayStart(from)] : null,
+    to ? ["createdAt", "<", dayEnd(to)] : null,
+  );
+  return branches.map((branch) => [...branch, ...shared, ...more]);
+}
+
+export const recordList = (kind: Kind, viewer: Person, filters: ListFilters) =>
+  find([kind], visibleTo(viewer, filters));
+
+export const requestsOn = (nfaId: string, viewer: Person) => find(["pr"], visibleTo(viewer, {}, is("nfaId", nfaId)));
+
+export function recordsMatching({ kind, terms: [term, ...alsoTerms] }: Search, viewer: Person): RecordLookups {
+  const branches = visibleTo(viewer, {}, ["searchTerms", "array-contains", term]);
+  return find(kind ? [kind] : KINDS, branches).map((lookup) => ({ ...lookup, alsoTerms }));
+}
+
+const waiting = (...conditions: Condition[]) =>
+  find(KINDS, [[...conditions, is("status", "submitted")]], ["lastSubmittedAt", "asc"]);
+
+export const waitingAnywhere = () => waiting();
+export const waitingWith = (hodId: string) => waiting(is("hodId", hodId));
+export const waitingIn = (departmentId: string) => waiting(is("departmentId", departmentId));
+
+const own = (kinds: readonly Kind[], viewer: Person, ...conditions: Condition[]) =>
+  find(kinds, [[is("requesterId", viewer.id), ...conditions]]);
+
+/** What Home counts. A card and the list that it opens run the same lookups, so they cannot disagree. */
+export const views = {
+  pending: (viewer) => waitingWith(viewer.id),
+  "my-nfas": (viewer) => own(["nfa"], viewer),
+  "my-requests": (viewer) => own(["pr"], viewer),
+  "sent-back": (viewer) => own(KINDS, viewer, is("status", "sent_back")),
+  "approved-nfas": (viewer) => own(["nfa"], viewer, is("status", "approved")),
+  "unused-nfas": (viewer) => own(["nfa"], viewer, is("status", "approved"), is("requestCount", 0)),
+  "ready-to-order": () => find(["pr"], [[is("status", "hod_approved")]]),
+  "open-orders": () => find(["pr"], [[["status", "in", OPEN_ORDER]]]),
+  "to-confirm": (viewer) => own(["pr"], viewer, is("status", "delivered"), is("order.deliveredConfirmedBy", null)),
+  "all-open": () => find(["pr"], [[["status", "in", OPEN_REQUEST]]]),
+  "closed-this-month": (_, today) =>
+    find(["pr"], [[["closedAt", ">=", dayStart(firstOfMonth(today))]]], ["closedAt", "desc"]),
+} satisfies Record<string, (viewer: Person, today: Day) => RecordLookups>;
+
+export type ViewName = keyof typeof views;

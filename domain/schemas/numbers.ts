@@ -1,0 +1,43 @@
+import * as z from "zod";
+import { MAX_QUANTITY, MAX_TOTAL_PAISE, MAX_UNIT_PAISE } from "../limits";
+import { formatRupees } from "../money";
+import { groupDigits, tidy, withPlainDigits } from "../text";
+
+// Commas count only where Indian or Western grouping puts them, so that "12,50" is never read as 1250.
+const WHOLE = String.raw`\d+|[1-9]\d{0,2}(?:,\d{3})+|[1-9]\d?(?:,\d\d)+,\d{3}`;
+const QUANTITY = new RegExp(`^(?:${WHOLE})$`);
+const RUPEES = new RegExp(String.raw`^(-)?(?:₹|rs\.?|inr)?\s*(-)?(${WHOLE})?(?:\.(\d*))?(?: ?/-)?$`, "i");
+
+const wholeNumber = (digits: string) => Number(digits.replaceAll(",", ""));
+
+/** Null for nothing typed, and NaN, which the schemas below explain, for what is not a quantity. */
+export function readQuantity(typed: string): number | null {
+  const text = withPlainDigits(tidy(typed));
+  if (text === "") return null;
+  return QUANTITY.test(text) ? wholeNumber(text) : NaN;
+}
+
+/** As `readQuantity`, for rupees. The point is moved in the text, because 1.15 × 100 is not 115 in floating point. */
+export function readPaise(typed: string): number | null {
+  const text = withPlainDigits(tidy(typed));
+  if (text === "") return null;
+  const [, minus, minusAfterSign, whole = "", decimals = ""] = RUPEES.exec(text) ?? [];
+  if (whole + decimals === "") return NaN;
+  const partOfAPaisa = /[1-9]/.test(decimals.slice(2)) || decimals.length === 3 ? 0.5 : 0;
+  const paise = wholeNumber(whole + decimals.padEnd(2, "0").slice(0, 2)) + partOfAPaisa;
+  return (minus ?? minusAfterSign) ? -paise : paise;
+}
+
+const QUANTITY_RANGE = `Use a whole number from 1 to ${groupDigits(MAX_QUANTITY)}`;
+
+export const quantity = z.int(QUANTITY_RANGE).min(1, QUANTITY_RANGE).max(MAX_QUANTITY, QUANTITY_RANGE);
+
+const paise = (most: number) =>
+  z
+    .number("Enter an amount in rupees, like 1,199.50")
+    .positive("The amount must be more than zero")
+    .max(most, `The most allowed is ${formatRupees(most)}`)
+    .refine(Number.isInteger, "Use at most two decimals");
+
+export const unitEstimatePaise = paise(MAX_UNIT_PAISE);
+export const actualAmountPaise = paise(MAX_TOTAL_PAISE);

@@ -1,0 +1,35 @@
+import type { AuditEvent } from "./events";
+import type { CostCentre, DeliveryLocation, Department, Nfa, PurchaseRequest, User } from "./model";
+
+export interface Documents {
+  users: User;
+  departments: Department;
+  costCentres: CostCentre;
+  deliveryLocations: DeliveryLocation;
+  nfas: Nfa;
+  purchaseRequests: PurchaseRequest;
+  auditEvents: AuditEvent;
+  counters: { id: string; next: number };
+  orderIds: { id: string; requestId: string };
+}
+
+export type Collection = keyof Documents;
+
+export const collectionOf = { nfa: "nfas", pr: "purchaseRequests" } as const;
+
+/** Code holds times as numbers and Firestore as timestamps. A time is any field named `at` or `…At`. */
+const isTime = (field: string) => field === "at" || field.endsWith("At");
+
+function mapTimes(field: string, value: unknown, convert: (time: never) => unknown): unknown {
+  if (value === null || Array.isArray(value)) return value;
+  if (isTime(field)) return convert(value as never);
+  if (typeof value !== "object") return value;
+  return Object.fromEntries(Object.entries(value).map(([key, inner]) => [key, mapTimes(key, inner, convert)]));
+}
+
+export const toStoredValue = (field: string, value: unknown) => mapTimes(field, value, (ms: number) => new Date(ms));
+
+export const toStored = (document: object) => toStoredValue("", document) as Record<string, unknown>;
+
+export const fromStored = <T>(data: object) =>
+  mapTimes("", data, (time: { toMillis(): number }) => time.toMillis()) as T;

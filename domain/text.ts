@@ -1,0 +1,28 @@
+const BLANK = "\\s\\u00ad\\u200b-\\u200f\\u202a-\\u202e\\u2060-\\u2069\\u2800\\u3164";
+// A joiner after the last letter stays: it shapes that letter in Malayalam and Marathi.
+const FIRST_TO_LAST_VISIBLE = new RegExp(`[^${BLANK}](?:[^]*[^${BLANK}])?[\\u200c\\u200d]?`);
+const BLANKS = new RegExp(`[${BLANK}]+`, "g");
+
+/** Trims white space, and the invisible marks that come along with pasted text. */
+export const tidy = (text: string) => FIRST_TO_LAST_VISIBLE.exec(text)?.[0] ?? "";
+
+export const withoutBlanks = (text: string) => text.replace(BLANKS, "");
+
+export const lengthOf = (text: string) => Array.from(tidy(text)).length;
+
+/** The form in which two spellings of one name are equal. */
+export const fold = (text: string) => tidy(text).normalize("NFKC").toLowerCase().replace(/\s+/g, " ");
+
+/** Indian and full-width keyboards have digits of their own; each script's zero ends in 6 or 0 in hexadecimal. */
+export const withPlainDigits = (text: string) =>
+  text
+    .replace(/[०-९০-৯੦-੯૦-૯୦-୯௦-௯౦-౯೦-೯൦-൯]/g, (digit) => String((digit.charCodeAt(0) - 6) % 16))
+    .replace(/[０-９]/g, (digit) => String(digit.charCodeAt(0) % 16));
+
+/** Indian grouping, done here because phones format numbers through their own settings. */
+export const groupDigits = (whole: number) => String(whole).replace(/\B(?=(\d\d)*\d{3}$)/g, ",");
+
+export const counted = (count: number, one: string, many = `${one}s`) =>
+  `${groupDigits(count)} ${count === 1 ? one : many}`;
+
+export const dotted = (...parts: (string | false | null | undefined)[]) => parts.filter(Boolean).join(" · ");

@@ -1,0 +1,53 @@
+import { fieldChanges, type Change, type FieldChange, type LineChange, type Value } from "../changes";
+import { formatDay } from "../days";
+import { hostOf } from "../links";
+import type { Line, Role } from "../model";
+import { formatRupees } from "../money";
+import { groupDigits } from "../text";
+import { fieldLabels, roleLabels } from "./labels";
+
+/** One change as people read it. A side is null where there was, or is, nothing. */
+export interface ChangeWords {
+  label: string;
+  from: string | null;
+  to: string | null;
+}
+
+const LINE_FIELDS = ["description", "itemUrl", "quantity", "unitEstimatePaise"] as const;
+
+export const lineName = (line: Line) =>
+  line.description || (line.itemUrl ? `Item on ${hostOf(line.itemUrl)}` : "Unnamed item");
+
+/** "3 × ₹250.00" */
+export const linePrice = ({ quantity, unitEstimatePaise }: Line) =>
+  quantity === null || unitEstimatePaise === null
+    ? "Not priced yet"
+    : `${groupDigits(quantity)} × ${formatRupees(unitEstimatePaise)}`;
+
+function valueWords(field: string, value: Value): string | null {
+  if (value === null || value === "") return null;
+  if (typeof value === "boolean") return value ? "Yes" : "No";
+  if (typeof value === "number") return field.endsWith("Paise") ? formatRupees(value) : groupDigits(value);
+  if (Array.isArray(value)) return value.map((role) => roleLabels[role as Role]).join(", ") || null;
+  return /(Date|Until)$/.test(field) ? formatDay(value) : value;
+}
+
+function fieldWords({ field, from, to, names }: FieldChange): ChangeWords {
+  if (field === "lineOrder") return { label: "Lines", from: null, to: "Put in another order" };
+  const labels: Record<string, string> = fieldLabels;
+  return {
+    label: labels[field] ?? "Other details",
+    ...(names ?? { from: valueWords(field, from), to: valueWords(field, to) }),
+  };
+}
+
+function lineWords({ from, to }: LineChange): ChangeWords[] {
+  if (!to) return from ? [{ label: `Removed ${lineName(from)}`, from: linePrice(from), to: null }] : [];
+  if (!from) return [{ label: `Added ${lineName(to)}`, from: null, to: linePrice(to) }];
+  return fieldChanges(from, to, LINE_FIELDS)
+    .map(fieldWords)
+    .map((words) => ({ ...words, label: `${lineName(to)}: ${words.label.toLowerCase()}` }));
+}
+
+export const describeChanges = (changes: Change[]) =>
+  changes.flatMap((change) => (change.type === "line" ? lineWords(change) : [fieldWords(change)]));

@@ -1,0 +1,34 @@
+import type { RecordEvent } from "../events";
+import type { Action } from "../workflow";
+import { statusLabels } from "./labels";
+
+const deeds: Record<Action, string> = {
+  create: "saved a draft",
+  edit: "edited it",
+  submit: "submitted it",
+  cancel: "cancelled it",
+  approve: "approved it",
+  reject: "rejected it",
+  send_back: "sent it back",
+  reroute: "rerouted it",
+  comment: "commented",
+  assign: "took it up",
+  take_over: "took it over",
+  record_order: "recorded the order",
+  correct_order: "corrected the order",
+  ship: "marked it shipped",
+  send_out: "marked it out for delivery",
+  deliver: "marked it delivered",
+  deliver_directly: "marked it delivered",
+  confirm_delivery: "confirmed delivery",
+  close: "closed it",
+  close_overdue: "closed it after 7 days",
+};
+
+/** "Asha Rao sent it back" */
+export const eventSentence = ({ actorName, action, fromStatus }: RecordEvent) =>
+  `${actorName} ${action === "submit" && fromStatus === "sent_back" ? "resubmitted it" : deeds[action]}`;
+
+/** "Submitted to Sent back", or null where the status stayed. */
+export const statusMove = ({ fromStatus, toStatus }: RecordEvent) =>
+  fromStatus && toStatus && fromStatus !== toStatus ? `${statusLabels[fromStatus]} to ${statusLabels[toStatus]}` : null;
