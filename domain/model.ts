@@ -115,7 +115,8 @@ export interface SendBack {
   content: Content;
 }
 
-interface Approvable extends Versioned {
+/** What NFAs and requests have in common. */
+export interface Approvable extends Versioned {
   number: string;
   status: Status;
   requesterId: string;

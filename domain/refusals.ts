@@ -45,6 +45,8 @@ export const refusals = {
   busy: { message: "Too many changes at once", help: "Nothing was saved. Try again in a moment." },
 } as const satisfies Record<string, Words>;
 
+export const OVER_ESTIMATE_HELP = "The amount paid is more than 110% of the estimate. Say why.";
+
 export type Reason = keyof typeof refusals;
 
 export class Refusal extends Error implements Words {

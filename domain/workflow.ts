@@ -13,7 +13,7 @@ export const OPEN_ORDER = ["with_buyer", "placed", "shipped", "out_for_delivery"
 export const OPEN_REQUEST = ["submitted", "sent_back", "hod_approved", ...OPEN_ORDER] as const;
 export const ORDERED = ["placed", "shipped", "out_for_delivery", "delivered", "closed"] as const;
 
-const buyerOf = (record: AnyRecord) => (record.kind === "pr" ? record.buyerId : null);
+export const buyerOf = (record: AnyRecord) => (record.kind === "pr" ? record.buyerId : null);
 
 /** The ways to stand to a record, each with the role that it needs. */
 const parties = {

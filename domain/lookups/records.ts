@@ -1,9 +1,9 @@
 import { holds, readsEverything, type Person } from "../access";
 import { dayEnd, dayStart, firstOfMonth } from "../days";
-import { KINDS, type AnyRecord, type Day, type Kind, type Status } from "../model";
+import { KINDS, type AnyRecord, type Day, type Instant, type Kind, type Status } from "../model";
 import type { Search } from "../search";
 import { collectionOf } from "../stored";
-import { OPEN_ORDER, OPEN_REQUEST } from "../workflow";
+import { CLOSE_AFTER_MS, OPEN_ORDER, OPEN_REQUEST } from "../workflow";
 import { given, is, type Condition, type Lookup } from "./lookup";
 
 export type RecordLookups = Lookup<AnyRecord>[];
@@ -19,6 +19,7 @@ export interface ListFilters {
 // Firestore allows a query 30 branches and 100 parts in all; someone who heads more departments gets several queries.
 const MAX_BRANCHES = 14;
 const NEWEST_FIRST = ["createdAt", "desc"] as const;
+const UNCONFIRMED = [is("status", "delivered"), is("order.deliveredConfirmedBy", null)];
 
 function find(
   kinds: readonly Kind[],
@@ -75,6 +76,12 @@ export const waitingAnywhere = () => waiting();
 export const waitingWith = (hodId: string) => waiting(is("hodId", hodId));
 export const waitingIn = (departmentId: string) => waiting(is("departmentId", departmentId));
 
+export const overdueDeliveries = (now: Instant): Lookup<AnyRecord> => ({
+  collection: collectionOf.pr,
+  anyOf: [[...UNCONFIRMED, ["order.deliveredAt", "<=", now - CLOSE_AFTER_MS]]],
+  orderBy: ["order.deliveredAt", "asc"],
+});
+
 const own = (kinds: readonly Kind[], viewer: Person, ...conditions: Condition[]) =>
   find(kinds, [[is("requesterId", viewer.id), ...conditions]]);
 
@@ -88,7 +95,7 @@ export const views = {
   "unused-nfas": (viewer) => own(["nfa"], viewer, is("status", "approved"), is("requestCount", 0)),
   "ready-to-order": () => find(["pr"], [[is("status", "hod_approved")]]),
   "open-orders": () => find(["pr"], [[["status", "in", OPEN_ORDER]]]),
-  "to-confirm": (viewer) => own(["pr"], viewer, is("status", "delivered"), is("order.deliveredConfirmedBy", null)),
+  "to-confirm": (viewer) => own(["pr"], viewer, ...UNCONFIRMED),
   "all-open": () => find(["pr"], [[["status", "in", OPEN_REQUEST]]]),
   "closed-this-month": (_, today) =>
     find(["pr"], [[["closedAt", ">=", dayStart(firstOfMonth(today))]]], ["closedAt", "desc"]),

@@ -29,6 +29,13 @@ export const roleLabels: Record<ActorRole, string> = {
 /** As they stand inside a sentence. */
 export const kindNouns: Record<Kind, string> = { nfa: "NFA", pr: "request" };
 
+export const administeredLabels = {
+  users: "User",
+  departments: "Department",
+  costCentres: "Cost centre",
+  deliveryLocations: "Delivery location",
+} as const;
+
 export const fieldLabels = {
   title: "Title",
   justification: "Justification",

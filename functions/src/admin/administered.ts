@@ -1,0 +1,72 @@
+import type { FieldChange } from "../../../domain/changes";
+import type { ActorRole, AdminAction } from "../../../domain/events";
+import type { AdministeredCollection } from "../../../domain/lookups/administered";
+import type { Administered } from "../../../domain/model";
+import type { Receipt } from "../../../domain/schemas/commands";
+import type { Documents } from "../../../domain/stored";
+import { fold } from "../../../domain/text";
+import { administeredLabels } from "../../../domain/words/labels";
+import { SYSTEM } from "../../../domain/workflow";
+import type { Store } from "../store/store";
+import type { Doer, Work } from "../work";
+
+export type Values<C extends AdministeredCollection> = Omit<Documents[C], keyof Administered> & { active: boolean };
+
+export interface Saving<C extends AdministeredCollection> {
+  id: string;
+  values: Values<C>;
+  /** The name, code or label by which people know it. */
+  subject: string;
+  changes: FieldChange[];
+  action?: AdminAction;
+  actorRole?: ActorRole;
+}
+
+function actionFor(before: Administered | null, active: boolean): AdminAction {
+  if (!before) return "create";
+  if (before.active === active) return "edit";
+  return active ? "reactivate" : "deactivate";
+}
+
+/** Stores a user or a master item with its event, unless nothing changed. */
+export async function saveAdministered<C extends AdministeredCollection>(
+  collection: C,
+  { id, values, subject, changes, action, actorRole }: Saving<C>,
+  { store, actor, now, log }: Work<Doer>,
+): Promise<Receipt> {
+  const before: Administered | null = await store.get(collection, id);
+  if (before && changes.length === 0) return { id, version: before.version };
+
+  const kept: Administered = {
+    id,
+    active: values.active,
+    sortKey: fold(subject),
+    version: (before?.version ?? 0) + 1,
+    lastSeq: (before?.lastSeq ?? 0) + 1,
+    createdAt: before?.createdAt ?? now,
+    updatedAt: now,
+  };
+  await store.put(collection, { ...values, ...kept } as Administered as Documents[C]);
+  log({
+    entityType: collection === "users" ? "user" : "master",
+    entityId: id,
+    subject,
+    title: administeredLabels[collection],
+    version: kept.version,
+    seq: kept.lastSeq,
+    action: action ?? actionFor(before, kept.active),
+    actorRole: actorRole ?? (actor === SYSTEM ? SYSTEM : "admin"),
+    fromStatus: null,
+    toStatus: null,
+    remarks: null,
+    changes,
+    recipientIds: [],
+  });
+  return { id, version: kept.version };
+}
+
+/** Adds the department's name beside its ID, for the event. */
+export const withDepartmentName = async <T extends { departmentId: string | null }>(values: T, store: Store) => ({
+  ...values,
+  departmentName: (await store.referred("departments", values.departmentId))?.name ?? null,
+});

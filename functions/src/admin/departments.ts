@@ -1,0 +1,70 @@
+import { fieldChanges } from "../../../domain/changes";
+import { Refusal } from "../../../domain/refusals";
+import type { Command } from "../../../domain/schemas/commands";
+import { command } from "../command";
+import type { Store } from "../store/store";
+import type { Work } from "../work";
+import { syncAccount } from "./accounts";
+import { saveAdministered } from "./administered";
+import { isTaken, storedForAdmin } from "./masters";
+import { changeUser, withRole } from "./users";
+
+type Input = Command<"saveDepartment">;
+
+async function checkNoCycle({ id, fields }: Input, store: Store) {
+  let above = fields.parentDepartmentId;
+  while (above !== null) {
+    if (above === id) throw new Refusal("parent-cycle");
+    above = (await store.referred("departments", above))?.parentDepartmentId ?? null;
+  }
+}
+
+const withNames = async (fields: Input["fields"], store: Store) => ({
+  ...fields,
+  hodUserName: (await store.referred("users", fields.hodUserId))?.displayName ?? null,
+  parentDepartmentName: (await store.referred("departments", fields.parentDepartmentId))?.name ?? null,
+});
+
+/** The read rules look for an HOD's departments on the user's own document, so both people change with it. */
+async function moveHeadship({ id, fields }: Input, formerId: string | null, work: Work) {
+  const headship = { headedDepartmentId: id as string | null, headedDepartmentName: fields.name as string | null };
+  const none = { headedDepartmentId: null, headedDepartmentName: null };
+  const [former, next] = await Promise.all([
+    work.store.get("users", formerId),
+    work.store.get("users", fields.hodUserId),
+  ]);
+
+  if (former) {
+    const headedDepartmentIds = former.headedDepartmentIds.filter((headed) => headed !== id);
+    const changes = fieldChanges<typeof headship>(headship, none, ["headedDepartmentId"]);
+    await changeUser({ ...former, headedDepartmentIds }, work, { changes });
+  }
+  if (next) {
+    if (!next.active) throw new Refusal("user-inactive");
+    const headedDepartmentIds = [...next.headedDepartmentIds, id];
+    const changes = fieldChanges<typeof headship>(none, headship, ["headedDepartmentId"]);
+    await changeUser({ ...next, headedDepartmentIds, roles: withRole(next.roles, "hod") }, work, { changes });
+  }
+}
+
+export const saveDepartment = command("saveDepartment", {
+  reads: "locked",
+  change: async (input, work) => {
+    const { id, fields } = input;
+    const { store } = work;
+    const before = await storedForAdmin("departments", input, work);
+    if (await isTaken("departments", { id, name: fields.name }, store)) throw new Refusal("name-taken");
+    await checkNoCycle(input, store);
+
+    const audited = ["name", "hodUserId", "parentDepartmentId", "active"] as const;
+    const changes = fieldChanges(before ? await withNames(before, store) : {}, await withNames(fields, store), audited);
+    const receipt = await saveAdministered("departments", { id, values: fields, subject: fields.name, changes }, work);
+
+    const formerId = before?.hodUserId ?? null;
+    if (formerId !== fields.hodUserId) await moveHeadship(input, formerId, work);
+    return receipt;
+  },
+  afterwards: async ({ fields }, _receipt, context) => {
+    if (fields.hodUserId) await syncAccount(fields.hodUserId, context);
+  },
+});

@@ -1,0 +1,102 @@
+import { randomUUID } from "node:crypto";
+import { holds } from "../../../domain/access";
+import { fieldChanges } from "../../../domain/changes";
+import { dayOf } from "../../../domain/days";
+import { activeUsersWith } from "../../../domain/lookups/administered";
+import { ROLES, type Role, type User } from "../../../domain/model";
+import { Refusal } from "../../../domain/refusals";
+import { userFields } from "../../../domain/schemas/admin";
+import type { Command } from "../../../domain/schemas/commands";
+import { textTerms } from "../../../domain/search";
+import { checkAdmin, checkInput, checkVersion } from "../checks";
+import { asSystem, command } from "../command";
+import type { Context } from "../context";
+import type { Doer, Work } from "../work";
+import { accountWith, openAccount, syncAccount } from "./accounts";
+import { saveAdministered, withDepartmentName, type Saving, type Values } from "./administered";
+
+type UserFields = Command<"setUpUser">["fields"];
+
+const AUDITED = ["email", "displayName", "roles", "departmentId", "active", "awayUntil"] as const;
+
+export const withRole = (roles: Role[], role: Role) => ROLES.filter((each) => each === role || roles.includes(each));
+
+/** Every change to a user's document goes through here. `syncAccount` follows once it is committed. */
+export async function changeUser(
+  { id, ...fields }: UserFields & Partial<Values<"users">> & { id: string },
+  work: Work<Doer>,
+  event: Partial<Pick<Saving<"users">, "action" | "actorRole" | "changes">> = {},
+) {
+  const { store } = work;
+  const before = await store.user(id);
+  const values = {
+    headedDepartmentIds: [],
+    awayUntil: null,
+    updatesSeenAt: null,
+    ...before,
+    ...fields,
+    searchTerms: textTerms(`${fields.displayName} ${fields.email}`),
+  };
+  const changes = [
+    ...fieldChanges(
+      before ? await withDepartmentName(before, store) : {},
+      await withDepartmentName(values, store),
+      AUDITED,
+    ),
+    ...(event.changes ?? []),
+  ];
+  return saveAdministered("users", { ...event, id, values, subject: fields.displayName, changes }, work);
+}
+
+const isActiveAdmin = (user: UserFields) => user.active && holds(user, "admin");
+
+async function checkEdit(before: User, fields: UserFields, { store, auth }: Work) {
+  if (isActiveAdmin(before) && !isActiveAdmin(fields)) {
+    const admins = await store.find(activeUsersWith("admin"), 2);
+    if (admins.length < 2) throw new Refusal("last-admin");
+  }
+  const holder = fields.email === before.email ? undefined : await accountWith(fields.email, auth);
+  if (holder && holder.uid !== before.id) throw new Refusal("email-taken");
+}
+
+export const setUpUser = command("setUpUser", {
+  reads: "locked",
+  change: async ({ id, version, fields }, work) => {
+    checkAdmin(work.actor);
+    const [before] = await Promise.all([work.store.user(id), work.store.referred("departments", fields.departmentId)]);
+    checkVersion(before, version);
+    if (before) await checkEdit(before, fields, work);
+    return changeUser({ ...fields, id: before?.id ?? (await openAccount(id, fields.email, work)) }, work);
+  },
+  afterwards: (_input, { id }, context) => syncAccount(id, context),
+});
+
+export const setAway = command("setAway", {
+  reads: "locked",
+  change: async ({ id, version, until }, work) => {
+    const forThemselves = id === work.actor.id && holds(work.actor, "hod");
+    if (!forThemselves) checkAdmin(work.actor);
+    const user = await work.store.user(id);
+    if (!user) throw new Refusal("not-found");
+    checkVersion(user, version);
+    if (until !== null && !holds(user, "hod")) throw new Refusal("invalid", "Only an HOD can be marked away.");
+    if (until !== null && until < dayOf(work.now)) throw new Refusal("invalid", "Choose today or a later day.");
+    return changeUser({ ...user, awayUntil: until }, work, {
+      action: "set_away",
+      actorRole: forThemselves ? "hod" : "admin",
+    });
+  },
+});
+
+/** For the operator: makes the person with this address an active admin, adding them if need be. */
+export async function makeAdmin(context: Context, person: { email: unknown; displayName: unknown }) {
+  const fields = checkInput(userFields, { ...person, roles: ["admin"], active: true });
+  const { id } = await asSystem(context, "locked", async (work) => {
+    const user = await work.store.get("users", (await accountWith(fields.email, work.auth))?.uid);
+    return user
+      ? changeUser({ ...user, roles: withRole(user.roles, "admin"), active: true }, work)
+      : changeUser({ ...fields, id: await openAccount(randomUUID(), fields.email, work) }, work);
+  });
+  await syncAccount(id, context);
+  return { id, email: fields.email };
+}

@@ -1,0 +1,28 @@
+import type * as z from "zod";
+import { hasAccess, holds } from "../../domain/access";
+import type { User } from "../../domain/model";
+import { Refusal } from "../../domain/refusals";
+import type { Reader } from "./store/reader";
+
+export function checkInput<Schema extends z.ZodType>(schema: Schema, data: unknown): z.output<Schema> {
+  const result = schema.safeParse(data);
+  if (result.success) return result.data;
+  const [first] = result.error.issues;
+  throw new Refusal("invalid", [first?.path.join("."), first?.message].filter(Boolean).join(": "));
+}
+
+/** A token outlives a loss of access by up to an hour, so every call reads the user's document. */
+export async function checkCaller(reader: Reader, callerId: string): Promise<User> {
+  const user = await reader.user(callerId);
+  if (!user || !hasAccess(user)) throw new Refusal("no-access");
+  return user;
+}
+
+export function checkAdmin(actor: User) {
+  if (!holds(actor, "admin")) throw new Refusal("not-allowed");
+}
+
+/** Version 0 asks for something new. */
+export function checkVersion(stored: { version: number } | null, version: number) {
+  if ((stored?.version ?? 0) !== version) throw new Refusal(stored ? "changed" : "not-found");
+}

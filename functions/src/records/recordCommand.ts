@@ -1,0 +1,48 @@
+import { mayRead } from "../../../domain/access";
+import type { AnyRecord, Kind } from "../../../domain/model";
+import { Refusal } from "../../../domain/refusals";
+import type { Command, CommandName } from "../../../domain/schemas/commands";
+import { collectionOf } from "../../../domain/stored";
+import { checkVersion } from "../checks";
+import { command } from "../command";
+import type { Store } from "../store/store";
+import type { Work } from "../work";
+import { makeMoves, type Move } from "./moves";
+import { counterId } from "./numbers";
+
+export type RecordOf<K extends Kind> = Extract<AnyRecord, { kind: K }>;
+
+export interface RecordChange<Input, K extends Kind> {
+  kind: K | ((input: Input) => K);
+  moves: (input: Input, work: Work, record: RecordOf<K>) => Move<RecordOf<K>> | Move<RecordOf<K>>[];
+  /** For the commands that can create: the draft to start from, at version 0. */
+  start?: (input: Input, work: Work) => Promise<RecordOf<K>>;
+  readAhead?: (input: Input, store: Store) => Promise<unknown>[];
+}
+
+/** A command on one NFA or request, which the caller must be able to read and must have seen as it now is. */
+export function recordCommand<Name extends CommandName, K extends Kind>(
+  name: Name,
+  change: RecordChange<Command<Name>, K>,
+) {
+  const kindOf = (input: Command<Name>): Kind => (typeof change.kind === "function" ? change.kind(input) : change.kind);
+  const read = (input: Command<Name>, store: Store) =>
+    store.get(collectionOf[kindOf(input)], input.id) as Promise<RecordOf<K> | null>;
+
+  return command(name, {
+    reads: "optimistic",
+    readAhead: (input, store, { now }) => [
+      read(input, store),
+      store.get("counters", change.start && input.version === 0 ? counterId(kindOf(input), now) : null),
+      ...(change.readAhead?.(input, store) ?? []),
+    ],
+    change: async (input, work) => {
+      const stored = await read(input, work.store);
+      if (stored && !mayRead(work.actor, stored)) throw new Refusal("not-found");
+      if (name !== "addComment") checkVersion(stored, input.version);
+      const record = stored ?? (await change.start?.(input, work));
+      if (!record) throw new Refusal("not-found");
+      return makeMoves(record, [change.moves(input, work, record)].flat(), work);
+    },
+  });
+}

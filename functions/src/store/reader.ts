@@ -1,0 +1,49 @@
+import DataLoader from "dataloader";
+import type { DocumentSnapshot, Firestore, Timestamp } from "firebase-admin/firestore";
+import { Refusal } from "../../../domain/refusals";
+import type { Directory } from "../../../domain/routing";
+import { fromStored, type Collection, type Documents } from "../../../domain/stored";
+
+interface Seen {
+  document: object;
+  updateTime: Timestamp;
+}
+
+function seenIn(snapshot: DocumentSnapshot): Seen | null {
+  const data = snapshot.data();
+  return data && snapshot.updateTime ? { document: fromStored(data), updateTime: snapshot.updateTime } : null;
+}
+
+/** Reads each document once. Reads that are asked for together travel in one round trip. */
+export class Reader implements Directory {
+  protected readonly seen: DataLoader<string, Seen | null>;
+
+  constructor(
+    protected readonly db: Firestore,
+    source: Pick<Firestore, "getAll"> = db,
+  ) {
+    this.seen = new DataLoader(async (paths) =>
+      (await source.getAll(...paths.map((path) => db.doc(path)))).map(seenIn),
+    );
+  }
+
+  async get<C extends Collection>(collection: C, id: string | null | undefined): Promise<Documents[C] | null> {
+    const seen = id ? await this.seen.load(`${collection}/${id}`) : null;
+    return seen && (seen.document as Documents[C]);
+  }
+
+  /** What an ID in the caller's input points to. An ID that points to nothing is refused. */
+  async referred<C extends Collection>(collection: C, id: string | null): Promise<Documents[C] | null> {
+    const document = await this.get(collection, id);
+    if (id !== null && !document) throw new Refusal("invalid", `Nothing in ${collection} has the ID ${id}`);
+    return document;
+  }
+
+  user(id: string) {
+    return this.get("users", id);
+  }
+
+  department(id: string) {
+    return this.get("departments", id);
+  }
+}
