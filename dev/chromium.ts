@@ -1,0 +1,25 @@
+import { existsSync } from "node:fs";
+import path from "node:path";
+
+function findChromium(): string {
+  const folders = process.env.PATH?.split(path.delimiter) ?? [];
+  const candidates = ["chromium", "chromium-browser", "google-chrome"].flatMap((name) =>
+    folders.map((folder) => path.join(folder, name)),
+  );
+  const found = process.env.CHROMIUM_PATH ?? candidates.find(existsSync);
+  if (!found) throw new Error("Chromium is missing: put it on PATH, or set CHROMIUM_PATH to its program file.");
+  return found;
+}
+
+/** Has Playwright drive the installed Chromium, which then makes no connections of its own. */
+export const launchOptions = {
+  executablePath: findChromium(),
+  args: [
+    "--disable-background-networking",
+    "--disable-component-update",
+    "--disable-gpu",
+    "--disable-quic",
+    "--disable-sync",
+    "--no-first-run",
+  ],
+};

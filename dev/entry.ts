@@ -1,0 +1,19 @@
+// First, or Fast Refresh doesn't work on the web.
+import "@expo/metro-runtime";
+import Constants from "expo-constants";
+import { connectAuthEmulator } from "firebase/auth";
+import { connectFirestoreEmulator } from "firebase/firestore";
+import { connectFunctionsEmulator } from "firebase/functions";
+import { connect } from "../lib/backend/connect";
+import { startApp } from "../lib/start";
+import { ports, PROJECT_ID } from "./emulatorSettings";
+
+// The emulators run on the computer that served the app.
+const host = Constants.expoConfig?.hostUri?.split(":")[0] ?? location.hostname;
+
+const services = connect({ projectId: PROJECT_ID, apiKey: "any-key", appId: "any-app" });
+connectAuthEmulator(services.auth, `http://${host}:${ports.auth}`, { disableWarnings: true });
+connectFirestoreEmulator(services.db, host, ports.firestore);
+connectFunctionsEmulator(services.functions, host, ports.functions);
+
+startApp(services);

@@ -1,0 +1,3 @@
+import { emulatorEnv } from "./emulatorSettings";
+
+Object.assign(process.env, emulatorEnv);
