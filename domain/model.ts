@@ -184,3 +184,5 @@ export interface PurchaseRequest extends Approvable, RequestContent, Charged {
 }
 
 export type AnyRecord = Nfa | PurchaseRequest;
+
+export type RecordOf<K extends Kind> = Extract<AnyRecord, { kind: K }>;

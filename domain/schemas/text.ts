@@ -3,7 +3,7 @@ import { lengths } from "../limits";
 import { isHttpsLink, tidyLink } from "../links";
 import { tidyOrderId } from "../orderIds";
 import { refusals } from "../refusals";
-import { groupDigits, lengthOf, tidy } from "../text";
+import { groupDigits, lengthOf, tidy, withoutHiddenMarks } from "../text";
 import { isEnoughOfANote, type NoteNeed } from "../workflow";
 
 interface Length {
@@ -43,6 +43,8 @@ export const commentText = requiredText(lengths.comment, "Write a comment");
 // Firestore reserves IDs of the form __name__.
 const DOCUMENT_ID = /^(?!__.*__$)[\w-]{1,64}$/;
 
+export const isId = (text: unknown): text is string => typeof text === "string" && DOCUMENT_ID.test(text);
+
 export const id = (error = "An ID is 1 to 64 letters, digits, - and _") => z.string(error).regex(DOCUMENT_ID, error);
 
 export const orNull = <T extends z.ZodType>(schema: T) => schema.nullish().transform((value) => value ?? null);
@@ -54,9 +56,12 @@ export const link = optionalText(lengths.link)
   .refine((text) => text === "" || isHttpsLink(text), "Use a full link that begins with https://")
   .transform((text) => tidyLink(text) || null);
 
-/** Also takes an address as mail programs copy it: "Asha Rao <asha@example.com>". */
+const NAMED_ADDRESS = /^[^<>]*<([^<>]+)>$/;
+
+/** Also takes one address as mail programs copy it: "Asha Rao <asha@example.com>;". */
 export const email = requiredText(lengths.email, "Enter the work e-mail")
-  .transform((text) => (/<([^<>]+)>$/.exec(text)?.[1] ?? text).replace(/^mailto:/i, "").toLowerCase())
+  .transform((text) => withoutHiddenMarks(text).replace(/[;,]$/, ""))
+  .transform((text) => (NAMED_ADDRESS.exec(text)?.[1] ?? text).replace(/^mailto:/i, "").toLowerCase())
   .pipe(z.email("Enter an e-mail like name@company.com"));
 
 const { min, max } = lengths.orderId;
