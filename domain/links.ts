@@ -1,8 +1,10 @@
 import { tidy } from "./text";
 
 // No user name before the host: "https://shop.example@elsewhere.example" would be shown as one site and open another.
-const HTTPS_LINK = /^https:\/\/((?:[a-z0-9-]+\.)+[a-z][a-z0-9-]+)(?::\d{1,5})?(?:[/?#]\S*)?$/i;
-const LINK_IN_TEXT = /[(<"]?(https:\/\/\S*[^\s.,;!)>"])[.,;!)>"]*/i;
+const HTTPS_LINK = /^https:\/\/((?:[a-z0-9-]{1,63}\.){1,126}[a-z][a-z0-9-]{1,62})(?::\d{1,5})?(?:[/?#]\S*)?$/i;
+// Not after "=" or "/", where it is a part of some other link.
+const LINK_IN_TEXT = /[([<"'“‘]?(?<![=/])(https:\/\/[^\s<>"“”]+)(?:[>"”][.,;!?।]*)?/i;
+const UP_TO_PUNCTUATION = /^.*[^.,;:!?।)\]'’]/;
 
 export const isHttpsLink = (text: string) => HTTPS_LINK.test(text);
 
@@ -11,9 +13,18 @@ export const tidyLink = (text: string) => tidy(text).replace(/^https:/i, "https:
 
 export const hostOf = (link: string) => (HTTPS_LINK.exec(link)?.[1] ?? link).toLowerCase().replace(/^www\./, "");
 
+/** Leaves out the sentence's own punctuation, but keeps a bracket that the link opened. */
+function withoutPunctuation(found: string) {
+  const link = UP_TO_PUNCTUATION.exec(found)?.[0] ?? "";
+  const closesBracket = found[link.length] === ")" && link.lastIndexOf("(") > link.lastIndexOf(")");
+  return closesBracket ? `${link})` : link;
+}
+
 function splitShareText(text: string) {
+  const whole = tidyLink(text);
+  if (isHttpsLink(whole)) return { link: whole, words: "" };
   const found = LINK_IN_TEXT.exec(text);
-  const link = tidyLink(found?.[1] ?? "");
+  const link = withoutPunctuation(tidyLink(found?.[1] ?? ""));
   if (!found || !isHttpsLink(link)) return null;
   const around = [text.slice(0, found.index), text.slice(found.index + found[0].length)];
   return { link, words: around.map(tidy).filter(Boolean).join(" ") };

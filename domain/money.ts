@@ -1,3 +1,4 @@
+import { MAX_QUANTITY, MAX_UNIT_PAISE } from "./limits";
 import type { Line } from "./model";
 import { Refusal } from "./refusals";
 import { groupDigits } from "./text";
@@ -6,19 +7,25 @@ type Priced = Pick<Line, "quantity" | "unitEstimatePaise">;
 
 /** "1,23,456.50" */
 export function formatPaise(paise: number): string {
+  if (paise < 0) return `-${formatPaise(-paise)}`;
   const rest = paise % 100;
   return `${groupDigits((paise - rest) / 100)}.${String(rest).padStart(2, "0")}`;
 }
 
 /** "₹1,23,456.50" */
-export const formatRupees = (paise: number) => `₹${formatPaise(paise)}`;
+export const formatRupees = (paise: number) => `${paise < 0 ? "-" : ""}₹${formatPaise(Math.abs(paise))}`;
 
 export function addPaise(a: number, b: number): number {
   if (!Number.isSafeInteger(a + b)) throw new Refusal("sum-too-large");
   return a + b;
 }
 
-export const lineTotalPaise = (line: Priced) => (line.quantity ?? 0) * (line.unitEstimatePaise ?? 0);
+const orZero = (value: number | null, most: number) =>
+  value !== null && Number.isInteger(value) && value > 0 && value <= most ? value : 0;
+
+/** Zero while either figure is missing or would be refused, so that a form can total what is still being typed. */
+export const lineTotalPaise = (line: Priced) =>
+  orZero(line.quantity, MAX_QUANTITY) * orZero(line.unitEstimatePaise, MAX_UNIT_PAISE);
 
 export const totalPaise = (lines: Priced[]) => lines.map(lineTotalPaise).reduce(addPaise, 0);
 

@@ -1,16 +1,20 @@
-import { tidy, withoutBlanks } from "./text";
+import { withoutBlanks, withoutHiddenMarks, withPlainDigits } from "./text";
 
-const LABEL = /^order(?:\s*(?:id|no\.?|number))?[\s\u200e\u200f#:]+/i;
+// "Order #", "Order ID -", "OrderNo." or a lone "#", but not the start of an ID such as "ORDER-12345".
+const LABEL = /^(?:order (?:id|no|number)\b|order(?:id|no|number)?[ #:.]|#)[ #:.-]*/i;
+const TYPESET_DASHES = /[\u2010-\u2015\u2212\ufe63\uff0d]/g;
 
 /** An order ID as copied from a marketplace's page or mail: without its label, hidden marks and typeset dashes. */
 export const tidyOrderId = (text: string) =>
-  tidy(text)
-    .replace(LABEL, "")
-    .replace(/[\u2010-\u2015\u2212]/g, "-")
+  withPlainDigits(withoutHiddenMarks(text))
     .split(/\s+/)
     .map(withoutBlanks)
+    .filter(Boolean)
     .join(" ")
-    .replace(/ ?- ?/g, "-");
+    .replace(TYPESET_DASHES, "-")
+    .replace(LABEL, "")
+    .replace(/ ?- ?/g, "-")
+    .replace(/[.,]$/, "");
 
 /** Order IDs are compared without regard to letter case. */
 export const orderIdKey = (orderId: string) => orderId.toUpperCase();

@@ -5,10 +5,13 @@ import { fold, withPlainDigits } from "./text";
 const MAX_TERMS = 500;
 const MAX_TERM_LENGTH = 24;
 const MAX_QUERY_LENGTH = 200;
-const RECORD_NUMBER = /^(pr|nfa)?[\s#-]*(?:(20\d\d)[\s-]+)?0*(\d{1,6})$/;
+const RECORD_NUMBER = /^(pr|nfa)?(?: no\.?)?[\s#:/-]*(?:(20\d\d)[\s/-]+)?0*(\d{1,6})$/;
+
+/** Latin accents only, so that "nescafe" finds "Nescafé". The vowel signs of Indian scripts stay. */
+const withoutAccents = (text: string) => text.normalize("NFD").replace(/[\u0300-\u036f]/g, "");
 
 const wordsOf = (text: string) =>
-  (withPlainDigits(fold(text)).match(/[\p{L}\p{M}\p{N}]+/gu) ?? []).map((word) =>
+  (withoutAccents(withPlainDigits(fold(text))).match(/[\p{L}\p{M}\p{N}]+/gu) ?? []).map((word) =>
     Array.from(word).slice(0, MAX_TERM_LENGTH).join(""),
   );
 
@@ -51,6 +54,6 @@ export function wordSearch(text: string): Search | null {
 export function recordSearch(typed: string): Search | null {
   const text = withPlainDigits(fold(tidyOrderId(typed.slice(0, MAX_QUERY_LENGTH))));
   const [, kind, year, serial] = RECORD_NUMBER.exec(text) ?? [];
-  if (!serial || !(kind ?? year)) return wordSearch(text);
+  if (!serial || !(kind ?? year)) return wordSearch(text) ?? wordSearch(typed);
   return { kind: kind as Kind | undefined, terms: [year ? `#${year}-${serial}` : `#${serial}`] };
 }

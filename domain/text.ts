@@ -1,17 +1,24 @@
-const BLANK = "\\s\\u00ad\\u200b-\\u200f\\u202a-\\u202e\\u2060-\\u2069\\u2800\\u3164";
-// A joiner after the last letter stays: it shapes that letter in Malayalam and Marathi.
-const FIRST_TO_LAST_VISIBLE = new RegExp(`[^${BLANK}](?:[^]*[^${BLANK}])?[\\u200c\\u200d]?`);
+// Marks of direction, joining and hyphenation, and the placeholder that dictation on iOS leaves behind.
+const HIDDEN = String.raw`\u00ad\u061c\u180e\u200b-\u200f\u202a-\u202e\u2060-\u2069\ufe0f\ufeff\ufffc`;
+const BLANK = String.raw`\s\x00-\x1f\x7f-\x9f\u115f\u1160\u2800\u3164\uffa0${HIDDEN}`;
+// These shape the character before them: a last letter in Malayalam or Marathi, or an emoji.
+const SHAPING_MARK = String.raw`(?<![ -~])[\u200c\u200d\ufe0f]`;
+const FIRST_TO_LAST_VISIBLE = new RegExp(`[^${BLANK}](?:[^]*[^${BLANK}])?(?:${SHAPING_MARK})?`);
 const BLANKS = new RegExp(`[${BLANK}]+`, "g");
+const HIDDEN_MARKS = new RegExp(`[${HIDDEN}]+`, "g");
 
 /** Trims white space, and the invisible marks that come along with pasted text. */
 export const tidy = (text: string) => FIRST_TO_LAST_VISIBLE.exec(text)?.[0] ?? "";
 
 export const withoutBlanks = (text: string) => text.replace(BLANKS, "");
 
+export const withoutHiddenMarks = (text: string) => text.replace(HIDDEN_MARKS, "");
+
 export const lengthOf = (text: string) => Array.from(tidy(text)).length;
 
 /** The form in which two spellings of one name are equal. */
-export const fold = (text: string) => tidy(text).normalize("NFKC").toLowerCase().replace(/\s+/g, " ");
+export const fold = (text: string) =>
+  withoutHiddenMarks(tidy(text)).normalize("NFKC").toLowerCase().replace(BLANKS, " ");
 
 /** Indian and full-width keyboards have digits of their own; each script's zero ends in 6 or 0 in hexadecimal. */
 export const withPlainDigits = (text: string) =>

@@ -56,7 +56,7 @@ export const link = optionalText(lengths.link)
   .refine((text) => text === "" || isHttpsLink(text), "Use a full link that begins with https://")
   .transform((text) => tidyLink(text) || null);
 
-const NAMED_ADDRESS = /^[^<>]*<([^<>]+)>$/;
+const NAMED_ADDRESS = /^[^<>;]*<([^<>]+)>$/;
 
 /** Also takes one address as mail programs copy it: "Asha Rao <asha@example.com>;". */
 export const email = requiredText(lengths.email, "Enter the work e-mail")

@@ -32,7 +32,8 @@ export function standingOf(record: AnyRecord, viewerId: string, now: Instant): s
 
   const on = (at: Instant) => nameDay(at, now).replace(/^\d/, "on $&");
   const since = `since ${nameDay(record.movedAt, now)}`;
-  const expected = order ? `Delivery is expected by ${formatNearDay(order.expectedDeliveryDate, now)}.` : "";
+  const due = order?.expectedDeliveryDate;
+  const expected = due ? `Delivery ${due < dayOf(now) ? "was" : "is"} expected by ${formatNearDay(due, now)}.` : "";
 
   switch (record.status) {
     case "draft":
