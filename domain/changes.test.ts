@@ -1,0 +1,88 @@
+import assert from "node:assert/strict";
+import { test } from "node:test";
+import fc from "fast-check";
+import { contentChanges, contentOf } from "./changes";
+import { totalPaise } from "./money";
+
+function applyToLines(lines, { position, from, to }) {
+  if (!from) return lines.toSpliced(position, 0, to);
+  assert.deepEqual(
+    lines.find(({ id }) => id === from.id),
+    from,
+  );
+  return to ? lines.with(position, to) : lines.filter(({ id }) => id !== from.id);
+}
+
+function apply(content, change) {
+  assert.notDeepEqual(change.from, change.to);
+  if (change.type === "line") return { ...content, lines: applyToLines(content.lines, change) };
+  const { field, from, to, names } = change;
+  if (field === "lineOrder") return { ...content, lines: to.map((id) => content.lines.find((line) => line.id === id)) };
+  assert.equal(content[field], from);
+  return { ...content, [field]: to, ...(names && { [field.replace(/Id$/, "Name")]: names.to }) };
+}
+
+const nameOf = (id) => id && `Name of ${id}`;
+const line = (id, more = {}) => ({
+  id,
+  description: "Mouse",
+  itemUrl: null,
+  quantity: 1,
+  unitEstimatePaise: 100,
+  ...more,
+});
+const request = (lines, deliveryLocationId = "pune") => ({
+  lines,
+  estimatedTotalPaise: totalPaise(lines),
+  deliveryLocationId,
+  deliveryLocationName: nameOf(deliveryLocationId),
+});
+
+// Few values, so that two versions often agree in part.
+const texts = fc.constantFrom("", "Mouse", "पेन");
+const ids = fc.constantFrom(null, "one", "two");
+const lines = fc.record({
+  id: fc.constantFrom(..."abcdefg"),
+  description: texts,
+  itemUrl: fc.constantFrom(null, "https://amzn.in/d/aB3"),
+  quantity: fc.constantFrom(null, 3),
+  unitEstimatePaise: fc.constantFrom(100, 119_950),
+});
+const requests = fc.tuple(fc.uniqueArray(lines, { selector: ({ id }) => id }), ids).map((parts) => request(...parts));
+const nfas = fc
+  .record({
+    title: texts,
+    justification: texts,
+    requirementDetails: texts,
+    budgetRef: texts,
+    departmentId: ids,
+    costCentreId: ids,
+  })
+  .map((nfa) => ({ ...nfa, departmentName: nameOf(nfa.departmentId), costCentreName: nameOf(nfa.costCentreId) }));
+
+for (const [kind, contents] of Object.entries({ NFA: nfas, request: requests })) {
+  test(`applying the reported changes to the old ${kind} gives the new one`, () => {
+    const replays = (before, after) => assert.deepEqual(contentChanges(before, after).reduce(apply, before), after);
+    fc.assert(fc.property(contents, contents, replays), { seed: 1, numRuns: 1000 });
+  });
+
+  test(`an unchanged ${kind} reports no changes, whatever its status and version`, () => {
+    const isQuiet = (content) => {
+      const record = { ...structuredClone(content), status: "submitted", version: 7 };
+      assert.deepEqual(contentOf(record), content);
+      assert.deepEqual(contentChanges(content, record), []);
+    };
+    fc.assert(fc.property(contents, isQuiet), { seed: 1 });
+  });
+}
+
+test("removing or adding a line does not report the lines that it shifts", () => {
+  assert.deepEqual(contentChanges(request([line("a"), line("b")]), request([line("b"), line("c")])), [
+    { type: "line", position: 0, from: line("a"), to: null },
+    { type: "line", position: 1, from: null, to: line("c") },
+  ]);
+});
+
+test("a location that an admin renamed is not the requester's change", () => {
+  assert.deepEqual(contentChanges(request([]), { ...request([]), deliveryLocationName: "Chakan plant" }), []);
+});

@@ -1,0 +1,76 @@
+import assert from "node:assert/strict";
+import { test } from "node:test";
+import { hostOf, sortShareText } from "./links";
+
+const LINK = "https://amzn.in/d/aB3";
+
+function splitsInEitherField(text, description, itemUrl = LINK) {
+  assert.deepEqual(sortShareText({ description: text, itemUrl: "" }), { description, itemUrl });
+  assert.deepEqual(sortShareText({ description: "", itemUrl: text }), { description, itemUrl });
+}
+
+test("share text pasted into either field is split into description and link", () => {
+  for (const text of [
+    `Wireless mouse ${LINK}`,
+    `Wireless mouse\r\n${LINK}\n`,
+    `${LINK} Wireless mouse`,
+    `Wireless ${LINK} mouse`,
+    `Wireless mouse${LINK}`,
+    `Wireless mouse \u200e${LINK}\u200e`,
+    "Wireless mouse Https://amzn.in/d/aB3",
+  ]) {
+    splitsInEitherField(text, "Wireless mouse");
+  }
+});
+
+test("the sentence's punctuation is no part of the link", () => {
+  for (const written of [
+    `${LINK}.`,
+    `${LINK}?`,
+    `${LINK}।`,
+    `(${LINK}).`,
+    `[${LINK}]`,
+    `<${LINK}>`,
+    `"${LINK}",`,
+    `“${LINK}”`,
+  ]) {
+    splitsInEitherField(`माउस ${written}`, "माउस");
+  }
+});
+
+test("a link keeps its own closing bracket, and a link pasted alone is kept whole", () => {
+  const bracketed = "https://www.amazon.in/s?k=mouse+(black)";
+  splitsInEitherField(`Mouse ${bracketed}.`, "Mouse", bracketed);
+  splitsInEitherField(`Mouse (${bracketed})`, "Mouse", bracketed);
+  for (const link of [bracketed, "https://www.amazon.in/s?k=R+K+Ltd."]) splitsInEitherField(link, "", link);
+});
+
+test("what was typed in the other field is never overwritten", () => {
+  assert.deepEqual(sortShareText({ description: "Mouse for Asha", itemUrl: `Wireless mouse ${LINK}` }), {
+    description: "Mouse for Asha",
+    itemUrl: LINK,
+  });
+  const linked = { description: `Like ${LINK} but blue`, itemUrl: "https://amzn.in/d/zZ9" };
+  assert.deepEqual(sortShareText(linked), linked);
+});
+
+test("text without a usable link stays as typed", () => {
+  for (const text of [
+    "Mouse ",
+    "Mouse http://amzn.in/d/aB3",
+    "www.amazon.in",
+    "https://",
+    `http://r.example/?u=${LINK}`,
+  ]) {
+    for (const line of [
+      { description: text, itemUrl: "" },
+      { description: "", itemUrl: text },
+    ])
+      assert.deepEqual(sortShareText(line), line);
+  }
+});
+
+test("a link is shown by the host that it opens", () => {
+  assert.equal(hostOf("https://WWW.Amazon.in:443/dp/B0?from=other.example"), "amazon.in");
+  assert.equal(hostOf("https://shop.example/@amazon.in"), "shop.example");
+});

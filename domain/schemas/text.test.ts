@@ -1,0 +1,124 @@
+import assert from "node:assert/strict";
+import { test } from "node:test";
+import { commentText, day, email, id, link, noteText, orderId } from "./text";
+
+function refuses(schema, message, inputs) {
+  for (const input of inputs) {
+    assert.deepEqual({ input, message: schema.safeParse(input).error?.issues[0].message }, { input, message });
+  }
+}
+
+const remarks = noteText("remarks-required");
+
+test("a link is taken with a capital H or a line break, and its path keeps its letter case", () => {
+  assert.equal(link.parse("Https://amzn.in/d/aB3\n"), "https://amzn.in/d/aB3");
+  assert.equal(link.parse(" "), null);
+});
+
+test("a long link is kept whole, up to 2,048 characters", () => {
+  const ofLength = (length) => "https://www.amazon.in/पेन/dp/B0?ref=".padEnd(length, "aB%2C&");
+  for (const length of [900, 2048]) assert.equal(link.parse(ofLength(length)), ofLength(length));
+  refuses(link, "Use at most 2,048 characters", [ofLength(2049)]);
+});
+
+test("only one full https link is a link", () => {
+  refuses(link, "Use a full link that begins with https://", [
+    "http://amzn.in/d/aB3",
+    "www.amazon.in/dp/B0",
+    "httpsfoo",
+    "https://",
+    "javascript:alert(1)",
+    "https:/amzn.in",
+    "https://amazon",
+    "https://amazon.in@shop.example",
+    "https://amzn.in/a https://amzn.in/b",
+  ]);
+});
+
+test("an order ID is 5 to 40 letters, numbers and dashes once it is tidied", () => {
+  assert.equal(orderId.parse(" Order # \u200e408–1234567–1234567 "), "408-1234567-1234567");
+  for (const text of ["od123", "A".repeat(40)]) assert.equal(orderId.parse(text), text);
+  refuses(orderId, "Use 5 to 40 letters, numbers and dashes, like 408-1234567-1234567", [
+    "1234",
+    "A".repeat(41),
+    "408/123",
+    "-----",
+    "",
+    "408 1234567",
+    "OD_12345",
+    "Order number",
+    "OD12345, OD12346",
+  ]);
+});
+
+test("an e-mail address is trimmed and lower-cased, also as mail programs copy it", () => {
+  for (const text of [
+    " Buyer@Example.COM ",
+    "mailto:buyer@example.com",
+    "Shaikh, Imran <Buyer@example.com>;",
+    "Imran <\u202abuyer@example.com\u202c>",
+  ]) {
+    assert.equal(email.parse(text), "buyer@example.com");
+  }
+  assert.equal(email.parse("A.D'Souza+po@mail.example.co.in"), "a.d'souza+po@mail.example.co.in");
+});
+
+test("anything but one e-mail address is refused", () => {
+  refuses(email, "Enter the work e-mail", ["", " ", null]);
+  refuses(email, "Enter an e-mail like name@company.com", [
+    "buyer",
+    "buyer@example",
+    "buyer @example.com",
+    "buyer@example,com",
+    "A <a@example.com>; B <b@example.com>",
+    "a@example.com; B <b@example.com>",
+  ]);
+});
+
+test("remarks under 5 characters are refused, with the minimum beneath", () => {
+  refuses(remarks, "Remarks required\nWrite at least 5 characters.", [
+    undefined,
+    null,
+    "",
+    "     ",
+    "\u200b".repeat(5),
+    "No",
+    " No  \n",
+    "👍👍👍",
+  ]);
+});
+
+test("remarks are kept as typed", () => {
+  for (const text of ["बजट नहीं", 'qty <5 & "blue"', "Too many.\n\nOrder two.", "Later", "👍".repeat(500)])
+    assert.equal(remarks.parse(text), text);
+});
+
+test("text over its limit is refused, never cut", () => {
+  for (const schema of [remarks, noteText(), commentText])
+    refuses(schema, "Use at most 500 characters", ["a".repeat(501), "👍".repeat(501)]);
+});
+
+test("a note that nothing requires may be short or absent, and a comment may be short", () => {
+  assert.deepEqual(
+    ["OK", " ", undefined].map((text) => noteText().parse(text)),
+    ["OK", null, null],
+  );
+  assert.equal(commentText.parse("👍"), "👍");
+  refuses(commentText, "Write a comment", [" "]);
+});
+
+test("what cannot be stored as text is refused", () => {
+  refuses(commentText, "Remove the broken character from this text", ["Fine \ud83d"]);
+  refuses(commentText, "Must be text", [5, true, ["text"], {}]);
+});
+
+test("a date is a real day of this century", () => {
+  assert.equal(day().parse("2028-02-29"), "2028-02-29");
+  refuses(day(), "Choose a date", ["", "2027-02-29", "2027-04-31", "07/01/2027", "2027-01-07T00:00Z", null]);
+  refuses(day(), "Choose a date from 2000 to 2099", ["0027-01-07", "2207-01-07"]);
+});
+
+test("an ID can name only one ordinary document", () => {
+  assert.equal(id().parse("aZ0-_"), "aZ0-_");
+  refuses(id(), "An ID is 1 to 64 letters, digits, - and _", ["", "a/b", "..", "__name__", "a\n", "a".repeat(65), 7]);
+});

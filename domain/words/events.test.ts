@@ -1,0 +1,29 @@
+import assert from "node:assert/strict";
+import { test } from "node:test";
+import { workflow } from "../workflow";
+import { eventSentence, statusMove } from "./events";
+
+const sentence = (action, fromStatus = null) => eventSentence({ actorName: "Asha Rao", action, fromStatus });
+
+test("an event says who did what", () => {
+  assert.equal(sentence("send_back", "submitted"), "Asha Rao sent it back");
+  assert.equal(sentence("correct_order", "placed"), "Asha Rao corrected the order");
+});
+
+test("no two actions read alike, but for the two ways to deliver", () => {
+  const actions = Object.keys(workflow).filter((action) => action !== "deliver_directly");
+  assert.equal(new Set(actions.map((action) => sentence(action))).size, actions.length);
+  assert.equal(sentence("deliver_directly"), sentence("deliver"));
+});
+
+test("a submission after a send-back is a resubmission", () => {
+  assert.equal(sentence("submit", "draft"), "Asha Rao submitted it");
+  assert.equal(sentence("submit", "sent_back"), "Asha Rao resubmitted it");
+  assert.equal(sentence("edit", "sent_back"), "Asha Rao edited it");
+});
+
+test("the old and new status are shown only where the status moved", () => {
+  assert.equal(statusMove({ fromStatus: "submitted", toStatus: "sent_back" }), "Submitted to Sent back");
+  assert.equal(statusMove({ fromStatus: "placed", toStatus: "placed" }), null);
+  assert.equal(statusMove({ fromStatus: null, toStatus: "draft" }), null);
+});
