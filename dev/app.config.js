@@ -1,4 +1,5 @@
+const path = require("node:path");
 const appConfig = require("../app.json");
 
-// The app's own config, with its asset paths as seen from this folder.
-module.exports = JSON.parse(JSON.stringify(appConfig).replaceAll("./assets/", "../assets/"));
+// The app's own config, with asset paths that also hold from this folder.
+module.exports = JSON.parse(JSON.stringify(appConfig).replaceAll("./assets", path.join(__dirname, "../assets")));

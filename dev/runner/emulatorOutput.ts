@@ -4,9 +4,8 @@ import { CommandError } from "./command";
 
 const READY = "All emulators ready";
 const FUNCTIONS_LOADED = "Loaded functions definitions from source";
-const ROUTINE =
-  /Beginning execution of|Finished ".*" in|Callable request verification passed|function initialized|Stopping|variable override/;
-const FROM_THE_BACK_END = /^>|functions(\[.*\])?:|firestore:|follow this link|error|fail/i;
+const NOTABLE = /^>|functions(\[.*\])?:|firestore|follow this link|error|fail/i;
+const ROUTINE = /Beginning execution|Finished "|verification passed|initialized|Stopping|SIGINT|override|Using node@/;
 
 /**
  * Settles once the emulators are ready. Their start-up log is shown only if they fail; afterwards only
@@ -20,7 +19,7 @@ export function followOutput(streams: Readable[]): Promise<void> {
 
     function onLine(line: string) {
       if (ready) {
-        if (FROM_THE_BACK_END.test(line) && !ROUTINE.test(line)) console.log(line);
+        if (NOTABLE.test(line) && !ROUTINE.test(line)) console.log(line);
       } else if (!line.includes(READY)) {
         startLog += `${line}\n`;
       } else if (startLog.includes(FUNCTIONS_LOADED)) {

@@ -46,12 +46,8 @@ function startEmulators({ lan, dataDir }: EmulatorOptions) {
 }
 
 function rebuildFunctionsOnChange() {
-  const child = spawn("npm", ["run", "--silent", "build:functions", "--", "--watch"], {
-    detached: true,
-    stdio: ["pipe", "inherit", "inherit"],
-  });
-  // esbuild watches until its input closes.
-  return asService(child, () => child.stdin.end());
+  const args = ["--import", "tsx", "scripts/buildFunctions.ts", "--watch"];
+  return asService(spawn(process.execPath, args, { detached: true, stdio: ["ignore", "inherit", "inherit"] }));
 }
 
 /** Runs `job` with the emulators up and this process pointed at them. */
