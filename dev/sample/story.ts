@@ -50,7 +50,7 @@ export const ship = step({ action: "track", status: "shipped" });
 export const sendOut = step({ action: "track", status: "out_for_delivery" });
 export const deliver = step({ action: "track", status: "delivered" });
 export const confirm = step({ action: "confirm" });
-export const close = step({ action: "track", status: "closed" });
+const close = step({ action: "track", status: "closed" });
 export const closeBySchedule = step({ action: "schedule" });
 
 export const resubmit = (daysAgo: number, quantities: number[]): Step => ({ action: "submit", daysAgo, quantities });
