@@ -4,6 +4,8 @@ export const palette = {
   page: "#F7F6F3",
   card: "#FFFFFF",
   inset: "#F0EEEB",
+  marked: "#FFFBEB",
+  markedEdge: "#FDE68A",
   edge: "#E7E5E4",
   buttonEdge: "#CFCAC4",
   inputEdge: "#8F8880",

@@ -33,10 +33,10 @@ export const requiredText = (length: Length, whenEmpty: string) =>
 
 export const textOrNull = (length: Length) => optionalText(length).transform((text) => text || null);
 
+export const missingNote = (need: NoteNeed) => `${refusals[need].message}\n${refusals[need].help}`;
+
 export const noteText = (need?: NoteNeed) =>
-  need
-    ? textOrNull(lengths.note).refine(isEnoughOfANote, `${refusals[need].message}\n${refusals[need].help}`)
-    : textOrNull(lengths.note);
+  need ? textOrNull(lengths.note).refine(isEnoughOfANote, missingNote(need)) : textOrNull(lengths.note);
 
 export const commentText = requiredText(lengths.comment, "Write a comment");
 

@@ -1,0 +1,5 @@
+import { RecordListScreen } from "../../components/lists/RecordListScreen";
+
+export default function Nfas() {
+  return <RecordListScreen kind="nfa" />;
+}

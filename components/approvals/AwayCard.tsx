@@ -1,0 +1,82 @@
+import { useState } from "react";
+import * as z from "zod";
+import { dayOf, formatDay } from "../../domain/days";
+import { waitingWith } from "../../domain/lookups/records";
+import type { Day, User } from "../../domain/model";
+import { awayThrough } from "../../domain/routing";
+import { day } from "../../domain/schemas/text";
+import { useCheckedForm } from "../../lib/forms/useCheckedForm";
+import { useViewer } from "../../lib/session/viewer";
+import { useNow } from "../../lib/useNow";
+import { ActionButton } from "../kit/ActionButton";
+import { CommandButton } from "../kit/CommandButton";
+import { CommandPanel } from "../kit/CommandPanel";
+import { DayEntry } from "../kit/DayEntry";
+import { Across, Card, Down } from "../kit/layout";
+import { Txt } from "../kit/Txt";
+import { RerouteOffer } from "./RerouteOffer";
+
+const WHAT_HAPPENS =
+  "New submissions go to the head of the parent department, if there is one who is present. Otherwise they wait.";
+
+const lastDay = z.object({ until: day("Choose the last day away") });
+
+function AwayPanel({ hod, today, onClose }: { hod: User; today: Day; onClose: () => void }) {
+  const form = useCheckedForm({ until: awayThrough(hod, today) }, lastDay);
+  return (
+    <CommandPanel
+      title="Set time away"
+      target={hod}
+      intent={() => form.whenValid((fields) => ({ name: "setAway", ...fields }))}
+      confirm="Save"
+      success="Time away saved"
+      onClose={onClose}
+    >
+      <Txt as="detail">{WHAT_HAPPENS}</Txt>
+      <DayEntry label="Last day away" earliest={today} {...form.bind("until")} />
+    </CommandPanel>
+  );
+}
+
+/** An HOD's time away, as they or an admin set it. */
+export function AwayCard({ hod }: { hod: User }) {
+  const own = useViewer().id === hod.id;
+  const today = dayOf(useNow());
+  const until = awayThrough(hod, today);
+  const [setting, setSetting] = useState(false);
+
+  return (
+    <Card gap="m">
+      <Down>
+        <Txt as="strong">{until ? `Away through ${formatDay(until)}` : "Time away"}</Txt>
+        <Txt as="detail">{until ? WHAT_HAPPENS : "Keep approvals moving during leave or travel."}</Txt>
+      </Down>
+      {until && (
+        <RerouteOffer
+          waiting={waitingWith(hod.id)}
+          where={`with ${own ? "you" : hod.displayName}`}
+          label={own ? "Hand over" : "Reroute"}
+        />
+      )}
+      <Across wrap>
+        <ActionButton
+          small
+          online
+          glyph="calendar"
+          label={until ? "Change last day" : "Set time away"}
+          onPress={() => setSetting(true)}
+        />
+        {until && (
+          <CommandButton
+            small
+            label="End time away"
+            target={hod}
+            intent={{ name: "setAway", until: null }}
+            success="Time away ended"
+          />
+        )}
+      </Across>
+      {setting && <AwayPanel hod={hod} today={today} onClose={() => setSetting(false)} />}
+    </Card>
+  );
+}

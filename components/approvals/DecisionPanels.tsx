@@ -1,0 +1,67 @@
+import type { Kind } from "../../domain/model";
+import { formatRupees } from "../../domain/money";
+import { kindNouns } from "../../domain/words/labels";
+import { NotePanel, type PanelProps } from "../record/NotePanel";
+
+const commonReasons: Record<"send_back" | "reject", Record<Kind, string[]>> = {
+  send_back: {
+    nfa: ["Explain the need further", "Check the budget reference", "Use another cost centre"],
+    pr: ["Find a cheaper option", "Reduce the quantity", "Add the item link"],
+  },
+  reject: {
+    nfa: ["No budget for this", "Not needed now", "Already raised"],
+    pr: ["Too expensive", "Already in stock", "Not covered by the NFA"],
+  },
+};
+
+function deciding(action: "approve" | "send_back" | "reject", { record, onClose, onDecided }: PanelProps) {
+  const name = record.kind === "nfa" ? "decideNfa" : "decideRequest";
+  const intent = (remarks: string | null) => ({ name, decision: action, remarks }) as const;
+  return { record, action, label: "Remarks", intent, onClose, onDone: onDecided };
+}
+
+export function ApprovePanel(props: PanelProps) {
+  const { record } = props;
+  return (
+    <NotePanel
+      {...deciding("approve", props)}
+      title={record.kind === "pr" ? `Approve ${formatRupees(record.estimatedTotalPaise)}?` : "Approve this NFA?"}
+      intro={
+        record.kind === "pr"
+          ? `${record.number} from ${record.requesterName} goes to the buying team.`
+          : `${record.requesterName} can then raise purchase requests on ${record.number}.`
+      }
+      confirm="Approve"
+      success={`${record.number} approved`}
+    />
+  );
+}
+
+export function SendBackPanel(props: PanelProps) {
+  const { record } = props;
+  return (
+    <NotePanel
+      {...deciding("send_back", props)}
+      title="Send back for corrections"
+      intro={`${record.requesterName} can edit ${record.number} and resubmit it.`}
+      reasons={commonReasons.send_back[record.kind]}
+      confirm="Send back"
+      success={`${record.number} sent back`}
+    />
+  );
+}
+
+export function RejectPanel(props: PanelProps) {
+  const { record } = props;
+  return (
+    <NotePanel
+      {...deciding("reject", props)}
+      title={`Reject this ${kindNouns[record.kind]}`}
+      intro={`This is final: ${record.number} cannot be resubmitted. To ask for changes, send it back instead.`}
+      reasons={commonReasons.reject[record.kind]}
+      look="final"
+      confirm="Reject"
+      success={`${record.number} rejected`}
+    />
+  );
+}

@@ -1,0 +1,34 @@
+import { router } from "expo-router";
+import { goBack, type RecordRef } from "../../lib/paths";
+import { useQueue } from "../../lib/reading/useQueue";
+import { space } from "../../lib/tokens";
+import { Glyph } from "../kit/Glyph";
+import { Across } from "../kit/layout";
+import { Tappable } from "../kit/Tappable";
+import { Txt } from "../kit/Txt";
+import { RecordScreen } from "../record/RecordScreen";
+
+/** A waiting record that gives way to the next one once it is decided. */
+export function QueueScreen({ kind, id }: RecordRef) {
+  const { place, next, markDecided } = useQueue(id);
+  const moveOn = () => (next ? router.setParams({ kind: next.kind, id: next.id }) : goBack());
+
+  const position = (
+    <Across gap="xs" style={{ paddingHorizontal: space.m }}>
+      <Txt as="detail">{place ?? (next && "Next")}</Txt>
+      {next && <Glyph name="chevrons-right" size={16} />}
+    </Across>
+  );
+  const skip = (
+    <Tappable aria-label={`${place ?? "Next"}. Skip to the next record`} onPress={moveOn}>
+      {position}
+    </Tappable>
+  );
+
+  function onDecided() {
+    markDecided();
+    moveOn();
+  }
+
+  return <RecordScreen key={id} kind={kind} id={id} trailing={next ? skip : position} onDecided={onDecided} />;
+}

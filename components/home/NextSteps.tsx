@@ -1,0 +1,90 @@
+import { router } from "expo-router";
+import type { ViewName } from "../../domain/lookups/records";
+import type { AnyRecord } from "../../domain/model";
+import { paths } from "../../lib/paths";
+import { useCount, useList } from "../../lib/reading/hooks";
+import { useView } from "../../lib/reading/useView";
+import { useViewer } from "../../lib/session/viewer";
+import { useUnsentForms } from "../../lib/storage/unsentForms";
+import type { Tone } from "../../lib/tokens";
+import { Caption, RowsCard } from "../kit/layout";
+import { MenuRow } from "../kit/MenuRow";
+import { viewFaces } from "../lists/viewFaces";
+
+const SHOWN = 3;
+
+interface Prompt {
+  tone: Tone;
+  ask: string;
+  path: (record: AnyRecord) => string;
+}
+
+/** A row for each of the view's first records, and one for the rest. */
+function usePrompts(view: ViewName, { tone, ask, path }: Prompt) {
+  const list = useList(useView(view), SHOWN);
+  const { glyph, title } = viewFaces[view];
+  const rows = (list.data ?? []).map((record) => (
+    <MenuRow
+      key={`${view} ${record.id}`}
+      {...{ glyph, tone }}
+      title={record.title}
+      detail={ask}
+      onPress={() => router.navigate(path(record))}
+    />
+  ));
+  const rest = (
+    <MenuRow
+      key={view}
+      glyph="more-horizontal"
+      tone={tone}
+      title={title}
+      detail="See all"
+      onPress={() => router.navigate(paths.view(view))}
+    />
+  );
+  return list.hasNextPage ? [...rows, rest] : rows;
+}
+
+/** What waits for the requester's own hand. */
+export function NextSteps() {
+  const unsent = useUnsentForms(useViewer().id);
+  const isNewcomer = useCount(useView("my-nfas")).data === 0 && unsent.length === 0;
+
+  const rows = [
+    ...usePrompts("sent-back", { tone: "returned", ask: "Sent back. Correct and resubmit it", path: paths.record }),
+    ...usePrompts("to-confirm", { tone: "moving", ask: "Delivered. Confirm that you have it", path: paths.record }),
+    ...unsent.map(({ path, title }) => (
+      <MenuRow
+        key={path}
+        glyph="edit-2"
+        title={title}
+        detail="Unsent, on this phone. Carry on"
+        onPress={() => router.navigate(path)}
+      />
+    )),
+    ...usePrompts("unused-nfas", {
+      tone: "good",
+      ask: "Approved. Create its purchase request",
+      path: ({ id }) => paths.newRequest(id),
+    }),
+  ];
+
+  if (rows.length === 0 && !isNewcomer) return null;
+  return (
+    <>
+      <Caption>Next for you</Caption>
+      <RowsCard>
+        {rows}
+        {isNewcomer && (
+          <MenuRow
+            glyph="plus"
+            tone="good"
+            title="Raise your first NFA"
+            detail="Every purchase starts with a Need for Approval"
+            onPress={() => router.navigate(paths.newNfa())}
+          />
+        )}
+      </RowsCard>
+    </>
+  );
+}

@@ -1,0 +1,71 @@
+import { router } from "expo-router";
+import { useState } from "react";
+import { formatMoment } from "../../domain/days";
+import type { RecordEvent } from "../../domain/events";
+import { updatesFor } from "../../domain/lookups/events";
+import { dotted } from "../../domain/text";
+import { eventSentence, statusMove } from "../../domain/words/events";
+import { paths } from "../../lib/paths";
+import { useList } from "../../lib/reading/hooks";
+import { useMarkUpdatesSeen } from "../../lib/reading/updates";
+import { useViewer } from "../../lib/session/viewer";
+import { space } from "../../lib/tokens";
+import { useNow } from "../../lib/useNow";
+import { Badge, statusTones } from "../kit/Badge";
+import { Blank } from "../kit/Blank";
+import { GlyphDisc } from "../kit/GlyphDisc";
+import { Across, Down } from "../kit/layout";
+import { Page } from "../kit/Page";
+import { PagedList } from "../kit/PagedList";
+import { Tappable } from "../kit/Tappable";
+import { Txt } from "../kit/Txt";
+import { actionGlyphs } from "../record/actionGlyphs";
+
+function UpdateRow({ event, unseen }: { event: RecordEvent; unseen: boolean }) {
+  const now = useNow();
+  const tone = event.toStatus && statusMove(event) ? statusTones[event.toStatus] : "quiet";
+  const open = () => router.navigate(paths.record({ kind: event.entityType, id: event.entityId }));
+  return (
+    <Tappable testID="update-row" onPress={open} style={{ paddingVertical: space.m }}>
+      <Across gap="m" align="flex-start">
+        <GlyphDisc glyph={actionGlyphs[event.action]} tone={tone} />
+        <Down fill>
+          <Txt as="strong" numberOfLines={2}>
+            {event.title}
+          </Txt>
+          <Txt as="detail" numberOfLines={3}>
+            {eventSentence(event)}
+            {event.remarks !== null && `: “${event.remarks}”`}
+          </Txt>
+          <Txt as="fine">{dotted(event.subject, formatMoment(event.at, now))}</Txt>
+        </Down>
+        {unseen && <Badge tone="good" label="New" />}
+      </Across>
+    </Tappable>
+  );
+}
+
+export function UpdatesScreen() {
+  const viewer = useViewer();
+  const list = useList([updatesFor(viewer.id)]);
+  // As it was on arrival, so that what is new stays marked while it is being read.
+  const [seenAt] = useState(viewer.updatesSeenAt ?? 0);
+  useMarkUpdatesSeen(list.data?.[0]?.at);
+
+  return (
+    <Page title="Updates">
+      <PagedList
+        list={list}
+        what="your updates"
+        row={(event) => <UpdateRow event={event} unseen={event.at > seenAt} />}
+        empty={
+          <Blank
+            glyph="bell"
+            message="Nothing here yet"
+            help="What others do on records that you raised, decide or buy appears here."
+          />
+        }
+      />
+    </Page>
+  );
+}

@@ -1,0 +1,58 @@
+import type { PropsWithChildren, ReactNode } from "react";
+import { KeyboardAvoidingView, Modal, Pressable, StyleSheet, View } from "react-native";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
+import { palette, sizes, space } from "../../lib/tokens";
+import { GlyphButton } from "./GlyphButton";
+import { Across, Down } from "./layout";
+import { OfflineBanner } from "./OfflineBanner";
+import { Scroller } from "./Scroller";
+import { Txt } from "./Txt";
+
+type Props = PropsWithChildren<{ title: string; onClose: () => void; footer?: ReactNode }>;
+
+/** A sheet over the foot of the screen, open for as long as it is mounted. */
+export function BottomPanel({ title, onClose, footer, children }: Props) {
+  const insets = useSafeAreaInsets();
+  return (
+    <Modal
+      transparent
+      statusBarTranslucent
+      navigationBarTranslucent
+      animationType="fade"
+      aria-label={title}
+      onRequestClose={onClose}
+    >
+      <KeyboardAvoidingView behavior="padding" style={[styles.veil, { paddingTop: insets.top + space.xl }]}>
+        <Pressable aria-hidden tabIndex={-1} onPress={onClose} style={StyleSheet.absoluteFill} />
+        <View style={[styles.panel, { paddingBottom: Math.max(insets.bottom, space.m) }]}>
+          <Across style={styles.heading}>
+            <Txt as="heading" role="heading" aria-level={2} fill>
+              {title}
+            </Txt>
+            <GlyphButton glyph="x" label="Close" onPress={onClose} />
+          </Across>
+          <OfflineBanner />
+          <Scroller style={styles.content}>{children}</Scroller>
+          <Down gap="s" style={styles.footer}>
+            {footer}
+          </Down>
+        </View>
+      </KeyboardAvoidingView>
+    </Modal>
+  );
+}
+
+const styles = StyleSheet.create({
+  veil: { flex: 1, justifyContent: "flex-end", alignItems: "center", backgroundColor: palette.veil },
+  panel: {
+    flexShrink: 1,
+    width: "100%",
+    maxWidth: sizes.column,
+    backgroundColor: palette.card,
+    borderTopLeftRadius: space.xl,
+    borderTopRightRadius: space.xl,
+  },
+  heading: { paddingLeft: space.l, paddingRight: space.xs, paddingTop: space.m, paddingBottom: space.xs },
+  content: { paddingBottom: space.l },
+  footer: { paddingHorizontal: space.l },
+});

@@ -1,0 +1,72 @@
+import { useEffect, useState, type ReactElement, type ReactNode } from "react";
+import { FlatList, StyleSheet, View } from "react-native";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
+import type { ListReading } from "../../lib/reading/hooks";
+import type { Listed } from "../../lib/reading/paging";
+import { corners, palette, space } from "../../lib/tokens";
+import { Down, Rule, surfaces } from "./layout";
+import { LoadMoreButton, NotLoaded, Staleness } from "./Loaded";
+import { PullToRefresh } from "./PullToRefresh";
+
+interface Props<T extends Listed> {
+  list: ListReading<T>;
+  /** What the list holds, as it fits after "Could not load". */
+  what: string;
+  row: (item: T) => ReactElement;
+  header?: ReactNode;
+  empty: ReactElement;
+}
+
+/** A list of any length, drawn as one card: only the rows near the screen are mounted, and more load at its end. */
+export function PagedList<T extends Listed>({ list, what, row, header, empty }: Props<T>) {
+  const { bottom } = useSafeAreaInsets();
+  const { data: rows, hasNextPage, fetchNextPage } = list;
+  const canLoadMore = hasNextPage && list.fetchStatus === "idle" && !list.isError;
+
+  // The end may be reached while a refresh is under way, and a searched page may add no rows.
+  const [endReachedAt, setEndReachedAt] = useState(0);
+  const wantsMore = canLoadMore && endReachedAt === rows?.length;
+  useEffect(() => {
+    if (wantsMore) void fetchNextPage();
+  }, [wantsMore, fetchNextPage]);
+
+  return (
+    <FlatList
+      data={rows}
+      keyExtractor={({ id }) => id}
+      renderItem={({ item, index }) => (
+        <View style={[styles.row, index === 0 && styles.first, item === rows?.at(-1) && styles.last]}>
+          {index > 0 && <Rule />}
+          {row(item)}
+        </View>
+      )}
+      ListHeaderComponent={
+        <Down gap="s" style={styles.header}>
+          {header}
+          <Staleness reading={list} />
+        </Down>
+      }
+      ListEmptyComponent={rows ? hasNextPage ? null : empty : <NotLoaded reading={list} what={what} />}
+      ListFooterComponent={<LoadMoreButton list={list} />}
+      onEndReached={() => setEndReachedAt(rows?.length ?? 0)}
+      onEndReachedThreshold={1}
+      windowSize={7}
+      keyboardShouldPersistTaps="handled"
+      refreshControl={<PullToRefresh />}
+      contentContainerStyle={[surfaces.column, { paddingBottom: bottom + space.xl }]}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  header: { paddingVertical: space.xs },
+  row: {
+    backgroundColor: palette.card,
+    borderColor: palette.edge,
+    borderLeftWidth: 1,
+    borderRightWidth: 1,
+    paddingHorizontal: space.l,
+  },
+  first: { borderTopWidth: 1, borderTopLeftRadius: corners.card, borderTopRightRadius: corners.card },
+  last: { borderBottomWidth: 1, borderBottomLeftRadius: corners.card, borderBottomRightRadius: corners.card },
+});

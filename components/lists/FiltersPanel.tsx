@@ -1,0 +1,71 @@
+import * as z from "zod";
+import { allOf } from "../../domain/lookups/administered";
+import type { ListFilters } from "../../domain/lookups/records";
+import { STATUSES, type Kind } from "../../domain/model";
+import { day, id } from "../../domain/schemas/text";
+import { statusLabels } from "../../domain/words/labels";
+import { useCheckedForm } from "../../lib/forms/useCheckedForm";
+import { useAll } from "../../lib/reading/hooks";
+import { ActionButton } from "../kit/ActionButton";
+import { BottomPanel } from "../kit/BottomPanel";
+import { ChipGroup, ChoiceChip } from "../kit/ChoiceChip";
+import { DayEntry } from "../kit/DayEntry";
+import { EntryFrame } from "../kit/EntryFrame";
+import { MasterEntry } from "../kit/MasterEntry";
+
+const ifSet = <T extends z.ZodType>(schema: T) => schema.nullable().transform((value) => value ?? undefined);
+
+const narrowing = z
+  .object({ departmentId: ifSet(id()), from: ifSet(day()), to: ifSet(day()) })
+  .refine(({ from, to }) => !from || !to || from <= to, { path: ["to"], error: "Choose a date on or after the first" });
+
+interface Props {
+  kind: Kind;
+  filters: ListFilters;
+  onApply: (filters: ListFilters) => void;
+  onClose: () => void;
+}
+
+export function FiltersPanel({ kind, filters, onApply, onClose }: Props) {
+  const { status, departmentId = null, from = null, to = null, mine } = filters;
+  const form = useCheckedForm({ status, departmentId, from, to }, narrowing);
+  const departments = useAll(allOf("departments"));
+  const chosen = form.bind("status");
+
+  const apply = () =>
+    form.whenValid((narrowed) => {
+      onApply({ ...narrowed, status: chosen.value, mine });
+      onClose();
+    });
+
+  return (
+    <BottomPanel
+      title="Filter the list"
+      onClose={onClose}
+      footer={<ActionButton look="primary" label="Apply filters" onPress={apply} />}
+    >
+      <EntryFrame label="Status">
+        <ChipGroup label="Status">
+          {[undefined, ...STATUSES[kind]].map((each) => (
+            <ChoiceChip
+              key={each ?? "any"}
+              label={each ? statusLabels[each] : "Any"}
+              chosen={each === chosen.value}
+              onPress={() => chosen.onChange(each)}
+            />
+          ))}
+        </ChipGroup>
+      </EntryFrame>
+      <MasterEntry
+        label="Department"
+        none="All departments"
+        reading={departments}
+        nameOf={({ name }) => name}
+        offers={() => true}
+        {...form.bind("departmentId")}
+      />
+      <DayEntry label="Created from" {...form.bind("from")} />
+      <DayEntry label="Created to" earliest={form.values.from} {...form.bind("to")} />
+    </BottomPanel>
+  );
+}

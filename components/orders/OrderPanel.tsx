@@ -1,0 +1,88 @@
+import { useState } from "react";
+import { dayOf } from "../../domain/days";
+import { lengths } from "../../domain/limits";
+import type { PurchaseRequest } from "../../domain/model";
+import { formatRupees, isOverEstimate } from "../../domain/money";
+import { tidyOrderId } from "../../domain/orderIds";
+import { OVER_ESTIMATE_HELP, refusals } from "../../domain/refusals";
+import { readPaise } from "../../domain/schemas/numbers";
+import { fieldLabels } from "../../domain/words/labels";
+import { tidyAmountText } from "../../lib/forms/amountText";
+import { orderForm, typeOrder } from "../../lib/forms/orderForm";
+import { useCheckedForm } from "../../lib/forms/useCheckedForm";
+import { useNow } from "../../lib/useNow";
+import { Callout } from "../kit/Callout";
+import { CommandPanel } from "../kit/CommandPanel";
+import { DayEntry } from "../kit/DayEntry";
+import { TextEntry } from "../kit/TextEntry";
+import { Txt } from "../kit/Txt";
+import type { PanelProps } from "../record/NotePanel";
+
+function OrderEntries({ record, label, onClose }: PanelProps & { record: PurchaseRequest }) {
+  const [correcting] = useState(record.order !== null);
+  const form = useCheckedForm(typeOrder(record, dayOf(useNow())), orderForm(record));
+  const { values, bind } = form;
+  const over = isOverEstimate(readPaise(values.actualAmountPaise) ?? 0, record.estimatedTotalPaise);
+
+  const details = (
+    <>
+      <TextEntry
+        label={fieldLabels.marketplaceOrderId}
+        autoCapitalize="characters"
+        autoCorrect={false}
+        {...bind("marketplaceOrderId", tidyOrderId)}
+      />
+      <DayEntry label={fieldLabels.orderDate} {...bind("orderDate")} />
+      <TextEntry
+        label={fieldLabels.sellerName}
+        limit={lengths.name.max}
+        autoCapitalize="words"
+        {...bind("sellerName")}
+      />
+      <DayEntry
+        label={fieldLabels.expectedDeliveryDate}
+        earliest={values.orderDate}
+        {...bind("expectedDeliveryDate")}
+      />
+      <TextEntry
+        label={`${fieldLabels.actualAmountPaise} (₹)`}
+        hint={`Including GST and delivery. The estimate is ${formatRupees(record.estimatedTotalPaise)}.`}
+        inputMode="decimal"
+        {...bind("actualAmountPaise", tidyAmountText)}
+      />
+      {over && <Callout glyph="flag" message={OVER_ESTIMATE_HELP} />}
+    </>
+  );
+
+  return (
+    <CommandPanel
+      title={label}
+      target={record}
+      intent={() => form.whenValid(({ note, ...order }) => ({ name: "recordOrder", order, note }))}
+      dirty={form.formik.dirty}
+      confirm="Save order"
+      success={correcting ? "Order corrected" : "Order recorded"}
+      onClose={onClose}
+    >
+      {record.status === "closed" ? <Txt as="detail">{refusals["order-closed"].message}.</Txt> : details}
+      <TextEntry
+        label={`${fieldLabels.invoiceRef} (optional)`}
+        limit={lengths.invoiceRef.max}
+        autoCorrect={false}
+        {...bind("invoiceRef")}
+      />
+      <TextEntry
+        label={over || correcting ? "Note" : "Note (optional)"}
+        placeholder={correcting ? "What is being corrected, and why?" : undefined}
+        multiline
+        limit={lengths.note.max}
+        {...bind("note")}
+      />
+    </CommandPanel>
+  );
+}
+
+/** Records an order, or corrects the one that is recorded. */
+export function OrderPanel({ record, ...props }: PanelProps) {
+  return record.kind === "pr" && <OrderEntries record={record} {...props} />;
+}

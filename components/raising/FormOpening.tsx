@@ -1,0 +1,60 @@
+import type { ReactNode } from "react";
+import { holds } from "../../domain/access";
+import type { Kind, RecordOf } from "../../domain/model";
+import { isRequesterOf } from "../../domain/workflow";
+import type { FormRules } from "../../lib/forms/formRules";
+import { loadFormStart, type FormSource, type FormStart } from "../../lib/forms/formStart";
+import { paths } from "../../lib/paths";
+import { useRecord } from "../../lib/reading/useRecord";
+import { useViewer } from "../../lib/session/viewer";
+import { useFromStorage } from "../../lib/storage/useFromStorage";
+import { NotLoaded } from "../kit/Loaded";
+import { Page } from "../kit/Page";
+import { RoleGate, UnavailableRecord } from "../shell/Unavailable";
+
+/** A form edits a record, copies one, or with neither starts blank. */
+export interface Origin {
+  editId?: string;
+  copyId?: string;
+}
+
+interface Props<K extends Kind, Values, Fields> {
+  rules: FormRules<K, Values, Fields>;
+  children: (start: FormStart<Values>) => ReactNode;
+}
+
+function Resumed<K extends Kind, V, F>({ rules, source, children }: Props<K, V, F> & { source: FormSource<V> }) {
+  const viewer = useViewer();
+  const start = useFromStorage(() => loadFormStart(rules, source, viewer.id));
+  return start && children(start);
+}
+
+/** Gathers what a form starts from, the stored record and any unsent typing, before the form is drawn. */
+export function FormOpening<K extends Kind, V, F>(
+  props: Props<K, V, F> & Origin & { title: string; blank: FormSource<V> },
+) {
+  const { rules, editId, copyId, title, blank } = props;
+  const viewer = useViewer();
+  const originalId = editId ?? copyId ?? null;
+  const original = useRecord(rules.kind, originalId);
+
+  if (originalId !== null && !(original.data && isRequesterOf(viewer, original.data))) {
+    return (
+      <Page title={title}>
+        {original.data === undefined ? <NotLoaded reading={original} what="this record" /> : <UnavailableRecord />}
+      </Page>
+    );
+  }
+
+  const sourceOf = (record: RecordOf<K>): FormSource<V> => ({
+    values: rules.valuesOf(record),
+    ...(editId ? { path: paths.edit(record), stored: record } : { path: paths.copy(record) }),
+  });
+  const source = original.data ? sourceOf(original.data) : blank;
+
+  return (
+    <RoleGate admits={(person) => holds(person, "requester")}>
+      <Resumed key={source.path} {...props} source={source} />
+    </RoleGate>
+  );
+}

@@ -1,0 +1,112 @@
+import type { FormikErrors, FormikTouched } from "formik";
+import { memo } from "react";
+import { StyleSheet } from "react-native";
+import { lengths } from "../../domain/limits";
+import { sortShareText } from "../../domain/links";
+import { formatRupees } from "../../domain/money";
+import { fieldLabels } from "../../domain/words/labels";
+import { tidyAmountText } from "../../lib/forms/amountText";
+import { typedLinePaise, type TypedLine } from "../../lib/forms/requestForm";
+import type { Summons } from "../../lib/forms/useCheckedForm";
+import type { LineActions } from "../../lib/forms/useLineEditing";
+import { space } from "../../lib/tokens";
+import { GlyphButton } from "../kit/GlyphButton";
+import { Across, Card, Down } from "../kit/layout";
+import { TextEntry } from "../kit/TextEntry";
+import { Txt } from "../kit/Txt";
+
+// Phones report a paste as one change. No keystroke adds as much as the start of a link.
+const PASTED_FROM = "https://".length;
+
+interface Props {
+  line: TypedLine;
+  index: number;
+  actions: LineActions;
+  hasRoom: boolean;
+  removable: boolean;
+  errors?: FormikErrors<TypedLine>;
+  touched?: FormikTouched<TypedLine>;
+  summons?: Summons;
+}
+
+type Typed = Exclude<keyof TypedLine, "id">;
+
+function tidied(line: TypedLine, field: Typed): TypedLine {
+  if (field === "quantity") return line;
+  if (field === "unitEstimatePaise") return { ...line, [field]: tidyAmountText(line[field]) };
+  return { ...line, ...sortShareText(line) };
+}
+
+export const LineCard = memo(function LineCard({ line, index, actions, hasRoom, removable, ...shown }: Props) {
+  const name = `Line ${index + 1}`;
+
+  const entry = (field: Typed) => ({
+    label: fieldLabels[field],
+    value: line[field],
+    error: shown.touched?.[field] ? shown.errors?.[field] : undefined,
+    summons: shown.summons?.field.endsWith(field) ? shown.summons.count : undefined,
+    onChange(text: string) {
+      const typed = { ...line, [field]: text };
+      actions.change(index, text.length - line[field].length > PASTED_FROM ? tidied(typed, field) : typed);
+    },
+    onBlur() {
+      if (line[field] === "") return;
+      actions.change(index, tidied(line, field));
+      actions.touch(index, field);
+    },
+  });
+
+  return (
+    <Card gap="m" role="group" aria-label={name}>
+      <Across style={styles.heading}>
+        <Txt as="strong">{name}</Txt>
+        <Txt as="amount" fill style={styles.total}>
+          {formatRupees(typedLinePaise(line))}
+        </Txt>
+        {hasRoom && (
+          <GlyphButton
+            glyph="copy"
+            size={17}
+            label={`Duplicate ${name.toLowerCase()}`}
+            onPress={() => actions.duplicate(index, line)}
+          />
+        )}
+        {removable && (
+          <GlyphButton
+            glyph="trash-2"
+            size={17}
+            label={`Remove ${name.toLowerCase()}`}
+            onPress={() => actions.remove(index, line)}
+          />
+        )}
+      </Across>
+      <TextEntry
+        placeholder="Type it, or paste what you shared"
+        limit={lengths.description.max}
+        {...entry("description")}
+      />
+      <TextEntry
+        placeholder="https://"
+        inputMode="url"
+        autoCapitalize="none"
+        autoCorrect={false}
+        {...entry("itemUrl")}
+      />
+      <Across gap="m" align="flex-start">
+        <Down style={styles.quantity}>
+          <TextEntry inputMode="numeric" selectTextOnFocus {...entry("quantity")} />
+        </Down>
+        <Down style={styles.estimate}>
+          <TextEntry inputMode="decimal" {...entry("unitEstimatePaise")} label="Unit estimate (₹)" />
+        </Down>
+      </Across>
+    </Card>
+  );
+});
+
+const styles = StyleSheet.create({
+  heading: { gap: 0, marginVertical: -space.s, marginRight: -space.m },
+  total: { textAlign: "right", marginHorizontal: space.s },
+  quantity: { flex: 2 },
+  estimate: { flex: 3 },
+});

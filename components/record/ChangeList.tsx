@@ -1,0 +1,50 @@
+import { useState } from "react";
+import { StyleSheet } from "react-native";
+import type { Change } from "../../domain/changes";
+import { describeChanges, type ChangeWords } from "../../domain/words/changes";
+import { ActionButton } from "../kit/ActionButton";
+import { Across, Down } from "../kit/layout";
+import { Txt } from "../kit/Txt";
+
+function ChangeLine({ label, from, to }: ChangeWords) {
+  return (
+    <Across
+      wrap
+      apart
+      accessible
+      role="listitem"
+      aria-label={`${label}: from ${from ?? "nothing"} to ${to ?? "nothing"}`}
+    >
+      <Txt as="detail">{label}</Txt>
+      <Txt as="label">
+        {from !== null && (
+          <Txt as="detail" style={styles.struck}>
+            {from}
+          </Txt>
+        )}
+        {from !== null && to !== null && " → "}
+        {to}
+      </Txt>
+    </Across>
+  );
+}
+
+/** Old and new values. With `most`, the rest wait behind a button. */
+export function ChangeList({ changes, most = Infinity }: { changes: Change[]; most?: number }) {
+  const [shown, setShown] = useState(most);
+  const all = describeChanges(changes);
+  return (
+    <>
+      <Down gap="xs" role="list">
+        {all.slice(0, shown).map((words, index) => (
+          <ChangeLine key={index} {...words} />
+        ))}
+      </Down>
+      {all.length > shown && (
+        <ActionButton small look="link" label={`Show all ${all.length} changes`} onPress={() => setShown(Infinity)} />
+      )}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({ struck: { textDecorationLine: "line-through" } });

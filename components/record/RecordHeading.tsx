@@ -1,0 +1,37 @@
+import type { AnyRecord } from "../../domain/model";
+import { formatRupees } from "../../domain/money";
+import { dotted } from "../../domain/text";
+import { StatusBadge } from "../kit/Badge";
+import { Across, Down } from "../kit/layout";
+import { Txt } from "../kit/Txt";
+
+const LONG_AMOUNT = 16;
+
+export function RecordHeading({ record }: { record: AnyRecord }) {
+  const status = <StatusBadge status={record.status} />;
+  if (record.kind === "nfa") {
+    return (
+      <Down gap="xs" testID="record-heading">
+        <Txt as="heading">{record.title}</Txt>
+        <Across align="flex-start">
+          <Txt as="detail" fill>
+            {dotted(record.requesterName, record.departmentName)}
+          </Txt>
+          {status}
+        </Across>
+      </Down>
+    );
+  }
+
+  const total = formatRupees(record.estimatedTotalPaise);
+  return (
+    <Down testID="record-heading">
+      <Across wrap apart>
+        <Txt as={total.length > LONG_AMOUNT ? "title" : "display"}>{total}</Txt>
+        {status}
+      </Across>
+      <Txt as="lead">{record.title}</Txt>
+      <Txt as="detail">{dotted(record.requesterName, record.costCentreName, record.deliveryLocationName)}</Txt>
+    </Down>
+  );
+}

@@ -1,0 +1,90 @@
+import { useState, type ReactNode } from "react";
+import { heads } from "../../domain/access";
+import type { AnyRecord, User } from "../../domain/model";
+import type { RecordRef } from "../../lib/paths";
+import { useApprovalRoute } from "../../lib/reading/useApprovalRoute";
+import { useRecord } from "../../lib/reading/useRecord";
+import { useTimeline } from "../../lib/reading/useTimeline";
+import { useViewer } from "../../lib/session/viewer";
+import { useNow } from "../../lib/useNow";
+import { may } from "../../domain/workflow";
+import { NotLoaded, Staleness } from "../kit/Loaded";
+import { Page } from "../kit/Page";
+import { Scroller } from "../kit/Scroller";
+import { OrderCard } from "../orders/OrderCard";
+import { UnavailableRecord } from "../shell/Unavailable";
+import { NfaContents } from "./NfaContents";
+import { OfferButtons, type Opened } from "./OfferButtons";
+import { offersAt, type Place } from "./offers";
+import { RecordHeading } from "./RecordHeading";
+import { RecordNotices } from "./RecordNotices";
+import { RequestContents } from "./RequestContents";
+import { StandingCard } from "./StandingCard";
+import { Timeline } from "./Timeline";
+
+interface InQueue {
+  trailing?: ReactNode;
+  onDecided?: () => void;
+}
+
+/** A present HOD who looks at their own department's record need not ask the server who should have it. */
+const mayBeMisplaced = (record: AnyRecord, viewer: User) =>
+  record.status === "submitted" &&
+  !(record.hodId === viewer.id && heads(viewer, record.departmentId) && !viewer.awayUntil);
+
+function OpenRecord({ record, staleness, trailing, onDecided }: InQueue & { record: AnyRecord; staleness: ReactNode }) {
+  const viewer = useViewer();
+  const now = useNow();
+  const timeline = useTimeline(record);
+  const route = useApprovalRoute(mayBeMisplaced(record, viewer) ? record.departmentId : null, record.requesterId).data;
+  // Held here, not by its button, so that a sheet and its typing outlast the record moving on beneath it.
+  const [opened, setOpened] = useState<Opened | null>(null);
+
+  function buttonsAt(place: Place) {
+    const offers = offersAt(place, { record, viewer, now, route });
+    return (
+      offers.length > 0 && <OfferButtons offers={offers} record={record} main={place === "bar"} onOpen={setOpened} />
+    );
+  }
+
+  // An approver wants first what is asked for; everyone else, where it has got to.
+  const deciding = may(viewer, "approve", record, now);
+  const standing = (
+    <StandingCard record={record} route={route}>
+      {buttonsAt("standing")}
+    </StandingCard>
+  );
+
+  return (
+    <Page title={record.number} trailing={trailing} footer={buttonsAt("bar")}>
+      <Scroller refreshable>
+        {staleness}
+        <RecordHeading record={record} />
+        <RecordNotices record={record} events={timeline.data ?? []} deciding={deciding} />
+        {!deciding && standing}
+        {record.kind === "pr" && record.order && (
+          <OrderCard request={record} order={record.order}>
+            {buttonsAt("order")}
+          </OrderCard>
+        )}
+        {record.kind === "nfa" ? <NfaContents nfa={record} /> : <RequestContents request={record} />}
+        {deciding && standing}
+        <Timeline timeline={timeline} />
+        {buttonsAt("timeline")}
+      </Scroller>
+      {opened && (
+        <opened.Panel record={record} label={opened.label} onClose={() => setOpened(null)} onDecided={onDecided} />
+      )}
+    </Page>
+  );
+}
+
+export function RecordScreen({ kind, id, ...queue }: RecordRef & InQueue) {
+  const reading = useRecord(kind, id);
+  if (reading.data) return <OpenRecord record={reading.data} staleness={<Staleness reading={reading} />} {...queue} />;
+  return (
+    <Page title={kind === "nfa" ? "NFA" : "Purchase request"}>
+      {reading.data === null ? <UnavailableRecord /> : <NotLoaded reading={reading} what="this record" />}
+    </Page>
+  );
+}

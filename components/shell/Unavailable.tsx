@@ -1,0 +1,40 @@
+import { router } from "expo-router";
+import type { PropsWithChildren } from "react";
+import type { Person } from "../../domain/access";
+import { refusals } from "../../domain/refusals";
+import { useViewer } from "../../lib/session/viewer";
+import { ActionButton } from "../kit/ActionButton";
+import { Blank } from "../kit/Blank";
+import { Page } from "../kit/Page";
+
+const wayHome = <ActionButton label="Go to Home" onPress={() => router.dismissTo("/")} />;
+
+export function UnknownPage() {
+  return (
+    <Page title="Not found">
+      <Blank glyph="compass" message="There is no such page" help="The link may be cut short or out of date.">
+        {wayHome}
+      </Blank>
+    </Page>
+  );
+}
+
+export function UnavailableRecord() {
+  return (
+    <Blank glyph="eye-off" {...refusals["not-found"]}>
+      {wayHome}
+    </Blank>
+  );
+}
+
+/** Shows its children to those whom it `admits`. It only spares the others a broken screen: the server keeps the data. */
+export function RoleGate({ admits, children }: PropsWithChildren<{ admits: (viewer: Person) => boolean }>) {
+  if (admits(useViewer())) return children;
+  return (
+    <Page title="Not available">
+      <Blank glyph="lock" message="Your role does not include this" help="Ask your administrator if you need it.">
+        {wayHome}
+      </Blank>
+    </Page>
+  );
+}

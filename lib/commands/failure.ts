@@ -1,0 +1,31 @@
+import * as z from "zod";
+import { refusals, type Reason, type Words } from "../../domain/refusals";
+
+export interface Failure extends Words {
+  /** "unconfirmed": no answer came, so the change may or may not have been stored. */
+  reason: Reason | "unconfirmed";
+}
+
+const refused = z.object({
+  details: z.object({ reason: z.string(), help: z.string().nullish() }),
+});
+
+const UNCONFIRMED: Failure = {
+  reason: "unconfirmed",
+  message: "Could not confirm that this was saved",
+  help: "Try again. It cannot be recorded twice.",
+};
+
+const FROM_A_NEWER_SERVER: Words = {
+  message: "This was refused",
+  help: "Update Mohar, or contact your administrator.",
+};
+
+/** A callable's error in the app's own words. */
+export function failureOf(error: unknown): Failure {
+  const details = refused.safeParse(error).data?.details;
+  if (!details) return UNCONFIRMED;
+  const reason = details.reason as Reason;
+  const words: Words = refusals[reason] ?? FROM_A_NEWER_SERVER;
+  return { reason, message: words.message, help: details.help ?? words.help };
+}

@@ -1,0 +1,18 @@
+import type * as z from "zod";
+import type { Kind, RecordOf } from "../../domain/model";
+import type { Intent } from "../commands/useCommand";
+
+export type FormStep = "create" | "edit" | "submit";
+
+/** All that differs between the NFA form and the request form, short of their inputs. */
+export interface FormRules<K extends Kind, Values, Fields> {
+  kind: K;
+  /** The values as typed, which is how the phone stores them. */
+  typed: z.ZodType<Values>;
+  draft: z.ZodType<Fields>;
+  complete: z.ZodType<Fields>;
+  valuesOf: (record: RecordOf<K>) => Values;
+  intent: (step: FormStep, fields: Fields) => Intent;
+  /** The choice to offer again next time, and the name to keep it under. */
+  remembered: (values: Values) => { name: string; field: keyof Values; id: string | null };
+}

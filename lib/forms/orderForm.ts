@@ -1,0 +1,33 @@
+import * as z from "zod";
+import type { Day, PurchaseRequest } from "../../domain/model";
+import { isOverEstimate } from "../../domain/money";
+import { readPaise } from "../../domain/schemas/numbers";
+import { orderDetails } from "../../domain/schemas/records";
+import { missingNote, noteText } from "../../domain/schemas/text";
+import { isEnoughOfANote } from "../../domain/workflow";
+import { amountText } from "./amountText";
+
+export const typeOrder = ({ order }: PurchaseRequest, today: Day) => ({
+  marketplaceOrderId: order?.marketplaceOrderId ?? "",
+  orderDate: (order?.orderDate ?? today) as Day | null,
+  sellerName: order?.sellerName ?? "",
+  expectedDeliveryDate: order?.expectedDeliveryDate ?? null,
+  invoiceRef: order?.invoiceRef ?? "",
+  actualAmountPaise: amountText(order?.actualAmountPaise ?? null),
+  note: "",
+});
+
+type TypedOrder = ReturnType<typeof typeOrder>;
+
+export function orderForm(request: PurchaseRequest) {
+  const needsNote = (paise: number) => request.order !== null || isOverEstimate(paise, request.estimatedTotalPaise);
+  return z.preprocess(
+    (typed: TypedOrder) => ({ ...typed, actualAmountPaise: readPaise(typed.actualAmountPaise) }),
+    orderDetails
+      .safeExtend({ note: noteText() })
+      .refine(({ actualAmountPaise, note }) => !needsNote(actualAmountPaise) || isEnoughOfANote(note), {
+        path: ["note"],
+        error: missingNote("note-required"),
+      }),
+  );
+}

@@ -1,0 +1,74 @@
+import { getIn, setIn, useFormik, type FormikErrors, type FormikTouched } from "formik";
+import { useState } from "react";
+import type * as z from "zod";
+
+/** What an input needs from its form. */
+export interface Binding<Value> {
+  value: Value;
+  onChange: (value: Value) => void;
+  onBlur?: () => void;
+  /** A message, and perhaps a second line of help. */
+  error?: string;
+  /** Changes each time that a refused submit finds this input to be the first with an error. */
+  summons?: number;
+}
+
+export interface Summons {
+  field: string;
+  count: number;
+}
+
+const fieldOf = (issue: z.core.$ZodIssue) => issue.path.join(".");
+
+function errorsOf<Values>(schema: z.ZodType, values: Values): FormikErrors<Values> {
+  const issues = schema.safeParse(values).error?.issues ?? [];
+  // From the right, so that each field ends up with its first issue.
+  return issues.reduceRight((errors, issue) => setIn(errors, fieldOf(issue), issue.message) as object, {});
+}
+
+/** Formik with a zod schema. An error shows once its field has been left with something in it, or on submit. */
+export function useCheckedForm<Values extends object, Output>(initialValues: Values, schema: z.ZodType<Output>) {
+  const formik = useFormik({
+    initialValues,
+    validate: (values) => errorsOf(schema, values),
+    onSubmit: () => undefined,
+  });
+  const [summons, setSummons] = useState<Summons>();
+  const { values, errors, touched } = formik;
+
+  /** `tidy` rewrites the value when the input is left, never while it is typed. */
+  function bind<Name extends keyof Values & string>(
+    field: Name,
+    tidy?: (value: Values[Name]) => Values[Name],
+  ): Binding<Values[Name]> {
+    return {
+      value: values[field],
+      onChange: (value) => void formik.setFieldValue(field, value),
+      onBlur: () => {
+        if (values[field] !== "") void formik.setFieldTouched(field);
+        if (tidy) void formik.setFieldValue(field, tidy(values[field]));
+      },
+      error: touched[field] ? (getIn(errors, field) as string | undefined) : undefined,
+      summons: summons?.field === field ? summons.count : undefined,
+    };
+  }
+
+  /** The values as the schema cleans them; or null, with the errors shown and the first one brought into view. */
+  function checkAgainst<Checked>(rules: z.ZodType<Checked>): Checked | null {
+    const { data, error } = rules.safeParse(values);
+    if (!error) return data;
+    const fields = error.issues.map(fieldOf);
+    void formik.setTouched(fields.reduce((all, field) => setIn(all, field, true) as FormikTouched<Values>, touched));
+    setSummons({ field: fields[0] ?? "", count: (summons?.count ?? 0) + 1 });
+    return null;
+  }
+
+  function whenValid<const Result>(next: (checked: Output) => Result): Result | null {
+    const checked = checkAgainst(schema);
+    return checked === null ? null : next(checked);
+  }
+
+  return { formik, values, summons, bind, checkAgainst, whenValid };
+}
+
+export type CheckedForm<Values extends object> = ReturnType<typeof useCheckedForm<Values, unknown>>;

@@ -1,0 +1,90 @@
+import { randomUUID } from "expo-crypto";
+import { router, useNavigation } from "expo-router";
+import equal from "fast-deep-equal";
+import { useRef, useState } from "react";
+import type { Kind } from "../../domain/model";
+import { announce } from "../announce";
+import { useCommand } from "../commands/useCommand";
+import { paths } from "../paths";
+import { useRecord } from "../reading/useRecord";
+import { useViewer } from "../session/viewer";
+import { lastChoicesOf } from "../storage/lastChoices";
+import { dropUnsentForm, keepUnsentForm } from "../storage/unsentForms";
+import type { FormRules, FormStep } from "./formRules";
+import type { FormStart } from "./formStart";
+import { useAutosave } from "./useAutosave";
+import { useCheckedForm } from "./useCheckedForm";
+
+/** A form for an NFA or a request: kept on the phone while it is typed, and sent as a draft or for approval. */
+export function useRecordForm<K extends Kind, Values extends object, Fields>(
+  rules: FormRules<K, Values, Fields>,
+  start: FormStart<Values>,
+  titleOf: (values: Values) => string,
+) {
+  const { id, path } = start;
+  const viewer = useViewer();
+  const navigation = useNavigation();
+  const form = useCheckedForm(start.values, rules.complete);
+  const [pristine, setPristine] = useState(start.pristine);
+  const [finished, setFinished] = useState(false);
+
+  // A new form can turn out to have a record: one that an unanswered attempt did store.
+  const [exists, setExists] = useState(start.version > 0);
+  const stored = useRecord(rules.kind, exists ? id : null).data;
+  const command = useCommand({ id, version: stored?.version ?? start.version }, start.version);
+  if (command.failure?.reason === "changed" && !exists) setExists(true);
+
+  const attempt = useRef({ values: start.values, opId: start.opId });
+  function opIdFor(values: Values) {
+    const meaning = (typed: Values) => rules.draft.safeParse(typed).data;
+    if (!equal(meaning(values), meaning(attempt.current.values))) attempt.current = { values, opId: randomUUID() };
+    return attempt.current.opId;
+  }
+
+  const forget = () => dropUnsentForm(viewer.id, path);
+  const autosave = useAutosave(form.values, (values) => {
+    if (finished || equal(values, pristine)) return forget();
+    const kept = { path, id, version: command.seenVersion, opId: opIdFor(values), savedAt: Date.now() };
+    return keepUnsentForm(viewer.id, { format: 1, ...kept, title: titleOf(values), values });
+  });
+
+  async function send(step: FormStep) {
+    const fields = form.checkAgainst(step === "submit" ? rules.complete : rules.draft);
+    if (!fields) return;
+    void autosave.flush();
+    if (!(await command.send({ ...rules.intent(step, fields), opId: `${opIdFor(form.values)}-${step}` }))) return;
+
+    setFinished(true);
+    autosave.cancel();
+    const choice = rules.remembered(form.values);
+    await Promise.allSettled([forget(), lastChoicesOf(viewer.id).put(choice.name, choice.id)]);
+    announce(step === "submit" ? "Submitted for approval" : "Draft saved");
+    // Returns to the record if the form was opened from it, and otherwise takes the form's place.
+    if (navigation.isFocused()) router.dismissTo(paths.record({ kind: rules.kind, id }));
+  }
+
+  /** Drops the typing, for the stored record if there is one. */
+  function discard() {
+    const values = stored ? rules.valuesOf(stored) : pristine;
+    setPristine(values);
+    form.formik.resetForm({ values });
+    command.acceptVersion();
+  }
+
+  const sending = finished ? "submit" : command.sending && (command.sending.startsWith("submit") ? "submit" : "draft");
+  return {
+    form,
+    stored,
+    sending,
+    failure: command.failure,
+    leftAt: start.leftAt,
+    onPhone: equal(form.values, pristine) ? null : autosave.state,
+    isBehind: !sending && (stored?.version ?? 0) > command.seenVersion,
+    submit: () => void send("submit"),
+    saveDraft: () => void send(exists ? "edit" : "create"),
+    keepTyping: command.acceptVersion,
+    discard,
+  };
+}
+
+export type RecordForm = Omit<ReturnType<typeof useRecordForm<Kind, object, unknown>>, "form">;

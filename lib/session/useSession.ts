@@ -1,0 +1,69 @@
+import { onAuthStateChanged, signOut, type User as Account } from "firebase/auth";
+import { useEffect, useState } from "react";
+import type { User } from "../../domain/model";
+import { useServices } from "../backend/services";
+import { forgetSharedFiles } from "../device/sharing";
+import { forgetCopies } from "../storage/copies";
+import { unsentFormsOf } from "../storage/unsentForms";
+import { lastViewer } from "./lastViewer";
+import { watchAccess } from "./watchAccess";
+
+export type Session =
+  { stage: "starting" } | { stage: "signed-out" | "checking" | "denied" } | { stage: "signed-in"; viewer: User };
+
+const LISTEN_AGAIN_MS = 5000;
+
+export function useSession(): Session {
+  const { auth, db } = useServices();
+  // Each is undefined until its first answer.
+  const [account, setAccount] = useState<Account | null>();
+  const [viewer, setViewer] = useState<User | null>();
+  const [denied, setDenied] = useState(false);
+  const [deactivatedId, setDeactivatedId] = useState<string | null>(null);
+  const [failures, setFailures] = useState(0);
+
+  useEffect(() => {
+    void lastViewer.get().then((last) => setViewer((known) => (known === undefined ? last : known)));
+    return onAuthStateChanged(auth, (next) => {
+      setAccount(next);
+      if (next) setDenied(false);
+      else setViewer(null);
+    });
+  }, [auth]);
+
+  useEffect(() => {
+    if (!account) return;
+    let timer: ReturnType<typeof setTimeout> | undefined;
+    const stop = watchAccess(db, account, {
+      onViewer: (user) => {
+        setViewer(user);
+        setDeactivatedId(null);
+        void lastViewer.put(user);
+      },
+      onDenied: (user) => {
+        setDenied(true);
+        setDeactivatedId(user && !user.active ? user.id : null);
+        void signOut(auth);
+      },
+      onFailure: () => (timer = setTimeout(() => setFailures(failures + 1), LISTEN_AGAIN_MS)),
+    });
+    return () => {
+      clearTimeout(timer);
+      stop();
+    };
+  }, [auth, db, account, failures]);
+
+  // An effect, so that it runs after the signed-in screens have gone and can save nothing more.
+  useEffect(() => {
+    if (account !== null) return;
+    void lastViewer.forget();
+    void forgetCopies();
+    if (deactivatedId) void unsentFormsOf(deactivatedId).clear();
+    forgetSharedFiles();
+  }, [account, deactivatedId]);
+
+  if (viewer === undefined) return { stage: "starting" };
+  if (viewer && (account === undefined || account?.uid === viewer.id)) return { stage: "signed-in", viewer };
+  if (account) return { stage: "checking" };
+  return { stage: denied ? "denied" : "signed-out" };
+}

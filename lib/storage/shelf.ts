@@ -1,0 +1,26 @@
+import AsyncStorage from "@react-native-async-storage/async-storage";
+import type * as z from "zod";
+
+/** Values of one shape under one prefix of the phone's storage. What cannot be read as that shape counts as absent. */
+export function shelf<T>(prefix: string, schema: z.ZodType<T>) {
+  const keys = async () => (await AsyncStorage.getAllKeys()).filter((key) => key.startsWith(prefix));
+
+  async function get(name: string): Promise<T | null> {
+    try {
+      return schema.parse(JSON.parse((await AsyncStorage.getItem(prefix + name)) ?? ""));
+    } catch {
+      return null;
+    }
+  }
+
+  return {
+    get,
+    async all(): Promise<T[]> {
+      const values: (T | null)[] = await Promise.all((await keys()).map((key) => get(key.slice(prefix.length))));
+      return values.filter((value) => value !== null);
+    },
+    put: (name: string, value: T) => AsyncStorage.setItem(prefix + name, JSON.stringify(value)),
+    remove: (name: string) => AsyncStorage.removeItem(prefix + name),
+    clear: async () => void (await Promise.all((await keys()).map((key) => AsyncStorage.removeItem(key)))),
+  };
+}
