@@ -4,7 +4,7 @@ import { CommandError } from "./command";
 
 const READY = "All emulators ready";
 const FUNCTIONS_LOADED = "Loaded functions definitions from source";
-const NOTABLE = /^>|functions(\[.*\])?:|firestore|follow this link|error|fail/i;
+const NOTABLE = /^>|functions(\[.*\])?:|firestore:|has exited|follow this link|error|fail/i;
 const ROUTINE = /Beginning execution|Finished "|verification passed|initialized|Stopping|SIGINT|override|Using node@/;
 
 /**
