@@ -20,6 +20,8 @@ export const costCentresOf = (departmentId: string) => byName("costCentres", is(
 
 export const activeUsersWith = (role: Role) => byName("users", ["roles", "array-contains", role], is("active", true));
 
+export const usersWithEmail = (email: string) => byName("users", is("email", email));
+
 export const usersMatching = ({ terms: [term, ...alsoTerms] }: Search): Lookup<User> => ({
   ...byName("users", ["searchTerms", "array-contains", term]),
   alsoTerms,

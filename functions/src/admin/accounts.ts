@@ -33,7 +33,10 @@ export async function syncAccount(uid: string, context: Context): Promise<void> 
   if (!user) return;
 
   const { email, displayName, active, roles, departmentId } = user;
-  await auth.updateUser(uid, { email, displayName, disabled: !active });
+  const profile = { email, displayName, disabled: !active };
+  // Its owner can delete an account, and so can anyone with the Firebase console.
+  const [account] = (await auth.getUsers([{ uid }])).users;
+  await (account ? auth.updateUser(uid, profile) : auth.createUser({ ...profile, uid, password: randomPassword() }));
   await auth.setCustomUserClaims(uid, { roles: active ? roles : [], departmentId });
   // Only on deactivation: revoking at a change of role would sign the person out.
   if (!active) await auth.revokeRefreshTokens(uid);

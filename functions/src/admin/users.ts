@@ -2,7 +2,7 @@ import { randomUUID } from "node:crypto";
 import { holds } from "../../../domain/access";
 import { fieldChanges } from "../../../domain/changes";
 import { dayOf } from "../../../domain/days";
-import { activeUsersWith } from "../../../domain/lookups/administered";
+import { activeUsersWith, usersWithEmail } from "../../../domain/lookups/administered";
 import { ROLES, type Role, type User } from "../../../domain/model";
 import { Refusal } from "../../../domain/refusals";
 import { userFields } from "../../../domain/schemas/admin";
@@ -48,6 +48,10 @@ export async function changeUser(
   return saveAdministered("users", { ...event, id, values, subject: fields.displayName, changes }, work);
 }
 
+/** Auth settles a race for an address, but an account's address can differ from the one that an admin gave. */
+const userWith = async (email: string, { store }: Work<Doer>) =>
+  (await store.find(usersWithEmail(email), 1, "optimistic"))[0];
+
 const isActiveAdmin = (user: UserFields) => user.active && holds(user, "admin");
 
 async function checkEdit(before: User, fields: UserFields, { store, auth }: Work) {
@@ -63,8 +67,13 @@ export const setUpUser = command("setUpUser", {
   reads: "locked",
   change: async ({ id, version, fields }, work) => {
     checkAdmin(work.actor);
-    const [before] = await Promise.all([work.store.user(id), work.store.referred("departments", fields.departmentId)]);
+    const [before, namesake] = await Promise.all([
+      work.store.user(id),
+      userWith(fields.email, work),
+      work.store.referred("departments", fields.departmentId),
+    ]);
     checkVersion(before, version);
+    if (namesake && namesake.id !== id) throw new Refusal("email-taken");
     if (before) await checkEdit(before, fields, work);
     return changeUser({ ...fields, id: before?.id ?? (await openAccount(id, fields.email, work)) }, work);
   },
@@ -92,7 +101,7 @@ export const setAway = command("setAway", {
 export async function makeAdmin(context: Context, person: { email: unknown; displayName: unknown }) {
   const fields = checkInput(userFields, { ...person, roles: ["admin"], active: true });
   const { id } = await asSystem(context, "locked", async (work) => {
-    const user = await work.store.get("users", (await accountWith(fields.email, work.auth))?.uid);
+    const user = await userWith(fields.email, work);
     return user
       ? changeUser({ ...user, roles: withRole(user.roles, "admin"), active: true }, work)
       : changeUser({ ...fields, id: await openAccount(randomUUID(), fields.email, work) }, work);

@@ -1,5 +1,5 @@
 import type * as z from "zod";
-import type { Approvable, Kind } from "../../../domain/model";
+import type { Approvable, Kind, RecordOf } from "../../../domain/model";
 import { totalPaise } from "../../../domain/money";
 import { Refusal } from "../../../domain/refusals";
 import { nfaComplete, requestComplete, type NfaFields, type RequestFields } from "../../../domain/schemas/records";
@@ -7,7 +7,6 @@ import { costCentreLabel } from "../../../domain/words/labels";
 import { mayRequestOn } from "../../../domain/workflow";
 import type { Store } from "../store/store";
 import type { Work } from "../work";
-import type { RecordOf } from "./recordCommand";
 
 /** All that differs between writing an NFA and writing a request. */
 export interface ContentRules<K extends Kind, Fields> {

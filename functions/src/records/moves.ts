@@ -92,7 +92,8 @@ export async function makeMoves<R extends AnyRecord>(stored: R, moves: Move<R>[]
     saved.updatedAt = work.now;
   }
   if (isNew) saved.number = await takeNumber(saved.kind, work);
-  if (isNew || taken.some(({ changes }) => changes.length > 0)) saved.searchTerms = recordTerms(saved);
+  const hasNewWords = taken.some(({ move, changes }) => changes.length > 0 || move.action === "record_order");
+  if (isNew || hasNewWords) saved.searchTerms = recordTerms(saved);
 
   await work.store.put(collectionOf[saved.kind], saved);
   if (stored.kind === "pr" && saved.kind === "pr") await updateNfaOf(stored, saved, work.store);

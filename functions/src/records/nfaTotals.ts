@@ -17,5 +17,5 @@ export async function updateNfaOf(before: PurchaseRequest, after: PurchaseReques
     ...(before.version === 0 && { requestCount: FieldValue.increment(1) }),
     ...(after.hodId !== before.hodId && { approverIds: FieldValue.arrayUnion(after.hodId) }),
   };
-  if (Object.keys(transforms).length > 0) store.merge("nfas", after.nfaId, transforms);
+  if (Object.keys(transforms).length > 0) await store.merge("nfas", after.nfaId, transforms, { asRead: morePaise > 0 });
 }

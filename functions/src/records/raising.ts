@@ -1,12 +1,12 @@
 import { contentChanges } from "../../../domain/changes";
-import type { AnyRecord, Approvable, Kind } from "../../../domain/model";
+import type { AnyRecord, Approvable, Kind, RecordOf } from "../../../domain/model";
 import { Refusal } from "../../../domain/refusals";
 import { checkInput } from "../checks";
 import type { Store } from "../store/store";
 import type { Work } from "../work";
 import type { ContentRules } from "./contents";
 import type { Move } from "./moves";
-import type { RecordChange, RecordOf } from "./recordCommand";
+import type { RecordChange } from "./recordCommand";
 import { routed } from "./routing";
 
 const blankDraft = (id: string, { actor, now }: Work): Approvable => ({

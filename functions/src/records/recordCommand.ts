@@ -1,5 +1,5 @@
 import { mayRead } from "../../../domain/access";
-import type { AnyRecord, Kind } from "../../../domain/model";
+import type { Kind, RecordOf } from "../../../domain/model";
 import { Refusal } from "../../../domain/refusals";
 import type { Command, CommandName } from "../../../domain/schemas/commands";
 import { collectionOf } from "../../../domain/stored";
@@ -9,8 +9,6 @@ import type { Store } from "../store/store";
 import type { Work } from "../work";
 import { makeMoves, type Move } from "./moves";
 import { counterId } from "./numbers";
-
-export type RecordOf<K extends Kind> = Extract<AnyRecord, { kind: K }>;
 
 export interface RecordChange<Input, K extends Kind> {
   kind: K | ((input: Input) => K);

@@ -24,8 +24,9 @@ export class Store extends Reader {
     super(db, reads === "locked" ? transaction : db);
   }
 
-  async find<T>(lookup: Lookup<T>, limit: number): Promise<T[]> {
-    const { docs } = await this.transaction.get(toQuery(this.db, lookup).limit(limit));
+  async find<T>(lookup: Lookup<T>, limit: number, reads: Reads = "locked"): Promise<T[]> {
+    const query = toQuery(this.db, lookup).limit(limit);
+    const { docs } = await (reads === "locked" ? this.transaction.get(query) : query.get());
     return docs.map((snapshot) => fromStored<T>(snapshot.data()));
   }
 
@@ -48,9 +49,12 @@ export class Store extends Reader {
     );
   }
 
-  /** For increments and unions, which are right whatever else has been written meanwhile. */
-  merge(collection: Collection, id: string, transforms: object) {
-    this.writes.push(() => this.transaction.update(this.db.doc(`${collection}/${id}`), transforms));
+  /** For increments and unions, which need no read. With `asRead`, the commit fails as it does for `put`. */
+  async merge(collection: Collection, id: string, transforms: object, { asRead }: { asRead: boolean }) {
+    const path = `${collection}/${id}`;
+    const seen = asRead ? await this.seen.load(path) : null;
+    const precondition = seen ? { lastUpdateTime: seen.updateTime } : { exists: true };
+    this.writes.push(() => this.transaction.update(this.db.doc(path), transforms, precondition));
   }
 
   remove(collection: Collection, id: string) {
@@ -74,6 +78,15 @@ const lostARace = (error: unknown) => error instanceof Error && "code" in error 
 
 const WITH_JITTER = { retries: 200, minTimeout: 15, maxTimeout: 500, randomize: true, maxRetryTime: 45_000 };
 
+let lastInLine: Promise<unknown> = Promise.resolve();
+
+/** Those who lost a race for a counter would only beat each other again, so on one instance they take turns. */
+function inTurn<T>(attempt: () => Promise<T>): Promise<T> {
+  const result = lastInLine.then(attempt, attempt);
+  lastInLine = result;
+  return result;
+}
+
 /** Runs `change` on fresh reads until its writes commit, all together. Losing a race is never the caller's conflict. */
 export async function transact<T>(db: Firestore, reads: Reads, change: (store: Store) => Promise<T>): Promise<T> {
   const attempt = () =>
@@ -84,7 +97,8 @@ export async function transact<T>(db: Firestore, reads: Reads, change: (store: S
       return result;
     });
   try {
-    return await pRetry(attempt, { ...WITH_JITTER, shouldRetry: lostARace });
+    const next = (count: number) => (count > 1 && reads === "optimistic" ? inTurn(attempt) : attempt());
+    return await pRetry(next, { ...WITH_JITTER, shouldRetry: lostARace });
   } catch (error) {
     throw lostARace(error) ? new Refusal("busy") : error;
   }
