@@ -1,0 +1,182 @@
+import assert from "node:assert/strict";
+import { before, test } from "node:test";
+import * as deployed from "../../functions/src/index";
+import { assertHas } from "../support/assertHas";
+import { callOverHttp, connect, newId, PASSWORD, tokenOf } from "../support/backend";
+import { makeCompany, type Company, type Member } from "../support/company";
+import { times } from "../support/races";
+
+const backend = connect();
+let company: Company;
+
+before(async () => {
+  company = await makeCompany(backend);
+});
+
+const on = ({ id, version }: { id: string; version: number }, input = {}) => ({ id, version, opId: newId(), ...input });
+const fresh = (fields: object) => on({ id: newId(), version: 0 }, { fields });
+const note = "Agreed by phone";
+
+async function requestFields() {
+  const { lines, ...fields } = company.requestFields((await company.nfaIn("approved")).id);
+  return { ...fields, lines: lines.slice(1) };
+}
+
+/** For each callable, a caller and an input that it accepts, with every field filled. */
+const validCalls: Record<string, (company: Company) => Promise<[Member, object]>> = {
+  createNfa: async (c) => [c.requester, fresh(c.nfaFields())],
+  editNfa: async (c) => [c.requester, on(await c.nfaIn("draft"), { fields: c.nfaFields({ title: "Mice" }) })],
+  submitNfa: async (c) => [c.requester, fresh(c.nfaFields())],
+  cancelNfa: async (c) => [c.requester, on(await c.nfaIn("draft"))],
+  decideNfa: async (c) => [c.hod, on(await c.nfaIn("submitted"), { decision: "approve", remarks: note })],
+  createRequest: async (c) => [c.requester, fresh(await requestFields())],
+  editRequest: async (c) => {
+    const fields = await requestFields();
+    return [c.requester, on(await c.requestIn("draft", { fields: { nfaId: fields.nfaId } }), { fields })];
+  },
+  submitRequest: async (c) => [c.requester, fresh(await requestFields())],
+  cancelRequest: async (c) => [c.requester, on(await c.requestIn("draft"))],
+  decideRequest: async (c) => [c.hod, on(await c.requestIn("submitted"), { decision: "approve", remarks: note })],
+  rerouteApproval: async (c) => {
+    await c.setAway(c.hod, "2099-01-01");
+    const nfa = await c.nfaIn("submitted");
+    await c.setAway(c.hod, null);
+    return [c.hod, on(nfa, { entityType: "nfa" })];
+  },
+  addComment: async (c) => [c.hod, on(await c.nfaIn("submitted"), { entityType: "nfa", text: note })],
+  previewApprover: async (c) => [c.admin, { departmentId: c.department.id, requesterId: c.requester.id }],
+  assignBuyer: async (c) => [c.buyer, on(await c.requestIn("hod_approved"), { note })],
+  recordOrder: async (c) => [
+    c.buyer,
+    on(await c.requestIn("with_buyer"), { order: c.orderFields({ invoiceRef: "7" }), note }),
+  ],
+  updateStatus: async (c) => [c.buyer, on(await c.requestIn("placed"), { status: "shipped", note })],
+  confirmDelivery: async (c) => [c.requester, on(await c.requestIn("delivered"), { note })],
+  setUpUser: async ({ admin, tag, department }) => [
+    admin,
+    fresh({
+      email: `${tag}@example.com`,
+      displayName: tag,
+      roles: ["buyer"],
+      departmentId: department.id,
+      active: true,
+    }),
+  ],
+  setAway: async (c) => [c.admin, on(await backend.read("users", c.parentHod.id), { until: "2099-01-01" })],
+  saveDepartment: async ({ admin, tag, hod, department }) => [
+    admin,
+    fresh({ name: tag, hodUserId: hod.id, parentDepartmentId: department.id, active: true }),
+  ],
+  saveCostCentre: async (c) => [
+    c.admin,
+    fresh({ code: c.tag, name: "Lab", departmentId: c.department.id, active: true }),
+  ],
+  saveLocation: async (c) => [c.admin, fresh({ label: c.tag, addressText: "Gate 2", active: true })],
+  getReport: async (c) => [c.finance, { from: "2027-01-01", to: "2027-01-31", departmentId: c.department.id }],
+  getRegister: async (c) => [c.finance, { from: "2027-01-01", to: "2027-01-31", departmentId: c.department.id }],
+};
+
+/** No callable that takes one of these can do without it. */
+const REQUIRED =
+  /^(id|version|opId|fields|title|nfaId|decision|entityType|text|order|marketplaceOrderId|\w+Date|sellerName|actualAmountPaise|status|email|displayName|roles|active|name|code|label|addressText|from|to)$/;
+
+function badValuesFor(field: string, value: unknown): unknown[] {
+  if (Array.isArray(value)) return ["list", [null], times(1000, () => value[0])];
+  if (typeof value === "object") return ["object"];
+  if (typeof value === "number") return ["1", -1, 1.5, 1e30];
+  if (typeof value === "boolean") return ["true"];
+  return [7, "x".repeat(20_000), ...(/id$/i.test(field) ? ["users/someone", "__name__"] : [])];
+}
+
+/** Copies of the input, each with one thing wrong at one path. */
+function* spoiled(input: object): Generator<[path: string, input: object]> {
+  for (const [field, value] of Object.entries(input)) {
+    const holding = (bad: unknown) => Object.assign(structuredClone(input), { [field]: bad });
+    if (REQUIRED.test(field)) yield [field, holding(undefined)];
+    for (const bad of badValuesFor(field, value)) yield [field, holding(bad)];
+    if (typeof value === "object") for (const [path, bad] of spoiled(value)) yield [`${field}.${path}`, holding(bad)];
+  }
+}
+
+const SERVERS_OWN = `number status hodId buyerId requesterId approverIds estimatedTotalPaise requestedPaise createdAt at
+  actorId deliveredAt deliveredConfirmedBy headedDepartmentIds awayUntil sortKey lastSeq`.split(/\s+/);
+
+function withForgedFields(value: unknown): unknown {
+  if (Array.isArray(value)) return value.map(withForgedFields);
+  if (typeof value !== "object") return value;
+  const own = Object.entries(value).map(([field, inner]) => [field, withForgedFields(inner)]);
+  return Object.fromEntries([...SERVERS_OWN.map((field) => [field, "forged"]), ...own]);
+}
+
+async function storedUnder(id: string) {
+  const collections = ["nfas", "purchaseRequests", "users", "departments", "costCentres", "deliveryLocations"];
+  const snapshots = await backend.db.getAll(...collections.map((each) => backend.db.doc(`${each}/${id}`)));
+  return [snapshots.find(({ exists }) => exists).data(), await backend.timeline({ id })];
+}
+
+test("every deployed callable is tried here", () => {
+  const callableNames = Object.entries(deployed)
+    .filter(([, cloudFunction]) => cloudFunction.__endpoint?.callableTrigger)
+    .map(([name]) => name);
+  assert.deepEqual(callableNames.sort(), Object.keys(validCalls).sort());
+});
+
+for (const [name, validCall] of Object.entries(validCalls)) {
+  test(`${name} needs a sign-in, names the field of any bad input, and ignores the server's fields`, async () => {
+    const [caller, input] = await validCall(company);
+    const token = await tokenOf(caller);
+    const invalid = { status: "INVALID_ARGUMENT", reason: "invalid" };
+
+    await assert.rejects(callOverHttp(name, null, input), { status: "UNAUTHENTICATED" });
+    for (const bad of [null, "text", []]) await assert.rejects(callOverHttp(name, token, bad), invalid);
+    for (const [path, bad] of spoiled(input)) {
+      await assert.rejects(callOverHttp(name, token, bad), { ...invalid, help: new RegExp(`^${path}\\b.{1,200}$`) });
+    }
+
+    const answer = await callOverHttp(name, token, withForgedFields(input));
+    assert.doesNotMatch(JSON.stringify("opId" in input ? await storedUnder(answer.id) : answer), /forged/);
+  });
+}
+
+test("a refusal reaches the app with its message, a stable reason and a second line", async () => {
+  const nfa = await company.nfaIn("submitted");
+  const decide = async (input: object) => callOverHttp("decideNfa", await tokenOf(company.hod), on(nfa, input));
+
+  await assert.rejects(decide({ decision: "reject" }), {
+    message: "Remarks required",
+    reason: "remarks-required",
+    help: "Write at least 5 characters.",
+  });
+  await assert.rejects(decide({ decision: "approve", version: 7 }), {
+    message: "This record changed; reloaded",
+    reason: "changed",
+  });
+});
+
+const submitWith = (token: string) => callOverHttp("submitNfa", token, fresh(company.nfaFields()));
+
+test("an old token is refused as soon as its owner loses the role or is deactivated", async () => {
+  const person = await company.addPerson("Omar", ["requester"]);
+  const token = await tokenOf(person);
+  assertHas(await submitWith(token), { version: 1 });
+
+  await company.change("users", person, { roles: ["finance"] });
+  await assert.rejects(submitWith(token), { status: "PERMISSION_DENIED", reason: "not-allowed" });
+  await company.change("users", person, { roles: ["requester"], active: false });
+  await assert.rejects(submitWith(token), { message: "Access not set up; contact your administrator" });
+  await assert.rejects(tokenOf(person), /USER_DISABLED/);
+});
+
+test("whoever signed up with a colleague's address is locked out when the colleague is added", async () => {
+  const email = `priya.${company.tag}@example.com`.toLowerCase();
+  const { uid } = await backend.auth.createUser({ email, password: PASSWORD });
+  const squattersToken = await tokenOf({ email });
+
+  const fields = { email, displayName: "Priya Nair", roles: ["requester"], active: true };
+  assertHas(await backend.call("setUpUser", company.admin, fresh(fields)), { id: uid });
+  await assert.rejects(tokenOf({ email }), /INVALID_PASSWORD/);
+  await assert.rejects(submitWith(squattersToken), { reason: "no-access" });
+
+  await backend.auth.updateUser(uid, { password: "Chosen by Priya" });
+  assertHas(await submitWith(await tokenOf({ email }, "Chosen by Priya")), { version: 1 });
+});

@@ -1,0 +1,136 @@
+import assert from "node:assert/strict";
+import { after, before, test } from "node:test";
+import { assertHas } from "../support/assertHas";
+import { newId, ownBackend } from "../support/backend";
+import { makeCompany, type Company } from "../support/company";
+import { outcomesOf, times } from "../support/races";
+
+const backend = ownBackend();
+let company: Company;
+
+before(async () => {
+  company = await makeCompany(backend);
+});
+after(backend.wipe);
+
+test("only an admin keeps people and master data", async () => {
+  const everythingElse = await company.addPerson("Esha", ["requester", "hod", "buyer", "finance"]);
+  const own = await backend.read("users", everythingElse.id);
+  const attempts = [
+    ["setUpUser", { id: own.id, version: own.version, fields: { ...own, roles: ["admin"] } }],
+    ["setUpUser", { fields: { ...own, email: "friend@example.com" } }],
+    ["saveDepartment", { fields: { name: "Mine", hodUserId: own.id, active: true } }],
+    ["saveCostCentre", { fields: { ...company.costCentre, code: "MINE" } }],
+    ["saveLocation", { fields: company.location }],
+  ] as const;
+
+  await backend.assertUnchangedBy(async () => {
+    for (const [name, input] of attempts) {
+      await assert.rejects(backend.call(name, own, { id: newId(), version: 0, ...input }), { reason: "not-allowed" });
+    }
+  });
+  await assert.rejects(backend.auth.getUserByEmail("friend@example.com"), { code: "auth/user-not-found" });
+});
+
+test("adding, editing, deactivating and reactivating are each audited, and a save with no change is not", async () => {
+  const items = [
+    ["departments", "name", await company.addDepartment("Legal")],
+    ["costCentres", "code", await company.addCostCentre("LEG", company.department.id)],
+    ["deliveryLocations", "label", await company.addLocation("Annexe")],
+    ["users", "displayName", await company.addPerson("Uma", ["requester"])],
+  ] as const;
+
+  for (const [collection, field, item] of items) {
+    for (const changed of [{ [field]: "Renamed" }, {}, { active: false }, { active: true }]) {
+      await company.change(collection, item, changed);
+    }
+    const events = await backend.timeline(item);
+    assert.deepEqual(
+      events.map(({ seq, action }) => `${seq} ${action}`),
+      ["1 create", "2 edit", "3 deactivate", "4 reactivate"],
+    );
+    assertHas(events[1], {
+      entityType: collection === "users" ? "user" : "master",
+      actorId: company.admin.id,
+      actorRole: "admin",
+      changes: [{ type: "field", field, from: item[field], to: "Renamed" }],
+    });
+  }
+});
+
+test("a save from an old version is refused", async () => {
+  const location = await company.addLocation("Gate");
+  await company.change("deliveryLocations", location, { label: "North gate" });
+
+  const stale = { id: location.id, version: 1, fields: location };
+  await assert.rejects(backend.call("saveLocation", company.admin, stale), { reason: "changed" });
+});
+
+test("department names and cost centre codes are unique, whatever their letter case", async () => {
+  const { department, parentDepartment, change } = company;
+  const shouted = { name: department.name.toUpperCase() };
+
+  await assert.rejects(company.addDepartment(" engineering "), { reason: "name-taken" });
+  await assert.rejects(change("departments", parentDepartment, shouted), { reason: "name-taken" });
+  await assert.rejects(company.addCostCentre("eng", parentDepartment.id), { reason: "code-taken" });
+  await change("departments", department, shouted);
+  assertHas(await backend.read("departments", department.id), shouted);
+});
+
+test("of two simultaneous uses of a name or a code, one succeeds", async () => {
+  const calls = [
+    ...times(2, () => company.addDepartment("Stores")),
+    ...times(2, () => company.addCostCentre("STO", company.department.id)),
+  ];
+
+  assert.deepEqual(await outcomesOf(calls), {
+    done: 2,
+    "A department with this name already exists": 1,
+    "A cost centre with this code already exists": 1,
+  });
+});
+
+test("a department cannot be put under itself, directly or through others", async () => {
+  const { department, parentDepartment } = company;
+  const team = await company.addDepartment("Test lab", { parentDepartmentId: department.id });
+
+  for (const { id } of [parentDepartment, department, team]) {
+    const move = company.change("departments", parentDepartment, { parentDepartmentId: id });
+    await assert.rejects(move, { reason: "parent-cycle" });
+  }
+});
+
+test("two departments cannot be put under each other at the same moment", async () => {
+  const [east, west] = [await company.addDepartment("East"), await company.addDepartment("West")];
+  const calls = [
+    company.change("departments", east, { parentDepartmentId: west.id }),
+    company.change("departments", west, { parentDepartmentId: east.id }),
+  ];
+
+  assert.deepEqual(await outcomesOf(calls), { done: 1, "A department cannot be under itself": 1 });
+});
+
+test("naming an HOD grants the role, and the headship moves from one person to the next", async () => {
+  const [first, second] = [await company.addPerson("Hari", ["buyer"]), await company.addPerson("Jaya", [])];
+  const sales = await company.addDepartment("Sales", { hodUserId: first.id });
+  const support = await company.addDepartment("Support", { hodUserId: first.id });
+  assertHas(await backend.read("users", first.id), { headedDepartmentIds: [sales.id, support.id] });
+  assertHas((await backend.auth.getUser(first.id)).customClaims, { roles: ["hod", "buyer"] });
+
+  await company.change("departments", sales, { hodUserId: second.id });
+  assertHas(await backend.read("users", first.id), { headedDepartmentIds: [support.id] });
+  assertHas(await backend.read("users", second.id), { headedDepartmentIds: [sales.id], roles: ["hod"] });
+});
+
+test("nothing can refer to what does not exist, and a deactivated person cannot become an HOD", async () => {
+  const gone = await company.addPerson("Gita", ["hod"]);
+  await company.change("users", gone, { active: false });
+
+  await backend.assertUnchangedBy(async () => {
+    await assert.rejects(company.addDepartment("Audit", { hodUserId: gone.id }), { reason: "user-inactive" });
+    await assert.rejects(company.addDepartment("Audit", { hodUserId: newId() }), { reason: "invalid" });
+    await assert.rejects(company.addDepartment("Audit", { parentDepartmentId: newId() }), { reason: "invalid" });
+    await assert.rejects(company.addCostCentre("AUD", newId()), { reason: "invalid" });
+    await assert.rejects(company.addPerson("Arun", ["requester"], newId()), { reason: "invalid" });
+  });
+});

@@ -1,0 +1,79 @@
+import assert from "node:assert/strict";
+import { after, test } from "node:test";
+import { contentOf } from "../../../domain/changes";
+import { DAY_MS } from "../../../domain/days";
+import type { AnyRecord } from "../../../domain/model";
+import { Refusal } from "../../../domain/refusals";
+import type { Receipt } from "../../../domain/schemas/commands";
+import { workflow } from "../../../domain/workflow";
+import { closeOverdue } from "../../../functions/src/records/tracking";
+import { ownBackend } from "../../support/backend";
+import { makeCompany } from "../../support/company";
+import { checkInvariants } from "./invariants";
+import { randomCalls, type Call } from "./randomCalls";
+
+const STEPS = Number(process.env.MODEL_STEPS ?? 500);
+const SEED = process.env.MODEL_SEED ?? "1";
+const STEPS_BETWEEN_AUDITS = Math.ceil(STEPS / 10);
+
+const backend = ownBackend();
+after(backend.wipe);
+
+const run = ({ name, callerId, input }: Call, now: number) => backend.call(name, { id: callerId }, input, now);
+
+function unlessRefused(error: unknown): undefined {
+  if (!(error instanceof Refusal)) throw error;
+}
+
+test(`${STEPS} random commands from seed ${SEED} leave every record, timeline, number and sum right`, async (t) => {
+  let now = Date.parse("2026-11-15T05:00:00Z");
+  const company = await makeCompany(backend, now);
+  const records = new Map<string, AnyRecord>();
+  const random = randomCalls(SEED, company, records);
+  const stored: [Call, Receipt][] = [];
+
+  async function makeCall(call: Call) {
+    const { id, version, entityType: kind } = call.input;
+    const receipt = await run(call, now).catch(unlessRefused);
+    const before = records.get(id);
+    if (!kind || !(receipt ?? before)) return;
+
+    const record = await company.reload({ kind, id });
+    records.set(id, record);
+    if (!receipt) return assert.equal(record.lastSeq, before.lastSeq);
+    if (call.name !== "addComment") assert.equal(version, before?.version ?? 0, "a stale version was accepted");
+    if (before?.approvedAt) assert.deepEqual(contentOf(record), contentOf(before));
+    if (record.lastSeq !== before?.lastSeq) stored.push([call, receipt]);
+  }
+
+  async function repeat([call, receipt]: [Call, Receipt]) {
+    assert.deepEqual(await run(call, now), receipt);
+    const before = records.get(receipt.id);
+    assert.equal((await company.reload(before)).lastSeq, before.lastSeq, "a repeat acted again");
+  }
+
+  async function runSchedule() {
+    if ((await closeOverdue(backend.context(now))) === 0) return;
+    const delivered = [...records.values()].filter(({ status }) => status === "delivered");
+    for (const record of delivered) records.set(record.id, await company.reload(record));
+  }
+
+  for (let step = 1; step <= STEPS; step += 1) {
+    now += random.below(DAY_MS);
+    const call = await random.next(now);
+    try {
+      await makeCall(call);
+      if (stored.length > 0 && random.oneIn(10)) await repeat(random.oneOf(stored));
+      if (random.oneIn(25)) await runSchedule();
+      if (step % STEPS_BETWEEN_AUDITS === 0) await checkInvariants(backend);
+    } catch (cause) {
+      throw new Error(`By step ${step}: ${JSON.stringify(call)}`, { cause });
+    }
+  }
+
+  const events = await checkInvariants(backend);
+  t.diagnostic(`${records.size} records, ${stored.length} stored calls, ${events.length} events`);
+  // The usual run must be worth running; any other seed may miss a rare action.
+  const untried = Object.keys(workflow).filter((action) => !events.some((event) => event.action === action));
+  if (!process.env.MODEL_SEED && !process.env.MODEL_STEPS) assert.deepEqual(untried, []);
+});

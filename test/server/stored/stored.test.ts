@@ -1,0 +1,104 @@
+import assert from "node:assert/strict";
+import { readFileSync } from "node:fs";
+import { after, afterEach, before, test } from "node:test";
+import type { CommandName } from "../../../domain/schemas/commands";
+import { assertHas } from "../../support/assertHas";
+import { ownBackend } from "../../support/backend";
+import { checkInvariants } from "../model/invariants";
+
+// Companies hold documents like these for good. When this fails, change the code and leave the file as it is.
+const AS_FIRST_RELEASED = "test/server/stored/1.0.0.json";
+const now = Date.parse("2027-01-20T05:00:00Z");
+
+const backend = ownBackend();
+
+before(async () => {
+  const withTimes = (_key: string, value) => (value?.timestamp ? new Date(value.timestamp) : value);
+  const documents: Record<string, object> = JSON.parse(readFileSync(AS_FIRST_RELEASED, "utf8"), withTimes);
+  await Promise.all(Object.entries(documents).map(([path, data]) => backend.db.doc(path).create(data)));
+});
+afterEach(() => checkInvariants(backend));
+after(backend.wipe);
+
+/** Takes the steps in turn, each by the person whose ID is their role, and returns the document afterwards. */
+async function carry(path: string, ...steps: [CommandName, role: string, input?: object][]) {
+  const document = backend.db.doc(path);
+  for (const [name, role, input] of steps) {
+    const version = (await document.get()).get("version") ?? 0;
+    await backend.call(name, { id: role }, { id: document.id, version, ...input }, now);
+  }
+  return (await document.get()).data();
+}
+
+const requestFields = {
+  nfaId: "approved-nfa",
+  deliveryLocationId: "pune",
+  lines: [{ id: "pens", description: "Pens", quantity: 5, unitEstimatePaise: 2500 }],
+};
+
+test("a stored draft can be completed, submitted and approved", async () => {
+  const fields = { ...(await backend.read("nfas", "approved-nfa")), title: "UPS" };
+  const nfa = await carry(
+    "nfas/draft-nfa",
+    ["submitNfa", "requester", { fields }],
+    ["decideNfa", "hod", { decision: "approve" }],
+  );
+
+  assertHas(nfa, { status: "approved", number: "NFA-2027-00001" });
+});
+
+test("a stored NFA backs a new request, which takes the next number", async () => {
+  const request = await carry("purchaseRequests/new", ["submitRequest", "requester", { fields: requestFields }]);
+  assertHas(request, { number: "PR-2027-00003", hodId: "hod" });
+});
+
+test("a stored send-back can be corrected and approved", async () => {
+  const request = await carry(
+    "purchaseRequests/sent-back-request",
+    ["submitRequest", "requester", { fields: requestFields }],
+    ["decideRequest", "hod", { decision: "approve" }],
+    ["assignBuyer", "buyer"],
+  );
+  assertHas(request, { status: "with_buyer", estimatedTotalPaise: 12_500, round: 2 });
+});
+
+test("a stored order ID stays reserved", async () => {
+  const { order } = await backend.read("purchaseRequests", "placed-request");
+
+  const duplicateOrder = carry(
+    "purchaseRequests/duplicate",
+    ["submitRequest", "requester", { fields: requestFields }],
+    ["decideRequest", "hod", { decision: "approve" }],
+    ["assignBuyer", "buyer"],
+    ["recordOrder", "buyer", { order, note: "The price rose" }],
+  );
+
+  await assert.rejects(duplicateOrder, { reason: "order-id-taken" });
+});
+
+test("a stored order can be delivered, confirmed and closed", async () => {
+  const request = await carry(
+    "purchaseRequests/placed-request",
+    ["updateStatus", "buyer", { status: "delivered", note: "Came by hand" }],
+    ["confirmDelivery", "requester"],
+    ["updateStatus", "buyer", { status: "closed" }],
+  );
+  assertHas(request, { status: "closed" });
+});
+
+test("a call that an earlier release stored is still answered as a repeat", async () => {
+  const input = { id: "approved-nfa", version: 1, opId: "approval", decision: "approve" };
+  assert.deepEqual(await backend.call("decideNfa", { id: "hod" }, input), { id: "approved-nfa", version: 2 });
+});
+
+test("stored people and master data can be saved again", async () => {
+  for (const [path, name] of [
+    ["users/buyer", "setUpUser"],
+    ["departments/engineering", "saveDepartment"],
+    ["costCentres/tools", "saveCostCentre"],
+    ["deliveryLocations/pune", "saveLocation"],
+  ] as const) {
+    const fields = { ...(await carry(path)), active: false };
+    assertHas(await carry(path, [name, "admin", { fields }]), { active: false });
+  }
+});

@@ -1,0 +1,101 @@
+import { holds, type Person } from "../../domain/access";
+import * as administered from "../../domain/lookups/administered";
+import * as events from "../../domain/lookups/events";
+import type { Lookup } from "../../domain/lookups/lookup";
+import * as records from "../../domain/lookups/records";
+import { KINDS, ROLES, type Role } from "../../domain/model";
+
+/** What the lookups are asked about. The viewer must be able to open both records. */
+export interface Subjects {
+  departmentIds: string[];
+  nfaId: string;
+  requestId: string;
+}
+
+type Found = Lookup<unknown> | Lookup<unknown>[];
+/** The roles whose app runs it, and every form that it can take. */
+type Use = [readonly Role[], (viewer: Person, subjects: Subjects) => Found];
+
+const SERVER = [] as const;
+const DAY = "2027-03-05";
+const MASTERS = ["departments", "costCentres", "deliveryLocations"] as const;
+
+/** Each field left out, and with each of its values. */
+const combinations = (choices: Record<string, unknown[]>) =>
+  Object.entries(choices).reduce<object[]>(
+    (all, [field, values]) => all.flatMap((rest) => [rest, ...values.map((value) => ({ ...rest, [field]: value }))]),
+    [{}],
+  );
+
+const listFilters = ({ departmentIds }: Subjects) =>
+  combinations({ status: ["draft"], departmentId: departmentIds, from: [DAY], to: [DAY], mine: [true] });
+
+const VIEW_ROLES: Record<records.ViewName, Role> = {
+  pending: "hod",
+  "my-nfas": "requester",
+  "my-requests": "requester",
+  "sent-back": "requester",
+  "approved-nfas": "requester",
+  "unused-nfas": "requester",
+  "to-confirm": "requester",
+  "ready-to-order": "buyer",
+  "open-orders": "buyer",
+  "all-open": "finance",
+  "closed-this-month": "finance",
+};
+
+/** By the name under which `domain/lookups/` exports it. */
+export const uses: Record<string, Use[]> = {
+  allOf: [
+    [ROLES, () => MASTERS.map(administered.allOf)],
+    [["admin", "finance"], () => administered.allOf("users")],
+  ],
+  costCentresOf: [[ROLES, (_, { departmentIds }) => departmentIds.map(administered.costCentresOf)]],
+  activeUsersWith: [[["admin"], () => administered.activeUsersWith("hod")]],
+  usersMatching: [[["admin"], () => administered.usersMatching({ terms: ["ravi"] })]],
+  usersWithEmail: [[SERVER, () => administered.usersWithEmail("ravi@example.com")]],
+  namesakesIn: [
+    [SERVER, () => administered.namesakesIn("departments", "sales")],
+    [SERVER, () => administered.namesakesIn("costCentres", "eng-01")],
+  ],
+
+  timelineOf: [
+    [ROLES, (_, { nfaId, requestId }) => [events.timelineOf("nfa", nfaId), events.timelineOf("pr", requestId)]],
+  ],
+  updatesFor: [[ROLES, (viewer) => events.updatesFor(viewer.id)]],
+  adminEvents: [[["admin", "finance"], events.adminEvents]],
+
+  recordList: KINDS.map((kind) => [
+    ROLES,
+    (viewer, subjects) => listFilters(subjects).flatMap((filters) => records.recordList(kind, viewer, filters)),
+  ]),
+  requestsOn: [[ROLES, (viewer, { nfaId }) => records.requestsOn(nfaId, viewer)]],
+  recordsMatching: [[ROLES, (viewer) => records.recordsMatching({ terms: ["keyb"] }, viewer)]],
+  waitingAnywhere: [[["admin"], records.waitingAnywhere]],
+  waitingWith: [
+    [["hod"], (viewer) => records.waitingWith(viewer.id)],
+    [["admin"], () => records.waitingWith("someone")],
+  ],
+  waitingIn: [
+    [["hod"], (viewer) => viewer.headedDepartmentIds.slice(-1).flatMap(records.waitingIn)],
+    [["admin"], (_, { departmentIds }) => departmentIds.flatMap(records.waitingIn)],
+  ],
+  overdueDeliveries: [[SERVER, () => records.overdueDeliveries(Date.parse(DAY))]],
+  views: Object.entries(records.views).map(([name, view]) => [
+    VIEW_ROLES[name] ? [VIEW_ROLES[name]] : ROLES,
+    (viewer) => view(viewer, DAY),
+  ]),
+};
+
+function lookupsOf(wanted: (roles: readonly Role[]) => boolean, viewer: Person, subjects: Subjects) {
+  const all = Object.values(uses)
+    .flat()
+    .flatMap(([roles, make]) => (wanted(roles) ? make(viewer, subjects) : []));
+  return [...new Map(all.map((lookup) => [JSON.stringify(lookup), lookup])).values()];
+}
+
+export const appLookups = (viewer: Person, subjects: Subjects) =>
+  lookupsOf((roles) => holds(viewer, ...roles), viewer, subjects);
+
+export const serverLookups = (caller: Person, subjects: Subjects) =>
+  lookupsOf((roles) => roles === SERVER, caller, subjects);
