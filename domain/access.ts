@@ -9,6 +9,8 @@ export const hasAccess = (user: Pick<User, "active" | "roles">) => user.active &
 
 export const readsEverything = (person: Person) => holds(person, "buyer", "finance", "admin");
 
+export const isAuditor = (person: Person) => holds(person, "finance", "admin");
+
 export const seesReports = (person: Person) => holds(person, "hod", "finance", "admin");
 
 export const heads = (person: Person, departmentId: string | null) =>

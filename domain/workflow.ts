@@ -11,7 +11,7 @@ export const CLOSE_AFTER_MS = 7 * DAY_MS;
 const EDITABLE = ["draft", "sent_back"] as const;
 export const OPEN_ORDER = ["with_buyer", "placed", "shipped", "out_for_delivery", "delivered"] as const;
 export const OPEN_REQUEST = ["submitted", "sent_back", "hod_approved", ...OPEN_ORDER] as const;
-export const ORDERED = ["placed", "shipped", "out_for_delivery", "delivered", "closed"] as const;
+const ORDERED = ["placed", "shipped", "out_for_delivery", "delivered", "closed"] as const;
 
 export const buyerOf = (record: AnyRecord) => (record.kind === "pr" ? record.buyerId : null);
 

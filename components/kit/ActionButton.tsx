@@ -18,6 +18,8 @@ export type ButtonLook = keyof typeof looks;
 
 export interface ActionButtonProps {
   label: string;
+  /** What screen readers say, where `label` alone is ambiguous. */
+  accessibilityLabel?: string;
   onPress: () => void;
   look?: ButtonLook;
   glyph?: GlyphName;
@@ -40,7 +42,7 @@ export function ActionButton({ label, onPress, look = "plain", glyph, small, fil
     <Tappable
       onPress={onPress}
       disabled={unavailable || Boolean(state.busy) || state.held}
-      aria-label={label}
+      aria-label={state.accessibilityLabel ?? label}
       aria-busy={state.busy}
       style={[
         styles.button,

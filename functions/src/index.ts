@@ -2,6 +2,8 @@ import { callable, hourly } from "./callable";
 import { handlers } from "./handlers";
 import * as routing from "./records/routing";
 import { closeOverdue } from "./records/tracking";
+import * as register from "./reports/register";
+import * as report from "./reports/report";
 
 export const createNfa = callable(handlers.createNfa);
 export const editNfa = callable(handlers.editNfa);
@@ -24,6 +26,9 @@ export const recordOrder = callable(handlers.recordOrder);
 export const updateStatus = callable(handlers.updateStatus);
 export const confirmDelivery = callable(handlers.confirmDelivery);
 export const closeOverdueRequests = hourly(closeOverdue);
+
+export const getReport = callable(report.getReport);
+export const getRegister = callable(register.getRegister);
 
 export const setUpUser = callable(handlers.setUpUser);
 export const setAway = callable(handlers.setAway);

@@ -17,25 +17,32 @@ const lookups = viewers.flatMap((viewer) => [...appLookups(viewer, subjects), ..
 
 const isRange = ([, op]: Condition) => ["<", "<=", ">="].includes(op);
 
-/** The order of the matched fields makes no difference to what an index serves. */
-const nameOf = (collection: string, matched: string[], sorted: string) =>
-  `${collection}: ${[...matched.sort(), sorted].join(", ")}`;
+/** Equality fields are sorted because their order does not affect which queries an index serves. */
+const getIndexName = (collection: string, equalityFields: string[], orderedFields: string[]) =>
+  `${collection}: ${[...equalityFields.sort(), ...orderedFields].join(", ")}`;
 
-/** Firestore runs each branch by itself. One that only sorts needs no composite index. */
-function compositesFor({ collection, anyOf, orderBy: [field, direction] }: Lookup<unknown>) {
+/** Firestore runs each branch separately. A branch that uses one field needs no composite index. */
+function getRequiredIndexes({ collection, anyOf, orderBy: [field, direction], sumField }: Lookup<unknown>) {
+  const orderedFields = [`${field} ${direction}ending`, ...(sumField ? [`${sumField} ascending`] : [])];
   return anyOf.flatMap((branch) => {
-    const matched = branch
-      .filter((each) => !isRange(each))
+    const equalityFields = branch
+      .filter((condition) => !isRange(condition))
       .map(([name, op]) => (op === "array-contains" ? `${name}[]` : name));
-    return matched.length > 0 ? nameOf(collection, matched, `${field} ${direction}ending`) : [];
+    const fieldCount = equalityFields.length + orderedFields.length;
+    return fieldCount > 1 ? getIndexName(collection, equalityFields, orderedFields) : [];
   });
 }
 
-const needed = new Set(lookups.flatMap(compositesFor));
+const requiredIndexes = new Set(lookups.flatMap(getRequiredIndexes));
+const sumFields = new Set(lookups.map(({ sumField }) => sumField));
 
-const declared = indexes.map(({ collectionGroup, fields }) => {
-  const matched = fields.slice(0, -1).map((field) => field.fieldPath + ("arrayConfig" in field ? "[]" : ""));
-  return nameOf(collectionGroup, matched, `${fields.at(-1).fieldPath} ${fields.at(-1).order.toLowerCase()}`);
+const declaredIndexes = indexes.map(({ collectionGroup, fields }) => {
+  const orderedCount = sumFields.has(fields.at(-1).fieldPath) ? 2 : 1;
+  return getIndexName(
+    collectionGroup,
+    fields.slice(0, -orderedCount).map((field) => field.fieldPath + ("arrayConfig" in field ? "[]" : "")),
+    fields.slice(-orderedCount).map((field) => `${field.fieldPath} ${field.order.toLowerCase()}`),
+  );
 });
 
 test("every export of domain/lookups/ is enumerated in test/support/everyLookup.ts", async () => {
@@ -47,13 +54,15 @@ test("every export of domain/lookups/ is enumerated in test/support/everyLookup.
 });
 
 test("every lookup, for any roles and filters, has its index", () => {
-  const missing = [...needed].filter((index) => !declared.includes(index));
+  const missing = [...requiredIndexes].filter((index) => !declaredIndexes.includes(index));
   assert.deepEqual(missing, []);
 });
 
 test("no index is unused or declared twice", () => {
-  const spare = declared.filter((index, place) => !needed.has(index) || declared.indexOf(index) < place);
-  assert.deepEqual(spare, []);
+  const redundant = declaredIndexes.filter(
+    (name, index) => !requiredIndexes.has(name) || declaredIndexes.indexOf(name) < index,
+  );
+  assert.deepEqual(redundant, []);
 });
 
 test("a lookup takes a range only of the field that it sorts by, so one index serves it", () => {

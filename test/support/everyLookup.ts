@@ -3,6 +3,7 @@ import * as administered from "../../domain/lookups/administered";
 import * as events from "../../domain/lookups/events";
 import type { Lookup } from "../../domain/lookups/lookup";
 import * as records from "../../domain/lookups/records";
+import { getReportLookups } from "../../domain/lookups/reports";
 import { KINDS, ROLES, type Role } from "../../domain/model";
 
 /** What the lookups are asked about. The viewer must be able to open both records. */
@@ -44,6 +45,13 @@ const VIEW_ROLES: Record<records.ViewName, Role> = {
   "closed-this-month": "finance",
 };
 
+function listReportLookups(caller: Person, { departmentIds }: Subjects) {
+  return [null, ...departmentIds].flatMap((departmentId) => {
+    const { ordered, approved, getCreatedWithStatus } = getReportLookups(caller, { from: DAY, to: DAY, departmentId });
+    return [...ordered, ...approved, ...getCreatedWithStatus("closed")];
+  });
+}
+
 /** By the name under which `domain/lookups/` exports it. */
 export const uses: Record<string, Use[]> = {
   allOf: [
@@ -81,6 +89,7 @@ export const uses: Record<string, Use[]> = {
     [["admin"], (_, { departmentIds }) => departmentIds.flatMap(records.waitingIn)],
   ],
   overdueDeliveries: [[SERVER, () => records.overdueDeliveries(Date.parse(DAY))]],
+  getReportLookups: [[SERVER, listReportLookups]],
   views: Object.entries(records.views).map(([name, view]) => [
     VIEW_ROLES[name] ? [VIEW_ROLES[name]] : ROLES,
     (viewer) => view(viewer, DAY),

@@ -1,0 +1,75 @@
+import { dayOf, formatDay } from "../../domain/days";
+import { formatRupees } from "../../domain/money";
+import { getFinancialYearRange } from "../../domain/reports/periods";
+import { reportFilters, type ReportFilters } from "../../domain/schemas/reports";
+import { counted } from "../../domain/text";
+import { fieldLabels } from "../../domain/words/labels";
+import { failureOf } from "../../lib/commands/failure";
+import { useCheckedForm } from "../../lib/forms/useCheckedForm";
+import { useReport } from "../../lib/reports/useReport";
+import { useNow } from "../../lib/useNow";
+import { FailureCallout } from "../kit/Callout";
+import { Card } from "../kit/layout";
+import { NotLoaded, Staleness } from "../kit/Loaded";
+import { TabPage } from "../kit/Page";
+import { Scroller } from "../kit/Scroller";
+import { Txt } from "../kit/Txt";
+import { ReportFilterForm, type FilterValues } from "./ReportFilterForm";
+import { ApprovalTimeSection, FlaggedSection, RegisterSection, SpendSection, StatusSection } from "./ReportSections";
+
+function ReportResults({ filters }: { filters: ReportFilters }) {
+  const query = useReport(filters);
+  const report = query.data;
+
+  const failure = query.error && failureOf(query.error);
+  if (failure && failure.reason !== "unconfirmed") return <FailureCallout failure={failure} />;
+  if (!report) return <NotLoaded reading={query} what="the report" />;
+
+  return (
+    <>
+      <Staleness reading={query} />
+      <Card gap="xs" role="region" aria-label="Total spend">
+        <Txt as="detail">
+          Spend, {formatDay(filters.from)} to {formatDay(filters.to)}
+        </Txt>
+        <Txt as="title">{formatRupees(report.totalSpendPaise)}</Txt>
+        <Txt as="fine">
+          Paid for {counted(report.orderCount, "order")}, from placed to closed, including GST and delivery. Counted by
+          order date, the first and last day included.
+        </Txt>
+      </Card>
+      <SpendSection
+        report={report}
+        filters={filters}
+        groupLabel={fieldLabels.departmentId}
+        rows={report.spendByDepartment}
+      />
+      <SpendSection
+        report={report}
+        filters={filters}
+        groupLabel={fieldLabels.costCentreId}
+        rows={report.spendByCostCentre}
+      />
+      <StatusSection report={report} filters={filters} />
+      <ApprovalTimeSection report={report} filters={filters} />
+      <FlaggedSection report={report} filters={filters} />
+      <RegisterSection filters={filters} refetchReport={query.refetch} />
+    </>
+  );
+}
+
+export function ReportsScreen() {
+  const today = dayOf(useNow());
+  const initialValues: FilterValues = { ...getFinancialYearRange(today), departmentId: null };
+  const form = useCheckedForm(initialValues, reportFilters);
+  const filters = reportFilters.safeParse(form.values).data;
+
+  return (
+    <TabPage title="Reports">
+      <Scroller refreshable>
+        <ReportFilterForm form={form} today={today} />
+        {filters && <ReportResults filters={filters} />}
+      </Scroller>
+    </TabPage>
+  );
+}

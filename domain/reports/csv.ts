@@ -1,0 +1,43 @@
+import { unparse } from "papaparse";
+import { dayOf } from "../days";
+import type { Day, Instant } from "../model";
+import { formatPaise } from "../money";
+
+/** A string is always treated as text. Only a number or a `literal` is left for the spreadsheet to parse. */
+type Cell = string | number | null | { literal: string };
+
+/** Maps each column's header to the function that produces its cell. */
+export type Columns<Row> = Record<string, (row: Row) => Cell>;
+
+// Without it, Excel decodes the file in the system code page and garbles Indian scripts.
+const BYTE_ORDER_MARK = "\ufeff";
+
+const FORMULA_PATTERN = /^[\s=+\-@＝＋－＠]/;
+const NUMBER_PATTERN = /^[\d,.]+(?:e[+-]?\d+|%)?$/i;
+const DATE_OR_TIME_PATTERN = /^\d{1,4}(?:[-/:]\d{1,4}){1,2}$/;
+
+/** Prefixes an apostrophe to text that a spreadsheet would execute or convert, such as "=1+1", "000123" or "3/4". */
+function escapeText(text: string): string {
+  const isAmbiguous = [FORMULA_PATTERN, NUMBER_PATTERN, DATE_OR_TIME_PATTERN].some((pattern) => pattern.test(text));
+  return isAmbiguous ? `'${text}` : text;
+}
+
+function serializeCell(cell: Cell): string | number {
+  if (cell === null) return "";
+  if (typeof cell === "string") return escapeText(cell);
+  return typeof cell === "number" ? cell : cell.literal;
+}
+
+/** Rupees without grouping, such as 1949.50. */
+export const toAmountCell = (paise: number): Cell => ({ literal: formatPaise(paise).replaceAll(",", "") });
+
+/** The day in IST, as YYYY-MM-DD. */
+export function toDateCell(date: Day | Instant | null): Cell {
+  if (date === null) return null;
+  return { literal: typeof date === "number" ? dayOf(date) : date };
+}
+
+export function buildCsv<Row>(columns: Columns<Row>, rows: Row[]): string {
+  const body = rows.map((row) => Object.values(columns).map((getCell) => serializeCell(getCell(row))));
+  return BYTE_ORDER_MARK + unparse([Object.keys(columns), ...body]);
+}

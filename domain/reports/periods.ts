@@ -1,0 +1,32 @@
+import { daysAfter, firstOfMonth } from "../days";
+import type { Day } from "../model";
+
+/** Both ends are inclusive. */
+interface DateRange {
+  from: Day;
+  to: Day;
+}
+
+function getMonthRange(day: Day): DateRange {
+  const from = firstOfMonth(day);
+  const nextMonthStart = firstOfMonth(daysAfter(from, 31));
+  return { from, to: daysAfter(nextMonthStart, -1) };
+}
+
+/** The Indian financial year, 1 April to 31 March, that contains `day`. */
+export function getFinancialYearRange(day: Day): DateRange {
+  const calendarYear = Number(day.slice(0, 4));
+  const startYear = day >= `${calendarYear}-04-01` ? calendarYear : calendarYear - 1;
+  return { from: `${startYear}-04-01`, to: `${startYear + 1}-03-31` };
+}
+
+export function getPresetPeriods(today: Day): (DateRange & { label: string })[] {
+  const month = getMonthRange(today);
+  const financialYear = getFinancialYearRange(today);
+  return [
+    { label: "This month", ...month },
+    { label: "Last month", ...getMonthRange(daysAfter(month.from, -1)) },
+    { label: "This financial year", ...financialYear },
+    { label: "Last financial year", ...getFinancialYearRange(daysAfter(financialYear.from, -1)) },
+  ];
+}

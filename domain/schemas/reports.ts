@@ -1,0 +1,13 @@
+import * as z from "zod";
+import { day, id, orNull } from "./text";
+
+export const reportFilters = z
+  .object({ from: day("Choose the first day"), to: day("Choose the last day"), departmentId: orNull(id()) })
+  .refine(({ from, to }) => from <= to, { path: ["to"], error: "Choose a date on or after the first" });
+
+const registerCursor = z.object({ orderDate: day(), id: id() });
+
+export const registerQuery = reportFilters.safeExtend({ cursor: orNull(registerCursor) });
+
+export type ReportFilters = z.output<typeof reportFilters>;
+export type RegisterCursor = z.output<typeof registerCursor>;

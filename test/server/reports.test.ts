@@ -1,0 +1,162 @@
+import assert from "node:assert/strict";
+import { after, before, test } from "node:test";
+import fc from "fast-check";
+import { STATUSES, type PurchaseRequest } from "../../domain/model";
+import { getRegister } from "../../functions/src/reports/register";
+import { getReport } from "../../functions/src/reports/report";
+import { assertHas } from "../support/assertHas";
+import { ownBackend } from "../support/backend";
+import { makeCompany, type Company, type Member } from "../support/company";
+import { lineOf } from "../support/records";
+
+const DAY_MS = 86_400_000;
+const START_TIME = Date.parse("2027-03-01T00:00:00+05:30");
+const WHOLE_YEAR = { from: "2027-01-01", to: "2027-12-31" };
+
+const backend = ownBackend();
+let companies: Company[];
+let requests: PurchaseRequest[];
+
+const toIndianDay = (time: number) => new Date(time).toLocaleDateString("en-CA", { timeZone: "Asia/Kolkata" });
+const sumPaid = (rows: PurchaseRequest[]) => rows.reduce((sum, row) => sum + row.order.actualAmountPaise, 0);
+const runReport = (caller: Member, filters: object) => getReport(backend.context(), caller.id, filters);
+
+const requestSpec = fc.record({
+  companyIndex: fc.integer({ min: 0, max: 1 }),
+  status: fc.constantFrom(...STATUSES.pr),
+  createdHour: fc.integer({ min: 0, max: 20 * 24 }),
+  approvalHours: fc.integer({ min: 1, max: 100 }),
+  estimatePaise: fc.integer({ min: 1000, max: 5_000_000 }),
+  paidPercent: fc.constantFrom(80, 100, 110, 111, 150),
+});
+
+async function createRequest({ companyIndex, status, createdHour, approvalHours, estimatePaise, paidPercent }) {
+  const company = companies[companyIndex];
+  const createdAt = START_TIME + createdHour * 3_600_000;
+  const laterTime = createdAt + approvalHours * 3_600_000;
+  const options = {
+    now: createdAt,
+    fields: { lines: [lineOf("Cable", 1, estimatePaise)] },
+    order: { orderDate: toIndianDay(laterTime), actualAmountPaise: Math.floor((estimatePaise * paidPercent) / 100) },
+    note: "The price changed",
+  };
+  if (status !== "hod_approved") return company.requestIn(status, options);
+  const submitted = await company.requestIn("submitted", options);
+  return company.act("decideRequest", company.hod, submitted, { decision: "approve" }, laterTime);
+}
+
+before(async () => {
+  companies = [await makeCompany(backend), await makeCompany(backend)];
+  for (const spec of fc.sample(requestSpec, { seed: 7, numRuns: 60, unbiased: true })) await createRequest(spec);
+  requests = await backend.all("purchaseRequests");
+});
+after(backend.wipe);
+
+/** The report's figures, calculated in memory without any of the product's report code. */
+function calculateExpected({ from, to, departmentId }: { from: string; to: string; departmentId?: string }) {
+  const isInRange = (day: string) => from <= day && day <= to;
+  const scoped = requests.filter((request) => !departmentId || request.departmentId === departmentId);
+  const ordered = scoped.filter((request) => request.order && isInRange(request.order.orderDate));
+  const created = scoped.filter((request) => isInRange(toIndianDay(request.createdAt)));
+  const approved = scoped.filter((request) => request.approvedAt && isInRange(toIndianDay(request.approvedAt)));
+  const flagged = ordered.filter(
+    (request) => request.order.actualAmountPaise * 100 > request.estimatedTotalPaise * 110,
+  );
+  const approvalMs = approved.reduce((sum, request) => sum + request.approvedAt - request.firstSubmittedAt, 0);
+
+  const aggregateBy = (rows: PurchaseRequest[], field: string, aggregate: (group: PurchaseRequest[]) => number) =>
+    Object.fromEntries(rows.map((row) => [row[field], aggregate(rows.filter((other) => other[field] === row[field]))]));
+
+  return {
+    totalSpendPaise: sumPaid(ordered),
+    byDepartment: aggregateBy(ordered, "departmentId", sumPaid),
+    byCostCentre: aggregateBy(ordered, "costCentreId", sumPaid),
+    byStatus: aggregateBy(created, "status", (group) => group.length),
+    averageApprovalDays: approved.length ? Number((approvalMs / approved.length / DAY_MS).toFixed(1)) : null,
+    flaggedNumbers: flagged.map((request) => request.number).sort(),
+  };
+}
+
+for (const range of [WHOLE_YEAR, { from: "2027-03-05", to: "2027-03-12" }, { from: "2027-03-09", to: "2027-03-09" }]) {
+  test(`the report from ${range.from} to ${range.to} equals a naive calculation`, async () => {
+    for (const departmentId of [undefined, companies[1].department.id]) {
+      const report = await runReport(companies[0].finance, { ...range, departmentId });
+
+      const actual = {
+        totalSpendPaise: report.totalSpendPaise,
+        byDepartment: Object.fromEntries(report.spendByDepartment.map((row) => [row.id, row.spendPaise])),
+        byCostCentre: Object.fromEntries(report.spendByCostCentre.map((row) => [row.id, row.spendPaise])),
+        byStatus: Object.fromEntries(report.statusCounts.map((row) => [row.status, row.requestCount])),
+        averageApprovalDays: report.averageApprovalDays,
+        flaggedNumbers: report.flaggedRequests.map((row) => row.number).sort(),
+      };
+      assert.deepEqual(actual, calculateExpected({ ...range, departmentId }));
+    }
+  });
+}
+
+test("the seeded requests exercise every figure", () => {
+  const expected = calculateExpected(WHOLE_YEAR);
+
+  assert.equal(Object.keys(expected.byDepartment).length, 2);
+  assert.ok(expected.flaggedNumbers.length > 0);
+  assert.ok(expected.averageApprovalDays > 0);
+});
+
+test("a range without requests has no spend and no average", async () => {
+  const report = await runReport(companies[0].finance, { from: "2020-01-01", to: "2020-12-31" });
+
+  assertHas(report, { totalSpendPaise: 0, statusCounts: [], averageApprovalDays: null });
+});
+
+test("an HOD's report without a filter holds only their own department", async () => {
+  const { hod, finance, department } = companies[0];
+  const expected = await runReport(finance, { ...WHOLE_YEAR, departmentId: department.id });
+
+  assert.deepEqual(await runReport(hod, WHOLE_YEAR), expected);
+});
+
+test("an HOD's register without a filter holds only their own department", async () => {
+  const { hod, department } = companies[0];
+
+  const { rows } = await getRegister(backend.context(), hod.id, WHOLE_YEAR);
+
+  assert.deepEqual(new Set(rows.map((row) => row.departmentName)), new Set([department.name]));
+});
+
+test("an HOD who filters by another department gets nothing", async () => {
+  const filters = { ...WHOLE_YEAR, departmentId: companies[1].department.id };
+
+  assertHas(await runReport(companies[0].hod, filters), { totalSpendPaise: 0, statusCounts: [], approvalCount: 0 });
+  assertHas(await getRegister(backend.context(), companies[0].hod.id, filters), { rows: [] });
+});
+
+test("requesters and buyers are refused", async () => {
+  for (const caller of [companies[0].requester, companies[0].buyer]) {
+    await assert.rejects(runReport(caller, WHOLE_YEAR), { reason: "not-allowed" });
+    await assert.rejects(getRegister(backend.context(), caller.id, WHOLE_YEAR), { reason: "not-allowed" });
+  }
+});
+
+test("a range that ends before it starts is refused", async () => {
+  const report = runReport(companies[0].finance, { from: "2027-03-02", to: "2027-03-01" });
+
+  await assert.rejects(report, { reason: "invalid", help: /^to: / });
+});
+
+test("the register's amounts add up to the report's spend", async () => {
+  const { rows } = await getRegister(backend.context(), companies[0].finance.id, WHOLE_YEAR);
+
+  const registerTotal = rows.reduce((sum, row) => sum + row.actualAmountPaise, 0);
+  assert.equal(registerTotal, (await runReport(companies[0].finance, WHOLE_YEAR)).totalSpendPaise);
+});
+
+test("days to approval run from the first submission, not from a resubmission", async () => {
+  const { requestIn, act, requester, hod, finance } = companies[0];
+  const submittedAt = Date.parse("2029-06-01T10:00:00+05:30");
+  const sentBack = await requestIn("sent_back", { now: submittedAt });
+  const resubmitted = await act("submitRequest", requester, sentBack, {}, submittedAt + 2 * DAY_MS);
+  await act("decideRequest", hod, resubmitted, { decision: "approve" }, submittedAt + 3.5 * DAY_MS);
+
+  assertHas(await runReport(finance, { from: "2029-06-04", to: "2029-06-04" }), { averageApprovalDays: 3.5 });
+});
