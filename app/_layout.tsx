@@ -1,6 +1,5 @@
-import { Stack } from "expo-router";
 import { AppShell } from "../components/shell/AppShell";
-import { palette } from "../lib/tokens";
+import { AppStack } from "../components/shell/AppStack";
 
 export { CrashScreen as ErrorBoundary } from "../components/shell/CrashScreen";
 
@@ -10,7 +9,7 @@ export const unstable_settings = { anchor: "(main)" };
 export default function RootLayout() {
   return (
     <AppShell>
-      <Stack screenOptions={{ headerShown: false, contentStyle: { backgroundColor: palette.page } }} />
+      <AppStack />
     </AppShell>
   );
 }

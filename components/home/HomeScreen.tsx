@@ -1,5 +1,5 @@
 import { router } from "expo-router";
-import { holds } from "../../domain/access";
+import { holds, isAuditor } from "../../domain/access";
 import { recordsMatching } from "../../domain/lookups/records";
 import { recordSearch, type Search } from "../../domain/search";
 import { dotted } from "../../domain/text";
@@ -82,7 +82,7 @@ export function HomeScreen() {
             <CountCards caption="Raised by you" views={["my-nfas", "my-requests", "sent-back"]} />
           )}
           {holds(viewer, "requester") && <NextSteps />}
-          {holds(viewer, "admin", "finance") && <OversightCard />}
+          {isAuditor(viewer) && <OversightCard />}
         </Scroller>
       )}
     </TabPage>

@@ -1,17 +1,15 @@
 import * as z from "zod";
-import { allOf } from "../../domain/lookups/administered";
 import type { ListFilters } from "../../domain/lookups/records";
 import { STATUSES, type Kind } from "../../domain/model";
 import { day, id } from "../../domain/schemas/text";
 import { statusLabels } from "../../domain/words/labels";
 import { useCheckedForm } from "../../lib/forms/useCheckedForm";
-import { useAll } from "../../lib/reading/hooks";
 import { ActionButton } from "../kit/ActionButton";
 import { BottomPanel } from "../kit/BottomPanel";
 import { ChipGroup, ChoiceChip } from "../kit/ChoiceChip";
 import { DayEntry } from "../kit/DayEntry";
+import { DepartmentEntry } from "../kit/DepartmentEntry";
 import { EntryFrame } from "../kit/EntryFrame";
-import { MasterEntry } from "../kit/MasterEntry";
 
 const ifSet = <T extends z.ZodType>(schema: T) => schema.nullable().transform((value) => value ?? undefined);
 
@@ -29,7 +27,6 @@ interface Props {
 export function FiltersPanel({ kind, filters, onApply, onClose }: Props) {
   const { status, departmentId = null, from = null, to = null, mine } = filters;
   const form = useCheckedForm({ status, departmentId, from, to }, narrowing);
-  const departments = useAll(allOf("departments"));
   const chosen = form.bind("status");
 
   const apply = () =>
@@ -56,14 +53,7 @@ export function FiltersPanel({ kind, filters, onApply, onClose }: Props) {
           ))}
         </ChipGroup>
       </EntryFrame>
-      <MasterEntry
-        label="Department"
-        none="All departments"
-        reading={departments}
-        nameOf={({ name }) => name}
-        offers={() => true}
-        {...form.bind("departmentId")}
-      />
+      <DepartmentEntry none="All departments" filter={() => true} {...form.bind("departmentId")} />
       <DayEntry label="Created from" {...form.bind("from")} />
       <DayEntry label="Created to" earliest={form.values.from} {...form.bind("to")} />
     </BottomPanel>

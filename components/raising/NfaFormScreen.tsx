@@ -9,6 +9,7 @@ import { useRecordForm } from "../../lib/forms/useRecordForm";
 import { paths } from "../../lib/paths";
 import { useAll } from "../../lib/reading/hooks";
 import { useViewer } from "../../lib/session/viewer";
+import { DepartmentEntry } from "../kit/DepartmentEntry";
 import { Fact } from "../kit/Fact";
 import { Card } from "../kit/layout";
 import { MasterEntry } from "../kit/MasterEntry";
@@ -21,7 +22,6 @@ function NfaEntries({ title, start }: { title: string; start: FormStart<NfaField
   const { values, bind } = form;
   const { departmentId } = values;
 
-  const departments = useAll(allOf("departments"));
   const costCentres = useAll(departmentId ? costCentresOf(departmentId) : null);
   const locations = useAll(allOf("deliveryLocations")).data?.filter(({ active }) => active);
 
@@ -44,13 +44,7 @@ function NfaEntries({ title, start }: { title: string; start: FormStart<NfaField
       </Card>
       <Card gap="m">
         <TextEntry autoCorrect={false} {...text("budgetRef")} />
-        <MasterEntry
-          label={fieldLabels.departmentId}
-          reading={departments}
-          nameOf={({ name }) => name}
-          {...bind("departmentId")}
-          onChange={changeDepartment}
-        />
+        <DepartmentEntry {...bind("departmentId")} onChange={changeDepartment} />
         <MasterEntry
           label={fieldLabels.costCentreId}
           reading={costCentres}

@@ -1,5 +1,5 @@
 import type { ActorRole } from "../events";
-import type { CostCentre, Kind, Status } from "../model";
+import type { CostCentre, Kind, Role, Status } from "../model";
 
 export const statusLabels: Record<Status, string> = {
   draft: "Draft",
@@ -25,6 +25,8 @@ export const roleLabels: Record<ActorRole, string> = {
   admin: "Admin",
   system: "System",
 };
+
+export const formatRoles = (roles: Role[]) => roles.map((role) => roleLabels[role]).join(", ") || "No role";
 
 /** As they stand inside a sentence. */
 export const kindNouns: Record<Kind, string> = { nfa: "NFA", pr: "request" };

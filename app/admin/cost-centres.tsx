@@ -1,0 +1,1 @@
+export { CostCentresScreen as default } from "../../components/admin/CostCentresScreen";

@@ -1,0 +1,72 @@
+import { useState, type ReactNode } from "react";
+import { allOf, type AdministeredCollection } from "../../domain/lookups/administered";
+import type { Lookup } from "../../domain/lookups/lookup";
+import type { Documents } from "../../domain/stored";
+import { administeredLabels } from "../../domain/words/labels";
+import { useList } from "../../lib/reading/hooks";
+import { ActionButton } from "../kit/ActionButton";
+import { Badge } from "../kit/Badge";
+import { Blank } from "../kit/Blank";
+import { MenuRow } from "../kit/MenuRow";
+import { Page } from "../kit/Page";
+import { PagedList } from "../kit/PagedList";
+import { adminCollections } from "./collections";
+import type { EditorProps } from "./EditorPanel";
+
+interface Props<C extends AdministeredCollection> {
+  collection: C;
+  /** Replaces the full list while a search is active. */
+  searchLookup?: Lookup<Documents[C]> | null;
+  header?: ReactNode;
+  describeItem: (item: Documents[C]) => { title: string; detail: string };
+  renderEditor: (props: EditorProps<Documents[C]>) => ReactNode;
+  /** By default a row opens the editor. */
+  onPressItem?: (item: Documents[C]) => void;
+}
+
+export function AdminList<C extends AdministeredCollection>(props: Props<C>) {
+  const { collection, searchLookup, header, describeItem, renderEditor } = props;
+  const { title, description, glyph } = adminCollections[collection];
+  const list = useList([searchLookup ?? allOf(collection)]);
+  const [editor, setEditor] = useState<{ item: Documents[C] | null } | null>(null);
+
+  const openEditor = (item: Documents[C] | null) => setEditor({ item });
+  const openItem = props.onPressItem ?? openEditor;
+  // After a version conflict the editor needs the refetched item, not the one that it was opened with.
+  const refetchedItem = list.data?.find(({ id }) => id === editor?.item?.id);
+
+  const addButton = (
+    <ActionButton
+      online
+      look="primary"
+      glyph="plus"
+      label={`Add ${administeredLabels[collection].toLowerCase()}`}
+      onPress={() => openEditor(null)}
+    />
+  );
+
+  return (
+    <Page title={title} footer={addButton}>
+      <PagedList
+        list={list}
+        what={`the ${title.toLowerCase()}`}
+        header={header}
+        row={(item) => (
+          <MenuRow
+            {...describeItem(item)}
+            trailing={!item.active && <Badge label="Deactivated" />}
+            onPress={() => openItem(item)}
+          />
+        )}
+        empty={
+          searchLookup ? (
+            <Blank glyph="search" message="Nothing matches" help="Try the start of a name or an e-mail address." />
+          ) : (
+            <Blank glyph={glyph} message="Nothing here yet" help={`${description}.`} />
+          )
+        }
+      />
+      {editor && renderEditor({ item: refetchedItem ?? editor.item, onClose: () => setEditor(null) })}
+    </Page>
+  );
+}

@@ -1,0 +1,52 @@
+import { lengths } from "../../domain/limits";
+import type { CostCentre } from "../../domain/model";
+import { costCentreFields } from "../../domain/schemas/admin";
+import { costCentreLabel, fieldLabels } from "../../domain/words/labels";
+import { useDepartmentNames } from "../../lib/admin/useDepartmentNames";
+import { useCheckedForm } from "../../lib/forms/useCheckedForm";
+import { DepartmentEntry } from "../kit/DepartmentEntry";
+import { TextEntry } from "../kit/TextEntry";
+import { AdminList } from "./AdminList";
+import { EditorPanel, type EditorProps } from "./EditorPanel";
+
+function CostCentreEditor({ item, onClose }: EditorProps<CostCentre>) {
+  const initialValues = {
+    code: item?.code ?? "",
+    name: item?.name ?? "",
+    departmentId: item?.departmentId ?? null,
+    active: item?.active ?? true,
+  };
+  const form = useCheckedForm(initialValues, costCentreFields);
+
+  return (
+    <EditorPanel
+      collection="costCentres"
+      item={item}
+      buildIntent={() => form.whenValid((fields) => ({ name: "saveCostCentre", fields }))}
+      isDirty={form.formik.dirty}
+      activeField={form.bind("active")}
+      onClose={onClose}
+    >
+      <TextEntry
+        label={fieldLabels.code}
+        limit={lengths.name.max}
+        autoCapitalize="characters"
+        autoCorrect={false}
+        {...form.bind("code")}
+      />
+      <TextEntry label={fieldLabels.name} limit={lengths.name.max} {...form.bind("name")} />
+      <DepartmentEntry {...form.bind("departmentId")} />
+    </EditorPanel>
+  );
+}
+
+export function CostCentresScreen() {
+  const departmentNames = useDepartmentNames();
+  return (
+    <AdminList
+      collection="costCentres"
+      describeItem={(item) => ({ title: costCentreLabel(item), detail: departmentNames.get(item.departmentId) ?? "" })}
+      renderEditor={(props) => <CostCentreEditor {...props} />}
+    />
+  );
+}

@@ -1,0 +1,58 @@
+import { randomUUID } from "expo-crypto";
+import { useState, type PropsWithChildren } from "react";
+import type { AdministeredCollection } from "../../domain/lookups/administered";
+import type { Receipt } from "../../domain/schemas/commands";
+import { administeredLabels } from "../../domain/words/labels";
+import type { Intent } from "../../lib/commands/useCommand";
+import type { Binding } from "../../lib/forms/useCheckedForm";
+import { ChipGroup, ChoiceChip } from "../kit/ChoiceChip";
+import { CommandPanel } from "../kit/CommandPanel";
+import { EntryFrame } from "../kit/EntryFrame";
+
+export interface EditorProps<Item> {
+  /** Null to create an item. */
+  item: Item | null;
+  onClose: () => void;
+}
+
+interface Props extends PropsWithChildren, EditorProps<Receipt> {
+  collection: AdministeredCollection;
+  /** Returns null if the form is invalid. */
+  buildIntent: () => Intent | null;
+  isDirty: boolean;
+  activeField: Binding<boolean>;
+  onSaved?: (receipt: Receipt) => void;
+}
+
+/** The sheet that creates or edits a user or a master item. `children` are the item's own fields. */
+export function EditorPanel({ collection, item, buildIntent, isDirty, activeField, children, ...callbacks }: Props) {
+  const [newId] = useState(randomUUID);
+  const typeLabel = administeredLabels[collection];
+  const deactivationHint =
+    collection === "users"
+      ? "They are signed out at once. Their records stay, and you can reactivate them."
+      : "It cannot be used in new submissions. Existing records carry on.";
+
+  return (
+    <CommandPanel
+      title={`${item ? "Edit" : "Add"} ${typeLabel.toLowerCase()}`}
+      target={item ?? { id: newId, version: 0 }}
+      intent={buildIntent}
+      dirty={isDirty}
+      confirm="Save"
+      success={`${typeLabel} saved`}
+      onClose={callbacks.onClose}
+      onDone={callbacks.onSaved}
+    >
+      {children}
+      {item && (
+        <EntryFrame label="Status" hint={activeField.value ? undefined : deactivationHint}>
+          <ChipGroup label="Status">
+            <ChoiceChip label="Active" chosen={activeField.value} onPress={() => activeField.onChange(true)} />
+            <ChoiceChip label="Deactivated" chosen={!activeField.value} onPress={() => activeField.onChange(false)} />
+          </ChipGroup>
+        </EntryFrame>
+      )}
+    </CommandPanel>
+  );
+}

@@ -1,0 +1,41 @@
+import { lengths } from "../../domain/limits";
+import type { DeliveryLocation } from "../../domain/model";
+import { locationFields } from "../../domain/schemas/admin";
+import { fieldLabels } from "../../domain/words/labels";
+import { useCheckedForm } from "../../lib/forms/useCheckedForm";
+import { TextEntry } from "../kit/TextEntry";
+import { AdminList } from "./AdminList";
+import { EditorPanel, type EditorProps } from "./EditorPanel";
+
+function LocationEditor({ item, onClose }: EditorProps<DeliveryLocation>) {
+  const initialValues = {
+    label: item?.label ?? "",
+    addressText: item?.addressText ?? "",
+    active: item?.active ?? true,
+  };
+  const form = useCheckedForm(initialValues, locationFields);
+
+  return (
+    <EditorPanel
+      collection="deliveryLocations"
+      item={item}
+      buildIntent={() => form.whenValid((fields) => ({ name: "saveLocation", fields }))}
+      isDirty={form.formik.dirty}
+      activeField={form.bind("active")}
+      onClose={onClose}
+    >
+      <TextEntry label={fieldLabels.label} limit={lengths.name.max} {...form.bind("label")} />
+      <TextEntry label={fieldLabels.addressText} multiline limit={lengths.address.max} {...form.bind("addressText")} />
+    </EditorPanel>
+  );
+}
+
+export function LocationsScreen() {
+  return (
+    <AdminList
+      collection="deliveryLocations"
+      describeItem={({ label, addressText }) => ({ title: label, detail: addressText })}
+      renderEditor={(props) => <LocationEditor {...props} />}
+    />
+  );
+}

@@ -1,0 +1,83 @@
+import { router } from "expo-router";
+import { useState } from "react";
+import type { DepartmentProblem, MisroutedRecord } from "../../domain/routingProblems";
+import { useRoutingProblems } from "../../lib/admin/useRoutingProblems";
+import { paths } from "../../lib/paths";
+import { RerouteCallout } from "../approvals/RerouteOffer";
+import { ActionButton } from "../kit/ActionButton";
+import { Callout } from "../kit/Callout";
+import { Caption, RowsCard } from "../kit/layout";
+import { NotLoaded, Staleness } from "../kit/Loaded";
+import { MenuRow } from "../kit/MenuRow";
+import { adminCollections } from "./collections";
+
+const INITIAL_RECORD_LIMIT = 25;
+const RECORD_LIMIT_MULTIPLIER = 4;
+
+const problemStyles = {
+  approver: { tone: "bad", glyph: "alert-circle", detail: "No approver. Name an active head of department." },
+  backup: { tone: "waiting", glyph: "user-x", detail: "No backup for its head's own purchases and time away." },
+} as const;
+
+function DepartmentRow({ department, missing }: DepartmentProblem) {
+  const openDepartments = () => router.navigate(adminCollections.departments.path);
+  return <MenuRow title={department.name} {...problemStyles[missing]} onPress={openDepartments} />;
+}
+
+function MisroutedRow({ record, approverName }: MisroutedRecord) {
+  return (
+    <MenuRow
+      glyph="shuffle"
+      tone={approverName === null ? "bad" : "waiting"}
+      title={`${record.number} ${record.title}`}
+      detail={`With ${record.hodName}; would now go to ${approverName ?? "nobody"}`}
+      onPress={() => router.navigate(paths.record(record))}
+    />
+  );
+}
+
+export function RoutingProblems() {
+  const [recordLimit, setRecordLimit] = useState(INITIAL_RECORD_LIMIT);
+  const query = useRoutingProblems(recordLimit);
+  if (!query.data) return <NotLoaded reading={query} what="what needs attention" />;
+
+  const { departmentProblems, misroutedRecords, isTruncated } = query.data;
+  const reroutable = misroutedRecords.filter(({ approverName }) => approverName !== null).map(({ record }) => record);
+  const problemCount = departmentProblems.length + misroutedRecords.length;
+
+  return (
+    <>
+      <Caption>Needs attention</Caption>
+      <Staleness reading={query} />
+      <RerouteCallout
+        key={recordLimit}
+        recordCount={reroutable.length}
+        loadRecords={() => reroutable}
+        where="for a new approver"
+        label="Reroute"
+      />
+      {problemCount === 0 && !isTruncated && <Callout tone="good" glyph="check" message="Nothing is stuck" />}
+      {problemCount > 0 && (
+        <RowsCard>
+          {misroutedRecords.map((problem) => (
+            <MisroutedRow key={problem.record.id} {...problem} />
+          ))}
+          {departmentProblems.map((problem) => (
+            <DepartmentRow key={problem.department.id} {...problem} />
+          ))}
+        </RowsCard>
+      )}
+      {isTruncated && (
+        <Callout tone="quiet" message="Only the records that have waited longest were checked">
+          <ActionButton
+            small
+            online
+            label="Check more"
+            busy={query.isFetching}
+            onPress={() => setRecordLimit(recordLimit * RECORD_LIMIT_MULTIPLIER)}
+          />
+        </Callout>
+      )}
+    </>
+  );
+}

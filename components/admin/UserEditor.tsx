@@ -1,0 +1,76 @@
+import { lengths } from "../../domain/limits";
+import { ROLES, type Role, type User } from "../../domain/model";
+import { userFields } from "../../domain/schemas/admin";
+import { fieldLabels, roleLabels } from "../../domain/words/labels";
+import { usePasswordLink } from "../../lib/admin/usePasswordLink";
+import { useCheckedForm, type Binding } from "../../lib/forms/useCheckedForm";
+import { ChipGroup, ChoiceChip } from "../kit/ChoiceChip";
+import { DepartmentEntry } from "../kit/DepartmentEntry";
+import { EntryFrame } from "../kit/EntryFrame";
+import { TextEntry } from "../kit/TextEntry";
+import { EditorPanel, type EditorProps } from "./EditorPanel";
+
+const DEFAULT_ROLES: Role[] = ["requester"];
+
+function RolesEntry({ value: roles, onChange }: Binding<Role[]>) {
+  const toggleRole = (role: Role) =>
+    onChange(roles.includes(role) ? roles.filter((other) => other !== role) : [...roles, role]);
+
+  return (
+    <EntryFrame label={fieldLabels.roles} hint={roles.length === 0 ? "Without a role they cannot sign in." : undefined}>
+      <ChipGroup label={fieldLabels.roles}>
+        {ROLES.map((role) => (
+          <ChoiceChip
+            key={role}
+            role="checkbox"
+            label={roleLabels[role]}
+            chosen={roles.includes(role)}
+            onPress={() => toggleRole(role)}
+          />
+        ))}
+      </ChipGroup>
+    </EntryFrame>
+  );
+}
+
+export function UserEditor({ item, onClose }: EditorProps<User>) {
+  const passwordLink = usePasswordLink();
+  const initialValues = {
+    email: item?.email ?? "",
+    displayName: item?.displayName ?? "",
+    roles: item?.roles ?? DEFAULT_ROLES,
+    departmentId: item?.departmentId ?? null,
+    active: item?.active ?? true,
+  };
+  const form = useCheckedForm(initialValues, userFields);
+  const sendInvitation = () => passwordLink.mutate(userFields.parse(form.values).email);
+
+  return (
+    <EditorPanel
+      collection="users"
+      item={item}
+      buildIntent={() => form.whenValid((fields) => ({ name: "setUpUser", fields }))}
+      isDirty={form.formik.dirty}
+      activeField={form.bind("active")}
+      onClose={onClose}
+      onSaved={item ? undefined : sendInvitation}
+    >
+      <TextEntry
+        label={fieldLabels.email}
+        hint={item ? undefined : "They get a link here to set their own password."}
+        inputMode="email"
+        autoCapitalize="none"
+        autoCorrect={false}
+        {...form.bind("email")}
+      />
+      <TextEntry
+        label={fieldLabels.displayName}
+        limit={lengths.name.max}
+        autoCapitalize="words"
+        {...form.bind("displayName")}
+      />
+      <RolesEntry {...form.bind("roles")} />
+      <DepartmentEntry none="None" {...form.bind("departmentId")} />
+    </EditorPanel>
+  );
+}

@@ -1,0 +1,26 @@
+import { router } from "expo-router";
+import { usersMatching } from "../../domain/lookups/administered";
+import { wordSearch } from "../../domain/search";
+import { formatRoles } from "../../domain/words/labels";
+import { useSearch } from "../../lib/useSearch";
+import { SearchEntry } from "../kit/SearchEntry";
+import { AdminList } from "./AdminList";
+import { adminCollections } from "./collections";
+import { UserEditor } from "./UserEditor";
+
+export function UsersScreen() {
+  const { entry, search } = useSearch(wordSearch);
+  return (
+    <AdminList
+      collection="users"
+      searchLookup={search && usersMatching(search)}
+      header={<SearchEntry label="Search users" placeholder="Name or e-mail" {...entry} />}
+      describeItem={({ displayName, email, roles }) => ({
+        title: displayName,
+        detail: `${formatRoles(roles)}\n${email}`,
+      })}
+      renderEditor={(props) => <UserEditor {...props} />}
+      onPressItem={({ id }) => router.navigate(`${adminCollections.users.path}/${id}`)}
+    />
+  );
+}

@@ -1,0 +1,24 @@
+import type { PropsWithChildren } from "react";
+import type { User } from "../../domain/model";
+import { fieldLabels, formatRoles } from "../../domain/words/labels";
+import { useOne } from "../../lib/reading/hooks";
+import { Badge } from "../kit/Badge";
+import { Fact } from "../kit/Fact";
+import { Across, Card } from "../kit/layout";
+import { Txt } from "../kit/Txt";
+
+export function ProfileCard({ user, children }: PropsWithChildren<{ user: User }>) {
+  const department = useOne("departments", user.departmentId).data;
+  return (
+    <Card gap="m">
+      <Across wrap apart>
+        <Txt as="heading">{user.displayName}</Txt>
+        {!user.active && <Badge label="Deactivated" />}
+      </Across>
+      <Fact label={fieldLabels.email} value={user.email} />
+      {department && <Fact label={fieldLabels.departmentId} value={department.name} />}
+      <Fact label={fieldLabels.roles} value={formatRoles(user.roles)} />
+      {children}
+    </Card>
+  );
+}

@@ -1,0 +1,43 @@
+import type { AnyRecord, Day, Department, User } from "./model";
+import { backupOf, headOf, whoDecides, type Directory } from "./routing";
+
+export interface DepartmentProblem {
+  department: Department;
+  missing: "approver" | "backup";
+}
+
+export interface MisroutedRecord {
+  record: AnyRecord;
+  /** Who would get the record if it were rerouted now; null if nobody can decide it. */
+  approverName: string | null;
+}
+
+interface Snapshot {
+  departments: Department[];
+  hods: User[];
+  submittedRecords: AnyRecord[];
+}
+
+/** Active departments that cannot route every submission, and submitted records whose route has changed. */
+export async function findRoutingProblems({ departments, hods, submittedRecords }: Snapshot, today: Day) {
+  const directory: Directory = {
+    user: (id) => Promise.resolve(hods.find((hod) => hod.id === id) ?? null),
+    department: (id) => Promise.resolve(departments.find((department) => department.id === id) ?? null),
+  };
+
+  const departmentProblems: DepartmentProblem[] = [];
+  for (const department of departments.filter(({ active }) => active)) {
+    const head = await headOf(department, directory, today);
+    const backup = await backupOf(department, directory, today);
+    if (!head) departmentProblems.push({ department, missing: "approver" });
+    else if (!backup || backup.id === head.id) departmentProblems.push({ department, missing: "backup" });
+  }
+
+  const misroutedRecords: MisroutedRecord[] = [];
+  for (const record of submittedRecords) {
+    const approver = (await whoDecides(record, directory, today))?.approver;
+    if (approver?.id !== record.hodId) misroutedRecords.push({ record, approverName: approver?.name ?? null });
+  }
+
+  return { departmentProblems, misroutedRecords };
+}

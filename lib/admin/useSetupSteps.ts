@@ -1,0 +1,31 @@
+import { activeUsersWith, allOf, type AdministeredCollection } from "../../domain/lookups/administered";
+import { useAll, useCount } from "../reading/hooks";
+
+export interface SetupStep {
+  title: string;
+  /** The admin list on which the step is done. */
+  collection: AdministeredCollection;
+  isDone: boolean;
+}
+
+/** The set-up checklist in dependency order, or null until all of its queries have loaded. */
+export function useSetupSteps(): SetupStep[] | null {
+  const departments = useAll(allOf("departments")).data;
+  const counts = {
+    requesters: useCount([activeUsersWith("requester")]).data,
+    buyers: useCount([activeUsersWith("buyer")]).data,
+    costCentres: useCount([allOf("costCentres")]).data,
+    locations: useCount([allOf("deliveryLocations")]).data,
+  };
+  if (!departments || Object.values(counts).includes(undefined)) return null;
+
+  const hasHod = departments.some(({ hodUserId }) => hodUserId !== null);
+  return [
+    { title: "Add a department", collection: "departments", isDone: departments.length > 0 },
+    { title: "Add a requester", collection: "users", isDone: counts.requesters !== 0 },
+    { title: "Add a buyer", collection: "users", isDone: counts.buyers !== 0 },
+    { title: "Name a head of department", collection: "departments", isDone: hasHod },
+    { title: "Add a cost centre", collection: "costCentres", isDone: counts.costCentres !== 0 },
+    { title: "Add a delivery location", collection: "deliveryLocations", isDone: counts.locations !== 0 },
+  ];
+}
