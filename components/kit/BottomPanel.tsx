@@ -1,6 +1,7 @@
-import type { PropsWithChildren, ReactNode } from "react";
-import { KeyboardAvoidingView, Modal, Pressable, StyleSheet, View } from "react-native";
+import { useEffect, type PropsWithChildren, type ReactNode } from "react";
+import { Keyboard, KeyboardAvoidingView, Modal, Pressable, StyleSheet, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
+import { useFooterPadding } from "../../lib/device/useFooterPadding";
 import { palette, sizes, space } from "../../lib/tokens";
 import { GlyphButton } from "./GlyphButton";
 import { Across, Down } from "./layout";
@@ -13,6 +14,11 @@ type Props = PropsWithChildren<{ title: string; onClose: () => void; footer?: Re
 /** A sheet over the foot of the screen, open for as long as it is mounted. */
 export function BottomPanel({ title, onClose, footer, children }: Props) {
   const insets = useSafeAreaInsets();
+  const footerPadding = useFooterPadding();
+
+  // KeyboardAvoidingView ignores a keyboard that opened before it mounted, so that keyboard would cover the sheet.
+  useEffect(() => Keyboard.dismiss(), []);
+
   return (
     <Modal
       transparent
@@ -24,7 +30,7 @@ export function BottomPanel({ title, onClose, footer, children }: Props) {
     >
       <KeyboardAvoidingView behavior="padding" style={[styles.veil, { paddingTop: insets.top + space.xl }]}>
         <Pressable aria-hidden tabIndex={-1} onPress={onClose} style={StyleSheet.absoluteFill} />
-        <View style={[styles.panel, { paddingBottom: Math.max(insets.bottom, space.m) }]}>
+        <View onAccessibilityEscape={onClose} style={[styles.panel, { paddingBottom: footerPadding }]}>
           <Across style={styles.heading}>
             <Txt as="heading" role="heading" aria-level={2} fill>
               {title}

@@ -1,62 +1,96 @@
-import DateTimePicker from "@react-native-community/datetimepicker";
+import DateTimePicker, { DateTimePickerAndroid } from "@react-native-community/datetimepicker";
 import { formatISO } from "date-fns/formatISO";
 import { parseISO } from "date-fns/parseISO";
-import { useState } from "react";
-import { Keyboard, Platform } from "react-native";
+import { use, useRef, useState } from "react";
+import { Keyboard, Platform, StyleSheet, View } from "react-native";
 import { dayOf, formatDay } from "../../domain/days";
-import { palette } from "../../lib/tokens";
+import { palette, sizes } from "../../lib/tokens";
 import { useNow } from "../../lib/useNow";
 import type { DayPickerProps } from "./dayPickerProps";
 import { entryStyles } from "./EntryFrame";
 import { Glyph } from "./Glyph";
+import { GlyphButton } from "./GlyphButton";
 import { Across } from "./layout";
+import { RevealContext } from "./Scroller";
 import { Tappable } from "./Tappable";
 import { Txt } from "./Txt";
 
-/** The system's calendar. A day goes in and comes out in the phone's own zone, so it is the same day in any zone. */
+/**
+ * A date field with the system's picker: a dialog on Android, and on iOS a calendar that expands below the field.
+ * `value` is parsed and formatted in the device's time zone, so the day is the same in every zone.
+ */
 export function DayPicker({ label, value, onChange, earliest, wrong }: DayPickerProps) {
-  const [open, setOpen] = useState(false);
+  const [isExpanded, setIsExpanded] = useState(false);
+  const fieldRef = useRef<View>(null);
+  const scrollIntoView = use(RevealContext);
   const today = dayOf(useNow());
-  const shown = value ?? (earliest && earliest > today ? earliest : today);
-  const words = value ? formatDay(value) : "Choose a date";
-  const inline = Platform.OS === "ios";
 
-  function toggle() {
+  const preferredDay = value ?? today;
+  const selectedDay = earliest && earliest > preferredDay ? earliest : preferredDay;
+  const displayText = value ? formatDay(value) : "Choose a date";
+
+  const pickerProps = {
+    mode: "date",
+    value: parseISO(selectedDay),
+    minimumDate: earliest ? parseISO(earliest) : undefined,
+    onValueChange: (_event: unknown, date: Date) => onChange(formatISO(date, { representation: "date" })),
+  } as const;
+
+  function toggleCalendar() {
+    // The calendar reports only changes, so its initial selection has to be committed here.
+    if (!isExpanded && selectedDay !== value) onChange(selectedDay);
+    setIsExpanded(!isExpanded);
+  }
+
+  function handlePress() {
     Keyboard.dismiss();
-    // The inline calendar reports only a change, so the day that it opens on could never be chosen.
-    if (inline && !open) onChange(shown);
-    setOpen(!open);
+    // On Android the component API reopens the dialog on each render, which resets the user's selection.
+    if (Platform.OS === "android") DateTimePickerAndroid.open(pickerProps);
+    else toggleCalendar();
+  }
+
+  function clearValue() {
+    setIsExpanded(false);
+    onChange(null);
+  }
+
+  function scrollToField() {
+    if (fieldRef.current) scrollIntoView?.(fieldRef.current);
   }
 
   return (
     <>
-      <Tappable
-        aria-label={`${label}: ${words}`}
-        onPress={toggle}
-        style={[entryStyles.box, wrong && entryStyles.wrong]}
-      >
-        <Across>
-          <Txt fill color={value ? palette.ink : palette.hint}>
-            {words}
-          </Txt>
-          <Glyph name="calendar" />
-        </Across>
-      </Tappable>
-      {open && (
-        <DateTimePicker
-          mode="date"
-          display={inline ? "inline" : "default"}
-          themeVariant="light"
-          accentColor={palette.action}
-          value={parseISO(shown)}
-          minimumDate={earliest ? parseISO(earliest) : undefined}
-          onValueChange={(_event, date) => {
-            setOpen(false);
-            onChange(formatISO(date, { representation: "date" }));
-          }}
-          onDismiss={() => setOpen(false)}
-        />
+      <View ref={fieldRef} collapsable={false} style={styles.field}>
+        <Tappable
+          aria-label={`${label}: ${displayText}`}
+          onPress={handlePress}
+          style={[entryStyles.box, styles.input, wrong && entryStyles.wrong]}
+        >
+          <Across>
+            <Glyph name="calendar" />
+            <Txt fill color={value ? palette.ink : palette.hint}>
+              {displayText}
+            </Txt>
+          </Across>
+        </Tappable>
+        {value !== null && (
+          <View style={styles.clearButton}>
+            <GlyphButton glyph="x" size={16} label={`Clear ${label}`} onPress={clearValue} />
+          </View>
+        )}
+      </View>
+      {/* Stays expanded after a change, because turning the month or year wheel is reported as one too. */}
+      {isExpanded && (
+        <View onLayout={scrollToField}>
+          <DateTimePicker {...pickerProps} display="inline" themeVariant="light" accentColor={palette.action} />
+        </View>
       )}
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  field: { justifyContent: "center" },
+  input: { paddingRight: sizes.touch },
+  clearButton: { position: "absolute", right: 0 },
+});

@@ -1,6 +1,7 @@
 import type { PropsWithChildren, ReactNode } from "react";
 import { KeyboardAvoidingView, StyleSheet, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
+import { useFooterPadding } from "../../lib/device/useFooterPadding";
 import { goBack } from "../../lib/paths";
 import { palette, sizes, space } from "../../lib/tokens";
 import { GlyphButton } from "./GlyphButton";
@@ -18,13 +19,14 @@ interface FrameProps extends PropsWithChildren {
 /** Owns what every screen must get right: the insets, the keyboard and the offline banner. */
 export function PageFrame({ header, footer, stalled, children }: FrameProps) {
   const insets = useSafeAreaInsets();
+  const footerPadding = useFooterPadding();
   return (
     <KeyboardAvoidingView behavior="padding" role="main" style={[styles.page, { paddingTop: insets.top }]}>
       {header}
       <OfflineBanner stalled={stalled} />
       <Down fill>{children}</Down>
       {footer ? (
-        <View style={[styles.footer, { paddingBottom: Math.max(insets.bottom, space.m) }]}>
+        <View style={[styles.footer, { paddingBottom: footerPadding }]}>
           <Down gap="s" style={surfaces.column}>
             {footer}
           </Down>

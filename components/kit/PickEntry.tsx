@@ -1,8 +1,9 @@
 import { useState } from "react";
-import { Platform, StyleSheet } from "react-native";
+import { Keyboard, Platform, StyleSheet } from "react-native";
 import DropDownPicker, { type RenderListItemPropsInterface } from "react-native-dropdown-picker";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { fold } from "../../domain/text";
+import { useKeyboardHeight } from "../../lib/device/useKeyboardHeight";
 import type { Binding } from "../../lib/forms/useCheckedForm";
 import { palette, space, textStyles } from "../../lib/tokens";
 import { EntryFrame, entryStyles, type Labelled } from "./EntryFrame";
@@ -57,12 +58,18 @@ export function PickEntry({
   ...frame
 }: PickEntryProps) {
   const insets = useSafeAreaInsets();
+  const keyboardHeight = useKeyboardHeight();
   const [open, setOpen] = useState(false);
-  const [sought, setSought] = useState("");
+  const [searchText, setSearchText] = useState("");
 
   const all = none ? [{ value: NONE, label: none }, ...choices] : choices;
   const chosen = all.find((choice) => choice.value === (value ?? NONE));
-  const shown = open ? all.filter((choice) => fold(choice.label).includes(fold(sought))) : all;
+  const shown = open ? all.filter((choice) => fold(choice.label).includes(fold(searchText))) : all;
+
+  function handleOpen() {
+    Keyboard.dismiss();
+    setSearchText("");
+  }
 
   // In place of the library's own heading, whose close button has no label.
   const heading = (
@@ -74,7 +81,9 @@ export function PickEntry({
         <GlyphButton glyph="x" label="Close" onPress={() => setOpen(false)} />
       </Across>
       <OfflineBanner />
-      {all.length >= SEARCH_FROM && <SearchEntry label="Search this list" value={sought} onChange={setSought} />}
+      {all.length >= SEARCH_FROM && (
+        <SearchEntry label="Search this list" value={searchText} onChange={setSearchText} />
+      )}
     </Down>
   );
 
@@ -82,23 +91,27 @@ export function PickEntry({
     <EntryFrame {...frame}>
       <DropDownPicker
         listMode="MODAL"
+        // The default, "AUTO", delays opening for a measurement that a modal does not use.
+        dropDownDirection="BOTTOM"
         items={shown}
         value={chosen?.value ?? null}
         setValue={() => undefined}
         onSelectItem={(item) => onChange(item.value === NONE ? null : (item.value ?? null))}
         open={open}
         setOpen={setOpen}
-        onOpen={() => setSought("")}
+        onOpen={handleOpen}
         disabled={disabled}
         placeholder={placeholder}
-        translation={{ NOTHING_TO_SHOW: sought ? "Nothing matches" : "Nothing to choose from yet" }}
-        props={{ role: "button", "aria-label": `${frame.label}: ${chosen?.label ?? placeholder}` }}
+        translation={{ NOTHING_TO_SHOW: searchText ? "Nothing matches" : "Nothing to choose from yet" }}
+        // The field is a TouchableOpacity, which does not forward `role`.
+        props={{ accessibilityRole: "button", "aria-label": `${frame.label}: ${chosen?.label ?? placeholder}` }}
         modalProps={{ "aria-label": frame.label, animationType: "fade" }}
         flatListProps={{
           ListHeaderComponent: heading,
           stickyHeaderIndices: [0],
           keyboardShouldPersistTaps: "handled",
-          contentContainerStyle: [surfaces.column, { paddingBottom: insets.bottom }],
+          // The library's modal has no keyboard avoidance.
+          contentContainerStyle: [surfaces.column, { paddingBottom: insets.bottom + keyboardHeight }],
         }}
         renderListItem={ChoiceLine}
         ArrowDownIconComponent={Chevron}
