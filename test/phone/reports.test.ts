@@ -1,0 +1,68 @@
+import { fireEvent, screen, waitFor } from "@testing-library/react-native";
+import { File } from "expo-file-system";
+import { shareAsync } from "expo-sharing";
+import { SpendChart } from "../../components/reports/SpendChart";
+import { findEnabled, pressButton } from "./support/actions";
+import { launchAppAs } from "./support/app";
+import { company } from "./support/company";
+
+const UTF8_BYTE_ORDER_MARK = [0xef, 0xbb, 0xbf];
+
+/** Exports the order register and returns the file that the share sheet received. */
+async function exportRegister(): Promise<File> {
+  const share = jest.mocked(shareAsync).mockClear();
+  await pressButton("Export order register as CSV");
+  await waitFor(() => expect(share).toHaveBeenCalledTimes(1));
+  const [uri] = share.mock.calls[0];
+  return new File(uri);
+}
+
+beforeAll(() => company.requestIn("placed"));
+
+beforeEach(() => launchAppAs(company.hod, "/reports"));
+
+test("the spend chart renders once its width is known", async () => {
+  await screen.findByText("Spend by department");
+  const [chartContainer] = screen.UNSAFE_getAllByType(SpendChart)[0].children;
+
+  fireEvent(chartContainer, "layout", { nativeEvent: { layout: { width: 320 } } });
+
+  expect(screen.getByLabelText(`Share of spend: ${company.department.name} 100%`)).toBeOnTheScreen();
+});
+
+test("an export opens the share sheet with a CSV file", async () => {
+  await exportRegister();
+
+  expect(shareAsync).toHaveBeenCalledWith(
+    expect.stringMatching(/^file:.*\.csv$/),
+    expect.objectContaining({ mimeType: "text/csv", UTI: "public.comma-separated-values-text" }),
+  );
+});
+
+test("an exported file starts with a byte-order mark", async () => {
+  const file = await exportRegister();
+
+  expect([...file.bytesSync().slice(0, 3)]).toEqual(UTF8_BYTE_ORDER_MARK);
+});
+
+test("a second export overwrites the first file", async () => {
+  const firstFile = await exportRegister();
+  const firstRowCount = firstFile.textSync().split("\n").length;
+  await company.requestIn("placed");
+
+  const secondFile = await exportRegister();
+
+  expect(secondFile.uri).toBe(firstFile.uri);
+  expect(secondFile.textSync().split("\n")).toHaveLength(firstRowCount + 1);
+});
+
+test("signing out deletes exported files", async () => {
+  const file = await exportRegister();
+  expect(file.exists).toBe(true);
+
+  fireEvent.press(await findEnabled("link", "Home"));
+  await pressButton("Account");
+  await pressButton("Sign out");
+
+  await waitFor(() => expect(file.exists).toBe(false));
+});

@@ -1,0 +1,26 @@
+import { NativeModules } from "react-native";
+
+// jest-expo mocks the other native modules, expo-file-system with an in-memory file system.
+
+jest.mock("@react-native-async-storage/async-storage", () =>
+  jest.requireActual("@react-native-async-storage/async-storage/jest/async-storage-mock"),
+);
+
+jest.mock("expo-constants", () => ({
+  ...jest.requireActual("expo-constants"),
+  __esModule: true,
+  default: { executionEnvironment: "bare", expoConfig: jest.requireActual("../../../app.json").expo },
+}));
+
+jest.mock("expo-crypto", () => ({ randomUUID: jest.requireActual("node:crypto").randomUUID }));
+
+jest.mock("expo-sharing", () => ({ shareAsync: jest.fn(async () => undefined) }));
+
+const createDialogModule = () => ({ open: jest.fn(), dismiss: jest.fn() });
+
+Object.assign(NativeModules, {
+  RNCDatePicker: createDialogModule(),
+  RNCTimePicker: createDialogModule(),
+  RNCMaterialDatePicker: createDialogModule(),
+  RNCMaterialTimePicker: createDialogModule(),
+});
