@@ -10,6 +10,7 @@ export interface Documents {
   purchaseRequests: PurchaseRequest;
   auditEvents: AuditEvent;
   counters: { id: string; next: number };
+  locks: { id: string; revision: number };
   orderIds: { id: string; requestId: string };
 }
 

@@ -80,6 +80,7 @@ const DOCUMENTS: [
   ["a request's event", "auditEvents", () => firstEventOf(request), INVOLVED, AUDITORS],
   ["a user's event", "auditEvents", () => firstEventOf(company.requester), AUDITORS, AUDITORS],
   ["a department's event", "auditEvents", () => firstEventOf(company.department), AUDITORS, AUDITORS],
+  ["the admin lock", "locks", () => "admin", [], []],
   ["a counter", "counters", () => request.number.slice(0, 7), [], []],
   ["an order ID's reservation", "orderIds", () => request.order.marketplaceOrderId, [], []],
 ];

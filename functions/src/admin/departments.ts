@@ -1,10 +1,10 @@
 import { fieldChanges } from "../../../domain/changes";
 import { Refusal } from "../../../domain/refusals";
 import type { Command } from "../../../domain/schemas/commands";
-import { command } from "../command";
 import type { Store } from "../store/store";
 import type { Work } from "../work";
 import { syncAccount } from "./accounts";
+import { defineAdminCommand } from "./adminCommand";
 import { saveAdministered } from "./administered";
 import { isTaken, storedForAdmin } from "./masters";
 import { changeUser, withRole } from "./users";
@@ -47,8 +47,7 @@ async function moveHeadship({ id, fields }: Input, formerId: string | null, work
   }
 }
 
-export const saveDepartment = command("saveDepartment", {
-  reads: "locked",
+export const saveDepartment = defineAdminCommand("saveDepartment", {
   change: async (input, work) => {
     const { id, fields } = input;
     const { store } = work;

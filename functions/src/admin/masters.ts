@@ -4,9 +4,9 @@ import { Refusal } from "../../../domain/refusals";
 import type { Receipt } from "../../../domain/schemas/commands";
 import { fold } from "../../../domain/text";
 import { checkAdmin, checkVersion } from "../checks";
-import { command } from "../command";
 import type { Store } from "../store/store";
 import type { Work } from "../work";
+import { defineAdminCommand } from "./adminCommand";
 import { saveAdministered, withDepartmentName } from "./administered";
 
 /** The item that an admin is about to save, as they saw it; null if it is new. */
@@ -26,12 +26,11 @@ export async function isTaken(
   own: { id: string; name: string },
   store: Store,
 ) {
-  const namesakes = await store.find(namesakesIn(collection, fold(own.name)), 2);
+  const namesakes = await store.find(namesakesIn(collection, fold(own.name)), 2, "optimistic");
   return namesakes.some(({ id }) => id !== own.id);
 }
 
-export const saveCostCentre = command("saveCostCentre", {
-  reads: "locked",
+export const saveCostCentre = defineAdminCommand("saveCostCentre", {
   change: async ({ id, version, fields }, work) => {
     const { store } = work;
     const before = await storedForAdmin("costCentres", { id, version }, work);
@@ -45,8 +44,7 @@ export const saveCostCentre = command("saveCostCentre", {
   },
 });
 
-export const saveLocation = command("saveLocation", {
-  reads: "locked",
+export const saveLocation = defineAdminCommand("saveLocation", {
   change: async ({ id, version, fields }, work) => {
     const before = await storedForAdmin("deliveryLocations", { id, version }, work);
     const changes = fieldChanges<typeof fields>(before ?? {}, fields, ["label", "addressText", "active"]);

@@ -9,10 +9,11 @@ import { userFields } from "../../../domain/schemas/admin";
 import type { Command } from "../../../domain/schemas/commands";
 import { textTerms } from "../../../domain/search";
 import { checkAdmin, checkInput, checkVersion } from "../checks";
-import { asSystem, command } from "../command";
+import { asSystem } from "../command";
 import type { Context } from "../context";
 import type { Doer, Work } from "../work";
 import { accountWith, openAccount, syncAccount } from "./accounts";
+import { defineAdminCommand, incrementAdminLock } from "./adminCommand";
 import { saveAdministered, withDepartmentName, type Saving, type Values } from "./administered";
 
 type UserFields = Command<"setUpUser">["fields"];
@@ -56,15 +57,14 @@ const isActiveAdmin = (user: UserFields) => user.active && holds(user, "admin");
 
 async function checkEdit(before: User, fields: UserFields, { store, auth }: Work) {
   if (isActiveAdmin(before) && !isActiveAdmin(fields)) {
-    const admins = await store.find(activeUsersWith("admin"), 2);
+    const admins = await store.find(activeUsersWith("admin"), 2, "optimistic");
     if (admins.length < 2) throw new Refusal("last-admin");
   }
   const holder = fields.email === before.email ? undefined : await accountWith(fields.email, auth);
   if (holder && holder.uid !== before.id) throw new Refusal("email-taken");
 }
 
-export const setUpUser = command("setUpUser", {
-  reads: "locked",
+export const setUpUser = defineAdminCommand("setUpUser", {
   change: async ({ id, version, fields }, work) => {
     checkAdmin(work.actor);
     const [before, namesake] = await Promise.all([
@@ -80,8 +80,7 @@ export const setUpUser = command("setUpUser", {
   afterwards: (_input, { id }, context) => syncAccount(id, context),
 });
 
-export const setAway = command("setAway", {
-  reads: "locked",
+export const setAway = defineAdminCommand("setAway", {
   change: async ({ id, version, until }, work) => {
     const forThemselves = id === work.actor.id && holds(work.actor, "hod");
     if (!forThemselves) checkAdmin(work.actor);
@@ -100,7 +99,8 @@ export const setAway = command("setAway", {
 /** For the operator: makes the person with this address an active admin, adding them if need be. */
 export async function makeAdmin(context: Context, person: { email: unknown; displayName: unknown }) {
   const fields = checkInput(userFields, { ...person, roles: ["admin"], active: true });
-  const { id } = await asSystem(context, "locked", async (work) => {
+  const { id } = await asSystem(context, "optimistic", async (work) => {
+    await incrementAdminLock(work.store);
     const user = await userWith(fields.email, work);
     return user
       ? changeUser({ ...user, roles: withRole(user.roles, "admin"), active: true }, work)
