@@ -1,5 +1,6 @@
 import AsyncStorage from "@react-native-async-storage/async-storage";
 import { fireEvent, screen } from "@testing-library/react-native";
+import type { PurchaseRequest } from "../../domain/model";
 import { paths } from "../../lib/paths";
 import { expectRecordStatus, fillInput, findEnabled, pressButton } from "./support/actions";
 import { launchApp, launchAppAs, terminateApp } from "./support/app";
@@ -44,8 +45,14 @@ describe("the session", () => {
 });
 
 describe("the connection", () => {
+  let submittedRequest: PurchaseRequest;
+
+  beforeAll(async () => {
+    submittedRequest = await company.requestIn("submitted");
+  });
+
   async function openSubmittedRequest() {
-    await launchAppAs(company.hod, paths.record(await company.requestIn("submitted")));
+    await launchAppAs(company.hod, paths.record(submittedRequest));
     await findEnabled("button", "Approve");
   }
 

@@ -2,7 +2,7 @@ import { fireEvent, screen } from "@testing-library/react-native";
 import { parseISO } from "date-fns/parseISO";
 import { FlatList, Keyboard, NativeModules, Platform, StyleSheet } from "react-native";
 import { dayOf, daysAfter, formatDay } from "../../domain/days";
-import type { PurchaseRequest } from "../../domain/model";
+import type { Nfa, PurchaseRequest } from "../../domain/model";
 import { paths } from "../../lib/paths";
 import {
   expectRecordStatus,
@@ -66,15 +66,21 @@ describe("the date picker in the Record order sheet", () => {
   const today = dayOf(Date.now());
   const lastWeek = daysAfter(today, -7);
   const nextWeek = daysAfter(today, 7);
-  let request: PurchaseRequest;
+  let unorderedRequest: PurchaseRequest;
 
-  beforeEach(async () => {
-    request = await company.requestIn("with_buyer");
+  async function openOrderSheet(request: PurchaseRequest) {
     await launchAppAs(company.buyer, paths.record(request));
     await pressButton("Record order");
+  }
+
+  beforeAll(async () => {
+    unorderedRequest = await company.requestIn("with_buyer");
   });
 
   test("stores the selected days, whatever the phone's time zone", async () => {
+    const request = await company.requestIn("with_buyer");
+    await openOrderSheet(request);
+
     await fillInput("Marketplace order ID", company.orderFields().marketplaceOrderId);
     await selectDate("Order date", lastWeek);
     await fillInput("Seller name", "Deccan Office Supplies");
@@ -88,6 +94,7 @@ describe("the date picker in the Record order sheet", () => {
   });
 
   test("offers no delivery date before the order date", async () => {
+    await openOrderSheet(unorderedRequest);
     await selectDate("Order date", lastWeek);
 
     const picker = await openDatePicker("Expected delivery date");
@@ -97,6 +104,7 @@ describe("the date picker in the Record order sheet", () => {
 
   if (Platform.OS === "android") {
     test("does not reset the open dialog when the form renders again", async () => {
+      await openOrderSheet(unorderedRequest);
       await openDatePicker("Order date");
 
       await fillInput("Seller name", "Deccan Office Supplies");
@@ -107,6 +115,7 @@ describe("the date picker in the Record order sheet", () => {
 
   if (Platform.OS === "ios") {
     test("stays open after a change, which the month and year wheels also report", async () => {
+      await openOrderSheet(unorderedRequest);
       const picker = await openDatePicker("Order date");
 
       await picker.selectDay(lastWeek);
@@ -115,6 +124,7 @@ describe("the date picker in the Record order sheet", () => {
     });
 
     test("moves a delivery date that precedes the order date to the day that the calendar shows", async () => {
+      await openOrderSheet(unorderedRequest);
       await selectDate("Expected delivery date", today);
       await selectDate("Order date", nextWeek);
 
@@ -126,9 +136,13 @@ describe("the date picker in the Record order sheet", () => {
 });
 
 describe("a sheet", () => {
-  beforeEach(async () => {
-    await launchAppAs(company.hod, paths.record(await company.nfaIn("submitted")));
+  let nfa: Nfa;
+
+  beforeAll(async () => {
+    nfa = await company.nfaIn("submitted");
   });
+
+  beforeEach(() => launchAppAs(company.hod, paths.record(nfa)));
 
   test("dismisses the keyboard when it opens", async () => {
     const dismissKeyboard = jest.spyOn(Keyboard, "dismiss");

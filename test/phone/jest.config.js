@@ -14,19 +14,19 @@ const SOURCE_PATTERN = "\\.[jt]sx?$";
 const BABEL_PACKAGES = "@?react-native|@?expo|standard-navigation";
 const ESM_PACKAGES = "@?firebase|p-retry|p-timeout|is-network-error";
 
-function createProject({ watchPlugins, ...preset }) {
+function createProject(preset) {
   const [babelJest, babelOptions] = preset.transform[SOURCE_PATTERN];
   return {
-    ...preset,
+    displayName: preset.displayName,
+    preset: `jest-expo/${preset.haste.defaultPlatform}`,
     rootDir: path.join(__dirname, "../.."),
     roots: ["<rootDir>/test/phone"],
     globalSetup: require.resolve("./support/createCompany.js"),
     testEnvironment: require.resolve("./support/environment.js"),
-    setupFiles: [...preset.setupFiles, require.resolve("./support/mockNativeModules.ts")],
+    setupFiles: [require.resolve("./support/mockNativeModules.ts")],
     setupFilesAfterEnv: [require.resolve("./support/hooks.ts")],
     transform: {
       [`/node_modules/(${ESM_PACKAGES})`]: require.resolve("./support/esmTransformer.js"),
-      ...preset.transform,
       // jest-expo's platform presets expect a Babel config file, which the app does not have.
       [SOURCE_PATTERN]: [babelJest, { ...babelOptions, presets: ["babel-preset-expo"] }],
     },
