@@ -1,6 +1,6 @@
 const { testEnvironment } = require("jest-expo/jest-preset");
 const tsx = require("tsx/cjs/api");
-const { fetchWithoutKeepAlive, XMLHttpRequest } = require("./network");
+const { fetchWithoutKeepAlive, unrefOpenSockets, XMLHttpRequest } = require("./network");
 
 const ReactNativeEnvironment = require(testEnvironment);
 
@@ -30,6 +30,7 @@ module.exports = class PhoneEnvironment extends ReactNativeEnvironment {
   async teardown() {
     // Pending timers, such as react-query's 24-hour garbage collection, would keep the process alive.
     this.timers.forEach(clearTimeout);
+    unrefOpenSockets();
     await super.teardown();
   }
 };

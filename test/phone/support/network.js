@@ -3,7 +3,8 @@ const NodeXMLHttpRequest = require("xhr2");
 
 // Both clients open a connection per request. The emulators close idle ones, and reusing those fails with ECONNRESET.
 
-NodeXMLHttpRequest.nodejsSet({ httpAgent: new Agent({ keepAlive: false }) });
+const httpAgent = new Agent({ keepAlive: false });
+NodeXMLHttpRequest.nodejsSet({ httpAgent });
 
 class XMLHttpRequest extends NodeXMLHttpRequest {
   send(body) {
@@ -18,4 +19,9 @@ function fetchWithoutKeepAlive(url, options = {}) {
   return fetch(url, { ...options, headers });
 }
 
-module.exports = { XMLHttpRequest, fetchWithoutKeepAlive };
+/** Lets the process exit while requests are pending. The emulator can hold Firestore's final request for 30 seconds. */
+function unrefOpenSockets() {
+  for (const socket of Object.values(httpAgent.sockets).flat()) socket.unref();
+}
+
+module.exports = { XMLHttpRequest, fetchWithoutKeepAlive, unrefOpenSockets };
