@@ -9,7 +9,7 @@ type Stamp = "id" | "opId" | "callHash" | "actorId" | "actorName" | "at";
 
 export type Doer = User | typeof SYSTEM;
 
-export interface Call {
+interface Call {
   /** The ID of the call's first event, by which a repeat of the call finds it. */
   eventId: string;
   opId: string;

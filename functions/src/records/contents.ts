@@ -7,6 +7,7 @@ import { costCentreLabel } from "../../../domain/words/labels";
 import { mayRequestOn } from "../../../domain/workflow";
 import type { Store } from "../store/store";
 import type { Work } from "../work";
+import { prefetchDepartmentAndHod } from "./prefetch";
 
 /** All that differs between writing an NFA and writing a request. */
 export interface ContentRules<K extends Kind, Fields> {
@@ -45,7 +46,7 @@ export const nfaRules: ContentRules<"nfa", NfaFields> = {
   kind: "nfa",
   complete: nfaComplete,
   readAhead: (fields, store) => [
-    store.get("departments", fields.departmentId),
+    prefetchDepartmentAndHod(fields.departmentId, store),
     store.get("costCentres", fields.costCentreId),
   ],
   start: async (draft, fields, { store }) => ({

@@ -6,6 +6,7 @@ import type { Store } from "../store/store";
 import type { Work } from "../work";
 import type { ContentRules } from "./contents";
 import type { Move } from "./moves";
+import { prefetchReferences } from "./prefetch";
 import type { RecordChange } from "./recordCommand";
 import { routed } from "./routing";
 
@@ -81,8 +82,8 @@ const submit = <K extends Kind, F>(rules: ContentRules<K, F>, work: Work): Move<
 export function raising<K extends Kind, F>(rules: ContentRules<K, F>) {
   type Change<Fields> = RecordChange<{ id: string; fields: Fields }, K>;
   const { kind } = rules;
-  const readAhead: Change<F | null>["readAhead"] = ({ fields }, store) =>
-    fields ? rules.readAhead(fields, store) : [];
+  const readAhead: Change<F | null>["readAhead"] = ({ id, fields }, store) =>
+    fields ? rules.readAhead(fields, store) : [prefetchReferences(kind, id, store)];
   const start: Change<F | null>["start"] = ({ id, fields }, work) => {
     if (!fields) throw new Refusal("invalid", "fields: A new record needs its fields");
     return rules.start(blankDraft(id, work), fields, work);
