@@ -1,12 +1,10 @@
-import type { Firestore } from "firebase-admin/firestore";
+import type { Firestore, QueryDocumentSnapshot } from "firebase-admin/firestore";
 import type { RequestLookup } from "../../../domain/lookups/reports";
 import { addPaise, isOverEstimate } from "../../../domain/money";
 import { MAX_FLAGGED_ROWS, type SpendRow } from "../../../domain/reports/model";
-import { pagesOf, toQuery } from "../store/queries";
+import { toQuery } from "../store/queries";
 
-const SCAN_PAGE_SIZE = 2000;
-
-// The page cursor needs order.orderDate.
+// The SDK needs order.orderDate, the sort field, to resume an interrupted stream.
 const PROJECTED_FIELDS = [
   "departmentId",
   "costCentreId",
@@ -56,7 +54,7 @@ function addRequest(totals: SpendTotals, requestId: string, request: ProjectedRe
   }
 }
 
-/** Scans the ordered requests, holding one page in memory at a time. */
+/** Streams the ordered requests, so that only the totals are kept in memory. */
 export async function sumSpend(db: Firestore, lookups: RequestLookup[]): Promise<SpendTotals> {
   const totals: SpendTotals = {
     totalSpendPaise: 0,
@@ -67,8 +65,9 @@ export async function sumSpend(db: Firestore, lookups: RequestLookup[]): Promise
     largestOverruns: [],
   };
   for (const lookup of lookups) {
-    for await (const page of pagesOf(toQuery(db, lookup).select(...PROJECTED_FIELDS), SCAN_PAGE_SIZE)) {
-      for (const snapshot of page) addRequest(totals, snapshot.id, snapshot.data() as ProjectedRequest);
+    const query = toQuery(db, lookup).select(...PROJECTED_FIELDS);
+    for await (const snapshot of query.stream() as AsyncIterable<QueryDocumentSnapshot>) {
+      addRequest(totals, snapshot.id, snapshot.data() as ProjectedRequest);
     }
   }
   return totals;
