@@ -2,7 +2,7 @@ import { randomUUID } from "expo-crypto";
 import * as z from "zod";
 import type { Line } from "../../domain/model";
 import { lineTotalPaise } from "../../domain/money";
-import { quantity, readPaise, readQuantity, unitEstimatePaise } from "../../domain/schemas/numbers";
+import { readPaise, readQuantity } from "../../domain/schemas/numbers";
 import { requestComplete, requestDraft, type RequestFields } from "../../domain/schemas/records";
 import type { Intent } from "../commands/useCommand";
 import { amountText } from "./amountText";
@@ -37,13 +37,7 @@ const typeLine = (line: Line): TypedLine => ({
 });
 
 /** A number that is missing or refused counts as nothing, so a total is always a real amount. */
-export function typedLinePaise(line: TypedLine): number {
-  const read = readLine(line);
-  return lineTotalPaise({
-    quantity: quantity.safeParse(read.quantity).data ?? null,
-    unitEstimatePaise: unitEstimatePaise.safeParse(read.unitEstimatePaise).data ?? null,
-  });
-}
+export const typedLinePaise = (line: TypedLine) => lineTotalPaise(readLine(line));
 
 export const blankLine = (): TypedLine => ({
   id: randomUUID(),
