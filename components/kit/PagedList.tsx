@@ -49,7 +49,7 @@ export function PagedList<T extends Listed>({ list, what, row, header, empty }: 
       ListEmptyComponent={rows ? hasNextPage ? null : empty : <NotLoaded reading={list} what={what} />}
       ListFooterComponent={<LoadMoreButton list={list} />}
       onEndReached={() => setEndReachedAt(rows?.length ?? 0)}
-      onEndReachedThreshold={1}
+      onEndReachedThreshold={0.5}
       windowSize={7}
       keyboardShouldPersistTaps="handled"
       refreshControl={<PullToRefresh />}
