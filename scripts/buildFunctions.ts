@@ -1,6 +1,15 @@
 import { mkdirSync, writeFileSync } from "node:fs";
 import { dirname } from "node:path";
+import { parseArgs } from "node:util";
 import { build, context, type BuildOptions, type Plugin } from "esbuild";
+
+const { values: args } = parseArgs({
+  options: {
+    entry: { type: "string", default: "functions/src/index.ts" },
+    outfile: { type: "string", default: "functions/build/index.js" },
+    watch: { type: "boolean", default: false },
+  },
+});
 
 // Left to itself, esbuild deletes the bundle when a rebuild fails, from under whatever is running it.
 const keepLastGoodBundle: Plugin = {
@@ -17,8 +26,8 @@ const keepLastGoodBundle: Plugin = {
 
 // Only functions/ is uploaded, so domain/ and its libraries go into the bundle.
 const options: BuildOptions = {
-  entryPoints: ["functions/src/index.ts"],
-  outfile: "functions/build/index.js",
+  entryPoints: [args.entry],
+  outfile: args.outfile,
   bundle: true,
   external: ["firebase-admin", "firebase-functions"],
   platform: "node",
@@ -29,7 +38,7 @@ const options: BuildOptions = {
   plugins: [keepLastGoodBundle],
 };
 
-const done = process.argv.includes("--watch") ? context(options).then((bundler) => bundler.watch()) : build(options);
+const done = args.watch ? context(options).then((bundler) => bundler.watch()) : build(options);
 
 // esbuild has already printed the reason.
 done.catch(() => process.exit(1));

@@ -13,6 +13,8 @@ interface EmulatorOptions {
   lan?: boolean;
   /** The folder that data is loaded from and saved to. Without one, the emulators start empty and keep nothing. */
   dataDir?: string;
+  /** A Firebase config file to use instead of firebase.json, with the same ports. It takes precedence over `lan`. */
+  configPath?: string;
 }
 
 const cliEnv = {
@@ -32,9 +34,10 @@ function writeLanConfig(): string {
   return path;
 }
 
-function startEmulators({ lan, dataDir }: EmulatorOptions) {
+function startEmulators({ lan, dataDir, configPath }: EmulatorOptions) {
   const args = ["emulators:start", "--only", Object.keys(ports).join(), "--project", PROJECT_ID];
-  if (lan) args.push("--config", writeLanConfig());
+  if (configPath) args.push("--config", configPath);
+  else if (lan) args.push("--config", writeLanConfig());
   if (dataDir) args.push("--import", dataDir, "--export-on-exit");
 
   // Detached, so that ours is the only signal it gets: at a second one it quits without saving and leaves Java running.

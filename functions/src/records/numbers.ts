@@ -4,10 +4,12 @@ import type { Doer, Work } from "../work";
 
 export const counterId = (kind: Kind, now: Instant) => `${kind.toUpperCase()}-${yearOf(now)}`;
 
+export const formatRecordNumber = (prefix: string, serial: number) => `${prefix}-${String(serial).padStart(5, "0")}`;
+
 /** The counter moves in the record's own commit, so a refused or failed call leaves no gap. */
 export async function takeNumber(kind: Kind, { store, now }: Work<Doer>): Promise<string> {
   const id = counterId(kind, now);
   const next = (await store.get("counters", id))?.next ?? 1;
   await store.put("counters", { id, next: next + 1 });
-  return `${id}-${String(next).padStart(5, "0")}`;
+  return formatRecordNumber(id, next);
 }
