@@ -1,4 +1,3 @@
-import { useEffect } from "react";
 import type { Receipt } from "../../domain/schemas/commands";
 import { announce } from "../../lib/announce";
 import { useCommand, type Intent } from "../../lib/commands/useCommand";
@@ -10,18 +9,17 @@ interface Props extends Omit<ActionButtonProps, "onPress"> {
   success: string;
 }
 
-function Sender({ target, intent, success, ...button }: Props) {
-  const { send, sending, failure } = useCommand(target);
-  const problem = failure?.message;
-  useEffect(() => {
-    if (problem) announce(problem, "error");
-  }, [problem]);
+function VersionedCommandButton({ target, intent, success, ...buttonProps }: Props) {
+  const { send, sending } = useCommand(target, { onFailure: ({ message }) => announce(message, "error") });
 
-  const press = () => void send(intent).then((receipt) => receipt && announce(success));
-  return <ActionButton {...button} online busy={sending !== null} onPress={press} />;
+  async function sendCommand() {
+    if (await send(intent)) announce(success);
+  }
+
+  return <ActionButton {...buttonProps} online busy={sending !== null} onPress={() => void sendCommand()} />;
 }
 
-/** A command that needs nothing typed and no second thought. It acts on the version that is on screen. */
+/** Sends a command without a confirmation. The key makes it use the `target.version` that is on screen. */
 export function CommandButton(props: Props) {
-  return <Sender key={props.target.version} {...props} />;
+  return <VersionedCommandButton key={props.target.version} {...props} />;
 }

@@ -31,7 +31,7 @@ export function useRecordForm<K extends Kind, Values extends object, Fields>(
   // A new form can turn out to have a record: one that an unanswered attempt did store.
   const [exists, setExists] = useState(start.version > 0);
   const stored = useRecord(rules.kind, exists ? id : null).data;
-  const command = useCommand({ id, version: stored?.version ?? start.version }, start.version);
+  const command = useCommand({ id, version: stored?.version ?? start.version }, { initialVersion: start.version });
   if (command.failure?.reason === "changed" && !exists) setExists(true);
 
   const attempt = useRef({ values: start.values, opId: start.opId });
