@@ -28,7 +28,7 @@ export const STATUSES = {
 } as const;
 export type Status = (typeof STATUSES)[Kind][number];
 
-export interface Versioned {
+interface Versioned {
   id: string;
   version: number;
   /** The `seq` of the newest event. A comment raises this and leaves `version` alone. */

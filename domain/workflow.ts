@@ -27,7 +27,7 @@ const parties = {
 
 /** The scheduled job, which is nobody's account. */
 export const SYSTEM = "system";
-export type Actor = Person | typeof SYSTEM;
+type Actor = Person | typeof SYSTEM;
 
 export type NoteNeed = "remarks-required" | "note-required";
 

@@ -36,7 +36,7 @@ export const corners = { card: 16, input: 8, round: 999 } as const;
 
 export const sizes = { touch: 44, control: 48, column: 640 } as const;
 
-export const typefaces = {
+const typefaces = {
   serif: "Newsreader_500Medium",
   plain: "HankenGrotesk_400Regular",
   bold: "HankenGrotesk_600SemiBold",
@@ -47,7 +47,8 @@ export const textStyles = {
   display: { fontFamily: typefaces.serif, fontSize: 34, lineHeight: 44 },
   title: { fontFamily: typefaces.serif, fontSize: 28, lineHeight: 38 },
   heading: { fontFamily: typefaces.serif, fontSize: 22, lineHeight: 31 },
-  amount: { fontFamily: typefaces.serif, fontSize: 17, lineHeight: 22 },
+  // The offset aligns the serif's baseline with that of the label beside it.
+  amount: { fontFamily: typefaces.serif, fontSize: 17, lineHeight: 22, top: 2 },
   lead: { fontFamily: typefaces.bold, fontSize: 17, lineHeight: 24 },
   strong: { fontFamily: typefaces.bold, fontSize: 15, lineHeight: 22 },
   body: { fontFamily: typefaces.plain, fontSize: 15, lineHeight: 22 },

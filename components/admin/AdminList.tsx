@@ -4,9 +4,11 @@ import type { Lookup } from "../../domain/lookups/lookup";
 import type { Documents } from "../../domain/stored";
 import { administeredLabels } from "../../domain/words/labels";
 import { useList } from "../../lib/reading/hooks";
+import { space } from "../../lib/tokens";
 import { ActionButton } from "../kit/ActionButton";
 import { Badge } from "../kit/Badge";
 import { Blank } from "../kit/Blank";
+import { Down } from "../kit/layout";
 import { MenuRow } from "../kit/MenuRow";
 import { Page } from "../kit/Page";
 import { PagedList } from "../kit/PagedList";
@@ -50,7 +52,13 @@ export function AdminList<C extends AdministeredCollection>(props: Props<C>) {
       <PagedList
         list={list}
         what={`the ${title.toLowerCase()}`}
-        header={header}
+        header={
+          header && (
+            <Down gap="s" style={{ marginBottom: space.s }}>
+              {header}
+            </Down>
+          )
+        }
         row={(item) => (
           <MenuRow
             {...describeItem(item)}

@@ -1,5 +1,5 @@
 import { router } from "expo-router";
-import { useSetupSteps, type SetupStep } from "../../lib/admin/useSetupSteps";
+import { useSetupSteps, type ChecklistItem } from "../../lib/admin/useSetupSteps";
 import { Badge } from "../kit/Badge";
 import { Caption, RowsCard } from "../kit/layout";
 import { MenuRow } from "../kit/MenuRow";
@@ -8,7 +8,7 @@ import { Scroller } from "../kit/Scroller";
 import { adminCollections } from "./collections";
 import { RoutingProblems } from "./RoutingProblems";
 
-function SetupChecklist({ steps }: { steps: SetupStep[] }) {
+function SetupChecklist({ steps }: { steps: ChecklistItem[] }) {
   const doneCount = steps.filter(({ isDone }) => isDone).length;
   if (doneCount === steps.length) return null;
   return (

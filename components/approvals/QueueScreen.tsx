@@ -10,17 +10,17 @@ import { RecordScreen } from "../record/RecordScreen";
 
 /** A waiting record that gives way to the next one once it is decided. */
 export function QueueScreen({ kind, id }: RecordRef) {
-  const { place, next, markDecided } = useQueue(id);
+  const { positionLabel, next, markDecided } = useQueue(id);
   const moveOn = () => (next ? router.setParams({ kind: next.kind, id: next.id }) : goBack());
 
   const position = (
     <Across gap="xs" style={{ paddingHorizontal: space.m }}>
-      <Txt as="detail">{place ?? (next && "Next")}</Txt>
+      <Txt as="detail">{positionLabel ?? (next && "Next")}</Txt>
       {next && <Glyph name="chevrons-right" size={16} />}
     </Across>
   );
   const skip = (
-    <Tappable aria-label={`${place ?? "Next"}. Skip to the next record`} onPress={moveOn}>
+    <Tappable aria-label={`${positionLabel ?? "Next"}. Skip to the next record`} onPress={moveOn}>
       {position}
     </Tappable>
   );

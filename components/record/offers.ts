@@ -16,7 +16,7 @@ import { SubmitPanel } from "../raising/SubmitPanel";
 import { AskToSendBackPanel, CommentPanel } from "./CommentPanels";
 import type { PanelProps } from "./NotePanel";
 
-export interface Scene {
+interface Scene {
   record: AnyRecord;
   viewer: User;
   now: Instant;

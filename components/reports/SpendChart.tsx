@@ -5,7 +5,7 @@ import type { SpendRow } from "../../domain/reports/model";
 import { palette, space, textStyles } from "../../lib/tokens";
 
 const MAX_BARS = 6;
-const MAX_LABEL_LENGTH = 12;
+const MAX_LABEL_LENGTH = 15;
 const BAR_HEIGHT = 32;
 
 const chartTheme = {

@@ -21,7 +21,7 @@ export const nfaComplete = nfaDraft.extend({
   costCentreId: id("Choose a cost centre"),
 });
 
-export const lineDraft = z.object({
+const lineDraft = z.object({
   id: id(),
   description: optionalText(lengths.description),
   itemUrl: link,

@@ -1,7 +1,7 @@
 import { activeUsersWith, allOf, type AdministeredCollection } from "../../domain/lookups/administered";
 import { useAll, useCount } from "../reading/hooks";
 
-export interface SetupStep {
+export interface ChecklistItem {
   title: string;
   /** The admin list on which the step is done. */
   collection: AdministeredCollection;
@@ -9,7 +9,7 @@ export interface SetupStep {
 }
 
 /** The set-up checklist in dependency order, or null until all of its queries have loaded. */
-export function useSetupSteps(): SetupStep[] | null {
+export function useSetupSteps(): ChecklistItem[] | null {
   const departments = useAll(allOf("departments")).data;
   const counts = {
     requesters: useCount([activeUsersWith("requester")]).data,

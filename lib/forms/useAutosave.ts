@@ -2,7 +2,7 @@ import { useEffect, useState } from "react";
 import { AppState } from "react-native";
 import { useDebouncedCallback } from "use-debounce";
 
-export type AutosaveState = "saving" | "saved" | "failed";
+type AutosaveState = "saving" | "saved" | "failed";
 
 /** Saves shortly after each change, and at once when the screen or the app is left. */
 export function useAutosave<Values>(values: Values, save: (values: Values) => Promise<unknown>) {

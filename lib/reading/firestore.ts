@@ -22,7 +22,7 @@ import type { Condition, Lookup } from "../../domain/lookups/lookup";
 import { fromStored, toStoredValue, type Collection, type Documents } from "../../domain/stored";
 import type { Cursor } from "./paging";
 
-export type Address<C extends Collection> = readonly [collection: C, id: string];
+type Address<C extends Collection> = readonly [collection: C, id: string];
 
 // Without a server, Firestore's plain reads and listeners answer from an empty cache as if nothing existed.
 // So reads insist on the server, and listeners pass on only what it has confirmed.

@@ -2,20 +2,22 @@ import { useState } from "react";
 import { useCount, useList } from "./hooks";
 import { useView } from "./useView";
 
-/** An approver's walk through what waits for them. Decided records keep their places, so "3 of 7" leads to "4 of 7". */
+/** The position of `currentId` in the approval queue. Decided records still count, so "3 of 7" leads to "4 of 7". */
 export function useQueue(currentId: string) {
-  const pending = useView("pending");
-  const list = useList(pending);
-  const count = useCount(list.hasNextPage ? pending : []).data ?? 0;
+  const lookups = useView("pending");
+  const list = useList(lookups);
+  const serverCount = useCount(list.hasNextPage ? lookups : []).data ?? 0;
   const [decidedIds, setDecidedIds] = useState<string[]>([]);
 
-  const waiting = (list.data ?? []).filter(({ id }) => !decidedIds.includes(id));
-  const index = waiting.findIndex(({ id }) => id === currentId);
-  const total = decidedIds.length + Math.max(waiting.length, count);
+  const loadedRecords = list.data ?? [];
+  const unloadedCount = Math.max(0, serverCount - loadedRecords.length);
+  const pendingRecords = loadedRecords.filter(({ id }) => !decidedIds.includes(id));
+  const index = pendingRecords.findIndex(({ id }) => id === currentId);
+  const totalCount = decidedIds.length + pendingRecords.length + unloadedCount;
 
   return {
-    place: index < 0 ? null : `${decidedIds.length + index + 1} of ${total}`,
-    next: waiting[index + 1] ?? waiting.find(({ id }) => id !== currentId),
+    positionLabel: index < 0 ? null : `${decidedIds.length + index + 1} of ${totalCount}`,
+    next: pendingRecords[index + 1] ?? pendingRecords.find(({ id }) => id !== currentId),
     markDecided: () => setDecidedIds([...decidedIds, currentId]),
   };
 }

@@ -8,7 +8,7 @@ import { unsentFormsOf } from "../storage/unsentForms";
 import { lastViewer } from "./lastViewer";
 import { watchAccess } from "./watchAccess";
 
-export type Session =
+type Session =
   { stage: "starting" } | { stage: "signed-out" | "checking" | "denied" } | { stage: "signed-in"; viewer: User };
 
 const LISTEN_AGAIN_MS = 5000;
