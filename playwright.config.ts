@@ -23,6 +23,7 @@ export default defineConfig({
     baseURL,
     viewport: { width: 390, height: 844 },
     launchOptions,
+    actionTimeout: 20_000,
     screenshot: "only-on-failure",
   },
   projects: [

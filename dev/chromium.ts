@@ -1,5 +1,6 @@
 import { existsSync } from "node:fs";
 import path from "node:path";
+import { LOOPBACK } from "./emulatorSettings";
 
 function findChromium(): string {
   const folders = process.env.PATH?.split(path.delimiter) ?? [];
@@ -20,6 +21,7 @@ export const launchOptions = {
     "--disable-gpu",
     "--disable-quic",
     "--disable-sync",
+    `--host-resolver-rules=MAP * ~NOTFOUND, EXCLUDE ${LOOPBACK}`,
     "--no-first-run",
   ],
 };

@@ -12,7 +12,9 @@ async function runSuites(...scripts: string[]) {
 
 runCommand(async () => {
   await runSuites("test:unit");
-  await withEmulators({}, () => runSuites("test:server", "test:phone", "test:browser"));
+  await withEmulators({}, () => runSuites("test:server", "test:phone"));
+  // Restarted, because the Firestore emulator keeps running the listeners of clients that have disconnected.
+  await withEmulators({}, () => runSuites("test:browser"));
   await runSuites("test:build");
 
   if (failed.length > 0) throw new CommandError(`Failed: ${failed.join(", ")}.`);

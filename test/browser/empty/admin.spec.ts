@@ -1,0 +1,86 @@
+import { dayOf } from "../../../domain/days";
+import { connect } from "../../support/backend";
+import { expect, test } from "../support/fixtures";
+import { confirmSheet, getButton, getField, getScreen, getSheet, tapButton } from "../support/ui";
+
+// Admin screens list the whole project, so each test needs it to itself.
+test.beforeEach(() => connect().wipe());
+
+test("users are found by the start of a name", async ({ company, openAs }) => {
+  const page = await openAs(company.admin, "/admin/users");
+
+  await page.getByRole("searchbox").fill("imr");
+
+  await expect(getButton(page, /@example.com/)).toHaveText([new RegExp(company.buyer.displayName)]);
+});
+
+test("a department name that differs only in letter case is refused", async ({ company, openAs }) => {
+  const page = await openAs(company.admin, "/admin/departments");
+  await tapButton(page, "Add department");
+
+  await getField(page, "Name").fill(company.department.name.toUpperCase());
+  await tapButton(page, "Save");
+
+  await expect(getSheet(page).getByRole("alert")).toContainText("A department with this name already exists");
+});
+
+test("deactivating a location is in the admin log that finance reads", async ({ company, openAs }) => {
+  const page = await openAs(company.admin, "/admin/locations");
+  await tapButton(page, new RegExp(company.location.label));
+
+  await page.getByRole("radio", { name: "Deactivated" }).click();
+  await confirmSheet(page, "Save");
+
+  const financePage = await openAs(company.finance, "/admin-log");
+  await expect(financePage.getByTestId("admin-event").first()).toContainText(
+    new RegExp(`${company.location.label}.*Deactivated by ${company.admin.displayName}`),
+  );
+});
+
+test("changing a department's HOD offers to reroute its waiting records", async ({ company, openAs }) => {
+  const nfa = await company.nfaIn("submitted");
+  const page = await openAs(company.admin, "/admin/departments");
+  await tapButton(page, new RegExp(`^${company.department.name}`));
+  await tapButton(page, "Change the head of department");
+  await page.getByRole("searchbox").fill("leela");
+  await tapButton(page, new RegExp(company.otherBuyer.displayName));
+  await confirmSheet(page, "Save");
+
+  await tapButton(page, "Reroute");
+
+  await expect(getScreen(page)).toContainText("1 record rerouted");
+  expect((await company.reload(nfa)).hodId).toBe(company.otherBuyer.id);
+});
+
+test("deactivating an HOD shows how many records wait with them", async ({ company, openAs }) => {
+  await company.nfaIn("submitted");
+  const page = await openAs(company.admin, `/admin/users/${company.hod.id}`);
+
+  await tapButton(page, "Edit");
+  await page.getByRole("radio", { name: "Deactivated" }).click();
+  await confirmSheet(page, "Save");
+
+  await expect(getScreen(page)).toContainText(`1 record is waiting with ${company.hod.displayName}`);
+});
+
+test("an admin sets time away for an HOD", async ({ company, openAs }) => {
+  const page = await openAs(company.admin, `/admin/users/${company.hod.id}`);
+
+  await tapButton(page, "Set time away");
+  await getField(page, "Last day away").fill("2099-03-12");
+  await confirmSheet(page, "Save");
+
+  await expect(getScreen(page)).toContainText("Away through 12 Mar 2099");
+});
+
+test("Admin lists a record that would now go to someone else, and reroutes it", async ({ company, openAs }) => {
+  const nfa = await company.nfaIn("submitted");
+  await company.setAway(company.hod, dayOf(Date.now() + 86_400_000));
+  const page = await openAs(company.admin, "/admin");
+  await expect(getButton(page, new RegExp(nfa.number))).toContainText(`go to ${company.parentHod.displayName}`);
+
+  await tapButton(page, "Reroute");
+
+  await expect(getButton(page, new RegExp(nfa.number))).toBeHidden();
+  expect((await company.reload(nfa)).hodId).toBe(company.parentHod.id);
+});

@@ -1,0 +1,43 @@
+import { expect, test } from "./support/fixtures";
+import { exportCsv, fillFields, getSheet, tapButton } from "./support/ui";
+
+test("each report exports its figures as CSV", async ({ company, openAs }) => {
+  await company.requestIn("closed");
+  const flagged = await company.requestIn("placed", { order: { actualAmountPaise: 300_000 }, note: "Price rose" });
+  const page = await openAs(company.hod, "/reports");
+  const spend = { Orders: "2", "Spend (INR)": "4949.50" };
+
+  const expectedRowsByReport = {
+    "spend by department": [{ Department: company.department.name, ...spend }],
+    "spend by cost centre": [{ "Cost centre": `${company.costCentre.code} Tools`, ...spend }],
+    "requests by status": [
+      { Status: "Placed", Requests: "1" },
+      { Status: "Closed", Requests: "1" },
+    ],
+    "days to approval": [{ "Requests approved": "2", "Average days from submission to approval": "0" }],
+    "flagged requests": [{ Request: flagged.number, "Estimate (INR)": "1949.50", "Paid (INR)": "3000.00" }],
+  };
+
+  for (const [reportName, expectedRows] of Object.entries(expectedRowsByReport)) {
+    expect(await exportCsv(page, reportName)).toMatchObject(expectedRows);
+  }
+});
+
+test("a custom range counts only its own orders", async ({ company, openAs }) => {
+  await company.requestIn("placed", { order: { orderDate: "2025-03-05", actualAmountPaise: 100_000 } });
+  await company.requestIn("placed", { order: { orderDate: "2025-03-06" } });
+  const page = await openAs(company.hod, "/reports");
+
+  await page.getByRole("radio", { name: "Other dates" }).click();
+  await fillFields(page, { From: "2025-03-05", To: "2025-03-05" });
+
+  await expect(page.getByRole("region", { name: "Total spend" })).toContainText("₹1,000.00");
+});
+
+test("an HOD can filter only by the departments that they head", async ({ company, openAs }) => {
+  const page = await openAs(company.hod, "/reports");
+
+  await tapButton(page, "Department: All my departments");
+
+  await expect(getSheet(page).getByRole("radio")).toHaveText([/All my departments/, company.department.name]);
+});

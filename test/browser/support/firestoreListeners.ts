@@ -1,0 +1,58 @@
+import type { BrowserContext } from "@playwright/test";
+
+// The Firestore emulator keeps the listeners of a page that was closed or reloaded, and runs them all on every write.
+// Ten such pages make writes six times slower, so each test removes its own, using the SDK's WebChannel protocol.
+
+interface ListenMessage {
+  database: string;
+  addTarget?: { targetId: number };
+  removeTarget?: number;
+}
+
+interface Channel {
+  /** Of the latest request, which holds the highest request ID. */
+  url: URL;
+  /** Everything that the page sent, indexed by its offset in the stream. */
+  messages: ListenMessage[];
+}
+
+function getOpenTargetIds(messages: ListenMessage[]): number[] {
+  const targetIds = new Set<number>();
+  for (const { addTarget, removeTarget } of messages) {
+    if (addTarget) targetIds.add(addTarget.targetId);
+    else targetIds.delete(removeTarget);
+  }
+  return [...targetIds];
+}
+
+/** Resends from offset 0, because an offline page's last messages never arrived. The server skips duplicates. */
+async function removeOpenTargets({ url, messages }: Channel) {
+  const removals = getOpenTargetIds(messages).map((id) => ({ database: messages[0].database, removeTarget: id }));
+  const stream = [...messages, ...removals];
+  const body = new URLSearchParams({ count: String(stream.length), ofs: "0" });
+  stream.forEach((message, index) => body.set(`req${index}___data__`, JSON.stringify(message)));
+  url.searchParams.set("RID", String(Number(url.searchParams.get("RID")) + 1));
+  await fetch(url, { method: "POST", body });
+}
+
+/** Returns the function that removes the context's listeners. Call it after closing the context. */
+export function trackFirestoreListeners(context: BrowserContext) {
+  const channels: Channel[] = [];
+
+  context.on("request", (request) => {
+    const url = new URL(request.url());
+    if (!url.pathname.endsWith("/Listen/channel") || !request.postData()) return;
+
+    // Only the handshake, which opens a channel, has no session ID.
+    if (!url.searchParams.has("SID")) channels.push({ url, messages: [] });
+    const channel = channels.at(-1);
+    channel.url = url;
+
+    const body = new URLSearchParams(request.postData());
+    for (let index = 0; index < Number(body.get("count")); index += 1) {
+      channel.messages[Number(body.get("ofs")) + index] = JSON.parse(body.get(`req${index}___data__`));
+    }
+  });
+
+  return () => Promise.all(channels.filter(({ url }) => url.searchParams.has("SID")).map(removeOpenTargets));
+}
