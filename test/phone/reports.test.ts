@@ -47,13 +47,15 @@ test("an exported file starts with a byte-order mark", async () => {
 
 test("a second export overwrites the first file", async () => {
   const firstFile = await exportRegister();
-  const firstRowCount = firstFile.textSync().split("\n").length;
-  await company.requestIn("placed");
+  const [headerRow] = firstFile.textSync().split("\n");
+  const newRequest = await company.requestIn("placed");
 
   const secondFile = await exportRegister();
 
+  const rows = secondFile.textSync().split("\n");
   expect(secondFile.uri).toBe(firstFile.uri);
-  expect(secondFile.textSync().split("\n")).toHaveLength(firstRowCount + 1);
+  expect(rows.filter((row) => row.includes(headerRow))).toHaveLength(1);
+  expect(rows.filter((row) => row.includes(newRequest.number))).toHaveLength(1);
 });
 
 test("signing out deletes exported files", async () => {
