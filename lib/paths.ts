@@ -24,3 +24,6 @@ export const paths = {
 
 /** A screen opened from a link has nothing behind it, so Back leads Home. */
 export const goBack = () => (router.canGoBack() ? router.back() : router.replace("/"));
+
+/** `dismissTo` does nothing from another tab, where no screen is stacked above Home. */
+export const goHome = () => (router.canDismiss() ? router.dismissTo("/") : router.navigate("/"));

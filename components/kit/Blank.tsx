@@ -28,7 +28,7 @@ export function Blank({ glyph, message, help, children }: PropsWithChildren<Word
 }
 
 export function Spinner() {
-  return <ActivityIndicator aria-label="Loading" color={palette.hint} style={styles.spinner} />;
+  return <ActivityIndicator accessible accessibilityLabel="Loading" color={palette.hint} style={styles.spinner} />;
 }
 
 const styles = StyleSheet.create({

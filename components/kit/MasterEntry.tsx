@@ -20,24 +20,22 @@ export function MasterEntry<T extends Administered>({
   ...pick
 }: Props<T>) {
   const online = useOnline();
-  if (reading.data || pick.disabled) {
-    const choices = (reading.data ?? [])
-      .filter((item) => offers(item) || item.id === pick.value)
-      .map((item) => ({ value: item.id, label: item.active ? nameOf(item) : `${nameOf(item)} (inactive)` }));
-    return <PickEntry {...pick} choices={choices} />;
-  }
+  const isUnavailable = !reading.data && !pick.disabled;
+  const choices = (reading.data ?? [])
+    .filter((item) => offers(item) || item.id === pick.value)
+    .map((item) => ({ value: item.id, label: item.active ? nameOf(item) : `${nameOf(item)} (inactive)` }));
 
-  const waiting = reading.isError ? "Could not load the list" : "Loading…";
+  const onlinePlaceholder = reading.isError ? "Could not load the list" : "Loading…";
+  const unavailableProps = {
+    none: undefined,
+    disabled: true,
+    placeholder: online ? onlinePlaceholder : "Connect to load the list",
+  };
+
   return (
     <Down gap="s">
-      <PickEntry
-        {...pick}
-        choices={[]}
-        none={undefined}
-        disabled
-        placeholder={online ? waiting : "Connect to load the list"}
-      />
-      {reading.isError && <RetryButton reading={reading} />}
+      <PickEntry {...pick} choices={choices} {...(isUnavailable && unavailableProps)} />
+      {isUnavailable && reading.isError && <RetryButton reading={reading} />}
     </Down>
   );
 }

@@ -31,6 +31,8 @@ export function TextEntry({ label, hint, value, onChange, error, summons, limit,
         aria-label={label}
         aria-invalid={Boolean(error)}
         placeholderTextColor={palette.hint}
+        // iOS scrolls a focused field above the keyboard only if the field does not scroll itself.
+        scrollEnabled={input.multiline ? false : undefined}
         {...input}
         value={value}
         onChangeText={onChange}

@@ -1,11 +1,9 @@
 import type { AnyRecord } from "../../domain/model";
-import { formatRupees } from "../../domain/money";
 import { dotted } from "../../domain/text";
 import { StatusBadge } from "../kit/Badge";
+import { HeadlineAmount } from "../kit/HeadlineAmount";
 import { Across, Down } from "../kit/layout";
 import { Txt } from "../kit/Txt";
-
-const LONG_AMOUNT = 16;
 
 export function RecordHeading({ record }: { record: AnyRecord }) {
   const status = <StatusBadge status={record.status} />;
@@ -23,11 +21,10 @@ export function RecordHeading({ record }: { record: AnyRecord }) {
     );
   }
 
-  const total = formatRupees(record.estimatedTotalPaise);
   return (
     <Down testID="record-heading">
       <Across wrap apart>
-        <Txt as={total.length > LONG_AMOUNT ? "title" : "display"}>{total}</Txt>
+        <HeadlineAmount paise={record.estimatedTotalPaise} />
         {status}
       </Across>
       <Txt as="lead">{record.title}</Txt>

@@ -107,8 +107,8 @@ export function FlaggedSection({ report, filters }: Props) {
         {flaggedRequests.map(({ id, number, title, actualAmountPaise, estimatedTotalPaise }) => (
           <MenuRow
             key={id}
-            title={title}
-            detail={`${number}\nPaid ${formatRupees(actualAmountPaise)} against ${formatRupees(estimatedTotalPaise)}`}
+            title={`${number} ${title}`}
+            detail={`Paid ${formatRupees(actualAmountPaise)}\nEstimate ${formatRupees(estimatedTotalPaise)}`}
             onPress={() => router.navigate(paths.record({ kind: "pr", id }))}
           />
         ))}

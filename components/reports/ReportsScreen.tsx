@@ -1,5 +1,4 @@
 import { dayOf, formatDay } from "../../domain/days";
-import { formatRupees } from "../../domain/money";
 import { getFinancialYearRange } from "../../domain/reports/periods";
 import { reportFilters, type ReportFilters } from "../../domain/schemas/reports";
 import { counted } from "../../domain/text";
@@ -9,6 +8,7 @@ import { useCheckedForm } from "../../lib/forms/useCheckedForm";
 import { useReport } from "../../lib/reports/useReport";
 import { useNow } from "../../lib/useNow";
 import { FailureCallout } from "../kit/Callout";
+import { HeadlineAmount } from "../kit/HeadlineAmount";
 import { Card } from "../kit/layout";
 import { NotLoaded, Staleness } from "../kit/Loaded";
 import { TabPage } from "../kit/Page";
@@ -32,7 +32,7 @@ function ReportResults({ filters }: { filters: ReportFilters }) {
         <Txt as="detail">
           Spend, {formatDay(filters.from)} to {formatDay(filters.to)}
         </Txt>
-        <Txt as="title">{formatRupees(report.totalSpendPaise)}</Txt>
+        <HeadlineAmount paise={report.totalSpendPaise} />
         <Txt as="fine">
           Paid for {counted(report.orderCount, "order")}, from placed to closed, including GST and delivery. Counted by
           order date, the first and last day included.

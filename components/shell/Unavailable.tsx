@@ -1,19 +1,19 @@
-import { router } from "expo-router";
 import type { PropsWithChildren } from "react";
 import type { Person } from "../../domain/access";
 import { refusals } from "../../domain/refusals";
+import { goHome } from "../../lib/paths";
 import { useViewer } from "../../lib/session/viewer";
 import { ActionButton } from "../kit/ActionButton";
 import { Blank } from "../kit/Blank";
 import { Page } from "../kit/Page";
 
-const wayHome = <ActionButton label="Go to Home" onPress={() => router.dismissTo("/")} />;
+const homeButton = <ActionButton label="Go to Home" onPress={goHome} />;
 
 export function UnknownPage() {
   return (
     <Page title="Not found">
       <Blank glyph="compass" message="There is no such page" help="The link may be cut short or out of date.">
-        {wayHome}
+        {homeButton}
       </Blank>
     </Page>
   );
@@ -22,7 +22,7 @@ export function UnknownPage() {
 export function UnavailableRecord() {
   return (
     <Blank glyph="eye-off" {...refusals["not-found"]}>
-      {wayHome}
+      {homeButton}
     </Blank>
   );
 }
@@ -33,7 +33,7 @@ export function RoleGate({ admits, children }: PropsWithChildren<{ admits: (view
   return (
     <Page title="Not available">
       <Blank glyph="lock" message="Your role does not include this" help="Ask your administrator if you need it.">
-        {wayHome}
+        {homeButton}
       </Blank>
     </Page>
   );

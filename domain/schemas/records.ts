@@ -29,7 +29,7 @@ const lineDraft = z.object({
   unitEstimatePaise: orNull(unitEstimatePaise),
 });
 
-export const lineComplete = lineDraft
+const lineComplete = lineDraft
   .extend({ quantity, unitEstimatePaise })
   .refine((line) => line.description !== "" || line.itemUrl !== null, {
     path: ["description"],

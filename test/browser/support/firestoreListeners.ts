@@ -4,7 +4,7 @@ import type { BrowserContext } from "@playwright/test";
 // Ten such pages make writes six times slower, so each test removes its own, using the SDK's WebChannel protocol.
 
 interface ListenMessage {
-  database: string;
+  database?: string;
   addTarget?: { targetId: number };
   removeTarget?: number;
 }
@@ -26,8 +26,14 @@ function getOpenTargetIds(messages: ListenMessage[]): number[] {
 }
 
 /** Resends from offset 0, because an offline page's last messages never arrived. The server skips duplicates. */
-async function removeOpenTargets({ url, messages }: Channel) {
-  const removals = getOpenTargetIds(messages).map((id) => ({ database: messages[0].database, removeTarget: id }));
+async function removeOpenTargets(channel: Channel) {
+  const { url } = channel;
+  // Playwright can miss a request while a route is being added, which leaves a hole in the array.
+  const messages = Array.from(channel.messages, (message) => message ?? {});
+  const removals = getOpenTargetIds(messages).map((id) => ({
+    database: url.searchParams.get("database"),
+    removeTarget: id,
+  }));
   const stream = [...messages, ...removals];
   const body = new URLSearchParams({ count: String(stream.length), ofs: "0" });
   stream.forEach((message, index) => body.set(`req${index}___data__`, JSON.stringify(message)));
