@@ -73,6 +73,11 @@ module.exports = defineConfig([
     languageOptions: { globals: { __dirname: "readonly" } },
   },
   {
+    // Playwright reads a fixture's dependencies from its destructuring pattern, even when there are none.
+    files: ["test/browser/support/fixtures.ts"],
+    rules: { "no-empty-pattern": ["error", { allowObjectPatternsAsParameters: true }] },
+  },
+  {
     files: ["**/*.{ts,tsx}"],
     ignores: TESTS,
     extends: [typescript.configs.recommendedTypeChecked],

@@ -1,16 +1,7 @@
 import { REMARKS } from "../support/records";
 import { expect, test } from "./support/fixtures";
 import { fillLine, fillNfaForm, getLine } from "./support/forms";
-import {
-  confirmSheet,
-  getButton,
-  getField,
-  getRecordHeading,
-  getRecordPath,
-  getScreen,
-  getSheet,
-  tapButton,
-} from "./support/ui";
+import { confirmSheet, getButton, getField, getRecordHeading, getRecordPath, getScreen, tapButton } from "./support/ui";
 
 const SAVED_LOCALLY = "Saved on this phone";
 
