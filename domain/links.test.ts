@@ -74,3 +74,9 @@ test("a link is shown by the host that it opens", () => {
   assert.equal(hostOf("https://WWW.Amazon.in:443/dp/B0?from=other.example"), "amazon.in");
   assert.equal(hostOf("https://shop.example/@amazon.in"), "shop.example");
 });
+
+test("a second link pasted after the first is not dropped", () => {
+  const line = { description: "Mouse", itemUrl: `${LINK} Keyboard https://amzn.in/d/new` };
+
+  assert.deepEqual(sortShareText(line), line);
+});

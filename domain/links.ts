@@ -41,6 +41,8 @@ interface Described {
  */
 export function sortShareText({ description, itemUrl }: Described): Described {
   const inLink = splitShareText(itemUrl);
+  // With two links there is no telling which is meant, so the text stays for validation to reject.
+  if (inLink && LINK_IN_TEXT.test(inLink.words)) return { description, itemUrl };
   if (inLink) return { description: tidy(description) ? description : inLink.words, itemUrl: inLink.link };
   const inDescription = tidy(itemUrl) ? null : splitShareText(description);
   return inDescription ? { description: inDescription.words, itemUrl: inDescription.link } : { description, itemUrl };

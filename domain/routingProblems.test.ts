@@ -17,18 +17,18 @@ const operations = { id: "operations", active: true, hodUserId: "vikram", parent
 const engineering = { id: "engineering", active: true, hodUserId: "meera", parentDepartmentId: "operations" };
 const record = { id: "nfa", departmentId: "engineering", requesterId: "asha", hodId: "meera" };
 
-const snapshot = {
+const routingData = {
   departments: [operations, engineering],
   hods: [createHod("vikram"), createHod("meera")],
   submittedRecords: [record],
 };
 
-const findProblems = (overrides = {}) => findRoutingProblems({ ...snapshot, ...overrides } as never, TODAY);
+const findProblems = (overrides = {}) => findRoutingProblems({ ...routingData, ...overrides } as never, TODAY);
 
 test("a department without a parent lacks a backup", async () => {
   const { departmentProblems } = await findProblems();
 
-  assert.deepEqual(departmentProblems, [{ department: operations, missing: "backup" }]);
+  assert.deepEqual(departmentProblems, [{ department: operations, missingRole: "backup" }]);
 });
 
 test("an HOD who also heads the parent is not their own backup", async () => {
@@ -36,13 +36,13 @@ test("an HOD who also heads the parent is not their own backup", async () => {
 
   const { departmentProblems } = await findProblems({ departments: [operations, child] });
 
-  assert.deepEqual(departmentProblems.at(-1), { department: child, missing: "backup" });
+  assert.deepEqual(departmentProblems.at(-1), { department: child, missingRole: "backup" });
 });
 
 test("a department whose HOD is deactivated lacks an approver", async () => {
   const { departmentProblems } = await findProblems({ hods: [createHod("vikram")] });
 
-  assert.deepEqual(departmentProblems.at(-1), { department: engineering, missing: "approver" });
+  assert.deepEqual(departmentProblems.at(-1), { department: engineering, missingRole: "approver" });
 });
 
 test("an inactive department is not reported", async () => {

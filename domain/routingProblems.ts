@@ -3,7 +3,7 @@ import { backupOf, headOf, whoDecides, type Directory } from "./routing";
 
 export interface DepartmentProblem {
   department: Department;
-  missing: "approver" | "backup";
+  missingRole: "approver" | "backup";
 }
 
 export interface MisroutedRecord {
@@ -12,14 +12,14 @@ export interface MisroutedRecord {
   approverName: string | null;
 }
 
-interface Snapshot {
+interface RoutingData {
   departments: Department[];
   hods: User[];
   submittedRecords: AnyRecord[];
 }
 
 /** Active departments that cannot route every submission, and submitted records whose route has changed. */
-export async function findRoutingProblems({ departments, hods, submittedRecords }: Snapshot, today: Day) {
+export async function findRoutingProblems({ departments, hods, submittedRecords }: RoutingData, today: Day) {
   const directory: Directory = {
     user: (id) => Promise.resolve(hods.find((hod) => hod.id === id) ?? null),
     department: (id) => Promise.resolve(departments.find((department) => department.id === id) ?? null),
@@ -29,8 +29,8 @@ export async function findRoutingProblems({ departments, hods, submittedRecords 
   for (const department of departments.filter(({ active }) => active)) {
     const head = await headOf(department, directory, today);
     const backup = await backupOf(department, directory, today);
-    if (!head) departmentProblems.push({ department, missing: "approver" });
-    else if (!backup || backup.id === head.id) departmentProblems.push({ department, missing: "backup" });
+    if (!head) departmentProblems.push({ department, missingRole: "approver" });
+    else if (!backup || backup.id === head.id) departmentProblems.push({ department, missingRole: "backup" });
   }
 
   const misroutedRecords: MisroutedRecord[] = [];

@@ -94,3 +94,9 @@ test("a person is found by the start of a name or of an address", () => {
   const matches = (typed) => wordSearch(typed).terms.every((term) => terms.includes(term));
   assert.deepEqual(["ash", "D’Sou", "asha.dsouza@exa", "meera"].map(matches), [true, true, true, false]);
 });
+
+test("an order ID that looks like a record number finds its request", () => {
+  for (const marketplaceOrderId of ["2027-004512", "PR123456"]) {
+    assert.ok(finds(marketplaceOrderId, { ...request, order: { marketplaceOrderId } }), marketplaceOrderId);
+  }
+});

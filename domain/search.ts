@@ -30,14 +30,14 @@ export const textTerms = (text: string) => capped(wordsOf(text).flatMap(prefixes
 export function recordTerms(record: AnyRecord): string[] {
   const [, year = "", padded = ""] = record.number.split("-");
   const serial = String(Number(padded));
+  const orderId = (record.kind === "pr" && record.order?.marketplaceOrderId) || "";
   const words =
     record.kind === "nfa"
       ? wordsOf(record.title)
-      : [
-          ...wordsOf(`${record.order?.marketplaceOrderId ?? ""} ${record.title}`),
-          ...wordsByPlace(record.lines.map((line) => line.description)),
-        ];
-  return capped([serial, padded, `#${serial}`, `#${year}-${serial}`, ...words.flatMap(prefixesOf)]);
+      : [...wordsOf(`${orderId} ${record.title}`), ...wordsByPlace(record.lines.map((line) => line.description))];
+  // An order ID such as "2027-004512" is searched for as if it were a record number.
+  const orderIdTerms = recordSearch(orderId)?.terms ?? [];
+  return capped([serial, padded, `#${serial}`, `#${year}-${serial}`, ...orderIdTerms, ...words.flatMap(prefixesOf)]);
 }
 
 export interface Search {

@@ -3,20 +3,20 @@ import type { CostCentre } from "../../domain/model";
 import { costCentreFields } from "../../domain/schemas/admin";
 import { costCentreLabel, fieldLabels } from "../../domain/words/labels";
 import { useDepartmentNames } from "../../lib/admin/useDepartmentNames";
-import { useCheckedForm } from "../../lib/forms/useCheckedForm";
+import { useEditForm } from "../../lib/forms/useEditForm";
 import { DepartmentEntry } from "../kit/DepartmentEntry";
 import { TextEntry } from "../kit/TextEntry";
 import { AdminList } from "./AdminList";
 import { EditorPanel, type EditorProps } from "./EditorPanel";
 
 function CostCentreEditor({ item, onClose }: EditorProps<CostCentre>) {
-  const initialValues = {
+  const storedValues = {
     code: item?.code ?? "",
     name: item?.name ?? "",
     departmentId: item?.departmentId ?? null,
     active: item?.active ?? true,
   };
-  const form = useCheckedForm(initialValues, costCentreFields);
+  const form = useEditForm(storedValues, costCentreFields);
 
   return (
     <EditorPanel

@@ -8,7 +8,7 @@ import type { Receipt } from "../../domain/schemas/commands";
 import { dotted } from "../../domain/text";
 import { fieldLabels } from "../../domain/words/labels";
 import { useDepartmentNames } from "../../lib/admin/useDepartmentNames";
-import { useCheckedForm } from "../../lib/forms/useCheckedForm";
+import { useEditForm } from "../../lib/forms/useEditForm";
 import { useAll } from "../../lib/reading/hooks";
 import { RerouteOffer } from "../approvals/RerouteOffer";
 import { DepartmentEntry } from "../kit/DepartmentEntry";
@@ -22,13 +22,13 @@ interface DepartmentEditorProps extends EditorProps<Department> {
 }
 
 function DepartmentEditor({ item, onClose, onHodChanged }: DepartmentEditorProps) {
-  const initialValues = {
+  const storedValues = {
     name: item?.name ?? "",
     hodUserId: item?.hodUserId ?? null,
     parentDepartmentId: item?.parentDepartmentId ?? null,
     active: item?.active ?? true,
   };
-  const form = useCheckedForm(initialValues, departmentFields);
+  const form = useEditForm(storedValues, departmentFields);
 
   return (
     <EditorPanel
@@ -38,7 +38,7 @@ function DepartmentEditor({ item, onClose, onHodChanged }: DepartmentEditorProps
       isDirty={form.formik.dirty}
       activeField={form.bind("active")}
       onClose={onClose}
-      onSaved={form.values.hodUserId === initialValues.hodUserId ? undefined : onHodChanged}
+      onSaved={form.values.hodUserId === storedValues.hodUserId ? undefined : onHodChanged}
     >
       <TextEntry label={fieldLabels.name} limit={lengths.name.max} autoCapitalize="words" {...form.bind("name")} />
       <DepartmentEntry

@@ -5,6 +5,7 @@ import type { Receipt } from "../../domain/schemas/commands";
 import { administeredLabels } from "../../domain/words/labels";
 import type { Intent } from "../../lib/commands/useCommand";
 import type { Binding } from "../../lib/forms/useCheckedForm";
+import { useOne } from "../../lib/reading/hooks";
 import { ChipGroup, ChoiceChip } from "../kit/ChoiceChip";
 import { CommandPanel } from "../kit/CommandPanel";
 import { EntryFrame } from "../kit/EntryFrame";
@@ -27,6 +28,8 @@ interface Props extends PropsWithChildren, EditorProps<Receipt> {
 /** The sheet that creates or edits a user or a master item. `children` are the item's own fields. */
 export function EditorPanel({ collection, item, buildIntent, isDirty, activeField, children, ...callbacks }: Props) {
   const [newId] = useState(randomUUID);
+  // A create whose response was lost has stored the item. A corrected retry must then edit it.
+  const createdItem = useOne(collection, item ? null : newId).data;
   const typeLabel = administeredLabels[collection];
   const deactivationHint =
     collection === "users"
@@ -36,7 +39,7 @@ export function EditorPanel({ collection, item, buildIntent, isDirty, activeFiel
   return (
     <CommandPanel
       title={`${item ? "Edit" : "Add"} ${typeLabel.toLowerCase()}`}
-      target={item ?? { id: newId, version: 0 }}
+      target={item ?? createdItem ?? { id: newId, version: 0 }}
       intent={buildIntent}
       dirty={isDirty}
       confirm="Save"

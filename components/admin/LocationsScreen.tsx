@@ -2,18 +2,18 @@ import { lengths } from "../../domain/limits";
 import type { DeliveryLocation } from "../../domain/model";
 import { locationFields } from "../../domain/schemas/admin";
 import { fieldLabels } from "../../domain/words/labels";
-import { useCheckedForm } from "../../lib/forms/useCheckedForm";
+import { useEditForm } from "../../lib/forms/useEditForm";
 import { TextEntry } from "../kit/TextEntry";
 import { AdminList } from "./AdminList";
 import { EditorPanel, type EditorProps } from "./EditorPanel";
 
 function LocationEditor({ item, onClose }: EditorProps<DeliveryLocation>) {
-  const initialValues = {
+  const storedValues = {
     label: item?.label ?? "",
     addressText: item?.addressText ?? "",
     active: item?.active ?? true,
   };
-  const form = useCheckedForm(initialValues, locationFields);
+  const form = useEditForm(storedValues, locationFields);
 
   return (
     <EditorPanel

@@ -19,9 +19,9 @@ const problemStyles = {
   backup: { tone: "waiting", glyph: "user-x", detail: "No backup for its head's own purchases and time away." },
 } as const;
 
-function DepartmentRow({ department, missing }: DepartmentProblem) {
+function DepartmentRow({ department, missingRole }: DepartmentProblem) {
   const openDepartments = () => router.navigate(adminCollections.departments.path);
-  return <MenuRow title={department.name} {...problemStyles[missing]} onPress={openDepartments} />;
+  return <MenuRow title={department.name} {...problemStyles[missingRole]} onPress={openDepartments} />;
 }
 
 function MisroutedRow({ record, approverName }: MisroutedRecord) {
@@ -42,7 +42,9 @@ export function RoutingProblems() {
   if (!query.data) return <NotLoaded reading={query} what="what needs attention" />;
 
   const { departmentProblems, misroutedRecords, isTruncated } = query.data;
-  const reroutable = misroutedRecords.filter(({ approverName }) => approverName !== null).map(({ record }) => record);
+  const reroutableRecords = misroutedRecords
+    .filter(({ approverName }) => approverName !== null)
+    .map(({ record }) => record);
   const problemCount = departmentProblems.length + misroutedRecords.length;
 
   return (
@@ -51,8 +53,8 @@ export function RoutingProblems() {
       <Staleness reading={query} />
       <RerouteCallout
         key={recordLimit}
-        recordCount={reroutable.length}
-        loadRecords={() => reroutable}
+        recordCount={reroutableRecords.length}
+        loadRecords={() => reroutableRecords}
         where="for a new approver"
         label="Reroute"
       />

@@ -3,7 +3,8 @@ import { ROLES, type Role, type User } from "../../domain/model";
 import { userFields } from "../../domain/schemas/admin";
 import { fieldLabels, roleLabels } from "../../domain/words/labels";
 import { usePasswordLink } from "../../lib/admin/usePasswordLink";
-import { useCheckedForm, type Binding } from "../../lib/forms/useCheckedForm";
+import type { Binding } from "../../lib/forms/useCheckedForm";
+import { useEditForm } from "../../lib/forms/useEditForm";
 import { ChipGroup, ChoiceChip } from "../kit/ChoiceChip";
 import { DepartmentEntry } from "../kit/DepartmentEntry";
 import { EntryFrame } from "../kit/EntryFrame";
@@ -35,14 +36,14 @@ function RolesEntry({ value: roles, onChange }: Binding<Role[]>) {
 
 export function UserEditor({ item, onClose }: EditorProps<User>) {
   const passwordLink = usePasswordLink();
-  const initialValues = {
+  const storedValues = {
     email: item?.email ?? "",
     displayName: item?.displayName ?? "",
     roles: item?.roles ?? DEFAULT_ROLES,
     departmentId: item?.departmentId ?? null,
     active: item?.active ?? true,
   };
-  const form = useCheckedForm(initialValues, userFields);
+  const form = useEditForm(storedValues, userFields);
   const sendInvitation = () => passwordLink.mutate(userFields.parse(form.values).email);
 
   return (

@@ -1,3 +1,4 @@
+import { useFocusEffect } from "expo-router";
 import type { RecordLookups } from "../../domain/lookups/records";
 import type { AnyRecord } from "../../domain/model";
 import { counted } from "../../domain/text";
@@ -22,7 +23,9 @@ interface CalloutProps extends Labels {
 
 /** A button that reroutes the records, and then the result. Renders nothing while `recordCount` is 0. */
 export function RerouteCallout({ recordCount, loadRecords, where, label }: CalloutProps) {
-  const { mutate, data: result, error, isPending } = useRerouting(loadRecords);
+  const { mutate, data: result, error, isPending, reset } = useRerouting(loadRecords);
+  // Routing may have changed on another screen, so the previous result no longer applies.
+  useFocusEffect(reset);
 
   if (result) {
     const { reroutedCount, skippedCount } = result;
@@ -32,7 +35,9 @@ export function RerouteCallout({ recordCount, loadRecords, where, label }: Callo
         tone={skippedCount > 0 ? "waiting" : "good"}
         message={`${counted(reroutedCount, "record")} rerouted`}
         help={
-          skippedCount > 0 ? `${counted(skippedCount, "record")} stayed: there is nobody else to go to.` : undefined
+          skippedCount > 0
+            ? `${counted(skippedCount, "record")} stayed: already decided, or nobody else to go to.`
+            : undefined
         }
       />
     );

@@ -64,7 +64,7 @@ export function PickEntry({
 
   const all = none ? [{ value: NONE, label: none }, ...choices] : choices;
   const chosen = all.find((choice) => choice.value === (value ?? NONE));
-  const shown = open ? all.filter((choice) => fold(choice.label).includes(fold(searchText))) : all;
+  const filteredChoices = open ? all.filter((choice) => fold(choice.label).includes(fold(searchText))) : all;
 
   function handleOpen() {
     Keyboard.dismiss();
@@ -93,7 +93,7 @@ export function PickEntry({
         listMode="MODAL"
         // The default, "AUTO", delays opening for a measurement that a modal does not use.
         dropDownDirection="BOTTOM"
-        items={shown}
+        items={filteredChoices}
         value={chosen?.value ?? null}
         setValue={() => undefined}
         onSelectItem={(item) => onChange(item.value === NONE ? null : (item.value ?? null))}

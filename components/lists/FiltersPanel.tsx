@@ -1,7 +1,7 @@
 import * as z from "zod";
 import type { ListFilters } from "../../domain/lookups/records";
 import { STATUSES, type Kind } from "../../domain/model";
-import { day, id } from "../../domain/schemas/text";
+import { day, dayRangeCheck, id } from "../../domain/schemas/text";
 import { statusLabels } from "../../domain/words/labels";
 import { useCheckedForm } from "../../lib/forms/useCheckedForm";
 import { ActionButton } from "../kit/ActionButton";
@@ -13,9 +13,7 @@ import { EntryFrame } from "../kit/EntryFrame";
 
 const ifSet = <T extends z.ZodType>(schema: T) => schema.nullable().transform((value) => value ?? undefined);
 
-const narrowing = z
-  .object({ departmentId: ifSet(id()), from: ifSet(day()), to: ifSet(day()) })
-  .refine(({ from, to }) => !from || !to || from <= to, { path: ["to"], error: "Choose a date on or after the first" });
+const narrowing = z.object({ departmentId: ifSet(id()), from: ifSet(day()), to: ifSet(day()) }).check(dayRangeCheck);
 
 interface Props {
   kind: Kind;

@@ -9,7 +9,7 @@ import { readPaise } from "../../domain/schemas/numbers";
 import { fieldLabels } from "../../domain/words/labels";
 import { tidyAmountText } from "../../lib/forms/amountText";
 import { orderForm, typeOrder } from "../../lib/forms/orderForm";
-import { useCheckedForm } from "../../lib/forms/useCheckedForm";
+import { useEditForm } from "../../lib/forms/useEditForm";
 import { useNow } from "../../lib/useNow";
 import { Callout } from "../kit/Callout";
 import { CommandPanel } from "../kit/CommandPanel";
@@ -20,7 +20,8 @@ import type { PanelProps } from "../record/NotePanel";
 
 function OrderEntries({ record, label, onClose }: PanelProps & { record: PurchaseRequest }) {
   const [correcting] = useState(record.order !== null);
-  const form = useCheckedForm(typeOrder(record, dayOf(useNow())), orderForm(record));
+  const today = dayOf(useNow());
+  const form = useEditForm(typeOrder(record, today), orderForm(record, today));
   const { values, bind } = form;
   const over = isOverEstimate(readPaise(values.actualAmountPaise) ?? 0, record.estimatedTotalPaise);
 

@@ -2,6 +2,8 @@ import { router } from "expo-router";
 import { nfaComplete, requestComplete } from "../../domain/schemas/records";
 import { fieldLabels } from "../../domain/words/labels";
 import { paths } from "../../lib/paths";
+import { useViewer } from "../../lib/session/viewer";
+import { useUnsentForms } from "../../lib/storage/unsentForms";
 import { ActionButton } from "../kit/ActionButton";
 import { BottomPanel } from "../kit/BottomPanel";
 import { CommandPanel } from "../kit/CommandPanel";
@@ -14,10 +16,23 @@ const labels: Record<string, string> = fieldLabels;
 /** Submits a stored record as it stands, or says what it still lacks. */
 export function SubmitPanel({ record, onClose }: PanelProps) {
   const issues = (record.kind === "nfa" ? nfaComplete : requestComplete).safeParse(record).error?.issues;
+  const hasUnsentEdits = useUnsentForms(useViewer().id).some(({ path }) => path === paths.edit(record));
 
-  function edit() {
+  function openForm() {
     onClose();
     router.navigate(paths.edit(record));
+  }
+
+  if (hasUnsentEdits) {
+    return (
+      <BottomPanel
+        title="You have unsent changes"
+        onClose={onClose}
+        footer={<ActionButton look="primary" label="Open my changes" onPress={openForm} />}
+      >
+        <Txt>They are saved on this phone only. Submit or discard them from the form.</Txt>
+      </BottomPanel>
+    );
   }
 
   if (issues) {
@@ -26,7 +41,7 @@ export function SubmitPanel({ record, onClose }: PanelProps) {
       <BottomPanel
         title="Not ready to submit"
         onClose={onClose}
-        footer={<ActionButton look="primary" label="Complete it" onPress={edit} />}
+        footer={<ActionButton look="primary" label="Complete it" onPress={openForm} />}
       >
         <Txt>Still needed: {[...lacking].join(", ").toLowerCase()}.</Txt>
       </BottomPanel>

@@ -16,7 +16,7 @@ import { SubmitPanel } from "../raising/SubmitPanel";
 import { AskToSendBackPanel, CommentPanel } from "./CommentPanels";
 import type { PanelProps } from "./NotePanel";
 
-interface Scene {
+interface ActionContext {
   record: AnyRecord;
   viewer: User;
   now: Instant;
@@ -24,7 +24,7 @@ interface Scene {
   route?: Route | null;
 }
 
-type Test = (scene: Scene) => boolean;
+type Test = (context: ActionContext) => boolean;
 
 /** A button on a record: when it shows, and the sheet that it opens, the command that it sends or what it does. */
 export type Offer = Pick<ActionButtonProps, "label" | "look" | "glyph"> & { when: Test[] } & (
@@ -37,14 +37,14 @@ const can =
     actions.some((action) => may(viewer, action, record, now));
 const not =
   (test: Test): Test =>
-  (scene) =>
-    !test(scene);
+  (context) =>
+    !test(context);
 const raisedIt: Test = ({ viewer, record }) => isRequesterOf(viewer, record);
 const canRequest: Test = ({ viewer, record }) => mayRequestOn(viewer, record);
 const waits: Test = ({ record }) => record.status === "submitted";
 const cameBack: Test = ({ record }) => record.status === "sent_back";
-const wouldMove: Test = (scene) =>
-  can("reroute")(scene) && Boolean(scene.route && scene.route.approver.id !== scene.record.hodId);
+const wouldMove: Test = (context) =>
+  can("reroute")(context) && Boolean(context.route && context.route.approver.id !== context.record.hodId);
 const movesToViewer: Test = ({ viewer, route }) => route?.approver.id === viewer.id;
 
 const edit = (record: AnyRecord) => router.push(paths.edit(record));
@@ -96,5 +96,5 @@ const offers = {
 
 export type Place = keyof typeof offers;
 
-export const offersAt = (place: Place, scene: Scene): Offer[] =>
-  offers[place].filter(({ when }) => when.every((test) => test(scene)));
+export const offersAt = (place: Place, context: ActionContext): Offer[] =>
+  offers[place].filter(({ when }) => when.every((test) => test(context)));

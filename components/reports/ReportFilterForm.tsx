@@ -18,7 +18,7 @@ export function ReportFilterForm({ form, today }: { form: CheckedForm<FilterValu
   const viewer = useViewer();
   const [isCustomRange, setIsCustomRange] = useState(false);
   const { values } = form;
-  const seesAllDepartments = isAuditor(viewer);
+  const canReadAllDepartments = isAuditor(viewer);
 
   function selectPreset(from: Day, to: Day) {
     setIsCustomRange(false);
@@ -45,8 +45,8 @@ export function ReportFilterForm({ form, today }: { form: CheckedForm<FilterValu
         </>
       )}
       <DepartmentEntry
-        none={seesAllDepartments ? "All departments" : "All my departments"}
-        filter={({ id }) => seesAllDepartments || heads(viewer, id)}
+        none={canReadAllDepartments ? "All departments" : "All my departments"}
+        filter={({ id }) => canReadAllDepartments || heads(viewer, id)}
         {...form.bind("departmentId")}
       />
     </>

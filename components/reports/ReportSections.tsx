@@ -90,6 +90,7 @@ export function FlaggedSection({ report, filters }: Props) {
   const { flaggedCount, flaggedRequests } = report;
 
   async function createCsv() {
+    if (flaggedRequests.length === flaggedCount) return buildCsv(registerColumns, flaggedRequests);
     const flaggedRows = (await fetchRegister(functions, filters)).filter((row) => row.isOverEstimate);
     return buildCsv(registerColumns, flaggedRows);
   }

@@ -1,3 +1,4 @@
+import { useDebounce } from "use-debounce";
 import { dayOf, formatDay } from "../../domain/days";
 import { getFinancialYearRange } from "../../domain/reports/periods";
 import { reportFilters, type ReportFilters } from "../../domain/schemas/reports";
@@ -16,6 +17,9 @@ import { Scroller } from "../kit/Scroller";
 import { Txt } from "../kit/Txt";
 import { ReportFilterForm, type FilterValues } from "./ReportFilterForm";
 import { ApprovalTimeSection, FlaggedSection, RegisterSection, SpendSection, StatusSection } from "./ReportSections";
+
+// The iOS calendar reports every turn of its month wheel as a change.
+const FILTER_DEBOUNCE_MS = 300;
 
 function ReportResults({ filters }: { filters: ReportFilters }) {
   const query = useReport(filters);
@@ -62,7 +66,8 @@ export function ReportsScreen() {
   const today = dayOf(useNow());
   const initialValues: FilterValues = { ...getFinancialYearRange(today), departmentId: null };
   const form = useCheckedForm(initialValues, reportFilters);
-  const filters = reportFilters.safeParse(form.values).data;
+  const [debouncedValues] = useDebounce(form.values, FILTER_DEBOUNCE_MS, { leading: true });
+  const filters = reportFilters.safeParse(debouncedValues).data;
 
   return (
     <TabPage title="Reports">

@@ -6,10 +6,13 @@ import { useFonts } from "expo-font";
 import * as SplashScreen from "expo-splash-screen";
 import { StatusBar } from "expo-status-bar";
 import { useEffect, type PropsWithChildren } from "react";
+import { useSpoken } from "../../lib/announce";
 import { useServices } from "../../lib/backend/services";
+import { useOnline } from "../../lib/device/useOnline";
 import { watchDevice } from "../../lib/device/watchDevice";
 import { useSession } from "../../lib/session/useSession";
 import { ViewerScope } from "../../lib/session/ViewerScope";
+import { OFFLINE_MESSAGE } from "../kit/OfflineBanner";
 import { Toasts } from "../kit/Toasts";
 import { SignInScreen } from "../session/SignInScreen";
 
@@ -24,6 +27,8 @@ export function AppShell({ children }: PropsWithChildren) {
   const [fontsLoaded, fontsFailure] = useFonts(FONTS);
   const ready = session.stage !== "starting" && (fontsLoaded || fontsFailure !== null);
 
+  // Announced here, because every mounted screen has a banner of its own.
+  useSpoken(useOnline() ? undefined : OFFLINE_MESSAGE);
   useEffect(() => watchDevice(db), [db]);
   useEffect(() => {
     if (ready) SplashScreen.hide();

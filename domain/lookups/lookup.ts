@@ -1,3 +1,5 @@
+import { dayEnd, dayStart } from "../days";
+import type { Day } from "../model";
 import type { Collection } from "../stored";
 
 export type Condition = readonly [
@@ -28,3 +30,7 @@ export const is = (field: string, value: unknown): Condition => [field, "==", va
 /** The conditions of the filters that are set. */
 export const given = (...conditions: (Condition | false | "" | null | undefined)[]) =>
   conditions.filter((condition): condition is Condition => Boolean(condition));
+
+/** Conditions that keep the timestamp `field` within the IST days `from` and `to`, inclusive. Either may be absent. */
+export const getDayRangeConditions = (field: string, from?: Day, to?: Day) =>
+  given(from ? [field, ">=", dayStart(from)] : null, to ? [field, "<", dayEnd(to)] : null);

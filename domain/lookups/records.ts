@@ -1,10 +1,10 @@
 import { holds, readsEverything, type Person } from "../access";
-import { dayEnd, dayStart, firstOfMonth } from "../days";
+import { dayStart, firstOfMonth } from "../days";
 import { KINDS, type AnyRecord, type Day, type Instant, type Kind, type Status } from "../model";
 import type { Search } from "../search";
 import { collectionOf } from "../stored";
 import { CLOSE_AFTER_MS, OPEN_ORDER, OPEN_REQUEST } from "../workflow";
-import { given, is, type Condition, type Lookup } from "./lookup";
+import { getDayRangeConditions, given, is, type Condition, type Lookup } from "./lookup";
 
 export type RecordLookups = Lookup<AnyRecord>[];
 
@@ -51,11 +51,7 @@ function visibleTo(viewer: Person, filters: ListFilters, ...more: Condition[]): 
     branches.push(...headed.map((id) => given(submitted, is("departmentId", id))));
   }
 
-  const shared = given(
-    status && is("status", status),
-    from ? ["createdAt", ">=", dayStart(from)] : null,
-    to ? ["createdAt", "<", dayEnd(to)] : null,
-  );
+  const shared = given(status && is("status", status), ...getDayRangeConditions("createdAt", from, to));
   return branches.map((branch) => [...branch, ...shared, ...more]);
 }
 

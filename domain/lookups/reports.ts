@@ -1,8 +1,7 @@
 import { isAuditor, type Person } from "../access";
-import { dayEnd, dayStart } from "../days";
 import type { PurchaseRequest, Status } from "../model";
 import type { ReportFilters } from "../schemas/reports";
-import { is, type Condition, type Lookup } from "./lookup";
+import { getDayRangeConditions, is, type Condition, type Lookup } from "./lookup";
 
 export type RequestLookup = Lookup<PurchaseRequest>;
 
@@ -32,10 +31,6 @@ export function getReportLookups(caller: Person, { from, to, departmentId }: Rep
       orderBy,
     }));
 
-  const getTimeRange = (field: string): Condition[] => [
-    [field, ">=", dayStart(from)],
-    [field, "<", dayEnd(to)],
-  ];
   const orderDateRange: Condition[] = [
     ["order.orderDate", ">=", from],
     ["order.orderDate", "<=", to],
@@ -43,12 +38,12 @@ export function getReportLookups(caller: Person, { from, to, departmentId }: Rep
 
   return {
     ordered: buildLookups(["order.orderDate", "asc"], orderDateRange),
-    approved: buildLookups(["approvedAt", "asc"], getTimeRange("approvedAt")).map((lookup) => ({
+    approved: buildLookups(["approvedAt", "asc"], getDayRangeConditions("approvedAt", from, to)).map((lookup) => ({
       ...lookup,
       sumField: "approvalDurationMs",
     })),
     getCreatedWithStatus: (status: Status) =>
-      buildLookups(["createdAt", "desc"], [is("status", status), ...getTimeRange("createdAt")]),
+      buildLookups(["createdAt", "desc"], [is("status", status), ...getDayRangeConditions("createdAt", from, to)]),
   };
 }
 

@@ -19,7 +19,18 @@ test("text that a spreadsheet would execute gets an apostrophe", () => {
 });
 
 test("text that a spreadsheet would convert to a number or a date gets an apostrophe", () => {
-  for (const text of ["000123", "12345678901234567", "12E45", "26-27", "3/4/26"]) {
+  for (const text of [
+    "000123",
+    "12345678901234567",
+    "12E45",
+    "26-27",
+    "3/4/26",
+    "APR-2027",
+    "March 27",
+    "TRUE",
+    "(500)",
+    "₹500",
+  ]) {
     assert.equal(roundTripCell(text), `'${text}`);
   }
 });

@@ -13,12 +13,17 @@ export type Columns<Row> = Record<string, (row: Row) => Cell>;
 const BYTE_ORDER_MARK = "\ufeff";
 
 const FORMULA_PATTERN = /^[\s=+\-@＝＋－＠]/;
-const NUMBER_PATTERN = /^[\d,.]+(?:e[+-]?\d+|%)?$/i;
-const DATE_OR_TIME_PATTERN = /^\d{1,4}(?:[-/:]\d{1,4}){1,2}$/;
+const NUMBER_PATTERN = /^\(?[₹$]? ?[\d,.]+(?:e[+-]?\d+|%)?\)?$/i;
+const BOOLEAN_PATTERN = /^(?:true|false)$/i;
+const MONTHS = "january february march april may june july august september october november december".split(" ");
+const DATE_PART = `(?:\\d{1,4}|${MONTHS.flatMap((month) => [month, month.slice(0, 3)]).join("|")})`;
+const DATE_OR_TIME_PATTERN = new RegExp(`^${DATE_PART}(?:[-/: ]${DATE_PART}){1,2}$`, "i");
+
+const AMBIGUOUS_PATTERNS = [FORMULA_PATTERN, NUMBER_PATTERN, BOOLEAN_PATTERN, DATE_OR_TIME_PATTERN];
 
 /** Prefixes an apostrophe to text that a spreadsheet would execute or convert, such as "=1+1", "000123" or "3/4". */
 function escapeText(text: string): string {
-  const isAmbiguous = [FORMULA_PATTERN, NUMBER_PATTERN, DATE_OR_TIME_PATTERN].some((pattern) => pattern.test(text));
+  const isAmbiguous = AMBIGUOUS_PATTERNS.some((pattern) => pattern.test(text));
   return isAmbiguous ? `'${text}` : text;
 }
 

@@ -1,9 +1,9 @@
 import * as z from "zod";
-import { day, id, orNull } from "./text";
+import { day, dayRangeCheck, id, orNull } from "./text";
 
 export const reportFilters = z
   .object({ from: day("Choose the first day"), to: day("Choose the last day"), departmentId: orNull(id()) })
-  .refine(({ from, to }) => from <= to, { path: ["to"], error: "Choose a date on or after the first" });
+  .check(dayRangeCheck);
 
 const registerCursor = z.object({ orderDate: day(), id: id() });
 

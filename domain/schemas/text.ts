@@ -52,6 +52,12 @@ export const orNull = <T extends z.ZodType>(schema: T) => schema.nullish().trans
 export const day = (error = "Choose a date") =>
   z.iso.date({ error, abort: true }).regex(/^20/, "Choose a date from 2000 to 2099");
 
+/** Rejects a date range whose `to` is before its `from`. */
+export const dayRangeCheck = z.refine<{ from?: string; to?: string }>(({ from, to }) => !from || !to || from <= to, {
+  path: ["to"],
+  error: "Choose a date on or after the first",
+});
+
 export const link = optionalText(lengths.link)
   .refine((text) => text === "" || isHttpsLink(text), "Use a full link that begins with https://")
   .transform((text) => tidyLink(text) || null);

@@ -15,9 +15,9 @@ async function loadRoutingProblems(db: Firestore, recordLimit: number) {
     readMany(db, activeUsersWith("hod")),
     Promise.all(waitingAnywhere().map((lookup) => readMany(db, lookup, recordLimit))),
   ]);
-  const snapshot = { departments, hods, submittedRecords: recordsByKind.flat() };
+  const routingData = { departments, hods, submittedRecords: recordsByKind.flat() };
   return {
-    ...(await findRoutingProblems(snapshot, dayOf(Date.now()))),
+    ...(await findRoutingProblems(routingData, dayOf(Date.now()))),
     isTruncated: recordsByKind.some((records) => records.length === recordLimit),
   };
 }

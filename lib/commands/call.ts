@@ -1,6 +1,10 @@
 import { httpsCallable, type Functions } from "firebase/functions";
+import pTimeout from "p-timeout";
 
-const PATIENCE_MS = 20_000;
+const DEFAULT_TIMEOUT_MS = 20_000;
 
-export const call = async <Answer>(functions: Functions, name: string, data: object, timeout = PATIENCE_MS) =>
-  (await httpsCallable<object, Answer>(functions, name, { timeout })(data)).data;
+/** `timeoutMs` includes the token refresh, which the SDK's own timeout does not. */
+export async function call<Result>(functions: Functions, name: string, data: object, timeoutMs = DEFAULT_TIMEOUT_MS) {
+  const response = await pTimeout(httpsCallable<object, Result>(functions, name)(data), { milliseconds: timeoutMs });
+  return response.data;
+}

@@ -1,3 +1,4 @@
+import { FirebaseError } from "firebase/app";
 import * as z from "zod";
 import { refusals, type Reason, type Words } from "../../domain/refusals";
 
@@ -16,6 +17,13 @@ const UNCONFIRMED: Failure = {
   help: "Try again. It cannot be recorded twice.",
 };
 
+// When a token refresh fails, the SDK sends the call without a token.
+const UNAUTHENTICATED: Failure = {
+  reason: "unconfirmed",
+  message: "Could not verify your sign-in",
+  help: "Check your connection and try again.",
+};
+
 const FROM_A_NEWER_SERVER: Words = {
   message: "This was refused",
   help: "Update Mohar, or contact your administrator.",
@@ -23,6 +31,7 @@ const FROM_A_NEWER_SERVER: Words = {
 
 /** A callable's error in the app's own words. */
 export function failureOf(error: unknown): Failure {
+  if (error instanceof FirebaseError && error.code === "functions/unauthenticated") return UNAUTHENTICATED;
   const details = refused.safeParse(error).data?.details;
   if (!details) return UNCONFIRMED;
   const reason = details.reason as Reason;

@@ -58,8 +58,8 @@ export function useCommand(target: Receipt, { initialVersion = target.version, o
     /** The name of the command under way. */
     sending: mutation.isPending ? mutation.variables.name : null,
     seenVersion,
-    acceptVersion: () => {
-      setSeenVersion(target.version);
+    resetToVersion: (version: number) => {
+      setSeenVersion(version);
       mutation.reset();
     },
   };

@@ -16,6 +16,8 @@ export interface FormSource<Values> {
 export interface FormStart<Values> extends Receipt {
   path: string;
   opId: string;
+  /** False if the form was opened to create a record. */
+  isEdit: boolean;
   values: Values;
   /** What discarding returns to. */
   pristine: Values;
@@ -32,9 +34,19 @@ export async function loadFormStart<K extends Kind, Values, Fields>(
   const { name, field, id } = rules.remembered(values);
   const [unsent, lastChoice] = await Promise.all([unsentFormsOf(userId).get(path), lastChoicesOf(userId).get(name)]);
   const pristine = stored ? values : { ...values, [field]: id ?? lastChoice };
+  const isEdit = stored !== undefined;
 
   const typed = rules.typed.safeParse(unsent?.values).data;
-  if (unsent && typed) return { ...unsent, path, values: typed, pristine, leftAt: unsent.savedAt };
+  if (unsent && typed) return { ...unsent, path, isEdit, values: typed, pristine, leftAt: unsent.savedAt };
   const target = stored ?? { id: randomUUID(), version: 0 };
-  return { id: target.id, version: target.version, path, opId: randomUUID(), values: pristine, pristine, leftAt: null };
+  return {
+    id: target.id,
+    version: target.version,
+    path,
+    isEdit,
+    opId: randomUUID(),
+    values: pristine,
+    pristine,
+    leftAt: null,
+  };
 }

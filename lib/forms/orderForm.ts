@@ -19,12 +19,16 @@ export const typeOrder = ({ order }: PurchaseRequest, today: Day) => ({
 
 type TypedOrder = ReturnType<typeof typeOrder>;
 
-export function orderForm(request: PurchaseRequest) {
+export function orderForm(request: PurchaseRequest, today: Day) {
   const needsNote = (paise: number) => request.order !== null || isOverEstimate(paise, request.estimatedTotalPaise);
   return z.preprocess(
     (typed: TypedOrder) => ({ ...typed, actualAmountPaise: readPaise(typed.actualAmountPaise) }),
     orderDetails
       .safeExtend({ note: noteText() })
+      .refine(({ orderDate }) => orderDate <= today || orderDate === request.order?.orderDate, {
+        path: ["orderDate"],
+        error: "Choose today or an earlier date",
+      })
       .refine(({ actualAmountPaise, note }) => !needsNote(actualAmountPaise) || isEnoughOfANote(note), {
         path: ["note"],
         error: missingNote("note-required"),

@@ -21,7 +21,8 @@ export function useRecordForm<K extends Kind, Values extends object, Fields>(
   start: FormStart<Values>,
   titleOf: (values: Values) => string,
 ) {
-  const { id, path } = start;
+  const { path } = start;
+  const [id, setId] = useState(start.id);
   const viewer = useViewer();
   const navigation = useNavigation();
   const form = useCheckedForm(start.values, rules.complete);
@@ -63,12 +64,27 @@ export function useRecordForm<K extends Kind, Values extends object, Fields>(
     if (navigation.isFocused()) router.dismissTo(paths.record({ kind: rules.kind, id }));
   }
 
-  /** Drops the typing, for the stored record if there is one. */
+  /** Bases the input on `version`. The `opId` is renewed, because the server may already have stored the old one. */
+  function rebase(version: number) {
+    command.resetToVersion(version);
+    attempt.current = { values: form.values, opId: randomUUID() };
+  }
+
+  /** Keeps the input, but for a new record. */
+  function detachFromRecord() {
+    setId(randomUUID());
+    setExists(false);
+    rebase(0);
+  }
+
+  /** Reverts an edit to the stored record. A new form also gets a new ID, since an unconfirmed call may have used it. */
   function discard() {
-    const values = stored ? rules.valuesOf(stored) : pristine;
+    const editedRecord = start.isEdit ? stored : null;
+    const values = editedRecord ? rules.valuesOf(editedRecord) : pristine;
     setPristine(values);
     form.formik.resetForm({ values });
-    command.acceptVersion();
+    if (editedRecord) rebase(editedRecord.version);
+    else detachFromRecord();
   }
 
   const sending = finished ? "submit" : command.sending && (command.sending.startsWith("submit") ? "submit" : "draft");
@@ -82,7 +98,8 @@ export function useRecordForm<K extends Kind, Values extends object, Fields>(
     isBehind: !sending && (stored?.version ?? 0) > command.seenVersion,
     submit: () => void send("submit"),
     saveDraft: () => void send(exists ? "edit" : "create"),
-    keepTyping: command.acceptVersion,
+    keepTyping: () => rebase(stored?.version ?? 0),
+    detachFromRecord,
     discard,
   };
 }

@@ -22,7 +22,7 @@ import type { Condition, Lookup } from "../../domain/lookups/lookup";
 import { fromStored, toStoredValue, type Collection, type Documents } from "../../domain/stored";
 import type { Cursor } from "./paging";
 
-type Address<C extends Collection> = readonly [collection: C, id: string];
+type DocumentPath<C extends Collection> = readonly [collection: C, id: string];
 
 // Without a server, Firestore's plain reads and listeners answer from an empty cache as if nothing existed.
 // So reads insist on the server, and listeners pass on only what it has confirmed.
@@ -43,9 +43,12 @@ const contentsOf = <T>(snapshot: DocumentSnapshot) => (snapshot.exists() ? fromS
 /** The rules cannot tell a missing document from a forbidden one, and neither does the app. */
 const isDenied = (error: unknown) => error instanceof FirebaseError && error.code === "permission-denied";
 
-export async function readOne<C extends Collection>(db: Firestore, address: Address<C>): Promise<Documents[C] | null> {
+export async function readOne<C extends Collection>(
+  db: Firestore,
+  path: DocumentPath<C>,
+): Promise<Documents[C] | null> {
   try {
-    return contentsOf(await inTime(getDocFromServer(doc(db, ...address))));
+    return contentsOf(await inTime(getDocFromServer(doc(db, ...path))));
   } catch (error) {
     if (isDenied(error)) return null;
     throw error;
@@ -71,12 +74,12 @@ export const readCount = async (db: Firestore, lookup: Lookup<unknown>) =>
 
 export const watchOne = <C extends Collection>(
   db: Firestore,
-  address: Address<C>,
+  path: DocumentPath<C>,
   onDocument: (document: Documents[C] | null) => void,
   onFailure: () => void,
 ) =>
   onSnapshot(
-    doc(db, ...address),
+    doc(db, ...path),
     WITH_METADATA,
     (snapshot) => {
       if (!snapshot.metadata.fromCache) onDocument(contentsOf(snapshot));
@@ -84,12 +87,18 @@ export const watchOne = <C extends Collection>(
     onFailure,
   );
 
-export const watchFirst = <T>(db: Firestore, lookup: Lookup<T>, onFirst: (first: T | null) => void) =>
+export const watchQuery = <T>(
+  db: Firestore,
+  lookup: Lookup<T>,
+  maxCount: number,
+  onDocuments: (documents: T[]) => void,
+  onFailure: () => void,
+) =>
   onSnapshot(
-    query(toQuery(db, lookup), limit(1)),
+    query(toQuery(db, lookup), limit(maxCount)),
     WITH_METADATA,
-    ({ metadata, docs: [first] }) => {
-      if (!metadata.fromCache) onFirst(first ? contentsOf<T>(first) : null);
+    ({ metadata, docs }) => {
+      if (!metadata.fromCache) onDocuments(docs.map((snapshot) => fromStored<T>(snapshot.data())));
     },
-    () => onFirst(null),
+    onFailure,
   );

@@ -1,7 +1,7 @@
-import type { QueryClient } from "@tanstack/react-query";
+import type { QueryClient, QueryFilters } from "@tanstack/react-query";
 
-/** Reads the screen in front again. A read under way is dropped first, since it may predate the change. */
-export async function refresh(client: QueryClient): Promise<void> {
-  await client.cancelQueries();
-  await client.invalidateQueries();
+/** Refetches the focused screen's queries. A fetch in flight is cancelled first, since it may predate the change. */
+export async function refresh(client: QueryClient, filters?: QueryFilters): Promise<void> {
+  await client.cancelQueries(filters);
+  await client.invalidateQueries(filters);
 }

@@ -15,8 +15,9 @@ export function useReport(filters: ReportFilters) {
     queryKey: keys.answer("getReport", filters),
     queryFn: () => call<Report>(functions, "getReport", filters, REPORT_TIMEOUT_MS),
     subscribed: useIsFocused(),
-    // A report reads every order in its range, so it is neither retried nor refetched on each return to the tab.
+    // A report reads every order in its range, so it is refetched less eagerly than other queries.
     retry: false,
     staleTime: 60_000,
+    meta: { skipLiveRefresh: true },
   });
 }

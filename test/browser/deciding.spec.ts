@@ -43,7 +43,7 @@ test("a send-back with a common reason takes 3 taps and no typing", async ({ com
   expect(await company.reload(request)).toMatchObject({ status: "sent_back", remarks: "Reduce the quantity." });
 });
 
-test("Reject says that it is final and stores the remarks as typed", async ({ company, openAs }) => {
+test("a rejection puts its remarks on the timeline as typed", async ({ company, openAs }) => {
   const remarks = 'बजट नहीं, qty <5 & "blue"';
   const page = await openAs(company.hod, getRecordPath(await company.nfaIn("submitted")));
 
@@ -116,9 +116,14 @@ test("a submission and its decision reach the other open app without a refresh",
 test("a resubmission shows the net change across several saves", async ({ company, openAs }) => {
   const sentBack = await company.requestIn("sent_back");
   const [keyboard] = sentBack.lines;
-  const withLines = (...lines) => ({ fields: company.requestFields(sentBack.nfaId, { lines }) });
-  const edited = await company.act("editRequest", company.requester, sentBack, withLines({ ...keyboard, quantity: 9 }));
-  const finalLines = withLines({ ...keyboard, quantity: 2 }, lineOf("Mouse pad", 1, 9900));
+  const buildEditInput = (...lines) => ({ fields: company.requestFields(sentBack.nfaId, { lines }) });
+  const edited = await company.act(
+    "editRequest",
+    company.requester,
+    sentBack,
+    buildEditInput({ ...keyboard, quantity: 9 }),
+  );
+  const finalLines = buildEditInput({ ...keyboard, quantity: 2 }, lineOf("Mouse pad", 1, 9900));
   await company.act("submitRequest", company.requester, edited, finalLines);
 
   const page = await openAs(company.hod, getRecordPath(sentBack));

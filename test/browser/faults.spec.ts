@@ -1,4 +1,4 @@
-import type { Page } from "@playwright/test";
+import type { Page, Route } from "@playwright/test";
 import type { Company } from "../support/company";
 import { expect, FIRESTORE_UNREACHABLE, test } from "./support/fixtures";
 import { fillNfaForm, NFA_TITLE } from "./support/forms";
@@ -20,6 +20,13 @@ const UNCONFIRMED = "Could not confirm that this was saved";
 
 async function countRequesterEvents({ backend, requester }: Company) {
   return (await backend.db.collection("auditEvents").where("actorId", "==", requester.id).get()).size;
+}
+
+async function submitUnconfirmedNfa(page: Page, company: Company, failCall: (route: Route) => unknown) {
+  await fillNfaForm(page, company.costCentre.code);
+  await interceptNextCall(page, "submitNfa", failCall);
+  await tapButton(page, "Submit");
+  await expect(page.getByRole("alert")).toContainText(UNCONFIRMED);
 }
 
 /** Replaces each value that the app has stored under a key containing `keyPart`, from the next start on. */
@@ -44,10 +51,7 @@ test("three taps on Submit create one event", async ({ company, openAs }) => {
 for (const [timing, handler] of Object.entries({ before: (route) => route.abort(), after: dropResponse })) {
   test(`a submit dropped ${timing} the commit acts once when retried`, async ({ company, openAs }) => {
     const page = await openAs(company.requester, "/nfa/new");
-    await fillNfaForm(page, company.costCentre.code);
-    await interceptNextCall(page, "submitNfa", handler);
-    await tapButton(page, "Submit");
-    await expect(page.getByRole("alert")).toContainText(UNCONFIRMED);
+    await submitUnconfirmedNfa(page, company, handler);
 
     await tapButton(page, "Submit");
 
@@ -58,16 +62,38 @@ for (const [timing, handler] of Object.entries({ before: (route) => route.abort(
 
 test("a submit whose response was lost acts once when retried after a restart", async ({ company, openAs }) => {
   const page = await openAs(company.requester, "/nfa/new");
-  await fillNfaForm(page, company.costCentre.code);
-  await interceptNextCall(page, "submitNfa", dropResponse);
-  await tapButton(page, "Submit");
-  await expect(page.getByRole("alert")).toContainText(UNCONFIRMED);
+  await submitUnconfirmedNfa(page, company, dropResponse);
 
   await page.reload();
   await tapButton(page, "Submit");
 
   await expect(getRecordHeading(page)).toContainText(NFA_TITLE);
   expect(await countRequesterEvents(company)).toBe(1);
+});
+
+test("a form discarded after a lost response creates a separate record", async ({ company, openAs }) => {
+  const page = await openAs(company.requester, "/nfa/new");
+  await submitUnconfirmedNfa(page, company, dropResponse);
+  await tapButton(page, "Discard");
+  await confirmSheet(page, "Discard");
+
+  await getField(page, "Title").fill("Something else");
+  await tapButton(page, "Save draft");
+
+  await expect(getRecordHeading(page)).toContainText("Something else");
+  expect(await countRequesterEvents(company)).toBe(2);
+});
+
+test("input changed after a lost response can be submitted as a new record", async ({ company, openAs }) => {
+  const page = await openAs(company.requester, "/nfa/new");
+  await submitUnconfirmedNfa(page, company, dropResponse);
+  await getField(page, "Title").fill("Something else");
+  await tapButton(page, "Submit");
+
+  await tapButton(page, "Use this in a new one");
+  await tapButton(page, "Submit");
+
+  await expect(getRecordHeading(page)).toContainText("Something else");
 });
 
 test("a comment whose response was lost is posted once when retried", async ({ company, openAs }) => {

@@ -1,7 +1,7 @@
 import { REMARKS } from "../support/records";
 import { expect, test } from "./support/fixtures";
 import { fillLine, fillNfaForm, getLine } from "./support/forms";
-import { confirmSheet, getButton, getField, getRecordHeading, getRecordPath, getScreen, tapButton } from "./support/ui";
+import { confirmSheet, getButton, getField, getRecordHeading, getRecordPath, getScreen, readStorage, tapButton } from "./support/ui";
 
 const SAVED_LOCALLY = "Saved on this phone";
 
@@ -135,7 +135,7 @@ test("Discard removes the unsent form from the phone", async ({ company, openAs 
   await confirmSheet(page, "Discard");
 
   await expect(getField(page, "Title")).toBeEmpty();
-  await expect.poll(() => page.evaluate(() => JSON.stringify(localStorage))).not.toContain("Abandoned idea");
+  await expect.poll(() => readStorage(page)).not.toContain("Abandoned idea");
 });
 
 for (const [choice, expectedTitle] of [
@@ -169,4 +169,17 @@ test("an old form saved after approval is refused and keeps its input", async ({
   await expect(getScreen(page)).toContainText("This record changed; reloaded");
   await expect(getField(getLine(page, 1), "Quantity")).toHaveValue("30");
   expect((await company.reload(draft)).estimatedTotalPaise).toBe(194_950);
+});
+
+test("Submit on a record with unsent edits leads to them", async ({ company, openAs }) => {
+  const page = await openAs(company.requester, getRecordPath(await company.nfaIn("draft")));
+  await tapButton(page, "Edit");
+  await getField(page, "Title").fill("Corrected title");
+  await tapButton(page, "Back");
+  await expect(getRecordHeading(page)).toBeVisible();
+
+  await tapButton(page, "Submit");
+  await tapButton(page, "Open my changes");
+
+  await expect(getField(page, "Title")).toHaveValue("Corrected title");
 });

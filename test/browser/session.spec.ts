@@ -9,6 +9,7 @@ import {
   getRecordRows,
   getScreen,
   openTab,
+  readStorage,
   signOut,
   submitSignIn,
   tapButton,
@@ -69,6 +70,27 @@ test("a deactivated user's open app signs out", async ({ company, openAs }) => {
   await expect(page.getByRole("alert")).toContainText(NO_ACCESS);
 });
 
+test("deactivation removes the user's unsent forms from the phone", async ({ company, openAs }) => {
+  const page = await openAs(company.requester, "/nfa/new");
+  await getField(page, "Title").fill("Private idea");
+  await expect.poll(() => readStorage(page)).toContain("Private idea");
+
+  await company.change("users", company.requester, { active: false });
+
+  await expect.poll(() => readStorage(page)).not.toContain("Private idea");
+});
+
+test("losing a role removes what was read with it", async ({ company, openAs }) => {
+  const nfa = await company.nfaIn("submitted");
+  const page = await openAs(company.finance, getRecordPath(nfa));
+  await expect.poll(() => readStorage(page)).toContain(nfa.justification);
+
+  await company.change("users", company.finance, { roles: ["requester"] });
+
+  await expect(getScreen(page)).toContainText("Record not available");
+  await expect.poll(() => readStorage(page)).not.toContain(nfa.number);
+});
+
 test("a granted role appears without signing in again", async ({ company, openAs }) => {
   await company.requestIn("hod_approved");
   const page = await openAs(company.requester);
@@ -102,7 +124,7 @@ test("nothing that finance loaded is shown or stored for the next user", async (
   await openTab(page, "NFAs");
 
   await expect(getScreen(page)).toContainText("Not saved on this phone");
-  expect(await page.evaluate(() => JSON.stringify(localStorage))).not.toMatch(/(NFA|PR)-\d{4}-\d{5}/);
+  expect(await readStorage(page)).not.toMatch(/(NFA|PR)-\d{4}-\d{5}/);
 });
 
 test("an unsent form returns only to its owner", async ({ company, openAs }) => {
@@ -120,9 +142,14 @@ test("an unsent form returns only to its owner", async ({ company, openAs }) => 
   await expect(getScreen(page)).toContainText("Private idea");
 });
 
-test("a link to a forbidden record says so, and Back leads Home", async ({ company, openAs }) => {
+test("a link to a forbidden record says that it is not available", async ({ company, openAs }) => {
   const page = await openAs(company.requester, getRecordPath(await company.nfaIn("submitted", { by: company.hod })));
+
   await expect(getScreen(page)).toContainText("Record not available");
+});
+
+test("Back from a screen that a link opened leads Home", async ({ company, openAs }) => {
+  const page = await openAs(company.requester, "/no-such-page");
 
   await tapButton(page, "Back");
 

@@ -2,7 +2,7 @@ import AsyncStorage from "@react-native-async-storage/async-storage";
 import { fireEvent, screen } from "@testing-library/react-native";
 import type { PurchaseRequest } from "../../domain/model";
 import { paths } from "../../lib/paths";
-import { expectRecordStatus, fillInput, findEnabled, pressButton } from "./support/actions";
+import { expectRecordStatus, fillInput, findEnabledControl, pressButton } from "./support/actions";
 import { launchApp, launchAppAs, terminateApp } from "./support/app";
 import { company, PASSWORD } from "./support/company";
 import { setAppState, setConnected, setConnectedWithoutEvent } from "./support/device";
@@ -53,7 +53,7 @@ describe("the connection", () => {
 
   async function openSubmittedRequest() {
     await launchAppAs(company.hod, paths.record(submittedRequest));
-    await findEnabled("button", "Approve");
+    await findEnabledControl("button", "Approve");
   }
 
   test("going offline shows the banner", async () => {
@@ -92,7 +92,7 @@ describe("the connection", () => {
 
     setAppState("active");
 
-    expect(await findEnabled("button", "Approve")).toBeOnTheScreen();
+    expect(await findEnabledControl("button", "Approve")).toBeOnTheScreen();
   });
 });
 

@@ -7,13 +7,13 @@ import { paths } from "../../lib/paths";
 import {
   expectRecordStatus,
   fillInput,
-  findEnabled,
+  findEnabledControl,
   getOpenModals,
   openPicker,
   pressButton,
   requestModalClose,
   selectOption,
-  withinTopLayer,
+  getTopLayerQueries,
 } from "./support/actions";
 import { launchAppAs } from "./support/app";
 import { company } from "./support/company";
@@ -31,16 +31,16 @@ describe("the dropdown picker in the filters sheet", () => {
   test("shows the selected option in its field", async () => {
     await selectOption("Department", company.department.name);
 
-    expect(await findEnabled("button", `Department: ${company.department.name}`)).toBeOnTheScreen();
+    expect(await findEnabledControl("button", `Department: ${company.department.name}`)).toBeOnTheScreen();
   });
 
   test("closes on Back and leaves the sheet open", async () => {
     await openPicker("Department");
-    await findEnabled("radio", "All departments");
+    await findEnabledControl("radio", "All departments");
 
     requestModalClose();
 
-    expect(withinTopLayer().getByRole("heading", { name: "Filter the list" })).toBeOnTheScreen();
+    expect(getTopLayerQueries().getByRole("heading", { name: "Filter the list" })).toBeOnTheScreen();
   });
 
   test("pads its list so that the last option scrolls above the keyboard", async () => {
@@ -48,7 +48,7 @@ describe("the dropdown picker in the filters sheet", () => {
 
     showKeyboard(300);
 
-    const { contentContainerStyle } = withinTopLayer().UNSAFE_getByType(FlatList).props;
+    const { contentContainerStyle } = getTopLayerQueries().UNSAFE_getByType(FlatList).props;
     expect(StyleSheet.flatten(contentContainerStyle).paddingBottom).toBe(300);
   });
 });
@@ -59,7 +59,7 @@ test("a date filter can be cleared", async () => {
 
   await pressButton("Clear Created from");
 
-  expect(await findEnabled("button", "Created from: Choose a date")).toBeOnTheScreen();
+  expect(await findEnabledControl("button", "Created from: Choose a date")).toBeOnTheScreen();
 });
 
 describe("the date picker in the Record order sheet", () => {

@@ -2,7 +2,7 @@ import { fireEvent, screen, waitFor } from "@testing-library/react-native";
 import { File } from "expo-file-system";
 import { shareAsync } from "expo-sharing";
 import { SpendChart } from "../../components/reports/SpendChart";
-import { findEnabled, pressButton } from "./support/actions";
+import { findEnabledControl, pressButton } from "./support/actions";
 import { launchAppAs } from "./support/app";
 import { company } from "./support/company";
 
@@ -62,7 +62,7 @@ test("signing out deletes exported files", async () => {
   const file = await exportRegister();
   expect(file.exists).toBe(true);
 
-  fireEvent.press(await findEnabled("link", "Home"));
+  fireEvent.press(await findEnabledControl("link", "Home"));
   await pressButton("Account");
   await pressButton("Sign out");
 

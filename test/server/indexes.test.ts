@@ -46,9 +46,9 @@ const declaredIndexes = indexes.map(({ collectionGroup, fields }) => {
 });
 
 test("every export of domain/lookups/ is enumerated in test/support/everyLookup.ts", async () => {
-  const files = readdirSync("domain/lookups").filter((file) => !file.endsWith(".test.ts"));
+  const files = readdirSync("domain/lookups").filter((file) => file !== "lookup.ts");
   const modules = await Promise.all(files.map((file) => import(`../../domain/lookups/${file}`)));
-  const exported = modules.flatMap(Object.keys).filter((name) => !["is", "given", "default"].includes(name));
+  const exported = modules.flatMap(Object.keys).filter((name) => name !== "default");
 
   assert.deepEqual(Object.keys(uses).sort(), exported.sort());
 });

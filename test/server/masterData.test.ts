@@ -134,3 +134,12 @@ test("nothing can refer to what does not exist, and a deactivated person cannot 
     await assert.rejects(company.addPerson("Arun", ["requester"], newId()), { reason: "invalid" });
   });
 });
+
+test("saving a department grants the HOD role again to a head who has lost it", async () => {
+  const { change, hod, department } = await makeCompany(backend);
+  await change("users", hod, { roles: ["requester"] });
+
+  await change("departments", department, {});
+
+  assertHas(await backend.read("users", hod.id), { roles: ["requester", "hod"] });
+});

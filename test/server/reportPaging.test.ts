@@ -8,7 +8,7 @@ import { assertHas } from "../support/assertHas";
 import { ownBackend } from "../support/backend";
 import { makeCompany, type Company } from "../support/company";
 
-// More than one scan page, and more departments than one query can hold.
+// More than two register pages, and more departments than one query can hold.
 const ORDER_COUNT = 2100;
 const DEPARTMENT_COUNT = 26;
 const RANGE = { from: "2027-03-01", to: "2027-03-31" };
@@ -42,7 +42,7 @@ before(async () => {
 after(backend.wipe);
 
 for (const role of ["finance", "hod"] as const) {
-  test(`the ${role} report counts every order once across pages`, async () => {
+  test(`the ${role} report counts every order once`, async () => {
     const report = await getReport(backend.context(), company[role].id, RANGE);
 
     assertHas(report, { orderCount: ORDER_COUNT, totalSpendPaise: (100 * ORDER_COUNT * (ORDER_COUNT + 1)) / 2 });

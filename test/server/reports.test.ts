@@ -1,6 +1,7 @@
 import assert from "node:assert/strict";
 import { after, before, test } from "node:test";
 import fc from "fast-check";
+import { AggregateQuery } from "firebase-admin/firestore";
 import { STATUSES, type PurchaseRequest } from "../../domain/model";
 import { getRegister } from "../../functions/src/reports/register";
 import { getReport } from "../../functions/src/reports/report";
@@ -159,4 +160,22 @@ test("days to approval run from the first submission, not from a resubmission", 
   await act("decideRequest", hod, resubmitted, { decision: "approve" }, submittedAt + 3.5 * DAY_MS);
 
   assertHas(await runReport(finance, { from: "2029-06-04", to: "2029-06-04" }), { averageApprovalDays: 3.5 });
+});
+
+test("a one-day range includes that day's first and last millisecond in India, and no others", async () => {
+  const firstMs = Date.parse("2030-03-05T00:00:00+05:30");
+  for (const now of [firstMs - 1, firstMs, firstMs + DAY_MS - 1, firstMs + DAY_MS]) {
+    await companies[0].requestIn("hod_approved", { now });
+  }
+
+  const report = await runReport(companies[0].finance, { from: "2030-03-05", to: "2030-03-05" });
+
+  assertHas(report, { statusCounts: [{ status: "hod_approved", requestCount: 2 }], approvalCount: 2 });
+});
+
+test("a report of more than 100,000 orders is refused", async (t) => {
+  // Storing that many orders would take minutes, so only the count is mocked.
+  t.mock.method(AggregateQuery.prototype, "get", async () => ({ data: () => ({ count: 100_001 }) }));
+
+  await assert.rejects(runReport(companies[0].finance, WHOLE_YEAR), { reason: "report-too-large" });
 });

@@ -47,6 +47,12 @@ async function moveHeadship({ id, fields }: Input, formerId: string | null, work
   }
 }
 
+/** Grants `hod` again to an active head who has lost it since they were named. */
+async function restoreHodRole(hodUserId: string | null, work: Work) {
+  const head = await work.store.get("users", hodUserId);
+  if (head?.active) await changeUser({ ...head, roles: withRole(head.roles, "hod") }, work);
+}
+
 export const saveDepartment = defineAdminCommand("saveDepartment", {
   change: async (input, work) => {
     const { id, fields } = input;
@@ -61,6 +67,7 @@ export const saveDepartment = defineAdminCommand("saveDepartment", {
 
     const formerId = before?.hodUserId ?? null;
     if (formerId !== fields.hodUserId) await moveHeadship(input, formerId, work);
+    else await restoreHodRole(formerId, work);
     return receipt;
   },
   afterwards: async ({ fields }, _receipt, context) => {

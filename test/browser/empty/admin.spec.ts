@@ -3,7 +3,7 @@ import { connect } from "../../support/backend";
 import { expect, test } from "../support/fixtures";
 import { confirmSheet, getButton, getField, getScreen, getSheet, tapButton } from "../support/ui";
 
-// Admin screens list the whole project, so each test needs it to itself.
+// Admin screens list the whole project, so each test needs exclusive access to it.
 test.beforeEach(() => connect().wipe());
 
 test("users are found by the start of a name", async ({ company, openAs }) => {
@@ -83,4 +83,18 @@ test("Admin lists a record that would now go to someone else, and reroutes it", 
 
   await expect(getButton(page, new RegExp(nfa.number))).toBeHidden();
   expect((await company.reload(nfa)).hodId).toBe(company.parentHod.id);
+});
+
+test("saving after a conflict keeps another admin's change", async ({ company, openAs }) => {
+  const page = await openAs(company.admin, `/admin/users/${company.buyer.id}`);
+  await tapButton(page, "Edit");
+  await getField(page, "Name").fill("Imran Shaikh");
+  await company.change("users", company.buyer, { active: false });
+
+  await tapButton(page, "Save");
+  await expect(page.getByRole("radio", { name: "Deactivated" })).toBeChecked();
+  await confirmSheet(page, "Save");
+
+  const user = await company.backend.read("users", company.buyer.id);
+  expect(user).toMatchObject({ displayName: "Imran Shaikh", active: false });
 });

@@ -2,6 +2,7 @@ import type { BrowserContext } from "@playwright/test";
 
 // The Firestore emulator keeps the listeners of a page that was closed or reloaded, and runs them all on every write.
 // Ten such pages make writes six times slower, so each test removes its own, using the SDK's WebChannel protocol.
+// Terminating the channel, as `terminate(db)` does, does not remove them.
 
 interface ListenMessage {
   database?: string;
@@ -10,7 +11,7 @@ interface ListenMessage {
 }
 
 interface Channel {
-  /** Of the latest request, which holds the highest request ID. */
+  /** The URL of the latest request, which holds the highest request ID. */
   url: URL;
   /** Everything that the page sent, indexed by its offset in the stream. */
   messages: ListenMessage[];

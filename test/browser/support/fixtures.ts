@@ -10,7 +10,7 @@ interface Fixtures {
   company: Company;
   /** Console errors that this test expects. Any other console error fails it. */
   allowedConsoleErrors: RegExp[];
-  /** Opens `path` in a new browser context, which stands for one phone. */
+  /** Opens `path` in a new browser context, with its own storage and session. */
   openApp: (path?: string, options?: BrowserContextOptions) => Promise<Page>;
   /** Like `openApp`, and signs `member` in. */
   openAs: (member: Pick<Member, "email">, path?: string, options?: BrowserContextOptions) => Promise<Page>;

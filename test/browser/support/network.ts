@@ -16,7 +16,7 @@ export async function dropResponse(route: Route) {
   await route.abort();
 }
 
-/** Leaves the request pending for good. */
+/** Leaves the request pending indefinitely. */
 export function hangRequest() {}
 
 /** Restarts the app without a connection. Its own files still load, as they would from a phone's storage. */

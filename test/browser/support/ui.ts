@@ -8,7 +8,7 @@ type Scope = Page | Locator;
 
 export const getRecordPath = ({ kind, id }: AnyRecord) => `/${kind === "nfa" ? "nfa" : "request"}/${id}`;
 
-/** The screen in front. Screens behind it stay mounted but are hidden from the accessibility tree. */
+/** The focused screen. Other screens stay mounted but are hidden from the accessibility tree. */
 export const getScreen = (page: Page) => page.getByRole("main");
 
 /** The topmost bottom sheet or picker. */
@@ -23,6 +23,9 @@ export const getRecordHeading = (page: Page) => getScreen(page).getByTestId("rec
 export const getRecordRows = (page: Page) => getScreen(page).getByTestId("record-row");
 
 export const getTimelineEvents = (page: Page) => getScreen(page).getByTestId("timeline-event");
+
+/** Everything that the app has stored, as one string. */
+export const readStorage = (page: Page) => page.evaluate(() => JSON.stringify(localStorage));
 
 export const tapButton = (scope: Scope, name: string | RegExp) => getButton(scope, name).click();
 

@@ -1,0 +1,24 @@
+import equal from "fast-deep-equal";
+import { useEffect } from "react";
+import type * as z from "zod";
+import { useCheckedForm } from "./useCheckedForm";
+
+/**
+ * A form on a document that others can change meanwhile. Fields that the user has not edited follow `storedValues`,
+ * so that saving after a version conflict does not revert the other change.
+ */
+export function useEditForm<Values extends object, Output>(storedValues: Values, schema: z.ZodType<Output>) {
+  const form = useCheckedForm(storedValues, schema);
+  const { initialValues, values, resetForm, setValues } = form.formik;
+
+  useEffect(() => {
+    if (equal(storedValues, initialValues)) return;
+    const editedFields = Object.entries(values).filter(
+      ([field, value]) => !equal(value, initialValues[field as keyof Values]),
+    );
+    resetForm({ values: storedValues });
+    void setValues({ ...storedValues, ...Object.fromEntries(editedFields) });
+  }, [storedValues, initialValues, values, resetForm, setValues]);
+
+  return form;
+}
