@@ -135,7 +135,7 @@ export interface Approvable extends Versioned {
   everSubmitted: boolean;
   /** Whether the requester has commented since last submitting. */
   requesterCommented: boolean;
-  /** When the status, the approver or the buyer last changed. */
+  /** When the status or the approver last changed, or the buyer of a request that has no order yet. */
   movedAt: Instant;
   firstSubmittedAt: Instant | null;
   lastSubmittedAt: Instant | null;

@@ -1,12 +1,14 @@
-import { useEffect, useState, type ReactElement, type ReactNode } from "react";
+import type { ReactElement, ReactNode } from "react";
 import { FlatList, StyleSheet, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import type { ListReading } from "../../lib/reading/hooks";
 import type { Listed } from "../../lib/reading/paging";
+import { useAutoPaging } from "../../lib/reading/useAutoPaging";
 import { corners, palette, space } from "../../lib/tokens";
 import { Down, Rule, surfaces } from "./layout";
 import { LoadMoreButton, NotLoaded, Staleness } from "./Loaded";
 import { PullToRefresh } from "./PullToRefresh";
+import { Txt } from "./Txt";
 
 interface Props<T extends Listed> {
   list: ListReading<T>;
@@ -20,15 +22,15 @@ interface Props<T extends Listed> {
 /** A list of any length, drawn as one card: only the rows near the screen are mounted, and more load at its end. */
 export function PagedList<T extends Listed>({ list, what, row, header, empty }: Props<T>) {
   const { bottom } = useSafeAreaInsets();
-  const { data: rows, hasNextPage, fetchNextPage } = list;
-  const canLoadMore = hasNextPage && list.fetchStatus === "idle" && !list.isError;
-
-  // The end may be reached while a refresh is under way, and a searched page may add no rows.
-  const [endReachedAt, setEndReachedAt] = useState(0);
-  const wantsMore = canLoadMore && endReachedAt === rows?.length;
-  useEffect(() => {
-    if (wantsMore) void fetchNextPage();
-  }, [wantsMore, fetchNextPage]);
+  const { data: rows, hasNextPage } = list;
+  const handleEndReached = useAutoPaging(list);
+  const emptyState = hasNextPage ? (
+    <Txt as="detail" centred>
+      No matches so far
+    </Txt>
+  ) : (
+    empty
+  );
 
   return (
     <FlatList
@@ -46,9 +48,9 @@ export function PagedList<T extends Listed>({ list, what, row, header, empty }: 
           <Staleness reading={list} />
         </Down>
       }
-      ListEmptyComponent={rows ? hasNextPage ? null : empty : <NotLoaded reading={list} what={what} />}
+      ListEmptyComponent={rows ? emptyState : <NotLoaded reading={list} what={what} />}
       ListFooterComponent={<LoadMoreButton list={list} />}
-      onEndReached={() => setEndReachedAt(rows?.length ?? 0)}
+      onEndReached={handleEndReached}
       onEndReachedThreshold={0.5}
       windowSize={7}
       keyboardShouldPersistTaps="handled"

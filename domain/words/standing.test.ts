@@ -28,7 +28,7 @@ test("in every status a request says who has it, since when and what comes next"
     cancelled: "Cancelled by Asha on 4 Jan. It stays on record for audit.",
     hod_approved: "With the buying team since 4 Jan. A buyer places the order next.",
     with_buyer: "With Imran since 4 Jan. The order is placed next.",
-    placed: "Ordered, and with Imran since 4 Jan. Delivery is expected by 7 Jan.",
+    placed: "On order since 4 Jan, tracked by Imran. Delivery is expected by 7 Jan.",
     shipped: "On its way since 4 Jan, tracked by Imran. Delivery is expected by 7 Jan.",
     out_for_delivery: "Out for delivery since 4 Jan, tracked by Imran. Delivery is expected by 7 Jan.",
     delivered: "Delivered on 4 Jan. It is with Asha to confirm, or closes by itself on 11 Jan.",

@@ -53,7 +53,7 @@ export function standingOf(record: AnyRecord, viewerId: string, now: Instant): s
     case "with_buyer":
       return `With ${buyer} ${since}. The order is placed next.`;
     case "placed":
-      return `Ordered, and with ${buyer} ${since}. ${expected}`;
+      return `On order ${since}, tracked by ${buyer}. ${expected}`;
     case "shipped":
       return `On its way ${since}, tracked by ${buyer}. ${expected}`;
     case "out_for_delivery":

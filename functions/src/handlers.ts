@@ -35,7 +35,7 @@ export const handlers: Record<CommandName, Handler<Receipt>> = {
   assignBuyer: recordCommand("assignBuyer", { kind: "pr", moves: assign }),
   recordOrder: recordCommand("recordOrder", {
     kind: "pr",
-    readAhead: ({ order }, store) => [store.get("orderIds", orderIdKey(order.marketplaceOrderId))],
+    prefetch: ({ order }, store) => [store.get("orderIds", orderIdKey(order.marketplaceOrderId))],
     moves: recordOrder,
   }),
   updateStatus: recordCommand("updateStatus", { kind: "pr", moves: updateStatus }),

@@ -66,3 +66,6 @@ export function useList<T extends Listed>(lookups: Lookup<T>[], size = PAGE_SIZE
 }
 
 export type ListReading<T extends Listed> = ReturnType<typeof useList<T>>;
+
+export const canFetchNextPage = <T extends Listed>(list: ListReading<T>) =>
+  list.hasNextPage && list.fetchStatus === "idle" && !list.isError;

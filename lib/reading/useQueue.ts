@@ -1,11 +1,14 @@
-import { useState } from "react";
-import { useCount, useList } from "./hooks";
+import { useEffect, useState } from "react";
+import { canFetchNextPage, useCount, useList } from "./hooks";
 import { useView } from "./useView";
+
+// The queue is read again after every decision, so its pages are smaller than a list's.
+const QUEUE_PAGE_SIZE = 10;
 
 /** The position of `currentId` in the approval queue. Decided records still count, so "3 of 7" leads to "4 of 7". */
 export function useQueue(currentId: string) {
   const lookups = useView("pending");
-  const list = useList(lookups);
+  const list = useList(lookups, QUEUE_PAGE_SIZE);
   const serverCount = useCount(list.hasNextPage ? lookups : []).data ?? 0;
   const [decidedIds, setDecidedIds] = useState<string[]>([]);
 
@@ -14,6 +17,13 @@ export function useQueue(currentId: string) {
   const pendingRecords = loadedRecords.filter(({ id }) => !decidedIds.includes(id));
   const index = pendingRecords.findIndex(({ id }) => id === currentId);
   const totalCount = decidedIds.length + pendingRecords.length + unloadedCount;
+
+  const { fetchNextPage } = list;
+  const isNextRecordLoaded = index >= 0 && index + 1 < pendingRecords.length;
+  const needsNextPage = !isNextRecordLoaded && canFetchNextPage(list);
+  useEffect(() => {
+    if (needsNextPage) void fetchNextPage();
+  }, [needsNextPage, fetchNextPage]);
 
   return {
     positionLabel: index < 0 ? null : `${decidedIds.length + index + 1} of ${totalCount}`,

@@ -32,6 +32,15 @@ test("from Home the first approval takes 3 taps and the next one 2", async ({ co
   expect((await company.reload(records[1])).status).toBe("approved");
 });
 
+test("the queue finds the position of a record beyond its first page", async ({ company, openAs }) => {
+  const nfas = [];
+  for (let count = 0; count < 23; count += 1) nfas.push(await company.nfaIn("submitted"));
+
+  const page = await openAs(company.hod, `/queue?kind=nfa&id=${nfas[21].id}`);
+
+  await expect(getScreen(page)).toContainText("22 of 23");
+});
+
 test("a send-back with a common reason takes 3 taps and no typing", async ({ company, openAs }) => {
   const request = await company.requestIn("submitted");
   const page = await openAs(company.hod, getRecordPath(request));

@@ -223,3 +223,12 @@ test("a requester's comment marks the record until they submit it again", async 
   const sentBack = await act("decideNfa", hod, marked, { decision: "send_back", remarks: REMARKS });
   assertHas(await act("submitNfa", requester, sentBack), { requesterCommented: false });
 });
+
+test("a request is refused once its NFA's cost centre has moved to another department", async () => {
+  const { nfaIn, requestIn, change, costCentre, parentDepartment } = await makeCompany(backend);
+  const nfa = await nfaIn("approved");
+
+  await change("costCentres", costCentre, { departmentId: parentDepartment.id });
+
+  await assert.rejects(requestIn("submitted", { fields: { nfaId: nfa.id } }), { reason: "cost-centre-elsewhere" });
+});

@@ -1,5 +1,5 @@
-import type { CommandName } from "../../../domain/schemas/commands";
-import { command } from "../command";
+import type { Command, CommandName } from "../../../domain/schemas/commands";
+import { command, type CommandDefinition } from "../command";
 import type { Store } from "../store/store";
 
 // Rules such as unique names, no parent cycles and the last admin span documents. Every admin change reads one lock
@@ -14,18 +14,17 @@ export async function incrementAdminLock(store: Store) {
   await store.put("locks", { id: LOCK_ID, revision: (lock?.revision ?? 0) + 1 });
 }
 
-type AdminDefinition<Name extends CommandName> = Pick<Parameters<typeof command<Name>>[1], "change" | "afterwards">;
+type AdminDefinition<Name extends CommandName> = Omit<CommandDefinition<Command<Name>>, "prefetch">;
 
 /** A command on users or master data, serialised with all others by the admin lock. */
 export function defineAdminCommand<Name extends CommandName>(name: Name, definition: AdminDefinition<Name>) {
   return command(name, {
-    reads: "optimistic",
-    readAhead: (_input, store) => [readAdminLock(store)],
+    prefetch: (_input, store) => [readAdminLock(store)],
     change: async (input, work) => {
       const receipt = await definition.change(input, work);
       if (receipt.version !== input.version) await incrementAdminLock(work.store);
       return receipt;
     },
-    afterwards: definition.afterwards,
+    afterCommit: definition.afterCommit,
   });
 }

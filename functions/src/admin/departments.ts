@@ -70,7 +70,7 @@ export const saveDepartment = defineAdminCommand("saveDepartment", {
     else await restoreHodRole(formerId, work);
     return receipt;
   },
-  afterwards: async ({ fields }, _receipt, context) => {
+  afterCommit: async ({ fields }, _receipt, context) => {
     if (fields.hodUserId) await syncAccount(fields.hodUserId, context);
   },
 });

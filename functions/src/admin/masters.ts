@@ -26,8 +26,8 @@ export async function isTaken(
   own: { id: string; name: string },
   store: Store,
 ) {
-  const namesakes = await store.find(namesakesIn(collection, fold(own.name)), 2, "optimistic");
-  return namesakes.some(({ id }) => id !== own.id);
+  const matches = await store.find(namesakesIn(collection, fold(own.name)), 2);
+  return matches.some(({ id }) => id !== own.id);
 }
 
 export const saveCostCentre = defineAdminCommand("saveCostCentre", {

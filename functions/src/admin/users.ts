@@ -50,14 +50,13 @@ export async function changeUser(
 }
 
 /** Auth settles a race for an address, but an account's address can differ from the one that an admin gave. */
-const userWith = async (email: string, { store }: Work<Doer>) =>
-  (await store.find(usersWithEmail(email), 1, "optimistic"))[0];
+const findUserByEmail = async (email: string, { store }: Work<Doer>) => (await store.find(usersWithEmail(email), 1))[0];
 
 const isActiveAdmin = (user: UserFields) => user.active && holds(user, "admin");
 
 async function checkEdit(before: User, fields: UserFields, { store, auth }: Work) {
   if (isActiveAdmin(before) && !isActiveAdmin(fields)) {
-    const admins = await store.find(activeUsersWith("admin"), 2, "optimistic");
+    const admins = await store.find(activeUsersWith("admin"), 2);
     if (admins.length < 2) throw new Refusal("last-admin");
   }
   const holder = fields.email === before.email ? undefined : await accountWith(fields.email, auth);
@@ -69,7 +68,7 @@ export const setUpUser = defineAdminCommand("setUpUser", {
     checkAdmin(work.actor);
     const [before, namesake] = await Promise.all([
       work.store.user(id),
-      userWith(fields.email, work),
+      findUserByEmail(fields.email, work),
       work.store.referred("departments", fields.departmentId),
     ]);
     checkVersion(before, version);
@@ -77,7 +76,7 @@ export const setUpUser = defineAdminCommand("setUpUser", {
     if (before) await checkEdit(before, fields, work);
     return changeUser({ ...fields, id: before?.id ?? (await openAccount(id, fields.email, work)) }, work);
   },
-  afterwards: (_input, { id }, context) => syncAccount(id, context),
+  afterCommit: (_input, { id }, context) => syncAccount(id, context),
 });
 
 export const setAway = defineAdminCommand("setAway", {
@@ -99,9 +98,9 @@ export const setAway = defineAdminCommand("setAway", {
 /** For the operator: makes the person with this address an active admin, adding them if need be. */
 export async function makeAdmin(context: Context, person: { email: unknown; displayName: unknown }) {
   const fields = checkInput(userFields, { ...person, roles: ["admin"], active: true });
-  const { id } = await asSystem(context, "optimistic", async (work) => {
+  const { id } = await asSystem(context, async (work) => {
     await incrementAdminLock(work.store);
-    const user = await userWith(fields.email, work);
+    const user = await findUserByEmail(fields.email, work);
     return user
       ? changeUser({ ...user, roles: withRole(user.roles, "admin"), active: true }, work)
       : changeUser({ ...fields, id: await openAccount(randomUUID(), fields.email, work) }, work);

@@ -7,13 +7,13 @@ import { costCentreLabel } from "../../../domain/words/labels";
 import { mayRequestOn } from "../../../domain/workflow";
 import type { Store } from "../store/store";
 import type { Work } from "../work";
-import { prefetchDepartmentAndHod } from "./prefetch";
+import { prefetchDepartmentAndHod, prefetchReferences } from "./prefetch";
 
 /** All that differs between writing an NFA and writing a request. */
 export interface ContentRules<K extends Kind, Fields> {
   kind: K;
   complete: z.ZodType<Fields>;
-  readAhead: (fields: Fields, store: Store) => Promise<unknown>[];
+  prefetch: (fields: Fields, store: Store) => Promise<unknown>[];
   start: (draft: Approvable, fields: Fields, work: Work) => Promise<RecordOf<K>>;
   /** The record with these fields, and with today's names for what they refer to. */
   rewrite: (record: RecordOf<K>, fields: Fields, store: Store) => Promise<RecordOf<K>>;
@@ -45,7 +45,7 @@ async function nfaContent(fields: NfaFields, store: Store) {
 export const nfaRules: ContentRules<"nfa", NfaFields> = {
   kind: "nfa",
   complete: nfaComplete,
-  readAhead: (fields, store) => [
+  prefetch: (fields, store) => [
     prefetchDepartmentAndHod(fields.departmentId, store),
     store.get("costCentres", fields.costCentreId),
   ],
@@ -69,21 +69,11 @@ async function requestContent(fields: RequestFields, store: Store) {
   };
 }
 
-/** The NFA's approver is nearly always the request's too; guessing so saves a round trip. */
-async function readAroundNfa(nfaId: string, store: Store) {
-  const nfa = await store.get("nfas", nfaId);
-  await Promise.all([
-    store.get("departments", nfa?.departmentId),
-    store.get("costCentres", nfa?.costCentreId),
-    store.get("users", nfa?.hodId),
-  ]);
-}
-
 export const requestRules: ContentRules<"pr", RequestFields> = {
   kind: "pr",
   complete: requestComplete,
-  readAhead: (fields, store) => [
-    readAroundNfa(fields.nfaId, store),
+  prefetch: (fields, store) => [
+    prefetchReferences("nfa", fields.nfaId, store),
     store.get("deliveryLocations", fields.deliveryLocationId),
   ],
   start: async (draft, fields, { store, actor }) => {

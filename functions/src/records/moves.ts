@@ -33,7 +33,11 @@ interface Taken<R extends AnyRecord> {
 
 const holdersOf = (record: AnyRecord) => [record.requesterId, record.hodId, buyerOf(record)];
 
-const placeOf = (record: AnyRecord) => [record.status, ...holdersOf(record)].join();
+/** Once an order is placed, `movedAt` dates its tracking status, so a change of buyer no longer resets it. */
+const hasMoved = (before: AnyRecord, after: AnyRecord) =>
+  after.status !== before.status ||
+  after.hodId !== before.hodId ||
+  (after.status === "with_buyer" && buyerOf(after) !== buyerOf(before));
 
 async function take<R extends AnyRecord>(
   move: Move<R>,
@@ -48,7 +52,7 @@ async function take<R extends AnyRecord>(
   if (changes?.length === 0) return null;
 
   const after = { ...record, status: statusAfter(move.action, before), lastSeq: before.lastSeq + 1 };
-  if (placeOf(after) !== placeOf(before)) after.movedAt = now;
+  if (hasMoved(before, after)) after.movedAt = now;
   return { move, actorRole, before, after, changes: changes ?? [] };
 }
 

@@ -45,6 +45,7 @@ async function checkStillInUse(record: AnyRecord, store: Store) {
   ]);
   if (!department?.active) throw new Refusal("department-inactive");
   if (!costCentre?.active) throw new Refusal("cost-centre-inactive");
+  if (costCentre.departmentId !== department.id) throw new Refusal("cost-centre-elsewhere");
   if (location && !location.active) throw new Refusal("location-inactive");
 }
 
@@ -82,8 +83,8 @@ const submit = <K extends Kind, F>(rules: ContentRules<K, F>, work: Work): Move<
 export function raising<K extends Kind, F>(rules: ContentRules<K, F>) {
   type Change<Fields> = RecordChange<{ id: string; fields: Fields }, K>;
   const { kind } = rules;
-  const readAhead: Change<F | null>["readAhead"] = ({ id, fields }, store) =>
-    fields ? rules.readAhead(fields, store) : [prefetchReferences(kind, id, store)];
+  const prefetch: Change<F | null>["prefetch"] = ({ id, fields }, store) =>
+    fields ? rules.prefetch(fields, store) : [prefetchReferences(kind, id, store)];
   const start: Change<F | null>["start"] = ({ id, fields }, work) => {
     if (!fields) throw new Refusal("invalid", "fields: A new record needs its fields");
     return rules.start(blankDraft(id, work), fields, work);
@@ -91,17 +92,17 @@ export function raising<K extends Kind, F>(rules: ContentRules<K, F>) {
 
   const create: Change<F> = {
     kind,
-    readAhead,
+    prefetch,
     start,
     moves: (_input, _work, record) => {
       if (record.version > 0) throw new Refusal("invalid", "version: Something new has version 0");
       return [{ action: "create" }];
     },
   };
-  const save: Change<F> = { kind, readAhead, moves: ({ fields }, work) => [edit(rules, fields, work)] };
+  const save: Change<F> = { kind, prefetch, moves: ({ fields }, work) => [edit(rules, fields, work)] };
   const send: Change<F | null> = {
     kind,
-    readAhead,
+    prefetch,
     start,
     moves: ({ fields }, work) => [...(fields ? [edit(rules, fields, work)] : []), submit(rules, work)],
   };

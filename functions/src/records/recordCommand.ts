@@ -15,7 +15,7 @@ export interface RecordChange<Input, K extends Kind> {
   moves: (input: Input, work: Work, record: RecordOf<K>) => Move<RecordOf<K>> | Move<RecordOf<K>>[];
   /** For the commands that can create: the draft to start from, at version 0. */
   start?: (input: Input, work: Work) => Promise<RecordOf<K>>;
-  readAhead?: (input: Input, store: Store) => Promise<unknown>[];
+  prefetch?: (input: Input, store: Store) => Promise<unknown>[];
 }
 
 /** A command on one NFA or request, which the caller must be able to read and must have seen as it now is. */
@@ -28,11 +28,10 @@ export function recordCommand<Name extends CommandName, K extends Kind>(
     store.get(collectionOf[kindOf(input)], input.id) as Promise<RecordOf<K> | null>;
 
   return command(name, {
-    reads: "optimistic",
-    readAhead: (input, store, { now }) => [
+    prefetch: (input, store, { now }) => [
       read(input, store),
       store.get("counters", change.start && input.version === 0 ? counterId(kindOf(input), now) : null),
-      ...(change.readAhead?.(input, store) ?? []),
+      ...(change.prefetch?.(input, store) ?? []),
     ],
     change: async (input, work) => {
       const stored = await read(input, work.store);

@@ -42,7 +42,7 @@ export const confirmDelivery = ({ note }: Command<"confirmDelivery">, { actor, n
 
 /** Checks again in its own commit: the schedule may fire twice, and the requester may just have confirmed. */
 const closeIfOverdue = (context: Context, id: string) =>
-  asSystem(context, "optimistic", async (work) => {
+  asSystem(context, async (work) => {
     const request = await work.store.get("purchaseRequests", id);
     if (!request || !may(work.actor, "close_overdue", request, work.now)) return false;
     const effect = () => ({ record: { ...request, closedAt: work.now } });

@@ -1,8 +1,10 @@
 import DataLoader from "dataloader";
 import type { DocumentSnapshot, Firestore, Timestamp } from "firebase-admin/firestore";
+import type { Lookup } from "../../../domain/lookups/lookup";
 import { Refusal } from "../../../domain/refusals";
 import type { Directory } from "../../../domain/routing";
 import { fromStored, type Collection, type Documents } from "../../../domain/stored";
+import { toQuery } from "./queries";
 
 interface Seen {
   document: object;
@@ -18,18 +20,23 @@ function seenIn(snapshot: DocumentSnapshot): Seen | null {
 export class Reader implements Directory {
   protected readonly seen: DataLoader<string, Seen | null>;
 
-  constructor(
-    protected readonly db: Firestore,
-    source: Pick<Firestore, "getAll"> = db,
-  ) {
-    this.seen = new DataLoader(async (paths) =>
-      (await source.getAll(...paths.map((path) => db.doc(path)))).map(seenIn),
-    );
+  constructor(protected readonly db: Firestore) {
+    this.seen = new DataLoader(async (paths) => (await db.getAll(...paths.map((path) => db.doc(path)))).map(seenIn));
   }
 
   async get<C extends Collection>(collection: C, id: string | null | undefined): Promise<Documents[C] | null> {
     const seen = id ? await this.seen.load(`${collection}/${id}`) : null;
     return seen && (seen.document as Documents[C]);
+  }
+
+  async find<T>(lookup: Lookup<T>, limit: number): Promise<T[]> {
+    try {
+      const { docs } = await toQuery(this.db, lookup).limit(limit).get();
+      return docs.map((snapshot) => fromStored<T>(snapshot.data()));
+    } catch (cause) {
+      // Wrapped to drop the status code: a missing index has the same one as a failed precondition, which is retried.
+      throw new Error(`The query on ${lookup.collection} failed: ${String(cause)}`, { cause });
+    }
   }
 
   /** What an ID in the caller's input points to. An ID that points to nothing is refused. */
