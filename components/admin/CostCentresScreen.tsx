@@ -23,7 +23,7 @@ function CostCentreEditor({ item, onClose }: EditorProps<CostCentre>) {
       collection="costCentres"
       item={item}
       buildIntent={() => form.whenValid((fields) => ({ name: "saveCostCentre", fields }))}
-      isDirty={form.formik.dirty}
+      formState={form.formik}
       activeField={form.bind("active")}
       onClose={onClose}
     >

@@ -35,7 +35,7 @@ function DepartmentEditor({ item, onClose, onHodChanged }: DepartmentEditorProps
       collection="departments"
       item={item}
       buildIntent={() => form.whenValid((fields) => ({ name: "saveDepartment", fields }))}
-      isDirty={form.formik.dirty}
+      formState={form.formik}
       activeField={form.bind("active")}
       onClose={onClose}
       onSaved={form.values.hodUserId === storedValues.hodUserId ? undefined : onHodChanged}

@@ -20,28 +20,29 @@ interface Props extends PropsWithChildren, EditorProps<Receipt> {
   collection: AdministeredCollection;
   /** Returns null if the form is invalid. */
   buildIntent: () => Intent | null;
-  isDirty: boolean;
+  formState: { dirty: boolean; values: object };
   activeField: Binding<boolean>;
   onSaved?: (receipt: Receipt) => void;
 }
 
 /** The sheet that creates or edits a user or a master item. `children` are the item's own fields. */
-export function EditorPanel({ collection, item, buildIntent, isDirty, activeField, children, ...callbacks }: Props) {
+export function EditorPanel({ collection, item, buildIntent, formState, activeField, children, ...callbacks }: Props) {
   const [newId] = useState(randomUUID);
   // A create whose response was lost has stored the item. A corrected retry must then edit it.
   const createdItem = useOne(collection, item ? null : newId).data;
   const typeLabel = administeredLabels[collection];
   const deactivationHint =
     collection === "users"
-      ? "They are signed out at once. Their records stay, and you can reactivate them."
-      : "It cannot be used in new submissions. Existing records carry on.";
+      ? "This user is signed out at once. Their records stay, and an admin can reactivate them."
+      : "Submissions that use it are refused, requests on approved NFAs included. Submitted records carry on.";
 
   return (
     <CommandPanel
       title={`${item ? "Edit" : "Add"} ${typeLabel.toLowerCase()}`}
       target={item ?? createdItem ?? { id: newId, version: 0 }}
       intent={buildIntent}
-      dirty={isDirty}
+      dirty={formState.dirty}
+      values={formState.values}
       confirm="Save"
       success={`${typeLabel} saved`}
       onClose={callbacks.onClose}

@@ -20,7 +20,7 @@ function LocationEditor({ item, onClose }: EditorProps<DeliveryLocation>) {
       collection="deliveryLocations"
       item={item}
       buildIntent={() => form.whenValid((fields) => ({ name: "saveLocation", fields }))}
-      isDirty={form.formik.dirty}
+      formState={form.formik}
       activeField={form.bind("active")}
       onClose={onClose}
     >

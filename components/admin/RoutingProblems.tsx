@@ -47,6 +47,11 @@ export function RoutingProblems() {
     .map(({ record }) => record);
   const problemCount = departmentProblems.length + misroutedRecords.length;
 
+  const renderDepartmentsMissing = (role: DepartmentProblem["missingRole"]) =>
+    departmentProblems
+      .filter(({ missingRole }) => missingRole === role)
+      .map((problem) => <DepartmentRow key={problem.department.id} {...problem} />);
+
   return (
     <>
       <Caption>Needs attention</Caption>
@@ -61,12 +66,11 @@ export function RoutingProblems() {
       {problemCount === 0 && !isTruncated && <Callout tone="good" glyph="check" message="Nothing is stuck" />}
       {problemCount > 0 && (
         <RowsCard>
+          {renderDepartmentsMissing("approver")}
           {misroutedRecords.map((problem) => (
             <MisroutedRow key={problem.record.id} {...problem} />
           ))}
-          {departmentProblems.map((problem) => (
-            <DepartmentRow key={problem.department.id} {...problem} />
-          ))}
+          {renderDepartmentsMissing("backup")}
         </RowsCard>
       )}
       {isTruncated && (

@@ -5,6 +5,8 @@ import { fieldLabels, roleLabels } from "../../domain/words/labels";
 import { usePasswordLink } from "../../lib/admin/usePasswordLink";
 import type { Binding } from "../../lib/forms/useCheckedForm";
 import { useEditForm } from "../../lib/forms/useEditForm";
+import { useViewer } from "../../lib/session/viewer";
+import { Callout } from "../kit/Callout";
 import { ChipGroup, ChoiceChip } from "../kit/ChoiceChip";
 import { DepartmentEntry } from "../kit/DepartmentEntry";
 import { EntryFrame } from "../kit/EntryFrame";
@@ -44,6 +46,7 @@ export function UserEditor({ item, onClose }: EditorProps<User>) {
     active: item?.active ?? true,
   };
   const form = useEditForm(storedValues, userFields);
+  const removesOwnAdminRole = useViewer().id === item?.id && !form.values.roles.includes("admin");
   const sendInvitation = () => passwordLink.mutate(userFields.parse(form.values).email);
 
   return (
@@ -51,7 +54,7 @@ export function UserEditor({ item, onClose }: EditorProps<User>) {
       collection="users"
       item={item}
       buildIntent={() => form.whenValid((fields) => ({ name: "setUpUser", fields }))}
-      isDirty={form.formik.dirty}
+      formState={form.formik}
       activeField={form.bind("active")}
       onClose={onClose}
       onSaved={item ? undefined : sendInvitation}
@@ -71,6 +74,9 @@ export function UserEditor({ item, onClose }: EditorProps<User>) {
         {...form.bind("displayName")}
       />
       <RolesEntry {...form.bind("roles")} />
+      {removesOwnAdminRole && (
+        <Callout role="alert" message="You will lose access to Admin" help="Only another admin can give it back." />
+      )}
       <DepartmentEntry none="None" {...form.bind("departmentId")} />
     </EditorPanel>
   );

@@ -6,6 +6,7 @@ import type { Day, User } from "../../domain/model";
 import { awayThrough } from "../../domain/routing";
 import { day } from "../../domain/schemas/text";
 import { useCheckedForm } from "../../lib/forms/useCheckedForm";
+import { useApprovalRoute } from "../../lib/reading/useApprovalRoute";
 import { useViewer } from "../../lib/session/viewer";
 import { useNow } from "../../lib/useNow";
 import { ActionButton } from "../kit/ActionButton";
@@ -16,13 +17,20 @@ import { Across, Card, Down } from "../kit/layout";
 import { Txt } from "../kit/Txt";
 import { RerouteOffer } from "./RerouteOffer";
 
-const WHAT_HAPPENS =
-  "New submissions go to the head of the parent department, if there is one who is present. Otherwise they wait.";
+/** What happens to new submissions while `hod` is away. The backup is named if they head one department. */
+function useAwayExplanation(hod: User): string {
+  const [departmentId = null, ...otherDepartmentIds] = hod.headedDepartmentIds;
+  // The backup is whoever would decide the HOD's own record.
+  const route = useApprovalRoute(otherDepartmentIds.length === 0 ? departmentId : null, hod.id).data;
+  if (route === null) return "There is no backup approver, so submissions wait.";
+  return `Submissions go to ${route?.approver.name ?? "the head of the parent department"}, or wait if they are away too.`;
+}
 
 const lastDay = z.object({ until: day("Choose the last day away") });
 
 function AwayPanel({ hod, today, onClose }: { hod: User; today: Day; onClose: () => void }) {
   const form = useCheckedForm({ until: awayThrough(hod, today) }, lastDay);
+  const explanation = useAwayExplanation(hod);
   return (
     <CommandPanel
       title="Set time away"
@@ -32,7 +40,7 @@ function AwayPanel({ hod, today, onClose }: { hod: User; today: Day; onClose: ()
       success="Time away saved"
       onClose={onClose}
     >
-      <Txt as="detail">{WHAT_HAPPENS}</Txt>
+      <Txt as="detail">{explanation}</Txt>
       <DayEntry label="Last day away" earliest={today} {...form.bind("until")} />
     </CommandPanel>
   );
@@ -43,13 +51,14 @@ export function AwayCard({ hod }: { hod: User }) {
   const own = useViewer().id === hod.id;
   const today = dayOf(useNow());
   const until = awayThrough(hod, today);
+  const explanation = useAwayExplanation(hod);
   const [setting, setSetting] = useState(false);
 
   return (
     <Card gap="m">
       <Down>
         <Txt as="strong">{until ? `Away through ${formatDay(until)}` : "Time away"}</Txt>
-        <Txt as="detail">{until ? WHAT_HAPPENS : "Keep approvals moving during leave or travel."}</Txt>
+        <Txt as="detail">{until ? explanation : "Keep approvals moving during leave or travel."}</Txt>
       </Down>
       {until && (
         <RerouteOffer

@@ -19,11 +19,12 @@ interface Prompt {
   path: (record: AnyRecord) => string;
 }
 
-/** A row for each of the view's first records, and one for the rest. */
-function usePrompts(view: ViewName, { tone, ask, path }: Prompt) {
+/** A row for each of the view's first records, except those that lead to `unsentPaths`, and one for the rest. */
+function usePrompts(view: ViewName, unsentPaths: string[], { tone, ask, path }: Prompt) {
   const list = useList(useView(view), SHOWN);
   const { glyph, title } = viewFaces[view];
-  const rows = (list.data ?? []).map((record) => (
+  const records = (list.data ?? []).filter((record) => !unsentPaths.includes(path(record)));
+  const rows = records.map((record) => (
     <MenuRow
       key={`${view} ${record.id}`}
       {...{ glyph, tone }}
@@ -48,11 +49,20 @@ function usePrompts(view: ViewName, { tone, ask, path }: Prompt) {
 /** What waits for the requester's own hand. */
 export function NextSteps() {
   const unsent = useUnsentForms(useViewer().id);
+  const unsentPaths = unsent.map(({ path }) => path);
   const isNewcomer = useCount(useView("my-nfas")).data === 0 && unsent.length === 0;
 
   const rows = [
-    ...usePrompts("sent-back", { tone: "returned", ask: "Sent back. Correct and resubmit it", path: paths.record }),
-    ...usePrompts("to-confirm", { tone: "moving", ask: "Delivered. Confirm that you have it", path: paths.record }),
+    ...usePrompts("sent-back", unsentPaths, {
+      tone: "returned",
+      ask: "Sent back. Correct and resubmit it",
+      path: paths.record,
+    }),
+    ...usePrompts("to-confirm", unsentPaths, {
+      tone: "moving",
+      ask: "Delivered. Confirm that you have it",
+      path: paths.record,
+    }),
     ...unsent.map(({ path, title }) => (
       <MenuRow
         key={path}
@@ -62,7 +72,8 @@ export function NextSteps() {
         onPress={() => router.navigate(path)}
       />
     )),
-    ...usePrompts("unused-nfas", {
+    ...usePrompts("drafts", unsentPaths, { tone: "quiet", ask: "Draft. Finish and submit it", path: paths.edit }),
+    ...usePrompts("unused-nfas", unsentPaths, {
       tone: "good",
       ask: "Approved. Create its purchase request",
       path: ({ id }) => paths.newRequest(id),

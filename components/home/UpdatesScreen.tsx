@@ -58,13 +58,7 @@ export function UpdatesScreen() {
         list={list}
         what="your updates"
         row={(event) => <UpdateRow event={event} unseen={event.at > seenAt} />}
-        empty={
-          <Blank
-            glyph="bell"
-            message="Nothing here yet"
-            help="What others do on records that you raised, decide or buy appears here."
-          />
-        }
+        empty={<Blank glyph="bell" message="Nothing here yet" help="What others do on your records appears here." />}
       />
     </Page>
   );

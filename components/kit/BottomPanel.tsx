@@ -3,6 +3,7 @@ import { Keyboard, KeyboardAvoidingView, Modal, Pressable, StyleSheet, View } fr
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { useFooterPadding } from "../../lib/device/useFooterPadding";
 import { palette, sizes, space } from "../../lib/tokens";
+import { useDoubleTapGuard } from "../../lib/useDoubleTapGuard";
 import { GlyphButton } from "./GlyphButton";
 import { Across, Down } from "./layout";
 import { OfflineBanner } from "./OfflineBanner";
@@ -15,6 +16,7 @@ type Props = PropsWithChildren<{ title: string; onClose: () => void; footer?: Re
 export function BottomPanel({ title, onClose, footer, children }: Props) {
   const insets = useSafeAreaInsets();
   const footerPadding = useFooterPadding();
+  const ignoresBackdropTaps = useDoubleTapGuard();
 
   // KeyboardAvoidingView ignores a keyboard that opened before it mounted, so that keyboard would cover the sheet.
   useEffect(() => Keyboard.dismiss(), []);
@@ -29,7 +31,12 @@ export function BottomPanel({ title, onClose, footer, children }: Props) {
       onRequestClose={onClose}
     >
       <KeyboardAvoidingView behavior="padding" style={[styles.veil, { paddingTop: insets.top + space.xl }]}>
-        <Pressable aria-hidden tabIndex={-1} onPress={onClose} style={StyleSheet.absoluteFill} />
+        <Pressable
+          aria-hidden
+          tabIndex={-1}
+          onPress={ignoresBackdropTaps ? undefined : onClose}
+          style={StyleSheet.absoluteFill}
+        />
         <View onAccessibilityEscape={onClose} style={[styles.panel, { paddingBottom: footerPadding }]}>
           <Across style={styles.heading}>
             <Txt as="heading" role="heading" aria-level={2} fill>
@@ -59,6 +66,6 @@ const styles = StyleSheet.create({
     borderTopRightRadius: space.xl,
   },
   heading: { paddingLeft: space.l, paddingRight: space.xs, paddingTop: space.m, paddingBottom: space.xs },
-  content: { paddingBottom: space.l },
-  footer: { paddingHorizontal: space.l },
+  content: { paddingBottom: space.s },
+  footer: { paddingHorizontal: space.l, paddingTop: space.s },
 });

@@ -32,7 +32,7 @@ export function ChipGroup({ label, children }: React.PropsWithChildren<{ label: 
 }
 
 const styles = StyleSheet.create({
-  target: { maxWidth: "100%" },
+  target: { maxWidth: "100%", paddingVertical: 3 },
   chip: {
     borderRadius: corners.round,
     borderWidth: 1,

@@ -1,14 +1,13 @@
+import equal from "fast-deep-equal";
 import { useState, type PropsWithChildren } from "react";
+import { refusals } from "../../domain/refusals";
 import type { Receipt } from "../../domain/schemas/commands";
 import { announce } from "../../lib/announce";
 import { useCommand, type Intent } from "../../lib/commands/useCommand";
-import { useElapsed } from "../../lib/useElapsed";
+import { useDoubleTapGuard } from "../../lib/useDoubleTapGuard";
 import { ActionButton, type ButtonLook } from "./ActionButton";
 import { BottomPanel } from "./BottomPanel";
 import { Callout, FailureCallout } from "./Callout";
-
-// The panel's button appears under the finger that opened it, so the second half of a double tap must not count.
-const DOUBLE_TAP_MS = 400;
 
 interface Props extends PropsWithChildren {
   title: string;
@@ -22,6 +21,10 @@ interface Props extends PropsWithChildren {
   success: string;
   /** Whether closing would lose typing, and so must ask first. */
   dirty?: boolean;
+  /** The form's values. A refusal of a duplicate is hidden once they change. */
+  values?: object;
+  /** Why the command no longer applies to `target`, if it does not. Disables the button. */
+  unavailableReason?: string;
   onClose: () => void;
   onDone?: (receipt: Receipt) => void;
 }
@@ -29,12 +32,24 @@ interface Props extends PropsWithChildren {
 /** A sheet that sends one command. A failure shows inside it, beside what was typed. */
 export function CommandPanel({ title, target, intent, confirm, look = "primary", success, dirty, ...props }: Props) {
   const { send, sending, failure } = useCommand(target);
-  const settled = useElapsed(DOUBLE_TAP_MS);
+  const ignoresTaps = useDoubleTapGuard();
   const [leaving, setLeaving] = useState(false);
+  const [sentValues, setSentValues] = useState(props.values);
+
+  // While a call is pending or unconfirmed, that call may be what changed `target`, and a retry will succeed.
+  const isUnavailable = props.unavailableReason !== undefined && !sending && failure?.reason !== "unconfirmed";
+
+  function getVisibleFailure() {
+    if (isUnavailable) return { message: refusals.changed.message, help: props.unavailableReason };
+    const isCorrectedDuplicate = failure?.reason.endsWith("-taken") && !equal(props.values, sentValues);
+    return isCorrectedDuplicate ? null : failure;
+  }
 
   async function submit() {
-    const wanted = intent();
-    const receipt = wanted && (await send(wanted));
+    const validIntent = intent();
+    if (!validIntent) return;
+    setSentValues(props.values);
+    const receipt = await send(validIntent);
     if (!receipt) return;
     props.onClose();
     announce(success);
@@ -55,13 +70,14 @@ export function CommandPanel({ title, target, intent, confirm, look = "primary",
     </Callout>
   ) : (
     <>
-      <FailureCallout failure={failure} />
+      <FailureCallout failure={getVisibleFailure()} />
       <ActionButton
         online
         look={look}
         label={confirm}
         busy={sending !== null}
-        held={!settled}
+        held={ignoresTaps}
+        disabled={isUnavailable}
         onPress={() => void submit()}
       />
     </>

@@ -3,7 +3,7 @@ import { KeyboardAvoidingView, StyleSheet, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { useFooterPadding } from "../../lib/device/useFooterPadding";
 import { goBack } from "../../lib/paths";
-import { palette, sizes, space } from "../../lib/tokens";
+import { palette, space } from "../../lib/tokens";
 import { GlyphButton } from "./GlyphButton";
 import { Across, Down, surfaces } from "./layout";
 import { OfflineBanner } from "./OfflineBanner";
@@ -45,7 +45,7 @@ export function Page({ title, trailing, ...frame }: Props) {
       <Across style={styles.side}>
         <GlyphButton glyph="chevron-left" size={24} label="Back" onPress={goBack} />
       </Across>
-      <Txt as="lead" role="heading" aria-level={1} centred>
+      <Txt as="lead" role="heading" aria-level={1} centred fill>
         {title}
       </Txt>
       <Across style={[styles.side, styles.end]}>{trailing}</Across>
@@ -76,8 +76,9 @@ export function TabPage({ title, above, trailing, ...frame }: Props & { above?: 
 
 const styles = StyleSheet.create({
   page: { flex: 1, backgroundColor: palette.page },
-  bar: { paddingHorizontal: space.xs, paddingVertical: space.xs },
-  side: { flexGrow: 1, flexBasis: 0, minWidth: sizes.touch },
+  bar: { gap: 0, paddingHorizontal: space.xs, paddingVertical: space.xs },
+  // Equal sides centre the title. A wider `trailing`, as with large text, takes its width from the title.
+  side: { minWidth: 80 },
   end: { justifyContent: "flex-end" },
   masthead: { paddingTop: space.l, paddingBottom: space.s },
   footer: { backgroundColor: palette.card, borderTopWidth: 1, borderTopColor: palette.edge, paddingTop: space.m },

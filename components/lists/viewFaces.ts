@@ -29,6 +29,12 @@ export const viewFaces: Record<ViewName, Face> = {
     role: "requester",
     fills: "Create a purchase request from one of your approved NFAs.",
   },
+  drafts: {
+    title: "My drafts",
+    glyph: "edit-2",
+    role: "requester",
+    fills: "What you save as a draft stays here until you submit or cancel it.",
+  },
   "sent-back": {
     title: "Sent back to me",
     glyph: "corner-up-left",

@@ -61,6 +61,7 @@ function OrderEntries({ record, label, onClose }: PanelProps & { record: Purchas
       target={record}
       intent={() => form.whenValid(({ note, ...order }) => ({ name: "recordOrder", order, note }))}
       dirty={form.formik.dirty}
+      values={values}
       confirm="Save order"
       success={correcting ? "Order corrected" : "Order recorded"}
       onClose={onClose}

@@ -14,7 +14,7 @@ export function DiscardButton({ onDiscard }: { onDiscard: () => void }) {
           onClose={() => setAsking(false)}
           footer={<ActionButton look="final" label="Discard" onPress={onDiscard} />}
         >
-          <Txt>It has not been sent, and is removed from this phone.</Txt>
+          <Txt>It is removed from this phone. Anything already saved or submitted stays.</Txt>
         </BottomPanel>
       )}
     </>

@@ -20,7 +20,9 @@ export function FormNotices({ state }: { state: RecordForm }) {
       <Callout
         role="alert"
         glyph="lock"
-        message={`${stored.number} can no longer be edited`}
+        message={
+          state.isEdit ? `${stored.number} can no longer be edited` : `This was already submitted as ${stored.number}`
+        }
         help={`Its status is now “${statusLabels[stored.status]}”.`}
       >
         <ActionButton small label="Open it" onPress={() => router.dismissTo(paths.record(stored))} />

@@ -1,18 +1,18 @@
 import type { PropsWithChildren } from "react";
-import { ScrollView, StyleSheet } from "react-native";
 import { formatRupees } from "../../domain/money";
 import type { RecordForm } from "../../lib/forms/useRecordForm";
-import { palette, space } from "../../lib/tokens";
+import { palette } from "../../lib/tokens";
+import { useDoubleTapGuard } from "../../lib/useDoubleTapGuard";
 import { ActionButton } from "../kit/ActionButton";
 import { FailureCallout } from "../kit/Callout";
 import { Across, Down, surfaces } from "../kit/layout";
 import { Page } from "../kit/Page";
 import { Scroller } from "../kit/Scroller";
 import { Txt } from "../kit/Txt";
-import { RemarksCallout } from "../record/RecordNotices";
 import { DiscardButton } from "./DiscardButton";
 import { FormNotices } from "./FormNotices";
 import { GoesTo } from "./GoesTo";
+import { PinnedRemarks } from "./PinnedRemarks";
 
 const onPhoneWords = { saving: "Saving…", saved: "Saved on this phone", failed: "Could not save on this phone" };
 
@@ -26,6 +26,7 @@ interface Props extends PropsWithChildren {
 /** What both forms have around their inputs. */
 export function FormPage({ title, state, departmentId, totalPaise, children }: Props) {
   const { stored, sending, onPhone } = state;
+  const ignoresTaps = useDoubleTapGuard() || sending !== null;
 
   const footer = (
     <>
@@ -51,7 +52,7 @@ export function FormPage({ title, state, departmentId, totalPaise, children }: P
           online
           label="Save draft"
           busy={sending === "draft"}
-          held={sending !== null}
+          held={ignoresTaps}
           onPress={state.saveDraft}
         />
         <ActionButton
@@ -60,7 +61,7 @@ export function FormPage({ title, state, departmentId, totalPaise, children }: P
           look="primary"
           label={stored?.status === "sent_back" ? "Resubmit" : "Submit"}
           busy={sending === "submit"}
-          held={sending !== null}
+          held={ignoresTaps}
           onPress={state.submit}
         />
       </Across>
@@ -69,11 +70,7 @@ export function FormPage({ title, state, departmentId, totalPaise, children }: P
 
   return (
     <Page title={title} footer={footer} trailing={onPhone && !sending && <DiscardButton onDiscard={state.discard} />}>
-      {stored?.status === "sent_back" && (
-        <ScrollView tabIndex={0} style={styles.pinned} contentContainerStyle={surfaces.column}>
-          <RemarksCallout record={stored} />
-        </ScrollView>
-      )}
+      {stored?.status === "sent_back" && stored.sentBack && <PinnedRemarks sentBack={stored.sentBack} />}
       <Scroller>
         <FormNotices state={state} />
         {children}
@@ -81,5 +78,3 @@ export function FormPage({ title, state, departmentId, totalPaise, children }: P
     </Page>
   );
 }
-
-const styles = StyleSheet.create({ pinned: { flexGrow: 0, flexShrink: 0, maxHeight: 104, marginVertical: space.xs } });

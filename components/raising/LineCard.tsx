@@ -10,6 +10,8 @@ import { typedLinePaise, type TypedLine } from "../../lib/forms/requestForm";
 import type { Summons } from "../../lib/forms/useCheckedForm";
 import type { LineActions } from "../../lib/forms/useLineEditing";
 import { space } from "../../lib/tokens";
+import { ActionButton } from "../kit/ActionButton";
+import { Callout } from "../kit/Callout";
 import { GlyphButton } from "../kit/GlyphButton";
 import { Across, Card, Down } from "../kit/layout";
 import { TextEntry } from "../kit/TextEntry";
@@ -39,6 +41,8 @@ function tidied(line: TypedLine, field: Typed): TypedLine {
 
 export const LineCard = memo(function LineCard({ line, index, actions, hasRoom, removable, ...shown }: Props) {
   const name = `Line ${index + 1}`;
+  const sharedItem = sortShareText({ description: line.description, itemUrl: "" });
+  const hasSecondLink = line.itemUrl !== "" && sharedItem.itemUrl !== "" && sharedItem.itemUrl !== line.itemUrl;
 
   const entry = (field: Typed) => ({
     label: fieldLabels[field],
@@ -92,6 +96,15 @@ export const LineCard = memo(function LineCard({ line, index, actions, hasRoom, 
         autoCorrect={false}
         {...entry("itemUrl")}
       />
+      {hasSecondLink && (
+        <Callout role="alert" glyph="link" message="The description has a different link">
+          <ActionButton
+            small
+            label="Use it as the item link"
+            onPress={() => actions.change(index, { ...line, ...sharedItem })}
+          />
+        </Callout>
+      )}
       <Across gap="m" align="flex-start">
         <Down style={styles.quantity}>
           <TextEntry inputMode="numeric" selectTextOnFocus {...entry("quantity")} />

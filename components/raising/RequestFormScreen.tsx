@@ -9,10 +9,11 @@ import type { FormStart } from "../../lib/forms/formStart";
 import { blankRequest, requestForm, typedLinePaise, type TypedRequest } from "../../lib/forms/requestForm";
 import { useRecordForm } from "../../lib/forms/useRecordForm";
 import { paths } from "../../lib/paths";
-import { useAll } from "../../lib/reading/hooks";
+import { useAll, useOne } from "../../lib/reading/hooks";
 import { useRecord } from "../../lib/reading/useRecord";
 import { useViewer } from "../../lib/session/viewer";
 import { Blank } from "../kit/Blank";
+import { Callout } from "../kit/Callout";
 import { Glyph } from "../kit/Glyph";
 import { Across, Card, Down } from "../kit/layout";
 import { MasterEntry } from "../kit/MasterEntry";
@@ -36,6 +37,22 @@ function FixedNfa({ nfa }: { nfa?: Nfa }) {
   );
 }
 
+/** A request inherits its department and cost centre, so the requester cannot replace an inactive one in this form. */
+function InactivePayerNotice({ nfa }: { nfa: Nfa }) {
+  const department = useOne("departments", nfa.departmentId).data;
+  const costCentre = useOne("costCentres", nfa.costCentreId).data;
+  if (!department || !costCentre || (department.active && costCentre.active)) return null;
+  return (
+    <Callout
+      role="alert"
+      tone="bad"
+      glyph="alert-circle"
+      message={`${department.active ? nfa.costCentreName : nfa.departmentName} is no longer in use`}
+      help="This request cannot be submitted. Raise the NFA again, or ask your administrator."
+    />
+  );
+}
+
 function RequestEntries({ title, start }: { title: string; start: FormStart<TypedRequest> }) {
   const viewer = useViewer();
   const nfa = useRecord("nfa", start.values.nfaId).data;
@@ -54,6 +71,7 @@ function RequestEntries({ title, start }: { title: string; start: FormStart<Type
   return (
     <FormPage title={title} state={state} departmentId={nfa?.departmentId ?? null} totalPaise={totalPaise}>
       <FixedNfa nfa={nfa} />
+      {nfa && <InactivePayerNotice nfa={nfa} />}
       <LineCards form={form} />
       <MasterEntry
         label={fieldLabels.deliveryLocationId}

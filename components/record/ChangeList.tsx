@@ -15,7 +15,9 @@ function ChangeLine({ label, from, to }: ChangeWords) {
       role="listitem"
       aria-label={`${label}: from ${from ?? "nothing"} to ${to ?? "nothing"}`}
     >
-      <Txt as="detail">{label}</Txt>
+      <Txt as="detail" style={styles.label}>
+        {label}
+      </Txt>
       <Txt as="label">
         {from !== null && (
           <Txt as="detail" style={styles.struck}>
@@ -47,4 +49,8 @@ export function ChangeList({ changes, most = Infinity }: { changes: Change[]; mo
   );
 }
 
-const styles = StyleSheet.create({ struck: { textDecorationLine: "line-through" } });
+const styles = StyleSheet.create({
+  // A long label wraps beside short values instead of pushing them to the next line.
+  label: { flexGrow: 1, flexBasis: "25%" },
+  struck: { textDecorationLine: "line-through" },
+});

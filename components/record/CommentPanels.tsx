@@ -6,7 +6,7 @@ export function CommentPanel({ record, label, onClose, readyMade }: PanelProps &
       {...{ record, onClose, readyMade }}
       action="comment"
       title={label}
-      intro="It goes on the timeline, and those who raised, decide or buy this see it in Updates."
+      intro="It goes on the timeline, and everyone involved sees it in Updates."
       label="Comment"
       intent={(text) => ({ name: "addComment", entityType: record.kind, text })}
       confirm="Post comment"

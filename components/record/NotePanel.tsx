@@ -4,9 +4,12 @@ import { lengths } from "../../domain/limits";
 import type { AnyRecord } from "../../domain/model";
 import { commentText, noteText } from "../../domain/schemas/text";
 import { tidy } from "../../domain/text";
-import { workflow, type Action } from "../../domain/workflow";
+import { statusLabels } from "../../domain/words/labels";
+import { may, workflow, type Action } from "../../domain/workflow";
 import type { Intent } from "../../lib/commands/useCommand";
 import { useCheckedForm } from "../../lib/forms/useCheckedForm";
+import { useViewer } from "../../lib/session/viewer";
+import { useNow } from "../../lib/useNow";
 import { ChipGroup, ChoiceChip } from "../kit/ChoiceChip";
 import { CommandPanel } from "../kit/CommandPanel";
 import { TextEntry } from "../kit/TextEntry";
@@ -51,6 +54,7 @@ export function NotePanel({
   const form = useCheckedForm({ note: readyMade }, z.object({ note }));
   const entry = form.bind("note");
   const optional = note.safeParse("").success;
+  const isAllowed = may(useViewer(), action, record, useNow());
 
   function chip(reason: string) {
     const chosen = entry.value.includes(`${reason}.`);
@@ -63,6 +67,9 @@ export function NotePanel({
     <CommandPanel
       {...panel}
       target={record}
+      unavailableReason={
+        isAllowed ? undefined : `You can no longer take this step. Its status is “${statusLabels[record.status]}”.`
+      }
       intent={() => form.whenValid((fields) => intent(fields.note))}
       dirty={form.formik.dirty && reasons.reduce(without, entry.value) !== ""}
     >

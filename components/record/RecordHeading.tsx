@@ -1,4 +1,5 @@
 import type { AnyRecord } from "../../domain/model";
+import { formatRupees } from "../../domain/money";
 import { dotted } from "../../domain/text";
 import { StatusBadge } from "../kit/Badge";
 import { HeadlineAmount } from "../kit/HeadlineAmount";
@@ -27,6 +28,9 @@ export function RecordHeading({ record }: { record: AnyRecord }) {
         <HeadlineAmount paise={record.estimatedTotalPaise} />
         {status}
       </Across>
+      {record.order && (
+        <Txt as="detail">Estimated. The amount paid is {formatRupees(record.order.actualAmountPaise)}.</Txt>
+      )}
       <Txt as="lead">{record.title}</Txt>
       <Txt as="detail">{dotted(record.requesterName, record.costCentreName, record.deliveryLocationName)}</Txt>
     </Down>

@@ -1,13 +1,12 @@
 import { useState } from "react";
 import { contentChanges } from "../../domain/changes";
-import type { RecordEvent } from "../../domain/events";
 import type { AnyRecord } from "../../domain/model";
 import { useViewer } from "../../lib/session/viewer";
 import { ResubmissionCard } from "../approvals/ResubmissionCard";
 import { statusTones } from "../kit/Badge";
 import { Callout } from "../kit/Callout";
 
-export function RemarksCallout({ record }: { record: AnyRecord }) {
+function RemarksCallout({ record }: { record: AnyRecord }) {
   const tone = record.approvedAt === null ? statusTones[record.status] : "good";
   return (
     record.remarks !== null && (
@@ -18,16 +17,14 @@ export function RemarksCallout({ record }: { record: AnyRecord }) {
 
 interface Props {
   record: AnyRecord;
-  events: RecordEvent[];
   deciding: boolean;
 }
 
 /** What the reader should know before reading the record itself. */
-export function RecordNotices({ record, events, deciding }: Props) {
+export function RecordNotices({ record, deciding }: Props) {
   const own = useViewer().id === record.requesterId;
   const [asOpened] = useState(record);
   const changedOnScreen = !own && contentChanges(asOpened, record).length > 0;
-  const comment = events.filter(({ action, actorId }) => action === "comment" && actorId === record.requesterId).at(-1);
 
   return (
     <>
@@ -42,14 +39,6 @@ export function RecordNotices({ record, events, deciding }: Props) {
       <RemarksCallout record={record} />
       {record.status === "submitted" && record.sentBack && !own && (
         <ResubmissionCard record={record} sentBack={record.sentBack} />
-      )}
-      {deciding && record.requesterCommented && (
-        <Callout
-          tone="moving"
-          glyph="message-circle"
-          message={`Comment from ${record.requesterName}`}
-          help={comment?.remarks ?? undefined}
-        />
       )}
       {deciding && record.requesterDepartmentId !== record.departmentId && (
         <Callout

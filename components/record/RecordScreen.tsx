@@ -13,6 +13,7 @@ import { Page } from "../kit/Page";
 import { Scroller } from "../kit/Scroller";
 import { OrderCard } from "../orders/OrderCard";
 import { UnavailableRecord } from "../shell/Unavailable";
+import { LatestComment } from "./LatestComment";
 import { NfaContents } from "./NfaContents";
 import { OfferButtons, type Opened } from "./OfferButtons";
 import { offersAt, type Place } from "./offers";
@@ -60,7 +61,10 @@ function OpenRecord({ record, staleness, trailing, onDecided }: InQueue & { reco
       <Scroller refreshable>
         {staleness}
         <RecordHeading record={record} />
-        <RecordNotices record={record} events={timeline.data ?? []} deciding={deciding} />
+        <RecordNotices record={record} deciding={deciding} />
+        {may(viewer, "comment", record, now) && (
+          <LatestComment events={timeline.data ?? []}>{buttonsAt("comment")}</LatestComment>
+        )}
         {!deciding && standing}
         {record.kind === "pr" && record.order && (
           <OrderCard request={record} order={record.order}>

@@ -7,6 +7,7 @@ import { MILESTONES, milestonesReached, standingOf } from "../../domain/words/st
 import { useViewer } from "../../lib/session/viewer";
 import { palette, space, tones } from "../../lib/tokens";
 import { useNow } from "../../lib/useNow";
+import { Callout } from "../kit/Callout";
 import { Across, Card, Down } from "../kit/layout";
 import { Txt } from "../kit/Txt";
 
@@ -50,6 +51,14 @@ export function StandingCard({
           {holder.id === viewer.id ? "You are" : `${holder.name} is`} away through{" "}
           {formatNearDay(holder.awayUntil, now)}.
         </Txt>
+      )}
+      {route === null && (
+        <Callout
+          tone="bad"
+          glyph="alert-circle"
+          message={`${record.departmentName} now has no approver for this`}
+          help="An administrator needs to name one, then reroute it."
+        />
       )}
       {children}
     </Card>

@@ -80,7 +80,7 @@ const offers = {
     { label: "Remind", glyph: "share", when: [raisedIt, waits], run: remind },
     { label: "Ask to send back", glyph: "corner-up-left", when: [raisedIt, waits], Panel: AskToSendBackPanel },
     { label: "Submit as it is", glyph: "send", when: [can("submit"), cameBack], Panel: SubmitPanel },
-    { label: "Raise again", glyph: "copy", when: [raisedIt, not(can("edit"))], run: copy },
+    { label: "Raise again", glyph: "copy", when: [raisedIt, not(can("edit")), not(waits)], run: copy },
     { label: "Hand over", glyph: "shuffle", when: [wouldMove, can("approve")], Panel: ReroutePanel },
     { label: "Take over", glyph: "shuffle", when: [wouldMove, movesToViewer], Panel: ReroutePanel },
     {
@@ -90,6 +90,7 @@ const offers = {
       Panel: ReroutePanel,
     },
   ],
+  comment: [{ label: "Reply", when: [can("comment")], Panel: CommentPanel }],
   order: [{ label: "Correct order", glyph: "edit-2", when: [can("correct_order")], Panel: OrderPanel }],
   timeline: [{ label: "Add a comment", glyph: "message-circle", when: [can("comment")], Panel: CommentPanel }],
 } satisfies Record<string, Offer[]>;

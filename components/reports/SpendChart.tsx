@@ -2,6 +2,7 @@ import { useState } from "react";
 import { View } from "react-native";
 import { BarChart } from "react-native-chart-kit/v2";
 import type { SpendRow } from "../../domain/reports/model";
+import { truncateText } from "../../domain/words/excerpts";
 import { palette, space, textStyles } from "../../lib/tokens";
 
 const MAX_BARS = 6;
@@ -18,11 +19,6 @@ const chartTheme = {
   series: [palette.action],
   typography: { fontFamily: textStyles.fine.fontFamily, axisLabelSize: textStyles.fine.fontSize },
 };
-
-function truncateLabel(name: string): string {
-  const characters = Array.from(name);
-  return characters.length > MAX_LABEL_LENGTH ? `${characters.slice(0, MAX_LABEL_LENGTH - 1).join("")}…` : name;
-}
 
 /** The largest `rows` as percentages of `totalPaise`. */
 export function SpendChart({ rows, totalPaise }: { rows: SpendRow[]; totalPaise: number }) {
@@ -44,7 +40,7 @@ export function SpendChart({ rows, totalPaise }: { rows: SpendRow[]; totalPaise:
           data={bars}
           xKey="id"
           yKey="percent"
-          formatXLabel={(_id, index) => truncateLabel(bars[index]?.name ?? "")}
+          formatXLabel={(_id, index) => truncateText(bars[index]?.name ?? "", MAX_LABEL_LENGTH)}
           formatYLabel={(percent) => `${Math.round(percent)}%`}
           labelStrategy="show"
           barRadius={space.xs}

@@ -86,6 +86,7 @@ export const views = {
   pending: (viewer) => waitingWith(viewer.id),
   "my-nfas": (viewer) => own(["nfa"], viewer),
   "my-requests": (viewer) => own(["pr"], viewer),
+  drafts: (viewer) => own(KINDS, viewer, is("status", "draft")),
   "sent-back": (viewer) => own(KINDS, viewer, is("status", "sent_back")),
   "approved-nfas": (viewer) => own(["nfa"], viewer, is("status", "approved")),
   "unused-nfas": (viewer) => own(["nfa"], viewer, is("status", "approved"), is("requestCount", 0)),

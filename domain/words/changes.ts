@@ -4,6 +4,7 @@ import { hostOf } from "../links";
 import type { Line, Role } from "../model";
 import { formatRupees } from "../money";
 import { groupDigits } from "../text";
+import { excerptDifference, truncateText } from "./excerpts";
 import { fieldLabels, roleLabels } from "./labels";
 
 /** One change as people read it. A side is null where there was, or is, nothing. */
@@ -14,6 +15,8 @@ export interface ChangeWords {
 }
 
 const LINE_FIELDS = ["description", "itemUrl", "quantity", "unitEstimatePaise"] as const;
+const LONG_TEXT_FIELDS = ["justification", "requirementDetails"];
+const MAX_LINE_LABEL_LENGTH = 32;
 
 export const lineName = (line: Line) =>
   line.description || (line.itemUrl ? `Item on ${hostOf(line.itemUrl)}` : "Unnamed item");
@@ -35,8 +38,10 @@ function valueWords(field: string, value: Value): string | null {
 function fieldWords({ field, from, to, names }: FieldChange): ChangeWords {
   if (field === "lineOrder") return { label: "Lines", from: null, to: "Put in another order" };
   const labels: Record<string, string> = fieldLabels;
+  const label = labels[field] ?? "Other details";
+  if (LONG_TEXT_FIELDS.includes(field) && from && to) return { label, ...excerptDifference(String(from), String(to)) };
   return {
-    label: labels[field] ?? "Other details",
+    label,
     ...(names ?? { from: valueWords(field, from), to: valueWords(field, to) }),
   };
 }
@@ -46,7 +51,10 @@ function lineWords({ from, to }: LineChange): ChangeWords[] {
   if (!from) return [{ label: `Added ${lineName(to)}`, from: null, to: linePrice(to) }];
   return fieldChanges(from, to, LINE_FIELDS)
     .map(fieldWords)
-    .map((words) => ({ ...words, label: `${lineName(to)}: ${words.label.toLowerCase()}` }));
+    .map((words) => ({
+      ...words,
+      label: `${truncateText(lineName(to), MAX_LINE_LABEL_LENGTH)}: ${words.label.toLowerCase()}`,
+    }));
 }
 
 export const describeChanges = (changes: Change[]) =>

@@ -3,7 +3,8 @@ import { test } from "node:test";
 import { workflow } from "../workflow";
 import { eventSentence, statusMove } from "./events";
 
-const sentence = (action, fromStatus = null) => eventSentence({ actorName: "Asha Rao", action, fromStatus });
+const sentence = (action, fromStatus = null) =>
+  eventSentence({ actorName: "Asha Rao", action, fromStatus, changes: [] });
 
 test("an event says who did what", () => {
   assert.equal(sentence("send_back", "submitted"), "Asha Rao sent it back");
@@ -26,4 +27,13 @@ test("the old and new status are shown only where the status moved", () => {
   assert.equal(statusMove({ fromStatus: "submitted", toStatus: "sent_back" }), "Submitted to Sent back");
   assert.equal(statusMove({ fromStatus: "placed", toStatus: "placed" }), null);
   assert.equal(statusMove({ fromStatus: null, toStatus: "draft" }), null);
+});
+
+test("a rerouting names the new approver", () => {
+  const changes = [{ type: "field", field: "hodId", names: { from: "Meera Iyer", to: "Vikram Menon" } }];
+
+  assert.equal(
+    eventSentence({ actorName: "Meera Iyer", action: "reroute", changes }),
+    "Meera Iyer rerouted it to Vikram Menon",
+  );
 });

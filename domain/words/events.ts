@@ -12,7 +12,7 @@ const deeds: Record<Action, string> = {
   send_back: "sent it back",
   reroute: "rerouted it",
   comment: "commented",
-  assign: "took it up",
+  assign: "became its buyer",
   take_over: "took it over",
   record_order: "recorded the order",
   correct_order: "corrected the order",
@@ -26,8 +26,12 @@ const deeds: Record<Action, string> = {
 };
 
 /** "Asha Rao sent it back" */
-export const eventSentence = ({ actorName, action, fromStatus }: RecordEvent) =>
-  `${actorName} ${action === "submit" && fromStatus === "sent_back" ? "resubmitted it" : deeds[action]}`;
+export function eventSentence(event: RecordEvent): string {
+  const { actorName, action, fromStatus } = event;
+  if (action === "submit" && fromStatus === "sent_back") return `${actorName} resubmitted it`;
+  const approverChange = action === "reroute" ? event.changes.find((change) => change.type === "field") : undefined;
+  return `${actorName} ${deeds[action]}${approverChange?.names ? ` to ${approverChange.names.to}` : ""}`;
+}
 
 /** "Submitted to Sent back", or null where the status stayed. */
 export const statusMove = ({ fromStatus, toStatus }: RecordEvent) =>

@@ -1,5 +1,6 @@
+import equal from "fast-deep-equal";
 import * as z from "zod";
-import type { Day, PurchaseRequest } from "../../domain/model";
+import type { Day, OrderDetails, PurchaseRequest } from "../../domain/model";
 import { isOverEstimate } from "../../domain/money";
 import { readPaise } from "../../domain/schemas/numbers";
 import { orderDetails } from "../../domain/schemas/records";
@@ -12,8 +13,8 @@ export const typeOrder = ({ order }: PurchaseRequest, today: Day) => ({
   orderDate: (order?.orderDate ?? today) as Day | null,
   sellerName: order?.sellerName ?? "",
   expectedDeliveryDate: order?.expectedDeliveryDate ?? null,
-  invoiceRef: order?.invoiceRef ?? "",
   actualAmountPaise: amountText(order?.actualAmountPaise ?? null),
+  invoiceRef: order?.invoiceRef ?? "",
   note: "",
 });
 
@@ -21,6 +22,7 @@ type TypedOrder = ReturnType<typeof typeOrder>;
 
 export function orderForm(request: PurchaseRequest, today: Day) {
   const needsNote = (paise: number) => request.order !== null || isOverEstimate(paise, request.estimatedTotalPaise);
+  const differsFromStored = (order: OrderDetails) => !equal({ ...request.order, ...order }, request.order);
   return z.preprocess(
     (typed: TypedOrder) => ({ ...typed, actualAmountPaise: readPaise(typed.actualAmountPaise) }),
     orderDetails
@@ -28,6 +30,10 @@ export function orderForm(request: PurchaseRequest, today: Day) {
       .refine(({ orderDate }) => orderDate <= today || orderDate === request.order?.orderDate, {
         path: ["orderDate"],
         error: "Choose today or an earlier date",
+      })
+      .refine(({ note, ...order }) => differsFromStored(order), {
+        path: ["note"],
+        error: "Nothing was changed\nChange a detail, or add a comment instead.",
       })
       .refine(({ actualAmountPaise, note }) => !needsNote(actualAmountPaise) || isEnoughOfANote(note), {
         path: ["note"],

@@ -30,7 +30,8 @@ const readLine = (line: TypedLine) => ({
 const readRequest = (values: TypedRequest) => ({ ...values, lines: values.lines.map(readLine) });
 
 const typeLine = (line: Line): TypedLine => ({
-  ...line,
+  id: line.id,
+  description: line.description,
   itemUrl: line.itemUrl ?? "",
   quantity: String(line.quantity ?? ""),
   unitEstimatePaise: amountText(line.unitEstimatePaise),

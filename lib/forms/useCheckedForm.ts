@@ -20,6 +20,13 @@ export interface Summons {
 
 const fieldOf = (issue: z.core.$ZodIssue) => issue.path.join(".");
 
+/** The dotted path of every leaf in `values`, in key order, which each form keeps equal to its order on screen. */
+function listFieldPaths(values: object, prefix = ""): string[] {
+  return Object.entries(values).flatMap(([key, value]: [string, unknown]) =>
+    typeof value === "object" && value !== null ? listFieldPaths(value, `${prefix}${key}.`) : `${prefix}${key}`,
+  );
+}
+
 function errorsOf<Values>(schema: z.ZodType, values: Values): FormikErrors<Values> {
   const issues = schema.safeParse(values).error?.issues ?? [];
   // From the right, so that each field ends up with its first issue.
@@ -59,7 +66,8 @@ export function useCheckedForm<Values extends object, Output>(initialValues: Val
     if (!error) return data;
     const fields = error.issues.map(fieldOf);
     void formik.setTouched(fields.reduce((all, field) => setIn(all, field, true) as FormikTouched<Values>, touched));
-    setSummons({ field: fields[0] ?? "", count: (summons?.count ?? 0) + 1 });
+    const topmostField = listFieldPaths(values).find((path) => fields.includes(path));
+    setSummons({ field: topmostField ?? "", count: (summons?.count ?? 0) + 1 });
     return null;
   }
 

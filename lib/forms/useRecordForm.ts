@@ -4,6 +4,7 @@ import equal from "fast-deep-equal";
 import { useRef, useState } from "react";
 import type { Kind } from "../../domain/model";
 import { announce } from "../announce";
+import type { Failure } from "../commands/failure";
 import { useCommand } from "../commands/useCommand";
 import { paths } from "../paths";
 import { useRecord } from "../reading/useRecord";
@@ -29,10 +30,18 @@ export function useRecordForm<K extends Kind, Values extends object, Fields>(
   const [pristine, setPristine] = useState(start.pristine);
   const [finished, setFinished] = useState(false);
 
+  function announceIfClosed({ message }: Failure) {
+    if (!navigation.isFocused()) announce(message, "error");
+  }
+
   // A new form can turn out to have a record: one that an unanswered attempt did store.
   const [exists, setExists] = useState(start.version > 0);
-  const stored = useRecord(rules.kind, exists ? id : null).data;
-  const command = useCommand({ id, version: stored?.version ?? start.version }, { initialVersion: start.version });
+  const isRestored = start.leftAt !== null;
+  const stored = useRecord(rules.kind, exists || isRestored ? id : null).data;
+  const command = useCommand(
+    { id, version: stored?.version ?? start.version },
+    { initialVersion: start.version, onFailure: announceIfClosed },
+  );
   if (command.failure?.reason === "changed" && !exists) setExists(true);
 
   const attempt = useRef({ values: start.values, opId: start.opId });
@@ -93,11 +102,12 @@ export function useRecordForm<K extends Kind, Values extends object, Fields>(
     stored,
     sending,
     failure: command.failure,
+    isEdit: start.isEdit,
     leftAt: start.leftAt,
     onPhone: equal(form.values, pristine) ? null : autosave.state,
     isBehind: !sending && (stored?.version ?? 0) > command.seenVersion,
     submit: () => void send("submit"),
-    saveDraft: () => void send(exists ? "edit" : "create"),
+    saveDraft: () => void send(exists || command.seenVersion > 0 ? "edit" : "create"),
     keepTyping: () => rebase(stored?.version ?? 0),
     detachFromRecord,
     discard,

@@ -205,3 +205,22 @@ test("the queue marks a record whose requester asks to have it sent back", async
 
   await expect(getRecordRows(hodPage)).toContainText("Commented");
 });
+
+test("a sheet says when its record was decided elsewhere", async ({ company, openAs }) => {
+  const nfa = await company.nfaIn("submitted");
+  const page = await openAs(company.hod, getRecordPath(nfa));
+  await tapButton(page, "Send back");
+
+  await company.act("decideNfa", company.hod, nfa, { decision: "approve" });
+
+  await expect(getSheet(page).getByRole("alert")).toContainText(/This record changed; reloaded.*Approved/);
+});
+
+test("an approver's question is shown above the requester's record", async ({ company, openAs }) => {
+  const nfa = await company.act("addComment", company.hod, await company.nfaIn("submitted"), { text: "Which lab?" });
+
+  const page = await openAs(company.requester, getRecordPath(nfa));
+
+  await expect(getScreen(page).getByText("Which lab?").first()).toBeInViewport();
+  await expect(getButton(page, "Reply")).toBeInViewport();
+});

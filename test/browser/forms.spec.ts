@@ -1,7 +1,16 @@
 import { REMARKS } from "../support/records";
 import { expect, test } from "./support/fixtures";
 import { fillLine, fillNfaForm, getLine } from "./support/forms";
-import { confirmSheet, getButton, getField, getRecordHeading, getRecordPath, getScreen, readStorage, tapButton } from "./support/ui";
+import {
+  confirmSheet,
+  getButton,
+  getField,
+  getRecordHeading,
+  getRecordPath,
+  getScreen,
+  readStorage,
+  tapButton,
+} from "./support/ui";
 
 const SAVED_LOCALLY = "Saved on this phone";
 
@@ -182,4 +191,25 @@ test("Submit on a record with unsent edits leads to them", async ({ company, ope
   await tapButton(page, "Open my changes");
 
   await expect(getField(page, "Title")).toHaveValue("Corrected title");
+});
+
+test("a double tap on Edit and resubmit only opens the form", async ({ company, openAs }) => {
+  const page = await openAs(company.requester, getRecordPath(await company.nfaIn("sent_back")));
+  await getButton(page, "Edit and resubmit").waitFor();
+  await page.clock.install();
+  await page.clock.pauseAt(Date.now() + 5000);
+
+  await tapButton(page, "Edit and resubmit");
+  await page.clock.runFor(200);
+
+  await expect(getButton(page, "Resubmit")).toBeDisabled();
+});
+
+test("share text pasted over a linked line offers its link", async ({ company, openAs }) => {
+  const page = await openAs(company.requester, `${getRecordPath(await company.requestIn("draft"))}/edit`);
+  await getField(getLine(page, 2), "Description").fill("Cheaper mouse https://amzn.in/d/new");
+
+  await tapButton(page, "Use it as the item link");
+
+  await expect(getField(getLine(page, 2), "Item link")).toHaveValue("https://amzn.in/d/new");
 });

@@ -80,3 +80,23 @@ test("closing a sheet with typed text asks first", async ({ company, openAs }) =
 
   await expect(getField(page, "Seller name")).toHaveValue("Deccan Office");
 });
+
+test("a correction that changes nothing is not reported as saved", async ({ company, openAs }) => {
+  const page = await openAs(company.buyer, getRecordPath(await company.requestIn("placed")));
+  await tapButton(page, "Correct order");
+
+  await getField(page, "Note").fill("Delayed by a week");
+  await tapButton(page, "Save order");
+
+  await expect(getSheet(page).getByRole("alert")).toContainText("Nothing was changed");
+});
+
+test("an order date in the future is refused", async ({ company, openAs }) => {
+  const page = await openAs(company.buyer, getRecordPath(await company.requestIn("placed")));
+  await tapButton(page, "Correct order");
+
+  await fillFields(page, { "Order date": "2072-01-08", "Expected delivery date": "2072-01-09" });
+  await tapButton(page, "Save order");
+
+  await expect(getSheet(page)).toContainText("Choose today or an earlier date");
+});

@@ -22,6 +22,7 @@ after(backend.wipe);
 const OPEN_ORDERS = ["pr with_buyer", "pr placed", "pr shipped", "pr out_for_delivery", "pr delivered"];
 
 const expectedRecordsByView: Partial<Record<ViewName, string[]>> = {
+  drafts: ["pr draft"],
   "sent-back": ["nfa sent_back", "pr sent_back"],
   "to-confirm": ["pr delivered"],
   "ready-to-order": ["pr hod_approved"],

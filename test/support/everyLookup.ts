@@ -35,6 +35,7 @@ const VIEW_ROLES: Record<records.ViewName, Role> = {
   pending: "hod",
   "my-nfas": "requester",
   "my-requests": "requester",
+  drafts: "requester",
   "sent-back": "requester",
   "approved-nfas": "requester",
   "unused-nfas": "requester",
