@@ -46,8 +46,11 @@ test(`${STEPS} random commands from seed ${SEED} leave every record, timeline, n
     if (record.lastSeq !== before?.lastSeq) stored.push([call, receipt]);
   }
 
-  async function repeat([call, receipt]: [Call, Receipt]) {
-    assert.deepEqual(await run(call, now), receipt);
+  async function repeatCall([call, receipt]: [Call, Receipt]) {
+    const caller = await backend.read("users", call.callerId);
+    if (caller.active && caller.roles.length > 0) assert.deepEqual(await run(call, now), receipt);
+    else await assert.rejects(run(call, now), { reason: "no-access" });
+
     const before = records.get(receipt.id);
     assert.equal((await company.reload(before)).lastSeq, before.lastSeq, "a repeat acted again");
   }
@@ -63,7 +66,7 @@ test(`${STEPS} random commands from seed ${SEED} leave every record, timeline, n
     const call = await random.next(now);
     try {
       await makeCall(call);
-      if (stored.length > 0 && random.oneIn(10)) await repeat(random.oneOf(stored));
+      if (stored.length > 0 && random.oneIn(10)) await repeatCall(random.oneOf(stored));
       if (random.oneIn(25)) await runSchedule();
       if (step % STEPS_BETWEEN_AUDITS === 0) await checkInvariants(backend);
     } catch (cause) {
