@@ -1,7 +1,6 @@
 import assert from "node:assert/strict";
 import { after, before, test } from "node:test";
 import fc from "fast-check";
-import { AggregateQuery } from "firebase-admin/firestore";
 import { STATUSES, type PurchaseRequest } from "../../domain/model";
 import { getRegister } from "../../functions/src/reports/register";
 import { getReport } from "../../functions/src/reports/report";
@@ -175,7 +174,8 @@ test("a one-day range includes that day's first and last millisecond in India, a
 
 test("a report of more than 100,000 orders is refused", async (t) => {
   // Storing that many orders would take minutes, so only the count is mocked.
-  t.mock.method(AggregateQuery.prototype, "get", async () => ({ data: () => ({ count: 100_001 }) }));
+  const aggregateQueryPrototype = Object.getPrototypeOf(backend.db.collection("purchaseRequests").count());
+  t.mock.method(aggregateQueryPrototype, "get", async () => ({ data: () => ({ count: 100_001 }) }));
 
   await assert.rejects(runReport(companies[0].finance, WHOLE_YEAR), { reason: "report-too-large" });
 });
