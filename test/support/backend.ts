@@ -94,7 +94,8 @@ export function connect(projectId = PROJECT_ID) {
         `${origin("firestore")}/emulator/v1/projects/${projectId}/databases/(default)/documents`,
         `${origin("auth")}/emulator/v1/projects/${projectId}/accounts`,
       ];
-      for (const url of urls) assert.equal((await fetch(url, { method: "DELETE" })).status, 200);
+      const request = { method: "DELETE", headers: { Connection: "close" } };
+      for (const url of urls) assert.equal((await fetch(url, request)).status, 200);
     },
   };
 }

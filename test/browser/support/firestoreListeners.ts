@@ -39,7 +39,8 @@ async function removeOpenTargets(channel: Channel) {
   const body = new URLSearchParams({ count: String(stream.length), ofs: "0" });
   stream.forEach((message, index) => body.set(`req${index}___data__`, JSON.stringify(message)));
   url.searchParams.set("RID", String(Number(url.searchParams.get("RID")) + 1));
-  await fetch(url, { method: "POST", body });
+  // Keeps the socket out of fetch's pool, where the next request could pick it up just as the emulator closes it.
+  await fetch(url, { method: "POST", body, headers: { Connection: "close" } });
 }
 
 /** Returns the function that removes the context's listeners. Call it after closing the context. */
