@@ -99,8 +99,12 @@ describe("the connection", () => {
 test("an unsent form is written to storage as soon as the app goes to the background", async () => {
   const formWrite = [expect.stringContaining(paths.newNfa()), expect.stringContaining("Standing desks")];
   await launchAppAs(company.requester, paths.newNfa());
-  // No `await` follows the change, so the debounce timer cannot be what writes the form.
-  fireEvent.changeText(await screen.findByLabelText("Title"), "Standing desks");
+  const titleInput = await screen.findByLabelText("Title");
+  // The debounce saves synchronously if its delay has elapsed. With the clock frozen, only the first change can do so.
+  const dateNow = jest.spyOn(Date, "now").mockReturnValue(Date.now());
+  fireEvent.changeText(titleInput, "Standing");
+  fireEvent.changeText(titleInput, "Standing desks");
+  dateNow.mockRestore();
   expect(AsyncStorage.setItem).not.toHaveBeenCalledWith(...formWrite);
 
   setAppState("background");
