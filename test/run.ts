@@ -1,22 +1,16 @@
-import { CommandError, runCommand } from "../dev/runner/command";
-import { succeeds } from "../dev/runner/processes";
+import { runCommand } from "../dev/runner/command";
+import { runScript } from "../dev/runner/processes";
 import { withEmulators } from "../dev/runner/withEmulators";
 
-const failed: string[] = [];
-
-async function runSuites(...scripts: string[]) {
-  for (const script of scripts) {
-    if (!(await succeeds("npm", ["run", script]))) failed.push(script);
-  }
-}
-
+// Stops at the first suite that fails, so that its failures are the end of the output.
 runCommand(async () => {
-  await runSuites("test:unit");
-  await withEmulators({}, () => runSuites("test:server", "test:phone"));
+  await runScript("test:unit");
+  await withEmulators({}, async () => {
+    await runScript("test:server");
+    await runScript("test:phone");
+  });
   // Restarted, because the Firestore emulator keeps running the listeners of clients that have disconnected.
-  await withEmulators({}, () => runSuites("test:browser"));
-  await runSuites("test:build");
-
-  if (failed.length > 0) throw new CommandError(`Failed: ${failed.join(", ")}.`);
+  await withEmulators({}, () => runScript("test:browser"));
+  await runScript("test:build");
   console.log("Every suite passed.");
 });

@@ -37,6 +37,8 @@ function createProject(preset) {
 module.exports = {
   projects: [iosPreset, androidPreset].map(createProject),
   maxWorkers: 2,
+  // Repeats the failures at the end, below the console output.
+  reporters: [["default", { summaryThreshold: 0 }]],
   // With a cold cache, the first test of a file also transforms the modules that React Native loads lazily.
   testTimeout: 120_000,
 };
