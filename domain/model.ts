@@ -140,8 +140,6 @@ export interface Approvable extends Versioned {
   firstSubmittedAt: Instant | null;
   lastSubmittedAt: Instant | null;
   approvedAt: Instant | null;
-  /** `approvedAt` minus `firstSubmittedAt`, stored so that reports can aggregate it without reading documents. */
-  approvalDurationMs: number | null;
   searchTerms: string[];
 }
 

@@ -1,6 +1,12 @@
 import type { AuditEvent } from "./events";
 import type { CostCentre, DeliveryLocation, Department, Nfa, PurchaseRequest, User } from "./model";
 
+/** Marks a unique value as used by the document `ownerId`. */
+interface Reservation {
+  id: string;
+  ownerId: string;
+}
+
 export interface Documents {
   users: User;
   departments: Department;
@@ -11,7 +17,10 @@ export interface Documents {
   auditEvents: AuditEvent;
   counters: { id: string; next: number };
   locks: { id: string; revision: number };
-  orderIds: { id: string; requestId: string };
+  orderIds: Reservation;
+  userEmails: Reservation;
+  departmentNames: Reservation;
+  costCentreCodes: Reservation;
 }
 
 export type Collection = keyof Documents;

@@ -13,14 +13,9 @@ const byName = <C extends AdministeredCollection>(collection: C, ...conditions: 
 
 export const allOf = <C extends AdministeredCollection>(collection: C) => byName(collection);
 
-export const namesakesIn = <C extends "departments" | "costCentres">(collection: C, sortKey: string) =>
-  byName(collection, ["sortKey", ">=", sortKey], ["sortKey", "<=", sortKey]);
-
 export const costCentresOf = (departmentId: string) => byName("costCentres", is("departmentId", departmentId));
 
 export const activeUsersWith = (role: Role) => byName("users", ["roles", "array-contains", role], is("active", true));
-
-export const usersWithEmail = (email: string) => byName("users", is("email", email));
 
 export const usersMatching = ({ terms: [term, ...alsoTerms] }: Search): Lookup<User> => ({
   ...byName("users", ["searchTerms", "array-contains", term]),

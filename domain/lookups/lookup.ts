@@ -19,8 +19,6 @@ export interface Lookup<T> {
   orderBy: readonly [field: string, direction: "asc" | "desc"];
   /** Search terms beyond the one that Firestore can test; the reader checks them. */
   alsoTerms?: string[];
-  /** The field that a sum aggregation reads. The query's index must end with it. */
-  sumField?: string;
   /** Never set: it only carries the type. */
   found?: T;
 }

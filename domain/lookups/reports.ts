@@ -1,7 +1,8 @@
 import { isAuditor, type Person } from "../access";
-import type { PurchaseRequest, Status } from "../model";
+import { dayEnd, dayStart } from "../days";
+import type { PurchaseRequest } from "../model";
 import type { ReportFilters } from "../schemas/reports";
-import { getDayRangeConditions, is, type Condition, type Lookup } from "./lookup";
+import { is, type Condition, type Lookup } from "./lookup";
 
 export type RequestLookup = Lookup<PurchaseRequest>;
 
@@ -24,26 +25,26 @@ function getScopes(caller: Person, departmentId: string | null): Condition[][] {
 }
 
 export function getReportLookups(caller: Person, { from, to, departmentId }: ReportFilters) {
-  const buildLookups = (orderBy: RequestLookup["orderBy"], conditions: Condition[]): RequestLookup[] =>
+  const buildLookups = (sortField: string, conditions: Condition[]): RequestLookup[] =>
     getScopes(caller, departmentId).map((scope) => ({
       collection: "purchaseRequests",
       anyOf: [[...scope, ...conditions]],
-      orderBy,
+      orderBy: [sortField, "asc"],
     }));
 
-  const orderDateRange: Condition[] = [
-    ["order.orderDate", ">=", from],
-    ["order.orderDate", "<=", to],
-  ];
+  const [start, end] = [dayStart(from), dayEnd(to)];
+  const buildOrderLookups = (...conditions: Condition[]) =>
+    buildLookups("order.orderDate", [["order.orderDate", ">=", from], ["order.orderDate", "<=", to], ...conditions]);
 
   return {
-    ordered: buildLookups(["order.orderDate", "asc"], orderDateRange),
-    approved: buildLookups(["approvedAt", "asc"], getDayRangeConditions("approvedAt", from, to)).map((lookup) => ({
-      ...lookup,
-      sumField: "approvalDurationMs",
-    })),
-    getCreatedWithStatus: (status: Status) =>
-      buildLookups(["createdAt", "desc"], [is("status", status), ...getDayRangeConditions("createdAt", from, to)]),
+    ordered: buildOrderLookups(),
+    /** Requests whose `createdAt` to `updatedAt` overlaps the range, which includes all created or approved in it. */
+    overlapping: buildLookups("updatedAt", [
+      ["updatedAt", ">=", start],
+      ["createdAt", "<", end],
+    ]),
+    /** The part of `ordered` that is not in `overlapping`. It exists because the buyer chooses the order date. */
+    otherOrdered: [...buildOrderLookups(["updatedAt", "<", start]), ...buildOrderLookups(["createdAt", ">=", end])],
   };
 }
 

@@ -1,4 +1,3 @@
-import { orderIdKey } from "../../domain/orderIds";
 import type { CommandName, Receipt } from "../../domain/schemas/commands";
 import { saveDepartment } from "./admin/departments";
 import { saveCostCentre, saveLocation } from "./admin/masters";
@@ -11,6 +10,7 @@ import { raising } from "./records/raising";
 import { recordCommand } from "./records/recordCommand";
 import { reroute } from "./records/routing";
 import { confirmDelivery, updateStatus } from "./records/tracking";
+import { findOwnerId } from "./reservations";
 
 const nfa = raising(nfaRules);
 const request = raising(requestRules);
@@ -35,7 +35,7 @@ export const handlers: Record<CommandName, Handler<Receipt>> = {
   assignBuyer: recordCommand("assignBuyer", { kind: "pr", moves: assign }),
   recordOrder: recordCommand("recordOrder", {
     kind: "pr",
-    prefetch: ({ order }, store) => [store.get("orderIds", orderIdKey(order.marketplaceOrderId))],
+    prefetch: ({ order }, store) => [findOwnerId(store, "orderIds", order.marketplaceOrderId)],
     moves: recordOrder,
   }),
   updateStatus: recordCommand("updateStatus", { kind: "pr", moves: updateStatus }),

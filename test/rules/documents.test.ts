@@ -13,6 +13,7 @@ import {
   type Firestore,
 } from "firebase/firestore";
 import { ROLES, type PurchaseRequest } from "../../domain/model";
+import type { Collection } from "../../domain/stored";
 import { newId, ownBackend } from "../support/backend";
 import { makeCompany, type Company } from "../support/company";
 import { clientsOf, isAllowed, type Clients } from "./clients";
@@ -62,6 +63,7 @@ async function assertOnly(expected: string[], attempt: (db: Firestore, ownId: st
 }
 
 const firstEventOf = async (entity: { id: string }) => (await backend.timeline(entity))[0].id;
+const getFirstId = async (collectionName: Collection) => (await backend.all(collectionName))[0].id;
 
 const DOCUMENTS: [
   what: string,
@@ -83,6 +85,9 @@ const DOCUMENTS: [
   ["the admin lock", "locks", () => "admin", [], []],
   ["a counter", "counters", () => request.number.slice(0, 7), [], []],
   ["an order ID's reservation", "orderIds", () => request.order.marketplaceOrderId, [], []],
+  ["an e-mail address's reservation", "userEmails", () => getFirstId("userEmails"), [], []],
+  ["a department name's reservation", "departmentNames", () => getFirstId("departmentNames"), [], []],
+  ["a cost centre code's reservation", "costCentreCodes", () => getFirstId("costCentreCodes"), [], []],
 ];
 
 for (const [what, name, idOf, getters, listers] of DOCUMENTS) {

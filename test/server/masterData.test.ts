@@ -77,6 +77,14 @@ test("department names and cost centre codes are unique, whatever their letter c
   assertHas(await backend.read("departments", department.id), shouted);
 });
 
+test("renaming a department releases its name", async () => {
+  await company.change("departments", await company.addDepartment("R&D / Labs"), { name: "Research" });
+
+  const { id, name } = await company.addDepartment("R&D / Labs");
+
+  assertHas(await backend.read("departments", id), { name });
+});
+
 test("of two simultaneous uses of a name or a code, one succeeds", async () => {
   const calls = [
     ...times(2, () => company.addDepartment("Stores")),

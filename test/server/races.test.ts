@@ -67,7 +67,7 @@ test("of 20 simultaneous uses of one order ID, one succeeds", async () => {
   const ordered = (await Promise.all(requests.map(company.reload))).filter(({ status }) => status === "placed");
   assert.deepEqual(
     ordered.map(({ id }) => id),
-    [(await backend.read("orderIds", "OD12345")).requestId],
+    [(await backend.read("orderIds", "OD12345")).ownerId],
   );
 });
 

@@ -161,6 +161,19 @@ test("days to approval run from the first submission, not from a resubmission", 
   assertHas(await runReport(finance, { from: "2029-06-04", to: "2029-06-04" }), { averageApprovalDays: 3.5 });
 });
 
+for (const [relation, orderDate] of [
+  ["before its request was created", "2031-02-10"],
+  ["after its request last changed", "2031-04-10"],
+]) {
+  test(`an order dated ${relation} counts on its order date`, async () => {
+    await companies[0].requestIn("placed", { now: Date.parse("2031-03-10T10:00:00+05:30"), order: { orderDate } });
+
+    const report = await runReport(companies[0].finance, { from: orderDate, to: orderDate });
+
+    assertHas(report, { totalSpendPaise: 194_950, statusCounts: [], approvalCount: 0 });
+  });
+}
+
 test("a one-day range includes that day's first and last millisecond in India, and no others", async () => {
   const firstMs = Date.parse("2030-03-05T00:00:00+05:30");
   for (const now of [firstMs - 1, firstMs, firstMs + DAY_MS - 1, firstMs + DAY_MS]) {

@@ -47,10 +47,9 @@ const VIEW_ROLES: Record<records.ViewName, Role> = {
 };
 
 function listReportLookups(caller: Person, { departmentIds }: Subjects) {
-  return [null, ...departmentIds].flatMap((departmentId) => {
-    const { ordered, approved, getCreatedWithStatus } = getReportLookups(caller, { from: DAY, to: DAY, departmentId });
-    return [...ordered, ...approved, ...getCreatedWithStatus("closed")];
-  });
+  return [null, ...departmentIds].flatMap((departmentId) =>
+    Object.values(getReportLookups(caller, { from: DAY, to: DAY, departmentId })).flat(),
+  );
 }
 
 /** By the name under which `domain/lookups/` exports it. */
@@ -62,11 +61,6 @@ export const uses: Record<string, Use[]> = {
   costCentresOf: [[ROLES, (_, { departmentIds }) => departmentIds.map(administered.costCentresOf)]],
   activeUsersWith: [[["admin"], () => administered.activeUsersWith("hod")]],
   usersMatching: [[["admin"], () => administered.usersMatching({ terms: ["ravi"] })]],
-  usersWithEmail: [[SERVER, () => administered.usersWithEmail("ravi@example.com")]],
-  namesakesIn: [
-    [SERVER, () => administered.namesakesIn("departments", "sales")],
-    [SERVER, () => administered.namesakesIn("costCentres", "eng-01")],
-  ],
 
   timelineOf: [
     [ROLES, (_, { nfaId, requestId }) => [events.timelineOf("nfa", nfaId), events.timelineOf("pr", requestId)]],

@@ -1,12 +1,13 @@
 import { fieldChanges } from "../../../domain/changes";
 import { Refusal } from "../../../domain/refusals";
 import type { Command } from "../../../domain/schemas/commands";
+import { findOwnerId, reserveValue } from "../reservations";
 import type { Store } from "../store/store";
 import type { Work } from "../work";
 import { syncAccount } from "./accounts";
 import { defineAdminCommand } from "./adminCommand";
 import { saveAdministered } from "./administered";
-import { isTaken, storedForAdmin } from "./masters";
+import { storedForAdmin } from "./masters";
 import { changeUser, withRole } from "./users";
 
 type Input = Command<"saveDepartment">;
@@ -54,11 +55,17 @@ async function restoreHodRole(hodUserId: string | null, work: Work) {
 }
 
 export const saveDepartment = defineAdminCommand("saveDepartment", {
+  prefetch: ({ id, fields }, store) => [
+    store.get("departments", id),
+    findOwnerId(store, "departmentNames", fields.name),
+    store.get("departments", fields.parentDepartmentId),
+    store.get("users", fields.hodUserId),
+  ],
   change: async (input, work) => {
     const { id, fields } = input;
     const { store } = work;
     const before = await storedForAdmin("departments", input, work);
-    if (await isTaken("departments", { id, name: fields.name }, store)) throw new Refusal("name-taken");
+    await reserveValue(store, "departmentNames", { ownerId: id, value: fields.name, previousValue: before?.name });
     await checkNoCycle(input, store);
 
     const audited = ["name", "hodUserId", "parentDepartmentId", "active"] as const;

@@ -1,10 +1,8 @@
 import { fieldChanges } from "../../../domain/changes";
-import { namesakesIn, type AdministeredCollection } from "../../../domain/lookups/administered";
-import { Refusal } from "../../../domain/refusals";
+import type { AdministeredCollection } from "../../../domain/lookups/administered";
 import type { Receipt } from "../../../domain/schemas/commands";
-import { fold } from "../../../domain/text";
 import { checkAdmin, checkVersion } from "../checks";
-import type { Store } from "../store/store";
+import { findOwnerId, reserveValue } from "../reservations";
 import type { Work } from "../work";
 import { defineAdminCommand } from "./adminCommand";
 import { saveAdministered, withDepartmentName } from "./administered";
@@ -21,20 +19,16 @@ export async function storedForAdmin<C extends AdministeredCollection>(
   return stored;
 }
 
-export async function isTaken(
-  collection: "departments" | "costCentres",
-  own: { id: string; name: string },
-  store: Store,
-) {
-  const matches = await store.find(namesakesIn(collection, fold(own.name)), 2);
-  return matches.some(({ id }) => id !== own.id);
-}
-
 export const saveCostCentre = defineAdminCommand("saveCostCentre", {
+  prefetch: ({ id, fields }, store) => [
+    store.get("costCentres", id),
+    findOwnerId(store, "costCentreCodes", fields.code),
+    store.get("departments", fields.departmentId),
+  ],
   change: async ({ id, version, fields }, work) => {
     const { store } = work;
     const before = await storedForAdmin("costCentres", { id, version }, work);
-    if (await isTaken("costCentres", { id, name: fields.code }, store)) throw new Refusal("code-taken");
+    await reserveValue(store, "costCentreCodes", { ownerId: id, value: fields.code, previousValue: before?.code });
     const changes = fieldChanges(
       before ? await withDepartmentName(before, store) : {},
       await withDepartmentName(fields, store),
@@ -45,6 +39,7 @@ export const saveCostCentre = defineAdminCommand("saveCostCentre", {
 });
 
 export const saveLocation = defineAdminCommand("saveLocation", {
+  prefetch: ({ id }, store) => [store.get("deliveryLocations", id)],
   change: async ({ id, version, fields }, work) => {
     const before = await storedForAdmin("deliveryLocations", { id, version }, work);
     const changes = fieldChanges<typeof fields>(before ?? {}, fields, ["label", "addressText", "active"]);

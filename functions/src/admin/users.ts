@@ -2,7 +2,7 @@ import { randomUUID } from "node:crypto";
 import { holds } from "../../../domain/access";
 import { fieldChanges } from "../../../domain/changes";
 import { dayOf } from "../../../domain/days";
-import { activeUsersWith, usersWithEmail } from "../../../domain/lookups/administered";
+import { activeUsersWith } from "../../../domain/lookups/administered";
 import { ROLES, type Role, type User } from "../../../domain/model";
 import { Refusal } from "../../../domain/refusals";
 import { userFields } from "../../../domain/schemas/admin";
@@ -11,10 +11,12 @@ import { textTerms } from "../../../domain/search";
 import { checkAdmin, checkInput, checkVersion } from "../checks";
 import { asSystem } from "../command";
 import type { Context } from "../context";
+import { findOwnerId, reserveValue } from "../reservations";
 import type { Doer, Work } from "../work";
 import { accountWith, openAccount, syncAccount } from "./accounts";
 import { defineAdminCommand, incrementAdminLock } from "./adminCommand";
 import { saveAdministered, withDepartmentName, type Saving, type Values } from "./administered";
+import { storedForAdmin } from "./masters";
 
 type UserFields = Command<"setUpUser">["fields"];
 
@@ -30,6 +32,7 @@ export async function changeUser(
 ) {
   const { store } = work;
   const before = await store.user(id);
+  await reserveValue(store, "userEmails", { ownerId: id, value: fields.email, previousValue: before?.email });
   const values = {
     headedDepartmentIds: [],
     awayUntil: null,
@@ -49,9 +52,6 @@ export async function changeUser(
   return saveAdministered("users", { ...event, id, values, subject: fields.displayName, changes }, work);
 }
 
-/** Auth settles a race for an address, but an account's address can differ from the one that an admin gave. */
-const findUserByEmail = async (email: string, { store }: Work<Doer>) => (await store.find(usersWithEmail(email), 1))[0];
-
 const isActiveAdmin = (user: UserFields) => user.active && holds(user, "admin");
 
 async function checkEdit(before: User, fields: UserFields, { store, auth }: Work) {
@@ -64,15 +64,17 @@ async function checkEdit(before: User, fields: UserFields, { store, auth }: Work
 }
 
 export const setUpUser = defineAdminCommand("setUpUser", {
+  prefetch: ({ id, fields }, store) => [
+    store.user(id),
+    findOwnerId(store, "userEmails", fields.email),
+    store.get("departments", fields.departmentId),
+  ],
   change: async ({ id, version, fields }, work) => {
-    checkAdmin(work.actor);
-    const [before, namesake] = await Promise.all([
-      work.store.user(id),
-      findUserByEmail(fields.email, work),
-      work.store.referred("departments", fields.departmentId),
-    ]);
-    checkVersion(before, version);
-    if (namesake && namesake.id !== id) throw new Refusal("email-taken");
+    // Every check precedes `openAccount`, whose writes to Auth a refusal would not undo.
+    const before = await storedForAdmin("users", { id, version }, work);
+    await work.store.referred("departments", fields.departmentId);
+    const emailOwnerId = await findOwnerId(work.store, "userEmails", fields.email);
+    if (emailOwnerId !== null && emailOwnerId !== id) throw new Refusal("email-taken");
     if (before) await checkEdit(before, fields, work);
     return changeUser({ ...fields, id: before?.id ?? (await openAccount(id, fields.email, work)) }, work);
   },
@@ -100,7 +102,7 @@ export async function makeAdmin(context: Context, person: { email: unknown; disp
   const fields = checkInput(userFields, { ...person, roles: ["admin"], active: true });
   const { id } = await asSystem(context, async (work) => {
     await incrementAdminLock(work.store);
-    const user = await findUserByEmail(fields.email, work);
+    const user = await work.store.get("users", await findOwnerId(work.store, "userEmails", fields.email));
     return user
       ? changeUser({ ...user, roles: withRole(user.roles, "admin"), active: true }, work)
       : changeUser({ ...fields, id: await openAccount(randomUUID(), fields.email, work) }, work);

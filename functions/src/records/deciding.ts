@@ -14,7 +14,7 @@ export const decide = <R extends AnyRecord>(
     record: {
       ...record,
       remarks,
-      ...(decision === "approve" && { approvedAt: now, approvalDurationMs: now - (record.firstSubmittedAt ?? now) }),
+      ...(decision === "approve" && { approvedAt: now }),
       ...(decision === "send_back" && {
         sentBack: { byId: actor.id, byName: actor.displayName, remarks: remarks ?? "", content: contentOf(record) },
       }),

@@ -1,11 +1,10 @@
 import { fieldChanges } from "../../../domain/changes";
 import type { OrderDetails, OrderInfo, PurchaseRequest } from "../../../domain/model";
 import { isOverEstimate } from "../../../domain/money";
-import { orderIdKey } from "../../../domain/orderIds";
 import { OVER_ESTIMATE_HELP, Refusal } from "../../../domain/refusals";
 import type { Command } from "../../../domain/schemas/commands";
 import { isEnoughOfANote } from "../../../domain/workflow";
-import type { Store } from "../store/store";
+import { reserveValue } from "../reservations";
 import type { Work } from "../work";
 import type { Move } from "./moves";
 
@@ -27,16 +26,6 @@ export function assign(
     : { action: "take_over", note, effect: () => ({ record, changes: fieldChanges(request, record, ["buyerId"]) }) };
 }
 
-/** A document named after the order ID makes it unique: of two commits that create it, one fails. */
-async function reserveOrderId(request: PurchaseRequest, orderId: string, store: Store) {
-  const id = orderIdKey(orderId);
-  const replaced = request.order && orderIdKey(request.order.marketplaceOrderId);
-  if (id === replaced) return;
-  if (await store.get("orderIds", id)) throw new Refusal("order-id-taken");
-  store.add("orderIds", { id, requestId: request.id });
-  if (replaced) store.remove("orderIds", replaced);
-}
-
 export const recordOrder = (
   { order, note }: Command<"recordOrder">,
   { store }: Work,
@@ -53,7 +42,11 @@ export const recordOrder = (
     if (isOverEstimate(order.actualAmountPaise, request.estimatedTotalPaise) && !isEnoughOfANote(note)) {
       throw new Refusal("note-required", OVER_ESTIMATE_HELP);
     }
-    await reserveOrderId(request, order.marketplaceOrderId, store);
+    await reserveValue(store, "orderIds", {
+      ownerId: request.id,
+      value: order.marketplaceOrderId,
+      previousValue: request.order?.marketplaceOrderId,
+    });
     return { record: { ...request, order: { ...NOT_DELIVERED, ...request.order, ...order } }, changes };
   },
 });

@@ -34,7 +34,6 @@ const blankDraft = (id: string, { actor, now }: Work): Approvable => ({
   firstSubmittedAt: null,
   lastSubmittedAt: null,
   approvedAt: null,
-  approvalDurationMs: null,
 });
 
 async function checkStillInUse(record: AnyRecord, store: Store) {

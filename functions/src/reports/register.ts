@@ -7,8 +7,7 @@ import { fromStored } from "../../../domain/stored";
 import { checkInput } from "../checks";
 import type { Handler } from "../context";
 import { toQuery } from "../store/queries";
-import { checkReportSize } from "./aggregates";
-import { loadReportLookups } from "./scope";
+import { checkReportSize, loadReportLookups } from "./scope";
 
 const REGISTER_PAGE_SIZE = 1000;
 
@@ -73,7 +72,7 @@ const compareRows = (a: RegisterRow, b: RegisterRow) => (a.orderDate + a.id < b.
 export const getRegister: Handler<RegisterPage> = async ({ db }, callerId, data) => {
   const { cursor, ...filters } = checkInput(registerQuery, data);
   const lookups = await loadReportLookups(db, callerId, filters);
-  if (cursor === null) await checkReportSize(db, lookups);
+  if (cursor === null) await checkReportSize(db, lookups.ordered);
 
   const pages = await Promise.all(lookups.ordered.map((lookup) => readPage(db, lookup, cursor)));
   const rows = pages.flat().sort(compareRows).slice(0, REGISTER_PAGE_SIZE);

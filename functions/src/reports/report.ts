@@ -1,13 +1,47 @@
+import type { Firestore, QueryDocumentSnapshot } from "firebase-admin/firestore";
+import { DAY_MS } from "../../../domain/days";
+import type { ReportLookups, RequestLookup } from "../../../domain/lookups/reports";
+import { STATUSES } from "../../../domain/model";
 import type { Report, SpendRow } from "../../../domain/reports/model";
-import { reportFilters } from "../../../domain/schemas/reports";
+import { reportFilters, type ReportFilters } from "../../../domain/schemas/reports";
 import { costCentreLabel } from "../../../domain/words/labels";
 import { checkInput } from "../checks";
 import type { Handler } from "../context";
+import { toQuery } from "../store/queries";
 import { Reader } from "../store/reader";
-import { checkReportSize, countByStatus, measureApprovalTime } from "./aggregates";
 import { readRegisterRows } from "./register";
-import { loadReportLookups } from "./scope";
-import { sumSpend, type Subtotals } from "./spend";
+import { checkReportSize, loadReportLookups } from "./scope";
+import { PROJECTED_FIELDS, ReportTotals, type ProjectedRequest, type Subtotals } from "./totals";
+
+/** Streams each request once, so that only the totals are in memory. The size check runs alongside and can abort it. */
+async function scanRequests(db: Firestore, lookups: ReportLookups, filters: ReportFilters): Promise<ReportTotals> {
+  const totals = new ReportTotals(filters);
+  const abortController = new AbortController();
+
+  async function scanLookup(lookup: RequestLookup) {
+    const query = toQuery(db, lookup).select(...PROJECTED_FIELDS);
+    for await (const snapshot of query.stream() as AsyncIterable<QueryDocumentSnapshot>) {
+      if (abortController.signal.aborted) return;
+      totals.addRequest(snapshot.id, snapshot.data() as ProjectedRequest);
+    }
+  }
+
+  const scans = [...lookups.overlapping, ...lookups.otherOrdered].map(scanLookup);
+  await Promise.all([...scans, checkReportSize(db, lookups.overlapping)]).finally(() => abortController.abort());
+  return totals;
+}
+
+function getAverageApprovalDays({ approvalCount, approvalDurationMs }: ReportTotals): number | null {
+  if (approvalCount === 0) return null;
+  const averageDays = approvalDurationMs / approvalCount / DAY_MS;
+  return Math.round(averageDays * 10) / 10;
+}
+
+function listStatusCounts({ countByStatus }: ReportTotals): Report["statusCounts"] {
+  return STATUSES.pr
+    .map((status) => ({ status, requestCount: countByStatus.get(status) ?? 0 }))
+    .filter(({ requestCount }) => requestCount > 0);
+}
 
 /** Uses current names, so a department or cost centre that was renamed during the period is still one row. */
 async function buildSpendRows(
@@ -26,31 +60,26 @@ async function buildSpendRows(
 }
 
 export const getReport: Handler<Report> = async ({ db }, callerId, data) => {
-  const lookups = await loadReportLookups(db, callerId, checkInput(reportFilters, data));
-  await checkReportSize(db, lookups);
-
-  const [spend, statusCounts, approvalTime] = await Promise.all([
-    sumSpend(db, lookups.ordered),
-    countByStatus(db, lookups),
-    measureApprovalTime(db, lookups),
-  ]);
+  const filters = checkInput(reportFilters, data);
+  const totals = await scanRequests(db, await loadReportLookups(db, callerId, filters), filters);
 
   const reader = new Reader(db);
-  const flaggedIds = spend.largestOverruns.map(({ requestId }) => requestId);
+  const flaggedIds = totals.largestOverruns.map(({ requestId }) => requestId);
   const [spendByDepartment, spendByCostCentre, flaggedRequests] = await Promise.all([
-    buildSpendRows(reader, "departments", spend.byDepartment),
-    buildSpendRows(reader, "costCentres", spend.byCostCentre),
+    buildSpendRows(reader, "departments", totals.byDepartment),
+    buildSpendRows(reader, "costCentres", totals.byCostCentre),
     readRegisterRows(db, flaggedIds),
   ]);
 
   return {
-    totalSpendPaise: spend.totalSpendPaise,
-    orderCount: spend.orderCount,
+    totalSpendPaise: totals.spendPaise,
+    orderCount: totals.orderCount,
     spendByDepartment,
     spendByCostCentre,
-    statusCounts,
-    ...approvalTime,
-    flaggedCount: spend.flaggedCount,
+    statusCounts: listStatusCounts(totals),
+    approvalCount: totals.approvalCount,
+    averageApprovalDays: getAverageApprovalDays(totals),
+    flaggedCount: totals.flaggedCount,
     flaggedRequests,
   };
 };

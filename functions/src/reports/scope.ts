@@ -1,9 +1,11 @@
 import type { Firestore } from "firebase-admin/firestore";
 import { seesReports } from "../../../domain/access";
-import { getReportLookups, type ReportLookups } from "../../../domain/lookups/reports";
+import { MAX_REPORT_REQUESTS } from "../../../domain/limits";
+import { getReportLookups, type ReportLookups, type RequestLookup } from "../../../domain/lookups/reports";
 import { Refusal } from "../../../domain/refusals";
 import type { ReportFilters } from "../../../domain/schemas/reports";
 import { checkCaller } from "../checks";
+import { toQuery } from "../store/queries";
 import { Reader } from "../store/reader";
 
 /** The report's lookups, scoped by the caller's live user document. Refuses a caller without a reporting role. */
@@ -15,4 +17,11 @@ export async function loadReportLookups(
   const caller = await checkCaller(new Reader(db), callerId);
   if (!seesReports(caller)) throw new Refusal("not-allowed");
   return getReportLookups(caller, filters);
+}
+
+/** Counting costs one read per 1,000 requests. */
+export async function checkReportSize(db: Firestore, lookups: RequestLookup[]): Promise<void> {
+  const snapshots = await Promise.all(lookups.map((lookup) => toQuery(db, lookup).count().get()));
+  const requestCount = snapshots.reduce((total, snapshot) => total + snapshot.data().count, 0);
+  if (requestCount > MAX_REPORT_REQUESTS) throw new Refusal("report-too-large");
 }

@@ -66,7 +66,7 @@ export async function checkInvariants(backend: Backend) {
 
   assert.deepEqual(
     requests.flatMap(({ id, order }) => (order ? `${order.marketplaceOrderId.toUpperCase()} ${id}` : [])).sort(),
-    reservations.map(({ id, requestId }) => `${id} ${requestId}`).sort(),
+    reservations.map(({ id, ownerId }) => `${id} ${ownerId}`).sort(),
   );
   return events;
 }

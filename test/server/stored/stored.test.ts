@@ -76,6 +76,18 @@ test("a stored order ID stays reserved", async () => {
   await assert.rejects(duplicateOrder, { reason: "order-id-taken" });
 });
 
+for (const [collection, id, commandName, reason] of [
+  ["users", "buyer", "setUpUser", "email-taken"],
+  ["departments", "engineering", "saveDepartment", "name-taken"],
+  ["costCentres", "tools", "saveCostCentre", "code-taken"],
+] as const) {
+  test(`a copy of the stored ${collection}/${id} is refused with ${reason}`, async () => {
+    const fields = await backend.read(collection, id);
+
+    await assert.rejects(carry(`${collection}/duplicate`, [commandName, "admin", { fields }]), { reason });
+  });
+}
+
 test("a stored order can be delivered, confirmed and closed", async () => {
   const request = await carry(
     "purchaseRequests/placed-request",

@@ -1,0 +1,40 @@
+import { createHash } from "node:crypto";
+import { orderIdKey } from "../../domain/orderIds";
+import { Refusal } from "../../domain/refusals";
+import { fold } from "../../domain/text";
+import type { Store } from "./store/store";
+
+// A document whose ID derives from a value makes that value unique: of two commits that create it, one fails.
+
+/** Hashed, because a name can contain a slash and can exceed the length of a document ID. */
+const hashName = (name: string) => createHash("sha256").update(fold(name)).digest("hex");
+
+const reservationTypes = {
+  orderIds: { getDocumentId: orderIdKey, reason: "order-id-taken" },
+  userEmails: { getDocumentId: hashName, reason: "email-taken" },
+  departmentNames: { getDocumentId: hashName, reason: "name-taken" },
+  costCentreCodes: { getDocumentId: hashName, reason: "code-taken" },
+} as const;
+
+type ReservationCollection = keyof typeof reservationTypes;
+
+export async function findOwnerId(store: Store, collection: ReservationCollection, value: string) {
+  const reservation = await store.get(collection, reservationTypes[collection].getDocumentId(value));
+  return reservation?.ownerId ?? null;
+}
+
+/** Reserves `value` for the document `ownerId` and releases its `previousValue`. Refuses a value that is taken. */
+export async function reserveValue(
+  store: Store,
+  collection: ReservationCollection,
+  { ownerId, value, previousValue }: { ownerId: string; value: string; previousValue?: string },
+) {
+  const { getDocumentId, reason } = reservationTypes[collection];
+  const id = getDocumentId(value);
+  const previousId = previousValue === undefined ? null : getDocumentId(previousValue);
+  if (id === previousId) return;
+  if (await store.get(collection, id)) throw new Refusal(reason);
+
+  store.add(collection, { id, ownerId });
+  if (previousId !== null) store.remove(collection, previousId);
+}
