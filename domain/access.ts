@@ -7,6 +7,8 @@ export const holds = (person: Pick<User, "roles">, ...anyOf: Role[]) =>
 
 export const hasAccess = (user: Pick<User, "active" | "roles">) => user.active && user.roles.length > 0;
 
+export const isActiveHod = (user: Pick<User, "active" | "roles">) => user.active && holds(user, "hod");
+
 export const readsEverything = (person: Person) => holds(person, "buyer", "finance", "admin");
 
 export const isAuditor = (person: Person) => holds(person, "finance", "admin");

@@ -1,4 +1,4 @@
-import { holds } from "./access";
+import { isActiveHod } from "./access";
 import type { Day, Department, User } from "./model";
 
 /** Looked up on demand, so that the usual case never reads the parent department. */
@@ -29,7 +29,7 @@ export async function headOf(
   today: Day,
 ): Promise<Approver | null> {
   const user = department?.hodUserId ? await directory.user(department.hodUserId) : null;
-  if (!user?.active || !holds(user, "hod")) return null;
+  if (!user || !isActiveHod(user)) return null;
   return { id: user.id, name: user.displayName, awayUntil: awayThrough(user, today) };
 }
 

@@ -1,4 +1,4 @@
-import { useState, type ReactNode } from "react";
+import { useState, type ReactElement, type ReactNode } from "react";
 import { allOf, type AdministeredCollection } from "../../domain/lookups/administered";
 import type { Lookup } from "../../domain/lookups/lookup";
 import type { Documents } from "../../domain/stored";
@@ -6,28 +6,27 @@ import { administeredLabels } from "../../domain/words/labels";
 import { useList } from "../../lib/reading/hooks";
 import { space } from "../../lib/tokens";
 import { ActionButton } from "../kit/ActionButton";
-import { Badge } from "../kit/Badge";
 import { Blank } from "../kit/Blank";
 import { Down } from "../kit/layout";
-import { MenuRow } from "../kit/MenuRow";
 import { Page } from "../kit/Page";
 import { PagedList } from "../kit/PagedList";
 import { adminCollections } from "./collections";
 import type { EditorProps } from "./EditorPanel";
+import type { ItemRowProps } from "./ItemRow";
 
 interface Props<C extends AdministeredCollection> {
   collection: C;
   /** Replaces the full list while a search is active. */
   searchLookup?: Lookup<Documents[C]> | null;
   header?: ReactNode;
-  describeItem: (item: Documents[C]) => { title: string; detail: string };
+  renderRow: (props: ItemRowProps<Documents[C]>) => ReactElement;
   renderEditor: (props: EditorProps<Documents[C]>) => ReactNode;
   /** By default a row opens the editor. */
   onPressItem?: (item: Documents[C]) => void;
 }
 
 export function AdminList<C extends AdministeredCollection>(props: Props<C>) {
-  const { collection, searchLookup, header, describeItem, renderEditor } = props;
+  const { collection, searchLookup, header, renderRow, renderEditor } = props;
   const { title, description, glyph } = adminCollections[collection];
   const list = useList([searchLookup ?? allOf(collection)]);
   const [editor, setEditor] = useState<{ item: Documents[C] | null } | null>(null);
@@ -59,13 +58,7 @@ export function AdminList<C extends AdministeredCollection>(props: Props<C>) {
             </Down>
           )
         }
-        row={(item) => (
-          <MenuRow
-            {...describeItem(item)}
-            trailing={!item.active && <Badge label="Deactivated" />}
-            onPress={() => openItem(item)}
-          />
-        )}
+        row={(item) => renderRow({ item, onPress: () => openItem(item) })}
         empty={
           searchLookup ? (
             <Blank glyph="search" message="Nothing matches" help="Try the start of a name or an e-mail address." />

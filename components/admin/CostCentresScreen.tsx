@@ -2,12 +2,13 @@ import { lengths } from "../../domain/limits";
 import type { CostCentre } from "../../domain/model";
 import { costCentreFields } from "../../domain/schemas/admin";
 import { costCentreLabel, fieldLabels } from "../../domain/words/labels";
-import { useDepartmentNames } from "../../lib/admin/useDepartmentNames";
 import { useEditForm } from "../../lib/forms/useEditForm";
+import { useOne } from "../../lib/reading/hooks";
 import { DepartmentEntry } from "../kit/DepartmentEntry";
 import { TextEntry } from "../kit/TextEntry";
 import { AdminList } from "./AdminList";
 import { EditorPanel, type EditorProps } from "./EditorPanel";
+import { ItemRow, type ItemRowProps } from "./ItemRow";
 
 function CostCentreEditor({ item, onClose }: EditorProps<CostCentre>) {
   const storedValues = {
@@ -40,12 +41,16 @@ function CostCentreEditor({ item, onClose }: EditorProps<CostCentre>) {
   );
 }
 
+function CostCentreRow({ item, onPress }: ItemRowProps<CostCentre>) {
+  const department = useOne("departments", item.departmentId).data;
+  return <ItemRow item={item} title={costCentreLabel(item)} detail={department?.name ?? ""} onPress={onPress} />;
+}
+
 export function CostCentresScreen() {
-  const departmentNames = useDepartmentNames();
   return (
     <AdminList
       collection="costCentres"
-      describeItem={(item) => ({ title: costCentreLabel(item), detail: departmentNames.get(item.departmentId) ?? "" })}
+      renderRow={(props) => <CostCentreRow {...props} />}
       renderEditor={(props) => <CostCentreEditor {...props} />}
     />
   );

@@ -1,21 +1,21 @@
 import { useState } from "react";
+import { isActiveHod } from "../../domain/access";
 import { lengths } from "../../domain/limits";
-import { activeUsersWith } from "../../domain/lookups/administered";
 import { waitingIn } from "../../domain/lookups/records";
 import type { Department } from "../../domain/model";
 import { departmentFields } from "../../domain/schemas/admin";
 import type { Receipt } from "../../domain/schemas/commands";
 import { dotted } from "../../domain/text";
 import { fieldLabels } from "../../domain/words/labels";
-import { useDepartmentNames } from "../../lib/admin/useDepartmentNames";
 import { useEditForm } from "../../lib/forms/useEditForm";
-import { useAll } from "../../lib/reading/hooks";
+import { useOne } from "../../lib/reading/hooks";
 import { RerouteOffer } from "../approvals/RerouteOffer";
 import { DepartmentEntry } from "../kit/DepartmentEntry";
 import { TextEntry } from "../kit/TextEntry";
 import { AdminList } from "./AdminList";
 import { EditorPanel, type EditorProps } from "./EditorPanel";
 import { HodPicker } from "./HodPicker";
+import { ItemRow, type ItemRowProps } from "./ItemRow";
 
 interface DepartmentEditorProps extends EditorProps<Department> {
   onHodChanged: (department: Receipt) => void;
@@ -53,22 +53,23 @@ function DepartmentEditor({ item, onClose, onHodChanged }: DepartmentEditorProps
   );
 }
 
-export function DepartmentsScreen() {
-  const departmentNames = useDepartmentNames();
-  const hods = useAll(activeUsersWith("hod")).data;
-  const [reassignedDepartment, setReassignedDepartment] = useState<Receipt | null>(null);
+function DepartmentRow({ item, onPress }: ItemRowProps<Department>) {
+  const head = useOne("users", item.hodUserId).data;
+  const parent = useOne("departments", item.parentDepartmentId).data;
+  const lacksApprover = item.hodUserId === null || (head && !isActiveHod(head));
+  const detail = dotted(lacksApprover ? "No approver" : head?.displayName, parent && `Under ${parent.name}`);
+  return <ItemRow item={item} title={item.name} detail={detail} onPress={onPress} />;
+}
 
-  function describeDepartment({ name, hodUserId, parentDepartmentId }: Department) {
-    const hodName = hods && (hods.find(({ id }) => id === hodUserId)?.displayName ?? "No approver");
-    const parentName = departmentNames.get(parentDepartmentId);
-    return { title: name, detail: dotted(hodName, parentName && `Under ${parentName}`) };
-  }
+export function DepartmentsScreen() {
+  const [reassignedDepartment, setReassignedDepartment] = useState<Receipt | null>(null);
+  const reassignedName = useOne("departments", reassignedDepartment?.id ?? null).data?.name;
 
   const rerouteOffer = reassignedDepartment && (
     <RerouteOffer
       key={`${reassignedDepartment.id}/${reassignedDepartment.version}`}
       waiting={waitingIn(reassignedDepartment.id)}
-      where={`in ${departmentNames.get(reassignedDepartment.id) ?? "this department"}`}
+      where={`in ${reassignedName ?? "this department"}`}
       label="Reroute"
     />
   );
@@ -77,7 +78,7 @@ export function DepartmentsScreen() {
     <AdminList
       collection="departments"
       header={rerouteOffer}
-      describeItem={describeDepartment}
+      renderRow={(props) => <DepartmentRow {...props} />}
       renderEditor={(props) => <DepartmentEditor {...props} onHodChanged={setReassignedDepartment} />}
     />
   );

@@ -6,6 +6,7 @@ import { useEditForm } from "../../lib/forms/useEditForm";
 import { TextEntry } from "../kit/TextEntry";
 import { AdminList } from "./AdminList";
 import { EditorPanel, type EditorProps } from "./EditorPanel";
+import { ItemRow } from "./ItemRow";
 
 function LocationEditor({ item, onClose }: EditorProps<DeliveryLocation>) {
   const storedValues = {
@@ -34,7 +35,9 @@ export function LocationsScreen() {
   return (
     <AdminList
       collection="deliveryLocations"
-      describeItem={({ label, addressText }) => ({ title: label, detail: addressText })}
+      renderRow={({ item, onPress }) => (
+        <ItemRow item={item} title={item.label} detail={item.addressText} onPress={onPress} />
+      )}
       renderEditor={(props) => <LocationEditor {...props} />}
     />
   );

@@ -1,5 +1,5 @@
 import { useState } from "react";
-import { holds } from "../../domain/access";
+import { isActiveHod } from "../../domain/access";
 import { waitingWith } from "../../domain/lookups/records";
 import type { User } from "../../domain/model";
 import { usePasswordLink } from "../../lib/admin/usePasswordLink";
@@ -35,7 +35,7 @@ function UserDetails({ user }: { user: User }) {
           )}
         </Across>
       </ProfileCard>
-      {user.active && holds(user, "hod") ? (
+      {isActiveHod(user) ? (
         <AwayCard hod={user} />
       ) : (
         <RerouteOffer waiting={waitingWith(user.id)} where={`with ${user.displayName}`} label="Reroute" />

@@ -6,6 +6,7 @@ import { useSearch } from "../../lib/useSearch";
 import { SearchEntry } from "../kit/SearchEntry";
 import { AdminList } from "./AdminList";
 import { adminCollections } from "./collections";
+import { ItemRow } from "./ItemRow";
 import { UserEditor } from "./UserEditor";
 
 export function UsersScreen() {
@@ -15,10 +16,14 @@ export function UsersScreen() {
       collection="users"
       searchLookup={search && usersMatching(search)}
       header={<SearchEntry label="Search users" placeholder="Name or e-mail" {...entry} />}
-      describeItem={({ displayName, email, roles }) => ({
-        title: displayName,
-        detail: `${formatRoles(roles)}\n${email}`,
-      })}
+      renderRow={({ item, onPress }) => (
+        <ItemRow
+          item={item}
+          title={item.displayName}
+          detail={`${formatRoles(item.roles)}\n${item.email}`}
+          onPress={onPress}
+        />
+      )}
       renderEditor={(props) => <UserEditor {...props} />}
       onPressItem={({ id }) => router.navigate(`${adminCollections.users.path}/${id}`)}
     />

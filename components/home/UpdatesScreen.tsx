@@ -21,6 +21,9 @@ import { Tappable } from "../kit/Tappable";
 import { Txt } from "../kit/Txt";
 import { actionGlyphs } from "../record/actionGlyphs";
 
+// Smaller than other lists' pages, because marking the updates as seen costs a read too.
+const UPDATES_PAGE_SIZE = 20;
+
 function UpdateRow({ event, unseen }: { event: RecordEvent; unseen: boolean }) {
   const now = useNow();
   const tone = event.toStatus && statusMove(event) ? statusTones[event.toStatus] : "quiet";
@@ -47,7 +50,7 @@ function UpdateRow({ event, unseen }: { event: RecordEvent; unseen: boolean }) {
 
 export function UpdatesScreen() {
   const viewer = useViewer();
-  const list = useList([updatesFor(viewer.id)]);
+  const list = useList([updatesFor(viewer.id)], UPDATES_PAGE_SIZE);
   // As it was on arrival, so that what is new stays marked while it is being read.
   const [seenAt] = useState(viewer.updatesSeenAt ?? 0);
   useMarkUpdatesSeen(list.data?.[0]?.at);

@@ -1,6 +1,7 @@
 import { dayOf } from "../../../domain/days";
 import { connect } from "../../support/backend";
 import { expect, test } from "../support/fixtures";
+import { dropResponse, interceptNextCall } from "../support/network";
 import { confirmSheet, getButton, getField, getScreen, getSheet, tapButton } from "../support/ui";
 
 // Admin screens list the whole project, so each test needs exclusive access to it.
@@ -97,4 +98,36 @@ test("saving after a conflict keeps another admin's change", async ({ company, o
 
   const user = await company.backend.read("users", company.buyer.id);
   expect(user).toMatchObject({ displayName: "Imran Shaikh", active: false });
+});
+
+test("a department's row names its head and its parent", async ({ company, openAs }) => {
+  const page = await openAs(company.admin, "/admin/departments");
+
+  await expect(getButton(page, new RegExp(`^${company.department.name}`))).toContainText(
+    `${company.hod.displayName} · Under ${company.parentDepartment.name}`,
+  );
+});
+
+test("a department whose head is deactivated shows No approver", async ({ company, openAs }) => {
+  await company.change("users", company.hod, { active: false });
+
+  const page = await openAs(company.admin, "/admin/departments");
+
+  await expect(getButton(page, new RegExp(`^${company.department.name}`))).toContainText("No approver");
+});
+
+test("an Add that is corrected after a lost response stores one department", async ({ company, openAs }) => {
+  const page = await openAs(company.admin, "/admin/departments");
+  await interceptNextCall(page, "saveDepartment", dropResponse);
+  await tapButton(page, "Add department");
+  await getField(page, "Name").fill("Legl");
+  await tapButton(page, "Save");
+  await expect(getSheet(page)).toContainText("Could not confirm that this was saved");
+
+  await getField(page, "Name").fill("Legal");
+  await tapButton(page, "Save");
+  await expect(getSheet(page)).toContainText("This record changed; reloaded");
+  await confirmSheet(page, "Save");
+
+  await expect(getButton(page, /^Leg/)).toHaveText([/^Legal/]);
 });
