@@ -39,3 +39,12 @@ test("the approver is told when the requester is from another department", async
 
   await expect(getScreen(page)).toContainText(`${outsider.displayName} is not in ${company.department.name}`);
 });
+
+test("a waiting record says when its department has lost its approver", async ({ company, openAs }) => {
+  const nfa = await company.nfaIn("submitted");
+  await company.change("users", company.hod, { active: false });
+
+  const page = await openAs(company.requester, getRecordPath(nfa));
+
+  await expect(getScreen(page)).toContainText(`${company.department.name} now has no approver for this`);
+});

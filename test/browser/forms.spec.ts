@@ -213,3 +213,12 @@ test("share text pasted over a linked line offers its link", async ({ company, o
 
   await expect(getField(getLine(page, 2), "Item link")).toHaveValue("https://amzn.in/d/new");
 });
+
+test("the request form warns that its NFA's cost centre is deactivated", async ({ company, openAs }) => {
+  const nfa = await company.nfaIn("approved");
+  await company.change("costCentres", company.costCentre, { active: false });
+
+  const page = await openAs(company.requester, `/request/new?nfa=${nfa.id}`);
+
+  await expect(page.getByRole("alert")).toContainText(`${nfa.costCentreName} is no longer in use`);
+});
