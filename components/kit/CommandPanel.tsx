@@ -25,6 +25,8 @@ interface Props extends PropsWithChildren {
   values?: object;
   /** Why the command no longer applies to `target`, if it does not. Disables the button. */
   unavailableReason?: string;
+  /** Deletes the stored copy of the input. Called when the sheet is closed, but not when it merely unmounts. */
+  deleteDraft?: () => void;
   onClose: () => void;
   onDone?: (receipt: Receipt) => void;
 }
@@ -45,28 +47,33 @@ export function CommandPanel({ title, target, intent, confirm, look = "primary",
     return isCorrectedDuplicate ? null : failure;
   }
 
+  function closeSheet() {
+    props.deleteDraft?.();
+    props.onClose();
+  }
+
   async function submit() {
     const validIntent = intent();
     if (!validIntent) return;
     setSentValues(props.values);
     const receipt = await send(validIntent);
     if (!receipt) return;
-    props.onClose();
+    closeSheet();
     announce(success);
     props.onDone?.(receipt);
   }
 
-  function close() {
+  function requestClose() {
     // Stays open while it waits, since a failure would have nowhere to show.
     if (sending) return;
     if (dirty) setLeaving(true);
-    else props.onClose();
+    else closeSheet();
   }
 
   const footer = leaving ? (
     <Callout role="alert" message="Discard what you typed?">
       <ActionButton small label="Keep editing" onPress={() => setLeaving(false)} />
-      <ActionButton small look="wary" label="Discard" onPress={props.onClose} />
+      <ActionButton small look="wary" label="Discard" onPress={closeSheet} />
     </Callout>
   ) : (
     <>
@@ -84,7 +91,7 @@ export function CommandPanel({ title, target, intent, confirm, look = "primary",
   );
 
   return (
-    <BottomPanel title={title} onClose={close} footer={footer}>
+    <BottomPanel title={title} onClose={requestClose} footer={footer}>
       {props.children}
     </BottomPanel>
   );

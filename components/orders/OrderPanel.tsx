@@ -10,6 +10,7 @@ import { fieldLabels } from "../../domain/words/labels";
 import { tidyAmountText } from "../../lib/forms/amountText";
 import { orderForm, typeOrder } from "../../lib/forms/orderForm";
 import { useEditForm } from "../../lib/forms/useEditForm";
+import { useSheetDraft } from "../../lib/forms/useSheetDraft";
 import { useNow } from "../../lib/useNow";
 import { Callout } from "../kit/Callout";
 import { CommandPanel } from "../kit/CommandPanel";
@@ -22,6 +23,7 @@ function OrderEntries({ record, label, onClose }: PanelProps & { record: Purchas
   const [correcting] = useState(record.order !== null);
   const today = dayOf(useNow());
   const form = useEditForm(typeOrder(record, today), orderForm(record, today));
+  const deleteDraft = useSheetDraft(record, "order", form);
   const { values, bind } = form;
   const over = isOverEstimate(readPaise(values.actualAmountPaise) ?? 0, record.estimatedTotalPaise);
 
@@ -60,6 +62,7 @@ function OrderEntries({ record, label, onClose }: PanelProps & { record: Purchas
       title={label}
       target={record}
       intent={() => form.whenValid(({ note, ...order }) => ({ name: "recordOrder", order, note }))}
+      deleteDraft={deleteDraft}
       dirty={form.formik.dirty}
       values={values}
       confirm="Save order"

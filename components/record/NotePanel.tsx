@@ -8,6 +8,7 @@ import { statusLabels } from "../../domain/words/labels";
 import { may, workflow, type Action } from "../../domain/workflow";
 import type { Intent } from "../../lib/commands/useCommand";
 import { useCheckedForm } from "../../lib/forms/useCheckedForm";
+import { useSheetDraft } from "../../lib/forms/useSheetDraft";
 import { useViewer } from "../../lib/session/viewer";
 import { useNow } from "../../lib/useNow";
 import { ChipGroup, ChoiceChip } from "../kit/ChoiceChip";
@@ -24,7 +25,7 @@ export interface PanelProps {
   onDecided?: () => void;
 }
 
-interface Props extends Omit<ComponentProps<typeof CommandPanel>, "target" | "intent" | "dirty"> {
+interface Props extends Omit<ComponentProps<typeof CommandPanel>, "target" | "intent" | "dirty" | "deleteDraft"> {
   record: AnyRecord;
   /** Its row of the workflow says whether the note is required. */
   action: Action;
@@ -52,6 +53,7 @@ export function NotePanel({
 }: Props) {
   const note = action === "comment" ? commentText : noteText(workflow[action].needs);
   const form = useCheckedForm({ note: readyMade }, z.object({ note }));
+  const deleteDraft = useSheetDraft(record, action, form);
   const entry = form.bind("note");
   const optional = note.safeParse("").success;
   const isAllowed = may(useViewer(), action, record, useNow());
@@ -71,6 +73,7 @@ export function NotePanel({
         isAllowed ? undefined : `You can no longer take this step. Its status is “${statusLabels[record.status]}”.`
       }
       intent={() => form.whenValid((fields) => intent(fields.note))}
+      deleteDraft={deleteDraft}
       dirty={form.formik.dirty && reasons.reduce(without, entry.value) !== ""}
     >
       {intro ? <Txt as="detail">{intro}</Txt> : null}

@@ -1,6 +1,7 @@
 import equal from "fast-deep-equal";
 import { useEffect } from "react";
 import type * as z from "zod";
+import { getEditedFields } from "./editedFields";
 import { useCheckedForm } from "./useCheckedForm";
 
 /**
@@ -13,11 +14,8 @@ export function useEditForm<Values extends object, Output>(storedValues: Values,
 
   useEffect(() => {
     if (equal(storedValues, initialValues)) return;
-    const editedFields = Object.entries(values).filter(
-      ([field, value]) => !equal(value, initialValues[field as keyof Values]),
-    );
     resetForm({ values: storedValues });
-    void setValues({ ...storedValues, ...Object.fromEntries(editedFields) });
+    void setValues({ ...storedValues, ...getEditedFields(values, initialValues) });
   }, [storedValues, initialValues, values, resetForm, setValues]);
 
   return form;

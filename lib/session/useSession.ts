@@ -4,6 +4,7 @@ import type { User } from "../../domain/model";
 import { useServices } from "../backend/services";
 import { forgetSharedFiles } from "../device/sharing";
 import { forgetCopies } from "../storage/copies";
+import { getSheetDraftStore } from "../storage/sheetDrafts";
 import { unsentFormsOf } from "../storage/unsentForms";
 import { lastViewer } from "./lastViewer";
 import { watchAccess } from "./watchAccess";
@@ -58,7 +59,10 @@ export function useSession(): Session {
     if (account !== null) return;
     void lastViewer.forget();
     void forgetCopies();
-    if (deactivatedId) void unsentFormsOf(deactivatedId).clear();
+    if (deactivatedId) {
+      void unsentFormsOf(deactivatedId).clear();
+      void getSheetDraftStore(deactivatedId).clear();
+    }
     forgetSharedFiles();
   }, [account, deactivatedId]);
 

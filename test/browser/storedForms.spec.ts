@@ -1,9 +1,13 @@
 import type { Page } from "@playwright/test";
 import { newId } from "../support/backend";
+import { newOrderId } from "../support/records";
 import { expect, test } from "./support/fixtures";
-import { getRecordHeading, tapButton } from "./support/ui";
+import { confirmSheet, getRecordHeading, getRecordPath, tapButton } from "./support/ui";
 
 // Phones hold unsent forms in this format indefinitely. If a test here fails, fix the code and keep the data.
+
+const writeStorage = (page: Page, key: string, value: object) =>
+  page.evaluate((entry) => localStorage.setItem(entry.key, JSON.stringify(entry.value)), { key, value });
 
 async function submitStoredForm(page: Page, userId: string, path: string, values: object) {
   const form = {
@@ -16,8 +20,7 @@ async function submitStoredForm(page: Page, userId: string, path: string, values
     savedAt: 1799400000000,
     values,
   };
-  const entry = { key: `mohar/form/${userId}/${path}`, value: JSON.stringify(form) };
-  await page.evaluate(({ key, value }) => localStorage.setItem(key, value), entry);
+  await writeStorage(page, `mohar/form/${userId}/${path}`, form);
   await page.reload();
 
   await tapButton(page, /Unsent, on this phone/);
@@ -55,4 +58,23 @@ test("a request form stored in format 1 is submitted whole", async ({ company, o
 
   const request = await company.backend.read("purchaseRequests", id);
   expect(request.lines).toEqual([{ ...line, quantity: 2, unitEstimatePaise: 119_950 }]);
+});
+
+test("an order sheet stored in format 1 is saved whole", async ({ company, openAs }) => {
+  const request = await company.requestIn("with_buyer");
+  const order = {
+    marketplaceOrderId: newOrderId(),
+    orderDate: "2027-01-05",
+    sellerName: "Malabar Traders",
+    expectedDeliveryDate: "2027-01-09",
+    invoiceRef: "INV/26-27/0042",
+  };
+  const draft = { format: 1, editedFields: { ...order, actualAmountPaise: "2,500.00", note: "The price rose" } };
+  const page = await openAs(company.buyer, getRecordPath(request));
+  await writeStorage(page, `mohar/sheet/${company.buyer.id}/${request.id}/with_buyer/order`, draft);
+
+  await tapButton(page, "Record order");
+  await confirmSheet(page, "Save order");
+
+  expect((await company.reload(request)).order).toMatchObject({ ...order, actualAmountPaise: 250_000 });
 });

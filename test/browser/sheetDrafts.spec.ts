@@ -1,0 +1,65 @@
+import type { Page } from "@playwright/test";
+import { expect, test } from "./support/fixtures";
+import { confirmSheet, fillFields, getField, getRecordPath, readStorage, tapButton } from "./support/ui";
+
+const COMMENT = "Which lab is this for?";
+
+async function typeStoredComment(page: Page) {
+  await tapButton(page, "Add a comment");
+  await getField(page, "Comment").fill(COMMENT);
+  await expect.poll(() => readStorage(page)).toContain(COMMENT);
+}
+
+test("a typed comment is restored after the app is killed", async ({ company, openAs }) => {
+  const page = await openAs(company.hod, getRecordPath(await company.nfaIn("submitted")));
+  await typeStoredComment(page);
+
+  await page.reload();
+  await tapButton(page, "Add a comment");
+
+  await expect(getField(page, "Comment")).toHaveValue(COMMENT);
+});
+
+test("a restored order correction keeps a field that changed meanwhile", async ({ company, openAs }) => {
+  const request = await company.requestIn("placed");
+  const page = await openAs(company.buyer, getRecordPath(request));
+  await tapButton(page, "Correct order");
+  await fillFields(page, { "Invoice reference (optional)": "INV-7" });
+  await expect.poll(() => readStorage(page)).toContain("INV-7");
+  const order = { ...request.order, sellerName: "Malabar Traders" };
+  await company.act("recordOrder", company.buyer, request, { order, note: "Wrong seller" });
+
+  await page.reload();
+  await tapButton(page, "Correct order");
+
+  await expect(getField(page, "Seller name")).toHaveValue("Malabar Traders");
+  await expect(getField(page, "Invoice reference (optional)")).toHaveValue("INV-7");
+});
+
+test("posting a comment deletes its draft", async ({ company, openAs }) => {
+  const page = await openAs(company.hod, getRecordPath(await company.nfaIn("submitted")));
+  await typeStoredComment(page);
+
+  await confirmSheet(page, "Post comment");
+
+  await expect.poll(() => readStorage(page)).not.toContain("mohar/sheet/");
+});
+
+test("discarding a comment deletes its draft", async ({ company, openAs }) => {
+  const page = await openAs(company.hod, getRecordPath(await company.nfaIn("submitted")));
+  await typeStoredComment(page);
+
+  await tapButton(page, "Close");
+  await confirmSheet(page, "Discard");
+
+  await expect.poll(() => readStorage(page)).not.toContain(COMMENT);
+});
+
+test("deactivation deletes the user's sheet drafts", async ({ company, openAs }) => {
+  const page = await openAs(company.hod, getRecordPath(await company.nfaIn("submitted")));
+  await typeStoredComment(page);
+
+  await company.change("users", company.hod, { active: false });
+
+  await expect.poll(() => readStorage(page)).not.toContain(COMMENT);
+});
