@@ -36,6 +36,11 @@ test("a record is found by its number, however it is written", () => {
   }
 });
 
+test("a number typed only up to its serial finds that year's records", () => {
+  for (const typed of ["PR-2027", "PR-2027-", "PR-2027-000"]) assert.ok(finds(typed), typed);
+  for (const typed of ["PR-2026", "NFA-2027"]) assert.ok(!finds(typed), typed);
+});
+
 test("a kind or a year narrows a number to that record", () => {
   assert.deepEqual(
     ["42", "nfa 42", "pr 42"].map((typed) => finds(typed, nfa)),

@@ -6,6 +6,8 @@ const MAX_TERMS = 500;
 const MAX_TERM_LENGTH = 24;
 const MAX_QUERY_LENGTH = 200;
 const RECORD_NUMBER = /^(pr|nfa)?(?: no\.?)?[\s#:/-]*(?:(20\d\d)[\s/-]+)?0*(\d{1,6})$/;
+// A record number that is typed only up to its serial, such as "pr-2027" or "pr-2027-000".
+const RECORD_NUMBER_PREFIX = /^(pr|nfa)-(20\d\d)(?:-0*)?$/;
 
 /** Latin accents only, so that "nescafe" finds "Nescafé". The vowel signs of Indian scripts stay. */
 const withoutAccents = (text: string) => text.normalize("NFD").replace(/[\u0300-\u036f]/g, "");
@@ -37,7 +39,8 @@ export function recordTerms(record: AnyRecord): string[] {
       : [...wordsOf(`${orderId} ${record.title}`), ...wordsByPlace(record.lines.map((line) => line.description))];
   // An order ID such as "2027-004512" is searched for as if it were a record number.
   const orderIdTerms = recordSearch(orderId)?.terms ?? [];
-  return capped([serial, padded, `#${serial}`, `#${year}-${serial}`, ...orderIdTerms, ...words.flatMap(prefixesOf)]);
+  const numberTerms = [serial, padded, `#${serial}`, `#${year}-${serial}`, `#${year}-`];
+  return capped([...numberTerms, ...orderIdTerms, ...words.flatMap(prefixesOf)]);
 }
 
 export interface Search {
@@ -53,6 +56,9 @@ export function wordSearch(text: string): Search | null {
 
 export function recordSearch(typed: string): Search | null {
   const text = withPlainDigits(fold(tidyOrderId(typed.slice(0, MAX_QUERY_LENGTH))));
+  const prefixMatch = RECORD_NUMBER_PREFIX.exec(text);
+  if (prefixMatch) return { kind: prefixMatch[1] as Kind, terms: [`#${prefixMatch[2]}-`] };
+
   const [, kind, year, serial] = RECORD_NUMBER.exec(text) ?? [];
   if (!serial || !(kind ?? year)) return wordSearch(text) ?? wordSearch(typed);
   return { kind: kind as Kind | undefined, terms: [year ? `#${year}-${serial}` : `#${serial}`] };
