@@ -2,9 +2,14 @@ import { useState } from "react";
 import { useDebounce } from "use-debounce";
 import type { Search } from "../domain/search";
 
-/** A search box's text, and the search that it means once typing pauses. */
-export function useSearch(read: (text: string) => Search | null) {
+/** The search that `text` means, once typing pauses. */
+export function useDebouncedSearch(text: string, parseSearch: (text: string) => Search | null): Search | null {
+  const [debouncedText] = useDebounce(text, 250);
+  return text === "" ? null : parseSearch(debouncedText);
+}
+
+/** A search box's text and its search. */
+export function useSearch(parseSearch: (text: string) => Search | null) {
   const [value, onChange] = useState("");
-  const [settled] = useDebounce(value, 250);
-  return { entry: { value, onChange }, search: value === "" ? null : read(settled) };
+  return { entry: { value, onChange }, search: useDebouncedSearch(value, parseSearch) };
 }

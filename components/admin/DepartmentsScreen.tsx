@@ -1,4 +1,5 @@
 import { useState } from "react";
+import * as z from "zod";
 import { isActiveHod } from "../../domain/access";
 import { lengths } from "../../domain/limits";
 import { waitingIn } from "../../domain/lookups/records";
@@ -21,20 +22,27 @@ interface DepartmentEditorProps extends EditorProps<Department> {
   onHodChanged: (department: Receipt) => void;
 }
 
+const editorSchema = departmentFields.extend({
+  hodSearchText: z.string().trim().max(0, "Choose a person from the list"),
+});
+
 function DepartmentEditor({ item, onClose, onHodChanged }: DepartmentEditorProps) {
   const storedValues = {
     name: item?.name ?? "",
     hodUserId: item?.hodUserId ?? null,
     parentDepartmentId: item?.parentDepartmentId ?? null,
+    hodSearchText: "",
     active: item?.active ?? true,
   };
-  const form = useEditForm(storedValues, departmentFields);
+  const form = useEditForm(storedValues, editorSchema);
 
   return (
     <EditorPanel
       collection="departments"
       item={item}
-      buildIntent={() => form.whenValid((fields) => ({ name: "saveDepartment", fields }))}
+      buildIntent={() =>
+        form.whenValid((values) => ({ name: "saveDepartment", fields: departmentFields.parse(values) }))
+      }
       formState={form.formik}
       activeField={form.bind("active")}
       onClose={onClose}
@@ -48,7 +56,7 @@ function DepartmentEditor({ item, onClose, onHodChanged }: DepartmentEditorProps
         filter={({ id, active }) => active && id !== item?.id}
         {...form.bind("parentDepartmentId")}
       />
-      <HodPicker {...form.bind("hodUserId")} />
+      <HodPicker userIdField={form.bind("hodUserId")} searchField={form.bind("hodSearchText")} />
     </EditorPanel>
   );
 }

@@ -3,10 +3,10 @@ import { wordSearch } from "../../domain/search";
 import { fieldLabels } from "../../domain/words/labels";
 import type { Binding } from "../../lib/forms/useCheckedForm";
 import { useList, useOne } from "../../lib/reading/hooks";
-import { useSearch } from "../../lib/useSearch";
+import { useDebouncedSearch } from "../../lib/useSearch";
 import { ActionButton } from "../kit/ActionButton";
 import { EntryFrame, entryStyles } from "../kit/EntryFrame";
-import { Across } from "../kit/layout";
+import { Across, Down } from "../kit/layout";
 import { Loaded, LoadMoreButton } from "../kit/Loaded";
 import { MenuRow } from "../kit/MenuRow";
 import { SearchEntry } from "../kit/SearchEntry";
@@ -14,12 +14,11 @@ import { Txt } from "../kit/Txt";
 
 const RESULTS_PAGE_SIZE = 4;
 
-function UserSearch({ onSelect }: { onSelect: (userId: string) => void }) {
-  const { entry, search } = useSearch(wordSearch);
+function UserResults({ searchText, onSelect }: { searchText: string; onSelect: (userId: string) => void }) {
+  const search = useDebouncedSearch(searchText, wordSearch);
   const results = useList([search ? usersMatching(search) : allOf("users")], RESULTS_PAGE_SIZE);
   return (
-    <>
-      <SearchEntry label="Search users" placeholder="Name or e-mail" {...entry} />
+    <Down>
       <Loaded reading={results} what="the users">
         {(users) => {
           const activeUsers = users.filter(({ active }) => active);
@@ -30,29 +29,58 @@ function UserSearch({ onSelect }: { onSelect: (userId: string) => void }) {
         }}
       </Loaded>
       <LoadMoreButton list={results} />
-    </>
+    </Down>
   );
 }
 
+interface Props {
+  userIdField: Binding<string | null>;
+  /** A field of the form, so that it can refuse a name that was typed but not selected. */
+  searchField: Binding<string>;
+}
+
 /** Searches on the server, because a dropdown would have to read every user. */
-export function HodPicker({ value: userId, onChange }: Binding<string | null>) {
-  const user = useOne("users", userId).data;
+export function HodPicker({ userIdField, searchField }: Props) {
+  const user = useOne("users", userIdField.value).data;
+
+  function selectUser(userId: string) {
+    searchField.onChange("");
+    userIdField.onChange(userId);
+  }
+
+  if (userIdField.value === null) {
+    return (
+      <>
+        <EntryFrame
+          label={fieldLabels.hodUserId}
+          hint="Until one is chosen, nothing can be submitted in this department."
+          error={searchField.error}
+          summons={searchField.summons}
+        >
+          <SearchEntry
+            label="Search users"
+            placeholder="Name or e-mail"
+            value={searchField.value}
+            onChange={searchField.onChange}
+          />
+        </EntryFrame>
+        <UserResults searchText={searchField.value} onSelect={selectUser} />
+      </>
+    );
+  }
+
   return (
     <EntryFrame label={fieldLabels.hodUserId} hint="They get the HOD role, and decide this department's purchases.">
-      {userId === null ? (
-        <UserSearch onSelect={onChange} />
-      ) : (
-        <Across style={[entryStyles.box, { paddingRight: 0 }]}>
-          <Txt fill>{user?.displayName ?? "Loading…"}</Txt>
-          <ActionButton
-            small
-            look="link"
-            label="Change"
-            accessibilityLabel="Change the head of department"
-            onPress={() => onChange(null)}
-          />
-        </Across>
-      )}
+      <Across style={[entryStyles.box, { paddingRight: 0 }]}>
+        <Txt fill>{user?.displayName ?? "Loading…"}</Txt>
+        <ActionButton
+          small
+          look="link"
+          label="Change"
+          accessibilityLabel="Change the head of department"
+          onPress={() => userIdField.onChange(null)}
+        />
+      </Across>
     </EntryFrame>
   );
 }

@@ -131,3 +131,14 @@ test("an Add that is corrected after a lost response stores one department", asy
 
   await expect(getButton(page, /^Leg/)).toHaveText([/^Legal/]);
 });
+
+test("a head whose name is typed but not selected is refused", async ({ company, openAs }) => {
+  const page = await openAs(company.admin, "/admin/departments");
+  await tapButton(page, new RegExp(`^${company.department.name}`));
+  await tapButton(page, "Change the head of department");
+  await page.getByRole("searchbox").fill(company.otherBuyer.displayName);
+
+  await tapButton(page, "Save");
+
+  await expect(getSheet(page).getByRole("alert")).toHaveText("Choose a person from the list");
+});
