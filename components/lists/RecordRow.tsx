@@ -4,7 +4,9 @@ import { dayOf, formatNearDay, formatWait } from "../../domain/days";
 import type { AnyRecord } from "../../domain/model";
 import { formatRupees } from "../../domain/money";
 import { dotted } from "../../domain/text";
+import { buyerOf } from "../../domain/workflow";
 import { paths } from "../../lib/paths";
+import { useViewer } from "../../lib/session/viewer";
 import { space } from "../../lib/tokens";
 import { useNow } from "../../lib/useNow";
 import { Badge, StatusBadge } from "../kit/Badge";
@@ -14,6 +16,8 @@ import { Txt } from "../kit/Txt";
 
 export const RecordRow = memo(function RecordRow({ record, inQueue }: { record: AnyRecord; inQueue?: boolean }) {
   const now = useNow();
+  const viewer = useViewer();
+  const isOwnOpenOrder = buyerOf(record) === viewer.id && record.status !== "closed";
   const paise = record.kind === "pr" ? record.estimatedTotalPaise : record.requestedPaise || null;
   const waitingSince = record.status === "submitted" ? record.lastSubmittedAt : null;
   const date = formatNearDay(dayOf((inQueue && waitingSince) || record.createdAt), now);
@@ -37,6 +41,7 @@ export const RecordRow = memo(function RecordRow({ record, inQueue }: { record: 
         <StatusBadge status={record.status} />
         {waitingSince !== null && record.round > 1 && <Badge label={`Round ${record.round}`} />}
         {inQueue && record.requesterCommented && <Badge tone="moving" label="Commented" />}
+        {isOwnOpenOrder && <Badge label="Assigned to you" />}
         <Txt as="fine" style={{ marginLeft: "auto" }}>
           {dotted(date, waitingSince !== null && `waiting ${formatWait(waitingSince, now)}`)}
         </Txt>

@@ -72,6 +72,13 @@ export const waitingAnywhere = () => waiting();
 export const waitingWith = (hodId: string) => waiting(is("hodId", hodId));
 export const waitingIn = (departmentId: string) => waiting(is("departmentId", departmentId));
 
+/** Approved requests without an order. Every approval and every assignment puts its request first. */
+export const getUnorderedRequestsLookup = (): Lookup<AnyRecord> => ({
+  collection: collectionOf.pr,
+  anyOf: [[["status", "in", ["hod_approved", "with_buyer"]]]],
+  orderBy: ["movedAt", "desc"],
+});
+
 export const overdueDeliveries = (now: Instant): Lookup<AnyRecord> => ({
   collection: collectionOf.pr,
   anyOf: [[...UNCONFIRMED, ["order.deliveredAt", "<=", now - CLOSE_AFTER_MS]]],

@@ -33,7 +33,7 @@ function useForgetOnLostAccess({ roles, headedDepartmentIds }: User, client: Que
 export function ViewerScope({ viewer, children }: PropsWithChildren<{ viewer: User }>) {
   const [{ client, copies }] = useState(() => openCache(viewer.id));
   const restored = useFromStorage(() => Promise.allSettled([copies.restore()]));
-  const newestUpdateAt = useLiveUpdates(viewer.id, client);
+  const newestUpdateAt = useLiveUpdates(viewer, client);
 
   useEffect(() => restored && copies.follow(), [restored, copies]);
   useEffect(() => () => client.clear(), [client]);

@@ -1,18 +1,18 @@
-import { QueryClient } from "@tanstack/react-query";
 import { act, renderHook } from "@testing-library/react-native";
+import { updatesFor } from "../../domain/lookups/events";
 import { ServicesContext, type Services } from "../../lib/backend/services";
 import * as firestore from "../../lib/reading/firestore";
-import { useLiveUpdates } from "../../lib/reading/updates";
 import { useAutoPaging } from "../../lib/reading/useAutoPaging";
+import { useChangeListener } from "../../lib/reading/useChangeListener";
 
 afterEach(() => jest.useRealTimers());
 
-test("the updates listener resubscribes after an error", () => {
+test("a change listener resubscribes after an error", () => {
   jest.useFakeTimers();
   const watchQuery = jest.spyOn(firestore, "watchQuery").mockReturnValue(jest.fn());
-  const client = new QueryClient();
+  const lookup = updatesFor("user-1");
   const wrapper = ({ children }) => <ServicesContext value={{} as Services}>{children}</ServicesContext>;
-  renderHook(() => useLiveUpdates("user-1", client), { wrapper });
+  renderHook(() => useChangeListener(lookup, jest.fn(), jest.fn()), { wrapper });
   const onFailure = watchQuery.mock.calls[0][4];
 
   onFailure();

@@ -83,6 +83,7 @@ export const uses: Record<string, Use[]> = {
     [["hod"], (viewer) => viewer.headedDepartmentIds.slice(-1).flatMap(records.waitingIn)],
     [["admin"], (_, { departmentIds }) => departmentIds.flatMap(records.waitingIn)],
   ],
+  getUnorderedRequestsLookup: [[["buyer"], records.getUnorderedRequestsLookup]],
   overdueDeliveries: [[SERVER, () => records.overdueDeliveries(Date.parse(DAY))]],
   getReportLookups: [[SERVER, listReportLookups]],
   views: Object.entries(records.views).map(([name, view]) => [
