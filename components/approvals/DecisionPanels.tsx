@@ -17,7 +17,7 @@ const commonReasons: Record<"send_back" | "reject", Record<Kind, string[]>> = {
 function deciding(action: "approve" | "send_back" | "reject", { record, onClose, onDecided }: PanelProps) {
   const name = record.kind === "nfa" ? "decideNfa" : "decideRequest";
   const intent = (remarks: string | null) => ({ name, decision: action, remarks }) as const;
-  return { record, action, label: "Remarks", intent, onClose, onDone: onDecided };
+  return { record, action, label: "Remarks", intent, onClose, onDone: () => onDecided?.(record) };
 }
 
 export function ApprovePanel(props: PanelProps) {

@@ -1,4 +1,5 @@
 import { router } from "expo-router";
+import type { AnyRecord } from "../../domain/model";
 import { goBack, type RecordRef } from "../../lib/paths";
 import { useQueue } from "../../lib/reading/useQueue";
 import { space } from "../../lib/tokens";
@@ -25,8 +26,8 @@ export function QueueScreen({ kind, id }: RecordRef) {
     </Tappable>
   );
 
-  function onDecided() {
-    markDecided();
+  function onDecided(record: AnyRecord) {
+    markDecided(record);
     moveOn();
   }
 

@@ -1,4 +1,3 @@
-import equal from "fast-deep-equal";
 import { useState, type PropsWithChildren } from "react";
 import { refusals } from "../../domain/refusals";
 import type { Receipt } from "../../domain/schemas/commands";
@@ -8,6 +7,7 @@ import { useDoubleTapGuard } from "../../lib/useDoubleTapGuard";
 import { ActionButton, type ButtonLook } from "./ActionButton";
 import { BottomPanel } from "./BottomPanel";
 import { Callout, FailureCallout } from "./Callout";
+import { Fieldset } from "./Fieldset";
 
 interface Props extends PropsWithChildren {
   title: string;
@@ -21,7 +21,7 @@ interface Props extends PropsWithChildren {
   success: string;
   /** Whether closing would lose typing, and so must ask first. */
   dirty?: boolean;
-  /** The form's values. A refusal of a duplicate is hidden once they change. */
+  /** The form's values. A refusal is hidden once they change. */
   values?: object;
   /** Why the command no longer applies to `target`, if it does not. Disables the button. */
   unavailableReason?: string;
@@ -33,19 +33,13 @@ interface Props extends PropsWithChildren {
 
 /** A sheet that sends one command. A failure shows inside it, beside what was typed. */
 export function CommandPanel({ title, target, intent, confirm, look = "primary", success, dirty, ...props }: Props) {
-  const { send, sending, failure } = useCommand(target);
+  const { send, sending, failure } = useCommand(target, { values: props.values });
   const ignoresTaps = useDoubleTapGuard();
   const [leaving, setLeaving] = useState(false);
-  const [sentValues, setSentValues] = useState(props.values);
 
   // While a call is pending or unconfirmed, that call may be what changed `target`, and a retry will succeed.
   const isUnavailable = props.unavailableReason !== undefined && !sending && failure?.reason !== "unconfirmed";
-
-  function getVisibleFailure() {
-    if (isUnavailable) return { message: refusals.changed.message, help: props.unavailableReason };
-    const isCorrectedDuplicate = failure?.reason.endsWith("-taken") && !equal(props.values, sentValues);
-    return isCorrectedDuplicate ? null : failure;
-  }
+  const visibleFailure = isUnavailable ? { message: refusals.changed.message, help: props.unavailableReason } : failure;
 
   function closeSheet() {
     props.deleteDraft?.();
@@ -55,7 +49,6 @@ export function CommandPanel({ title, target, intent, confirm, look = "primary",
   async function submit() {
     const validIntent = intent();
     if (!validIntent) return;
-    setSentValues(props.values);
     const receipt = await send(validIntent);
     if (!receipt) return;
     closeSheet();
@@ -77,7 +70,7 @@ export function CommandPanel({ title, target, intent, confirm, look = "primary",
     </Callout>
   ) : (
     <>
-      <FailureCallout failure={getVisibleFailure()} />
+      <FailureCallout failure={visibleFailure} />
       <ActionButton
         online
         look={look}
@@ -92,7 +85,7 @@ export function CommandPanel({ title, target, intent, confirm, look = "primary",
 
   return (
     <BottomPanel title={title} onClose={requestClose} footer={footer}>
-      {props.children}
+      <Fieldset readOnly={sending !== null}>{props.children}</Fieldset>
     </BottomPanel>
   );
 }

@@ -8,8 +8,6 @@ import { PullToRefresh } from "./PullToRefresh";
 /** Scrolls a view inside the nearest `Scroller` into sight. */
 export const RevealContext = createContext<((view: View) => void) | null>(null);
 
-const ROOM_ABOVE = 72;
-
 type Props = PropsWithChildren<{ refreshable?: boolean; style?: StyleProp<ViewStyle> }>;
 
 /** The scrolling column of a screen or a panel. */
@@ -20,7 +18,7 @@ export function Scroller({ refreshable, style, children }: Props) {
 
   const reveal = useCallback((view: View) => {
     if (content.current)
-      view.measureLayout(content.current, (_x, y) => scroll.current?.scrollTo({ y: Math.max(0, y - ROOM_ABOVE) }));
+      view.measureLayout(content.current, (_x, y) => scroll.current?.scrollTo({ y: Math.max(0, y - space.s) }));
   }, []);
 
   return (

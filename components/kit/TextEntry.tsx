@@ -1,9 +1,10 @@
-import { useEffect, useRef } from "react";
+import { use, useEffect, useRef } from "react";
 import { StyleSheet, TextInput, type TextInputProps } from "react-native";
 import { groupDigits, lengthOf } from "../../domain/text";
 import type { Binding } from "../../lib/forms/useCheckedForm";
 import { palette, space, textStyles } from "../../lib/tokens";
 import { EntryFrame, entryStyles, type Labelled } from "./EntryFrame";
+import { ReadOnlyContext } from "./Fieldset";
 import { Txt } from "./Txt";
 
 interface Props extends Labelled, Binding<string>, Omit<TextInputProps, keyof Binding<string> | "maxLength"> {
@@ -13,6 +14,7 @@ interface Props extends Labelled, Binding<string>, Omit<TextInputProps, keyof Bi
 
 export function TextEntry({ label, hint, value, onChange, error, summons, limit, ...input }: Props) {
   const box = useRef<TextInput>(null);
+  const readOnly = use(ReadOnlyContext);
   useEffect(() => {
     if (summons) box.current?.focus();
   }, [summons]);
@@ -30,6 +32,7 @@ export function TextEntry({ label, hint, value, onChange, error, summons, limit,
         ref={box}
         aria-label={label}
         aria-invalid={Boolean(error)}
+        readOnly={readOnly}
         placeholderTextColor={palette.hint}
         // iOS scrolls a focused field above the keyboard only if the field does not scroll itself.
         scrollEnabled={input.multiline ? false : undefined}

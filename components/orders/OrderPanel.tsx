@@ -18,9 +18,11 @@ import { DayEntry } from "../kit/DayEntry";
 import { TextEntry } from "../kit/TextEntry";
 import { Txt } from "../kit/Txt";
 import type { PanelProps } from "../record/NotePanel";
+import { useUnavailableReason } from "../record/useUnavailableReason";
 
 function OrderEntries({ record, label, onClose }: PanelProps & { record: PurchaseRequest }) {
   const [correcting] = useState(record.order !== null);
+  const unavailableReason = useUnavailableReason(record, correcting ? "correct_order" : "record_order");
   const today = dayOf(useNow());
   const form = useEditForm(typeOrder(record, today), orderForm(record, today));
   const deleteDraft = useSheetDraft(record, "order", form);
@@ -61,6 +63,7 @@ function OrderEntries({ record, label, onClose }: PanelProps & { record: Purchas
     <CommandPanel
       title={label}
       target={record}
+      unavailableReason={unavailableReason}
       intent={() => form.whenValid(({ note, ...order }) => ({ name: "recordOrder", order, note }))}
       deleteDraft={deleteDraft}
       dirty={form.formik.dirty}

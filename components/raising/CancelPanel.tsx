@@ -2,12 +2,15 @@ import { kindNouns } from "../../domain/words/labels";
 import { CommandPanel } from "../kit/CommandPanel";
 import { Txt } from "../kit/Txt";
 import type { PanelProps } from "../record/NotePanel";
+import { useUnavailableReason } from "../record/useUnavailableReason";
 
 export function CancelPanel({ record, onClose }: PanelProps) {
+  const unavailableReason = useUnavailableReason(record, "cancel");
   return (
     <CommandPanel
       title={`Cancel ${record.number}?`}
       target={record}
+      unavailableReason={unavailableReason}
       intent={() => ({ name: record.kind === "nfa" ? "cancelNfa" : "cancelRequest" })}
       look="final"
       confirm={`Cancel ${kindNouns[record.kind]}`}

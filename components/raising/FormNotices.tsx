@@ -26,7 +26,7 @@ export function FormNotices({ state }: { state: RecordForm }) {
         help={`Its status is now “${statusLabels[stored.status]}”.`}
       >
         <ActionButton small label="Open it" onPress={() => router.dismissTo(paths.record(stored))} />
-        <ActionButton small label="Use this in a new one" onPress={state.detachFromRecord} />
+        <ActionButton small label="Use this in a new one" onPress={state.moveToNewRecord} />
       </Callout>
     );
   }

@@ -1,10 +1,12 @@
 import type { PropsWithChildren } from "react";
 import { formatRupees } from "../../domain/money";
+import { useKeyboardHeight } from "../../lib/device/useKeyboardHeight";
 import type { RecordForm } from "../../lib/forms/useRecordForm";
 import { palette } from "../../lib/tokens";
 import { useDoubleTapGuard } from "../../lib/useDoubleTapGuard";
 import { ActionButton } from "../kit/ActionButton";
 import { FailureCallout } from "../kit/Callout";
+import { Fieldset } from "../kit/Fieldset";
 import { Across, Down, surfaces } from "../kit/layout";
 import { Page } from "../kit/Page";
 import { Scroller } from "../kit/Scroller";
@@ -27,13 +29,15 @@ interface Props extends PropsWithChildren {
 export function FormPage({ title, state, departmentId, totalPaise, children }: Props) {
   const { stored, sending, onPhone } = state;
   const ignoresTaps = useDoubleTapGuard() || sending !== null;
+  // On a small phone, the full footer and the keyboard would leave no room for the focused input.
+  const isKeyboardOpen = useKeyboardHeight() > 0;
 
   const footer = (
     <>
-      <FailureCallout failure={state.failure} />
+      {!isKeyboardOpen && <FailureCallout failure={state.failure} />}
       <Across wrap apart>
         <Down style={surfaces.besideAmount}>
-          <GoesTo departmentId={departmentId} />
+          {!isKeyboardOpen && <GoesTo departmentId={departmentId} />}
           {onPhone && (
             <Txt as="fine" color={onPhone === "failed" ? palette.danger : undefined}>
               {onPhoneWords[onPhone]}
@@ -73,7 +77,7 @@ export function FormPage({ title, state, departmentId, totalPaise, children }: P
       {stored?.status === "sent_back" && stored.sentBack && <PinnedRemarks sentBack={stored.sentBack} />}
       <Scroller>
         <FormNotices state={state} />
-        {children}
+        <Fieldset readOnly={sending !== null}>{children}</Fieldset>
       </Scroller>
     </Page>
   );

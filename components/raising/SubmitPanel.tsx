@@ -9,6 +9,7 @@ import { BottomPanel } from "../kit/BottomPanel";
 import { CommandPanel } from "../kit/CommandPanel";
 import { Txt } from "../kit/Txt";
 import type { PanelProps } from "../record/NotePanel";
+import { useUnavailableReason } from "../record/useUnavailableReason";
 import { GoesTo } from "./GoesTo";
 
 const labels: Record<string, string> = fieldLabels;
@@ -16,6 +17,7 @@ const labels: Record<string, string> = fieldLabels;
 /** Submits a stored record as it stands, or says what it still lacks. */
 export function SubmitPanel({ record, onClose }: PanelProps) {
   const issues = (record.kind === "nfa" ? nfaComplete : requestComplete).safeParse(record).error?.issues;
+  const unavailableReason = useUnavailableReason(record, "submit");
   const hasUnsentEdits = useUnsentForms(useViewer().id).some(({ path }) => path === paths.edit(record));
 
   function openForm() {
@@ -52,6 +54,7 @@ export function SubmitPanel({ record, onClose }: PanelProps) {
     <CommandPanel
       title={`Submit ${record.number}?`}
       target={record}
+      unavailableReason={unavailableReason}
       intent={() => ({ name: record.kind === "nfa" ? "submitNfa" : "submitRequest" })}
       confirm="Submit"
       success="Submitted for approval"

@@ -4,17 +4,15 @@ import { lengths } from "../../domain/limits";
 import type { AnyRecord } from "../../domain/model";
 import { commentText, noteText } from "../../domain/schemas/text";
 import { tidy } from "../../domain/text";
-import { statusLabels } from "../../domain/words/labels";
-import { may, workflow, type Action } from "../../domain/workflow";
+import { workflow, type Action } from "../../domain/workflow";
 import type { Intent } from "../../lib/commands/useCommand";
 import { useCheckedForm } from "../../lib/forms/useCheckedForm";
 import { useSheetDraft } from "../../lib/forms/useSheetDraft";
-import { useViewer } from "../../lib/session/viewer";
-import { useNow } from "../../lib/useNow";
 import { ChipGroup, ChoiceChip } from "../kit/ChoiceChip";
 import { CommandPanel } from "../kit/CommandPanel";
 import { TextEntry } from "../kit/TextEntry";
 import { Txt } from "../kit/Txt";
+import { useUnavailableReason } from "./useUnavailableReason";
 
 /** What every sheet on a record is given. */
 export interface PanelProps {
@@ -22,7 +20,7 @@ export interface PanelProps {
   /** Of the button that opened it. */
   label: string;
   onClose: () => void;
-  onDecided?: () => void;
+  onDecided?: (record: AnyRecord) => void;
 }
 
 interface Props extends Omit<ComponentProps<typeof CommandPanel>, "target" | "intent" | "dirty" | "deleteDraft"> {
@@ -56,7 +54,7 @@ export function NotePanel({
   const deleteDraft = useSheetDraft(record, action, form);
   const entry = form.bind("note");
   const optional = note.safeParse("").success;
-  const isAllowed = may(useViewer(), action, record, useNow());
+  const unavailableReason = useUnavailableReason(record, action);
 
   function chip(reason: string) {
     const chosen = entry.value.includes(`${reason}.`);
@@ -69,9 +67,7 @@ export function NotePanel({
     <CommandPanel
       {...panel}
       target={record}
-      unavailableReason={
-        isAllowed ? undefined : `You can no longer take this step. Its status is “${statusLabels[record.status]}”.`
-      }
+      unavailableReason={unavailableReason}
       intent={() => form.whenValid((fields) => intent(fields.note))}
       deleteDraft={deleteDraft}
       dirty={form.formik.dirty && reasons.reduce(without, entry.value) !== ""}

@@ -25,7 +25,7 @@ import { Timeline } from "./Timeline";
 
 interface InQueue {
   trailing?: ReactNode;
-  onDecided?: () => void;
+  onDecided?: (record: AnyRecord) => void;
 }
 
 /** A present HOD who looks at their own department's record need not ask the server who should have it. */

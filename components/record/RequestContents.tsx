@@ -20,7 +20,7 @@ function NeedCard({ request }: { request: PurchaseRequest }) {
   const nfa = useOne("nfas", request.nfaId).data;
   const share = countsOnNfa(request.status) ? "with" : "without";
   return (
-    <Tappable onPress={() => router.push(paths.record({ kind: "nfa", id: request.nfaId }))}>
+    <Tappable onPress={() => router.navigate(paths.record({ kind: "nfa", id: request.nfaId }))}>
       <Card gap="xs">
         <Across apart>
           <Txt as="strong">{request.nfaNumber}</Txt>

@@ -47,9 +47,9 @@ const wouldMove: Test = (context) =>
   can("reroute")(context) && Boolean(context.route && context.route.approver.id !== context.record.hodId);
 const movesToViewer: Test = ({ viewer, route }) => route?.approver.id === viewer.id;
 
-const edit = (record: AnyRecord) => router.push(paths.edit(record));
-const copy = (record: AnyRecord) => router.push(paths.copy(record));
-const request = (nfa: AnyRecord) => router.push(paths.newRequest(nfa.id));
+const edit = (record: AnyRecord) => router.navigate(paths.edit(record));
+const copy = (record: AnyRecord) => router.navigate(paths.copy(record));
+const request = (nfa: AnyRecord) => router.navigate(paths.newRequest(nfa.id));
 
 /** By where they stand on the screen. */
 const offers = {

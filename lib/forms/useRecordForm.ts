@@ -3,6 +3,7 @@ import { router, useNavigation } from "expo-router";
 import equal from "fast-deep-equal";
 import { useRef, useState } from "react";
 import type { Kind } from "../../domain/model";
+import type { Receipt } from "../../domain/schemas/commands";
 import { announce } from "../announce";
 import type { Failure } from "../commands/failure";
 import { useCommand } from "../commands/useCommand";
@@ -40,7 +41,7 @@ export function useRecordForm<K extends Kind, Values extends object, Fields>(
   const stored = useRecord(rules.kind, exists || isRestored ? id : null).data;
   const command = useCommand(
     { id, version: stored?.version ?? start.version },
-    { initialVersion: start.version, onFailure: announceIfClosed },
+    { initialVersion: start.version, values: form.values, onFailure: announceIfClosed },
   );
   if (command.failure?.reason === "changed" && !exists) setExists(true);
 
@@ -52,10 +53,12 @@ export function useRecordForm<K extends Kind, Values extends object, Fields>(
   }
 
   const forget = () => dropUnsentForm(viewer.id, path);
+  const storeForm = (values: Values, target: Receipt & { path: string; opId: string }) =>
+    keepUnsentForm(viewer.id, { format: 1, ...target, savedAt: Date.now(), title: titleOf(values), values });
+
   const autosave = useAutosave(form.values, (values) => {
     if (finished || equal(values, pristine)) return forget();
-    const kept = { path, id, version: command.seenVersion, opId: opIdFor(values), savedAt: Date.now() };
-    return keepUnsentForm(viewer.id, { format: 1, ...kept, title: titleOf(values), values });
+    return storeForm(values, { path, id, version: command.seenVersion, opId: opIdFor(values) });
   });
 
   async function send(step: FormStep) {
@@ -86,6 +89,16 @@ export function useRecordForm<K extends Kind, Values extends object, Fields>(
     rebase(0);
   }
 
+  /** An edit moves to the copy route, because a form stored under the edit route must refer to that route's record. */
+  async function moveToNewRecord() {
+    if (!start.isEdit || !stored) return detachFromRecord();
+    const copyPath = paths.copy(stored);
+    await storeForm(form.values, { path: copyPath, id: randomUUID(), version: 0, opId: randomUUID() });
+    setFinished(true);
+    await forget();
+    router.replace(copyPath);
+  }
+
   /** Reverts an edit to the stored record. A new form also gets a new ID, since an unconfirmed call may have used it. */
   function discard() {
     const editedRecord = start.isEdit ? stored : null;
@@ -109,7 +122,7 @@ export function useRecordForm<K extends Kind, Values extends object, Fields>(
     submit: () => void send("submit"),
     saveDraft: () => void send(exists || command.seenVersion > 0 ? "edit" : "create"),
     keepTyping: () => rebase(stored?.version ?? 0),
-    detachFromRecord,
+    moveToNewRecord: () => void moveToNewRecord().catch(() => announce("Could not save on this phone", "error")),
     discard,
   };
 }

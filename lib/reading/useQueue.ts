@@ -1,4 +1,5 @@
 import { useEffect, useState } from "react";
+import type { AnyRecord } from "../../domain/model";
 import { canFetchNextPage, useCount, useList } from "./hooks";
 import { useView } from "./useView";
 
@@ -10,13 +11,15 @@ export function useQueue(currentId: string) {
   const lookups = useView("pending");
   const list = useList(lookups, QUEUE_PAGE_SIZE);
   const serverCount = useCount(list.hasNextPage ? lookups : []).data ?? 0;
-  const [decidedIds, setDecidedIds] = useState<string[]>([]);
+  const [decidedRecords, setDecidedRecords] = useState<AnyRecord[]>([]);
 
   const loadedRecords = list.data ?? [];
   const unloadedCount = Math.max(0, serverCount - loadedRecords.length);
-  const pendingRecords = loadedRecords.filter(({ id }) => !decidedIds.includes(id));
+  const pendingRecords = loadedRecords.filter(({ id }) => !decidedRecords.some((decided) => decided.id === id));
   const index = pendingRecords.findIndex(({ id }) => id === currentId);
-  const totalCount = decidedIds.length + pendingRecords.length + unloadedCount;
+  const totalCount = decidedRecords.length + pendingRecords.length + unloadedCount;
+  const submittedAt = pendingRecords[index]?.lastSubmittedAt ?? 0;
+  const earlierDecidedCount = decidedRecords.filter((record) => (record.lastSubmittedAt ?? 0) <= submittedAt).length;
 
   const { fetchNextPage } = list;
   const isNextRecordLoaded = index >= 0 && index + 1 < pendingRecords.length;
@@ -26,8 +29,8 @@ export function useQueue(currentId: string) {
   }, [needsNextPage, fetchNextPage]);
 
   return {
-    positionLabel: index < 0 ? null : `${decidedIds.length + index + 1} of ${totalCount}`,
+    positionLabel: index < 0 ? null : `${earlierDecidedCount + index + 1} of ${totalCount}`,
     next: pendingRecords[index + 1] ?? pendingRecords.find(({ id }) => id !== currentId),
-    markDecided: () => setDecidedIds([...decidedIds, currentId]),
+    markDecided: (record: AnyRecord) => setDecidedRecords([...decidedRecords, record]),
   };
 }

@@ -41,6 +41,18 @@ test("the queue finds the position of a record beyond its first page", async ({ 
   await expect(getScreen(page)).toContainText("22 of 23");
 });
 
+test("deciding the last record first opens the first at its own position", async ({ company, openAs }) => {
+  await company.nfaIn("submitted");
+  const lastNfa = await company.nfaIn("submitted");
+  const page = await openAs(company.hod, `/queue?kind=nfa&id=${lastNfa.id}`);
+  await expect(getScreen(page)).toContainText("2 of 2");
+
+  await tapButton(page, "Approve");
+  await confirmSheet(page, "Approve");
+
+  await expect(getScreen(page)).toContainText("1 of 2");
+});
+
 test("a send-back with a common reason takes 3 taps and no typing", async ({ company, openAs }) => {
   const request = await company.requestIn("submitted");
   const page = await openAs(company.hod, getRecordPath(request));

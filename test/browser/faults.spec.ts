@@ -225,3 +225,13 @@ test("a crash on a corrupt saved copy offers a retry that recovers", async ({
 
   await expect(getRecordHeading(page)).toContainText("Submitted");
 });
+
+test("a form cannot be edited while its call is pending", async ({ company, openAs }) => {
+  const page = await openAs(company.requester, "/nfa/new");
+  await interceptNextCall(page, "createNfa", hangRequest);
+  await getField(page, "Title").fill(NFA_TITLE);
+
+  await tapButton(page, "Save draft");
+
+  await expect(getField(page, "Title")).not.toBeEditable();
+});

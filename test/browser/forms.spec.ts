@@ -1,3 +1,6 @@
+import type { Page } from "@playwright/test";
+import type { Nfa } from "../../domain/model";
+import type { Company } from "../support/company";
 import { REMARKS } from "../support/records";
 import { expect, test } from "./support/fixtures";
 import { fillLine, fillNfaForm, getLine } from "./support/forms";
@@ -9,6 +12,7 @@ import {
   getRecordPath,
   getScreen,
   readStorage,
+  selectOption,
   tapButton,
 } from "./support/ui";
 
@@ -97,8 +101,9 @@ test("the approver's remarks stay in view while the form scrolls", async ({ comp
   await expect(getScreen(page).getByText(REMARKS)).toBeInViewport();
 });
 
-test("Submit scrolls to the first error", async ({ company, openAs }) => {
-  const page = await openAs(company.requester, `${getRecordPath(await company.requestIn("draft"))}/edit`);
+test("Submit scrolls to the first error, also in the height that a keyboard leaves", async ({ company, openAs }) => {
+  const viewport = { width: 360, height: 300 };
+  const page = await openAs(company.requester, `${getRecordPath(await company.requestIn("draft"))}/edit`, { viewport });
   await getField(getLine(page, 1), "Unit estimate (₹)").fill("12,50");
   await tapButton(page, "Add line");
   await getButton(page, /^Delivery location: /).scrollIntoViewIfNeeded();
@@ -221,4 +226,51 @@ test("the request form warns that its NFA's cost centre is deactivated", async (
   const page = await openAs(company.requester, `/request/new?nfa=${nfa.id}`);
 
   await expect(page.getByRole("alert")).toContainText(`${nfa.costCentreName} is no longer in use`);
+});
+
+/** Edits an NFA that is meanwhile resubmitted elsewhere, and moves the input to a new form. */
+async function moveEditToNewForm(page: Page, company: Company, sentBackNfa: Nfa) {
+  await tapButton(page, "Edit and resubmit");
+  await getField(page, "Title").fill("Typed here");
+  const submittedNfa = await company.act("submitNfa", company.requester, sentBackNfa);
+  await tapButton(page, "Use this in a new one");
+  await expect(page.getByRole("heading", { name: "New NFA" })).toBeVisible();
+  return submittedNfa;
+}
+
+test("an edit that moves to a new form keeps its input", async ({ company, openAs }) => {
+  const nfa = await company.nfaIn("sent_back");
+  const page = await openAs(company.requester, getRecordPath(nfa));
+
+  await moveEditToNewForm(page, company, nfa);
+
+  await expect(getField(page, "Title")).toHaveValue("Typed here");
+});
+
+test("after an edit moved to a new form, Edit and resubmit resubmits the original", async ({ company, openAs }) => {
+  const nfa = await company.nfaIn("sent_back");
+  const page = await openAs(company.requester, getRecordPath(nfa));
+  const submittedNfa = await moveEditToNewForm(page, company, nfa);
+  await tapButton(page, "Back");
+  await company.act("decideNfa", company.hod, submittedNfa, { decision: "send_back", remarks: "Second look" });
+  await expect(getScreen(page)).toContainText("Second look");
+
+  await tapButton(page, "Edit and resubmit");
+  await tapButton(page, "Resubmit");
+
+  await expect(getRecordHeading(page)).toContainText("Submitted");
+  expect(await company.reload(nfa)).toMatchObject({ title: nfa.title, round: 3 });
+});
+
+test("a refusal disappears once the input is corrected", async ({ company, openAs }) => {
+  const request = await company.requestIn("draft");
+  const otherLocation = await company.addLocation("Annexe");
+  await company.change("deliveryLocations", company.location, { active: false });
+  const page = await openAs(company.requester, `${getRecordPath(request)}/edit`);
+  await tapButton(page, "Submit");
+  await expect(page.getByRole("alert")).toContainText("This delivery location is no longer in use");
+
+  await selectOption(page, "Delivery location", otherLocation.label);
+
+  await expect(page.getByRole("alert")).toBeHidden();
 });

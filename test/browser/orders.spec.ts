@@ -100,3 +100,13 @@ test("an order date in the future is refused", async ({ company, openAs }) => {
 
   await expect(getSheet(page)).toContainText("Choose today or an earlier date");
 });
+
+test("the order sheet names the buyer who has taken the request over", async ({ company, openAs }) => {
+  const request = await company.requestIn("with_buyer");
+  const page = await openAs(company.buyer, getRecordPath(request));
+  await tapButton(page, "Record order");
+
+  await company.act("assignBuyer", company.otherBuyer, request, { note: "Imran is on leave" });
+
+  await expect(getSheet(page).getByRole("alert")).toContainText(`With ${company.otherBuyer.displayName}`);
+});

@@ -1,8 +1,8 @@
-import { screen } from "@testing-library/react-native";
+import { fireEvent, screen } from "@testing-library/react-native";
 import { Share } from "react-native";
 import { costCentreLabel } from "../../domain/words/labels";
 import { paths } from "../../lib/paths";
-import { expectRecordStatus, fillInput, pressButton, selectOption } from "./support/actions";
+import { expectRecordStatus, fillInput, findEnabledControl, pressButton, selectOption } from "./support/actions";
 import { launchAppAs } from "./support/app";
 import { company } from "./support/company";
 
@@ -45,6 +45,17 @@ test("a requester raises a request on an approved NFA", async () => {
 
   await expectRecordStatus("Submitted");
   expect(screen.getByTestId("record-heading")).toHaveTextContent(/₹750\.00/);
+});
+
+test("a double tap on Create purchase request opens one form", async () => {
+  await launchAppAs(company.requester, paths.record(await company.nfaIn("approved")));
+  const button = await findEnabledControl("button", "Create purchase request");
+
+  fireEvent.press(button);
+  fireEvent.press(button);
+
+  await screen.findByRole("heading", { name: "New purchase request" });
+  expect(screen.getAllByText("New purchase request", { includeHiddenElements: true })).toHaveLength(1);
 });
 
 test("the HOD sends a request back with remarks", async () => {

@@ -1,5 +1,6 @@
-import { fireEvent, screen } from "@testing-library/react-native";
+import { act, fireEvent, screen, waitFor } from "@testing-library/react-native";
 import { parseISO } from "date-fns/parseISO";
+import { router } from "expo-router";
 import { FlatList, Keyboard, NativeModules, Platform, StyleSheet } from "react-native";
 import { dayOf, daysAfter, formatDay } from "../../domain/days";
 import type { Nfa, PurchaseRequest } from "../../domain/model";
@@ -51,6 +52,15 @@ describe("the dropdown picker in the filters sheet", () => {
     const { contentContainerStyle } = getTopLayerQueries().UNSAFE_getByType(FlatList).props;
     expect(StyleSheet.flatten(contentContainerStyle).paddingBottom).toBe(300);
   });
+});
+
+test("a form's footer omits the approver while the keyboard is open", async () => {
+  await launchAppAs(company.requester, paths.newNfa());
+  await screen.findByText(`Goes to ${company.hod.displayName}`);
+
+  showKeyboard(300);
+
+  expect(screen.queryByText(/^Goes to/)).not.toBeOnTheScreen();
 });
 
 test("a date filter can be cleared", async () => {
@@ -158,6 +168,14 @@ describe("a sheet", () => {
     requestModalClose();
 
     expect(getOpenModals()).toHaveLength(0);
+  });
+
+  test("is hidden when a link opens another screen", async () => {
+    await pressButton("Send back");
+
+    act(() => router.navigate("/updates"));
+
+    await waitFor(() => expect(getOpenModals()).toHaveLength(0));
   });
 
   test("asks before Back discards typed text", async () => {
