@@ -37,8 +37,12 @@ test("a record is found by its number, however it is written", () => {
 });
 
 test("a number typed only up to its serial finds that year's records", () => {
-  for (const typed of ["PR-2027", "PR-2027-", "PR-2027-000"]) assert.ok(finds(typed), typed);
-  for (const typed of ["PR-2026", "NFA-2027"]) assert.ok(!finds(typed), typed);
+  for (const typed of ["PR-2027-", "PR-2027-000"]) assert.ok(finds(typed), typed);
+  for (const typed of ["PR-2026-", "NFA-2027-"]) assert.ok(!finds(typed), typed);
+});
+
+test("a serial that looks like a year is found as a serial", () => {
+  assert.ok(finds("PR-2042", { ...request, number: "PR-2027-02042" }));
 });
 
 test("a kind or a year narrows a number to that record", () => {

@@ -6,8 +6,8 @@ const MAX_TERMS = 500;
 const MAX_TERM_LENGTH = 24;
 const MAX_QUERY_LENGTH = 200;
 const RECORD_NUMBER = /^(pr|nfa)?(?: no\.?)?[\s#:/-]*(?:(20\d\d)[\s/-]+)?0*(\d{1,6})$/;
-// A record number that is typed only up to its serial, such as "pr-2027" or "pr-2027-000".
-const RECORD_NUMBER_PREFIX = /^(pr|nfa)-(20\d\d)(?:-0*)?$/;
+// A record number that is typed only up to its serial, such as "pr-2027-" or "pr-2027-000".
+const RECORD_NUMBER_PREFIX = /^(pr|nfa)-(20\d\d)-0*$/;
 
 /** Latin accents only, so that "nescafe" finds "Nescafé". The vowel signs of Indian scripts stay. */
 const withoutAccents = (text: string) => text.normalize("NFD").replace(/[\u0300-\u036f]/g, "");

@@ -1,4 +1,3 @@
-import { useIsFocused } from "expo-router";
 import { useEffect, type PropsWithChildren, type ReactNode } from "react";
 import { Keyboard, KeyboardAvoidingView, Modal, Pressable, StyleSheet, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
@@ -18,15 +17,12 @@ export function BottomPanel({ title, onClose, footer, children }: Props) {
   const insets = useSafeAreaInsets();
   const footerPadding = useFooterPadding();
   const ignoresBackdropTaps = useDoubleTapGuard();
-  // A link can push another screen while the sheet is open, and a modal would cover that screen too.
-  const isScreenFocused = useIsFocused();
 
   // KeyboardAvoidingView ignores a keyboard that opened before it mounted, so that keyboard would cover the sheet.
   useEffect(() => Keyboard.dismiss(), []);
 
   return (
     <Modal
-      visible={isScreenFocused}
       transparent
       statusBarTranslucent
       navigationBarTranslucent
