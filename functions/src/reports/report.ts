@@ -13,7 +13,10 @@ import { readRegisterRows } from "./register";
 import { checkReportSize, loadReportLookups } from "./scope";
 import { PROJECTED_FIELDS, ReportTotals, type ProjectedRequest, type Subtotals } from "./totals";
 
-/** Streams each request once, so that only the totals are in memory. The size check runs alongside and can abort it. */
+/**
+ * Streams each request once, so that only the totals are in memory. The size check runs alongside, and its refusal
+ * stops the reading. The SDK cannot cancel a stream, which then idles until its deadline.
+ */
 async function scanRequests(db: Firestore, lookups: ReportLookups, filters: ReportFilters): Promise<ReportTotals> {
   const totals = new ReportTotals(filters);
   const abortController = new AbortController();

@@ -21,7 +21,14 @@ export async function loadReportLookups(
 
 /** Counting costs one read per 1,000 requests. */
 export async function checkReportSize(db: Firestore, lookups: RequestLookup[]): Promise<void> {
-  const snapshots = await Promise.all(lookups.map((lookup) => toQuery(db, lookup).count().get()));
+  const snapshots = await Promise.all(
+    lookups.map((lookup) =>
+      toQuery(db, lookup)
+        .limit(MAX_REPORT_REQUESTS + 1)
+        .count()
+        .get(),
+    ),
+  );
   const requestCount = snapshots.reduce((total, snapshot) => total + snapshot.data().count, 0);
   if (requestCount > MAX_REPORT_REQUESTS) throw new Refusal("report-too-large");
 }
