@@ -110,7 +110,7 @@ test("Submit scrolls to the first error, also in the height that a keyboard leav
 
   await tapButton(page, "Submit");
 
-  await expect(getLine(page, 1).getByText("Enter an amount in rupees, like 1,199.50")).toBeInViewport();
+  await expect(getLine(page, 1).getByText("Enter an amount in rupees, like 1,199.50")).toBeInViewport({ ratio: 1 });
 });
 
 test("Raise again copies a request into a new one", async ({ company, openAs }) => {

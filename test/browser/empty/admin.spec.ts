@@ -123,6 +123,7 @@ test("an Add that is corrected after a lost response stores one department", asy
   await getField(page, "Name").fill("Legl");
   await tapButton(page, "Save");
   await expect(getSheet(page)).toContainText("Could not confirm that this was saved");
+  await expect(getButton(page, /^Legl/)).toBeVisible();
 
   await getField(page, "Name").fill("Legal");
   await tapButton(page, "Save");
