@@ -30,14 +30,20 @@ export function FormPage({ title, state, departmentId, totalPaise, children }: P
   const { stored, sending, onPhone } = state;
   const ignoresTaps = useDoubleTapGuard() || sending !== null;
   // On a small phone, the full footer and the keyboard would leave no room for the focused input.
-  const isKeyboardOpen = useKeyboardHeight() > 0;
+  const hiddenWhileTyping = { display: useKeyboardHeight() > 0 ? "none" : "flex" } as const;
 
   const footer = (
     <>
-      {!isKeyboardOpen && <FailureCallout failure={state.failure} />}
+      {state.failure && (
+        <Down style={hiddenWhileTyping}>
+          <FailureCallout failure={state.failure} />
+        </Down>
+      )}
       <Across wrap apart>
         <Down style={surfaces.besideAmount}>
-          {!isKeyboardOpen && <GoesTo departmentId={departmentId} />}
+          <Down style={hiddenWhileTyping}>
+            <GoesTo departmentId={departmentId} />
+          </Down>
           {onPhone && (
             <Txt as="fine" color={onPhone === "failed" ? palette.danger : undefined}>
               {onPhoneWords[onPhone]}
