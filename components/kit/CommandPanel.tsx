@@ -3,6 +3,7 @@ import { refusals } from "../../domain/refusals";
 import type { Receipt } from "../../domain/schemas/commands";
 import { announce } from "../../lib/announce";
 import { useCommand, type Intent } from "../../lib/commands/useCommand";
+import type { SheetDraft } from "../../lib/forms/useSheetDraft";
 import { useDoubleTapGuard } from "../../lib/useDoubleTapGuard";
 import { ActionButton, type ButtonLook } from "./ActionButton";
 import { BottomPanel } from "./BottomPanel";
@@ -25,15 +26,15 @@ interface Props extends PropsWithChildren {
   values?: object;
   /** Why the command no longer applies to `target`, if it does not. Disables the button. */
   unavailableReason?: string;
-  /** Deletes the stored copy of the input. Called when the sheet is closed, but not when it merely unmounts. */
-  deleteDraft?: () => void;
+  /** The stored copy of the input. It is removed when the sheet is closed, but not when it merely unmounts. */
+  draft?: SheetDraft;
   onClose: () => void;
   onDone?: (receipt: Receipt) => void;
 }
 
 /** A sheet that sends one command. A failure shows inside it, beside what was typed. */
 export function CommandPanel({ title, target, intent, confirm, look = "primary", success, dirty, ...props }: Props) {
-  const { send, sending, failure } = useCommand(target, { values: props.values });
+  const { send, sending, failure } = useCommand(target, { values: props.values, getOpId: props.draft?.getOpId });
   const ignoresTaps = useDoubleTapGuard();
   const [leaving, setLeaving] = useState(false);
 
@@ -42,7 +43,7 @@ export function CommandPanel({ title, target, intent, confirm, look = "primary",
   const visibleFailure = isUnavailable ? { message: refusals.changed.message, help: props.unavailableReason } : failure;
 
   function closeSheet() {
-    props.deleteDraft?.();
+    props.draft?.remove();
     props.onClose();
   }
 

@@ -22,10 +22,12 @@ import { useUnavailableReason } from "../record/useUnavailableReason";
 
 function OrderEntries({ record, label, onClose }: PanelProps & { record: PurchaseRequest }) {
   const [correcting] = useState(record.order !== null);
-  const unavailableReason = useUnavailableReason(record, correcting ? "correct_order" : "record_order");
+  const action = correcting ? "correct_order" : "record_order";
+  const isClosed = record.status === "closed";
+  const unavailableReason = useUnavailableReason(record, action);
   const today = dayOf(useNow());
   const form = useEditForm(typeOrder(record, today), orderForm(record, today));
-  const deleteDraft = useSheetDraft(record, "order", form);
+  const draft = useSheetDraft(record.id, isClosed ? "correct_invoice" : action, form);
   const { values, bind } = form;
   const over = isOverEstimate(readPaise(values.actualAmountPaise) ?? 0, record.estimatedTotalPaise);
 
@@ -65,14 +67,14 @@ function OrderEntries({ record, label, onClose }: PanelProps & { record: Purchas
       target={record}
       unavailableReason={unavailableReason}
       intent={() => form.whenValid(({ note, ...order }) => ({ name: "recordOrder", order, note }))}
-      deleteDraft={deleteDraft}
+      draft={draft}
       dirty={form.formik.dirty}
       values={values}
       confirm="Save order"
       success={correcting ? "Order corrected" : "Order recorded"}
       onClose={onClose}
     >
-      {record.status === "closed" ? <Txt as="detail">{refusals["order-closed"].message}.</Txt> : details}
+      {isClosed ? <Txt as="detail">{refusals["order-closed"].message}.</Txt> : details}
       <TextEntry
         label={`${fieldLabels.invoiceRef} (optional)`}
         limit={lengths.invoiceRef.max}

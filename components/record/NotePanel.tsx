@@ -23,7 +23,7 @@ export interface PanelProps {
   onDecided?: (record: AnyRecord) => void;
 }
 
-interface Props extends Omit<ComponentProps<typeof CommandPanel>, "target" | "intent" | "dirty" | "deleteDraft"> {
+interface Props extends Omit<ComponentProps<typeof CommandPanel>, "target" | "intent" | "dirty" | "draft"> {
   record: AnyRecord;
   /** Its row of the workflow says whether the note is required. */
   action: Action;
@@ -51,7 +51,7 @@ export function NotePanel({
 }: Props) {
   const note = action === "comment" ? commentText : noteText(workflow[action].needs);
   const form = useCheckedForm({ note: readyMade }, z.object({ note }));
-  const deleteDraft = useSheetDraft(record, action, form);
+  const draft = useSheetDraft(record.id, readyMade ? `ready_made_${action}` : action, form);
   const entry = form.bind("note");
   const optional = note.safeParse("").success;
   const unavailableReason = useUnavailableReason(record, action);
@@ -69,7 +69,7 @@ export function NotePanel({
       target={record}
       unavailableReason={unavailableReason}
       intent={() => form.whenValid((fields) => intent(fields.note))}
-      deleteDraft={deleteDraft}
+      draft={draft}
       dirty={form.formik.dirty && reasons.reduce(without, entry.value) !== ""}
     >
       {intro ? <Txt as="detail">{intro}</Txt> : null}

@@ -1,3 +1,4 @@
+import { useIsFocused } from "expo-router";
 import { useState, type ReactNode } from "react";
 import { heads } from "../../domain/access";
 import type { AnyRecord, User } from "../../domain/model";
@@ -40,6 +41,9 @@ function OpenRecord({ record, staleness, trailing, onDecided }: InQueue & { reco
   const route = useApprovalRoute(mayBeMisplaced(record, viewer) ? record.departmentId : null, record.requesterId).data;
   // Held here, not by its button, so that a sheet and its typing outlast the record moving on beneath it.
   const [opened, setOpened] = useState<Opened | null>(null);
+  // A link can push another screen, which the sheet would cover. Its draft stays stored.
+  const isFocused = useIsFocused();
+  if (opened && !isFocused) setOpened(null);
 
   function buttonsAt(place: Place) {
     const offers = offersAt(place, { record, viewer, now, route });

@@ -1,41 +1,60 @@
+import { randomUUID } from "expo-crypto";
+import equal from "fast-deep-equal";
 import { useEffect, useRef, useState } from "react";
-import type { AnyRecord } from "../../domain/model";
 import { useViewer } from "../session/viewer";
-import { getSheetDraftStore } from "../storage/sheetDrafts";
+import { getSheetDraftStore, type StoredSheetDraft } from "../storage/sheetDrafts";
 import { useFromStorage } from "../storage/useFromStorage";
 import { getEditedFields } from "./editedFields";
 import { useAutosave } from "./useAutosave";
 import type { CheckedForm } from "./useCheckedForm";
 
+export interface SheetDraft {
+  /** The `opId` of the current input, which is the same after a restart. */
+  getOpId: () => string;
+  remove: () => void;
+}
+
 /**
  * Stores a sheet's input as it is typed and restores it when the sheet reopens, since the system can kill the app
- * while the user is in another one. Returns the function that deletes the draft, to call when the sheet is closed.
+ * while the user is in another one. `recordId` and `sheetName` are read once, at mount.
  */
 export function useSheetDraft<Values extends Record<string, string | null>>(
-  record: AnyRecord,
+  recordId: string,
   sheetName: string,
   form: CheckedForm<Values>,
-): () => void {
+): SheetDraft {
   const { values, initialValues, dirty, setValues } = form.formik;
   const store = getSheetDraftStore(useViewer().id);
-  // The status is part of the key, because it determines which fields the sheet has.
-  const [key] = useState(`${record.id}/${record.status}/${sheetName}`);
-  const storedDraft = useFromStorage(() => store.get(key));
-  const isDeleted = useRef(false);
+  const [key] = useState(`${recordId}/${sheetName}`);
+  const restoredDraft = useFromStorage(() => store.get(key));
+  const latestDraft = useRef<StoredSheetDraft>(null);
+  const isRemoved = useRef(false);
 
   useEffect(() => {
-    if (storedDraft) void setValues((currentValues) => ({ ...currentValues, ...storedDraft.editedFields }));
-  }, [storedDraft, setValues]);
+    if (!restoredDraft) return;
+    latestDraft.current = restoredDraft;
+    void setValues((currentValues) => ({ ...currentValues, ...restoredDraft.editedFields }));
+  }, [restoredDraft, setValues]);
 
-  useAutosave(values, async (latestValues) => {
-    const isLoading = storedDraft === undefined;
-    if (isLoading || isDeleted.current) return;
-    if (dirty) await store.put(key, { format: 1, editedFields: getEditedFields(latestValues, initialValues) });
+  function getCurrentDraft(): StoredSheetDraft {
+    const editedFields = getEditedFields(values, initialValues);
+    if (!latestDraft.current || !equal(editedFields, latestDraft.current.editedFields)) {
+      latestDraft.current = { format: 1, opId: randomUUID(), editedFields };
+    }
+    return latestDraft.current;
+  }
+
+  useAutosave(values, async () => {
+    const isLoading = restoredDraft === undefined;
+    if (isLoading || isRemoved.current) return;
+    if (dirty) await store.put(key, getCurrentDraft());
     else await store.remove(key);
   });
 
-  return function deleteDraft() {
-    isDeleted.current = true;
+  function removeDraft() {
+    isRemoved.current = true;
     void store.remove(key);
-  };
+  }
+
+  return { getOpId: () => getCurrentDraft().opId, remove: removeDraft };
 }

@@ -1,6 +1,7 @@
 import type { Page } from "@playwright/test";
 import { expect, test } from "./support/fixtures";
-import { confirmSheet, fillFields, getField, getRecordPath, readStorage, tapButton } from "./support/ui";
+import { dropResponse, interceptNextCall } from "./support/network";
+import { confirmSheet, fillFields, getField, getRecordPath, getSheet, readStorage, tapButton } from "./support/ui";
 
 const COMMENT = "Which lab is this for?";
 
@@ -18,6 +19,21 @@ test("a typed comment is restored after the app is killed", async ({ company, op
   await tapButton(page, "Add a comment");
 
   await expect(getField(page, "Comment")).toHaveValue(COMMENT);
+});
+
+test("a comment whose response was lost is posted once when retried after a restart", async ({ company, openAs }) => {
+  const nfa = await company.nfaIn("submitted");
+  const page = await openAs(company.hod, getRecordPath(nfa));
+  await typeStoredComment(page);
+  await interceptNextCall(page, "addComment", dropResponse);
+  await tapButton(page, "Post comment");
+  await expect(getSheet(page)).toContainText("Could not confirm that this was saved");
+
+  await page.reload();
+  await tapButton(page, "Add a comment");
+  await confirmSheet(page, "Post comment");
+
+  expect((await company.backend.timeline(nfa)).map((event) => event.action)).toEqual(["submit", "comment"]);
 });
 
 test("a restored order correction keeps a field that changed meanwhile", async ({ company, openAs }) => {

@@ -64,14 +64,18 @@ test("an order sheet stored in format 1 is saved whole", async ({ company, openA
   const request = await company.requestIn("with_buyer");
   const order = {
     marketplaceOrderId: newOrderId(),
-    orderDate: "2027-01-05",
+    orderDate: "2025-01-05",
     sellerName: "Malabar Traders",
-    expectedDeliveryDate: "2027-01-09",
+    expectedDeliveryDate: "2025-01-09",
     invoiceRef: "INV/26-27/0042",
   };
-  const draft = { format: 1, editedFields: { ...order, actualAmountPaise: "2,500.00", note: "The price rose" } };
+  const draft = {
+    format: 1,
+    opId: newId(),
+    editedFields: { ...order, actualAmountPaise: "2,500.00", note: "The price rose" },
+  };
   const page = await openAs(company.buyer, getRecordPath(request));
-  await writeStorage(page, `mohar/sheet/${company.buyer.id}/${request.id}/with_buyer/order`, draft);
+  await writeStorage(page, `mohar/sheet/${company.buyer.id}/${request.id}/record_order`, draft);
 
   await tapButton(page, "Record order");
   await confirmSheet(page, "Save order");

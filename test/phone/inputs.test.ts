@@ -170,7 +170,7 @@ describe("a sheet", () => {
     expect(getOpenModals()).toHaveLength(0);
   });
 
-  test("is hidden when a link opens another screen", async () => {
+  test("closes when a link opens another screen", async () => {
     await pressButton("Send back");
 
     act(() => router.navigate("/updates"));
