@@ -211,6 +211,7 @@ test("an HOD who is back takes a record over from the backup", async ({ company,
 test("the queue marks a record whose requester asks to have it sent back", async ({ company, openAs }) => {
   const requesterPage = await openAs(company.requester, getRecordPath(await company.nfaIn("submitted")));
   const hodPage = await openAs(company.hod);
+  await expect(getRecordRows(hodPage)).toHaveCount(1);
 
   await tapButton(requesterPage, "Ask to send back");
   await confirmSheet(requesterPage, "Post comment");

@@ -14,6 +14,7 @@ import {
   getRecordRows,
   getScreen,
   getSheet,
+  getTimelineEvents,
   openTab,
   selectOption,
   submitSignIn,
@@ -107,6 +108,7 @@ test("from an empty start to a closed order in an exported register", async ({ o
     await tapButton(requesterPage, /^New NFA/);
     await fillNfaForm(requesterPage, "ENG-01");
     await tapButton(requesterPage, "Submit");
+    await expect(getTimelineEvents(requesterPage)).toHaveCount(1);
     await approveFromHome(/NFA-\d{4}-00001/);
     await expect(getRecordHeading(requesterPage)).toContainText("Approved");
     await tapButton(requesterPage, "Back");
@@ -117,6 +119,7 @@ test("from an empty start to a closed order in an exported register", async ({ o
     await fillLine(requesterPage, 1, ["USB-C cable", "3", "250"]);
     await selectOption(requesterPage, "Delivery location", "Pune office");
     await tapButton(requesterPage, "Submit");
+    await expect(getTimelineEvents(requesterPage)).toHaveCount(1);
     await approveFromHome(/PR-\d{4}-00001/);
     await expect(getRecordHeading(requesterPage)).toContainText("Approved");
     await tapButton(requesterPage, "Back");
@@ -133,6 +136,7 @@ test("from an empty start to a closed order in an exported register", async ({ o
   await test.step("the buyer orders and tracks it", async () => {
     await tapButton(buyerPage, "Ready to order: 1");
     await getRecordRows(buyerPage).click();
+    await expect(getTimelineEvents(buyerPage)).toHaveCount(2);
     await tapButton(buyerPage, "Assign to me");
     await tapButton(buyerPage, "Record order");
     await fillOrderSheet(buyerPage, "Order # 171–7654321–7654321", "740");

@@ -1,27 +1,27 @@
 import { connect } from "../../support/backend";
 import { expect, test } from "../support/fixtures";
-import { getButton, getRecordRows } from "../support/ui";
+import { getRecordRows, getScreen } from "../support/ui";
 
-// A buyer's cards count the whole project, so each test needs exclusive access to it.
+// A buyer's lists cover the whole project, so each test needs exclusive access to it.
 test.beforeEach(() => connect().wipe());
 
 test("an approval reaches Ready to order without a refresh", async ({ company, openAs }) => {
-  const page = await openAs(company.buyer);
-  await expect(getButton(page, "Ready to order: Nothing here yet")).toBeVisible();
+  const page = await openAs(company.buyer, "/list/ready-to-order");
+  await expect(getScreen(page)).toContainText("Nothing here yet");
 
   await company.requestIn("hod_approved");
 
-  await expect(getButton(page, "Ready to order: 1")).toBeVisible();
+  await expect(getRecordRows(page)).toHaveCount(1);
 });
 
 test("a request that another buyer takes leaves Ready to order without a refresh", async ({ company, openAs }) => {
   const request = await company.requestIn("hod_approved");
-  const page = await openAs(company.buyer);
-  await expect(getButton(page, "Ready to order: 1")).toBeVisible();
+  const page = await openAs(company.buyer, "/list/ready-to-order");
+  await expect(getRecordRows(page)).toHaveCount(1);
 
   await company.act("assignBuyer", company.otherBuyer, request);
 
-  await expect(getButton(page, "Ready to order: Nothing here yet")).toBeVisible();
+  await expect(getScreen(page)).toContainText("Nothing here yet");
 });
 
 test("Open orders marks only the buyer's own", async ({ company, openAs }) => {
