@@ -40,7 +40,7 @@ interface Versioned {
 /** What an admin keeps: people and master data. */
 export interface Administered extends Versioned {
   active: boolean;
-  /** The name, code or label without letter case: the order of lists, and the test of uniqueness. */
+  /** The name, code or label in lower case, by which lists are sorted. */
   sortKey: string;
 }
 
