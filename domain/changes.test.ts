@@ -1,7 +1,7 @@
 import assert from "node:assert/strict";
 import { test } from "node:test";
 import fc from "fast-check";
-import { contentChanges, contentOf } from "./changes";
+import { getContentChanges, getContent } from "./changes";
 import { totalPaise } from "./money";
 
 function applyToLines(lines, { position, from, to }) {
@@ -62,27 +62,27 @@ const nfas = fc
 
 for (const [kind, contents] of Object.entries({ NFA: nfas, request: requests })) {
   test(`applying the reported changes to the old ${kind} gives the new one`, () => {
-    const replays = (before, after) => assert.deepEqual(contentChanges(before, after).reduce(apply, before), after);
+    const replays = (before, after) => assert.deepEqual(getContentChanges(before, after).reduce(apply, before), after);
     fc.assert(fc.property(contents, contents, replays), { seed: 1, numRuns: 1000 });
   });
 
   test(`an unchanged ${kind} reports no changes, whatever its status and version`, () => {
     const isQuiet = (content) => {
       const record = { ...structuredClone(content), status: "submitted", version: 7 };
-      assert.deepEqual(contentOf(record), content);
-      assert.deepEqual(contentChanges(content, record), []);
+      assert.deepEqual(getContent(record), content);
+      assert.deepEqual(getContentChanges(content, record), []);
     };
     fc.assert(fc.property(contents, isQuiet), { seed: 1 });
   });
 }
 
 test("removing or adding a line does not report the lines that it shifts", () => {
-  assert.deepEqual(contentChanges(request([line("a"), line("b")]), request([line("b"), line("c")])), [
+  assert.deepEqual(getContentChanges(request([line("a"), line("b")]), request([line("b"), line("c")])), [
     { type: "line", position: 0, from: line("a"), to: null },
     { type: "line", position: 1, from: null, to: line("c") },
   ]);
 });
 
 test("a location that an admin renamed is not the requester's change", () => {
-  assert.deepEqual(contentChanges(request([]), { ...request([]), deliveryLocationName: "Chakan plant" }), []);
+  assert.deepEqual(getContentChanges(request([]), { ...request([]), deliveryLocationName: "Chakan plant" }), []);
 });

@@ -32,7 +32,7 @@ const NFA_FIELDS = [
 ] as const;
 
 /** Where the values have a `thingName` beside `thingId`, the change keeps the names too. */
-export function fieldChanges<T extends object>(
+export function getFieldChanges<T extends object>(
   before: Partial<T>,
   after: T,
   fields: readonly (keyof T & string)[],
@@ -62,24 +62,24 @@ function lineChanges(before: Line[], after: Line[]): Change[] {
     const from = twinIn(before, to);
     return equal(from, to) ? [] : [{ type: "line", position, from, to }];
   });
-  const reordered = fieldChanges(orderOfKept(before, after), orderOfKept(after, before), ["lineOrder"]);
+  const reordered = getFieldChanges(orderOfKept(before, after), orderOfKept(after, before), ["lineOrder"]);
   return [...removed, ...reordered, ...addedOrAltered];
 }
 
 /** What the requester changed, in an order in which applying it to `before` gives `after`. */
-export function contentChanges(before: Content, after: Content): Change[] {
+export function getContentChanges(before: Content, after: Content): Change[] {
   if ("lines" in before && "lines" in after) {
     return [
       ...lineChanges(before.lines, after.lines),
-      ...fieldChanges(before, after, ["deliveryLocationId", "estimatedTotalPaise"]),
+      ...getFieldChanges(before, after, ["deliveryLocationId", "estimatedTotalPaise"]),
     ];
   }
   if ("lines" in before || "lines" in after) throw new Error("An NFA cannot be compared with a request");
-  return fieldChanges(before, after, NFA_FIELDS);
+  return getFieldChanges(before, after, NFA_FIELDS);
 }
 
 /** The part of a record that its requester writes. */
-export function contentOf(record: Content): Content {
+export function getContent(record: Content): Content {
   if ("lines" in record) {
     const { lines, estimatedTotalPaise, deliveryLocationId, deliveryLocationName } = record;
     return { lines, estimatedTotalPaise, deliveryLocationId, deliveryLocationName };

@@ -1,16 +1,16 @@
 import assert from "node:assert/strict";
 import { before, describe, test } from "node:test";
 import {
-  dayEnd,
-  dayOf,
-  daysAfter,
-  dayStart,
-  firstOfMonth,
+  getDayEnd,
+  getDay,
+  addDays,
+  getDayStart,
+  getMonthStart,
   formatDay,
   formatMoment,
   formatWait,
-  nameDay,
-  yearOf,
+  formatRelativeDay,
+  getYear,
 } from "./days";
 
 const at = Date.parse;
@@ -32,15 +32,15 @@ for (const [zone, offset] of Object.entries(minutesBehindUtc)) {
 
     test("18:40 UTC on 31 March is 1 April", () => {
       const closedAt = at("2027-03-31T18:40Z");
-      assert.equal(formatDay(dayOf(closedAt)), "1 Apr 2027");
+      assert.equal(formatDay(getDay(closedAt)), "1 Apr 2027");
       assert.equal(formatMoment(closedAt, closedAt), "1 Apr, 00:10");
-      assert.equal(firstOfMonth(dayOf(closedAt)), "2027-04-01");
+      assert.equal(getMonthStart(getDay(closedAt)), "2027-04-01");
     });
 
     test("a day holds its first and last millisecond in India, and not their neighbours", () => {
-      const [start, end] = [dayStart("2027-03-05"), dayEnd("2027-03-05")];
+      const [start, end] = [getDayStart("2027-03-05"), getDayEnd("2027-03-05")];
       assert.deepEqual([start, end], [at("2027-03-05T00:00+05:30"), at("2027-03-06T00:00+05:30")]);
-      assert.deepEqual([start - 1, start, end - 1, end].map(dayOf), [
+      assert.deepEqual([start - 1, start, end - 1, end].map(getDay), [
         "2027-03-04",
         "2027-03-05",
         "2027-03-05",
@@ -49,14 +49,14 @@ for (const [zone, offset] of Object.entries(minutesBehindUtc)) {
     });
 
     test("the year turns at midnight in India", () => {
-      assert.equal(yearOf(at("2026-12-31T18:29:59.999Z")), "2026");
-      assert.equal(yearOf(at("2026-12-31T18:30:00Z")), "2027");
+      assert.equal(getYear(at("2026-12-31T18:29:59.999Z")), "2026");
+      assert.equal(getYear(at("2026-12-31T18:30:00Z")), "2027");
     });
 
     test("days are counted across years, leap days and other countries' clock changes", () => {
-      assert.equal(daysAfter("2027-01-01", -1), "2026-12-31");
-      assert.equal(daysAfter("2028-02-28", 1), "2028-02-29");
-      assert.equal(daysAfter("2027-03-13", 2), "2027-03-15");
+      assert.equal(addDays("2027-01-01", -1), "2026-12-31");
+      assert.equal(addDays("2028-02-28", 1), "2028-02-29");
+      assert.equal(addDays("2027-03-13", 2), "2027-03-15");
       // Santiago's clocks skip this midnight.
       assert.equal(formatDay("2027-09-05"), "5 Sep 2027");
     });
@@ -65,7 +65,7 @@ for (const [zone, offset] of Object.entries(minutesBehindUtc)) {
       const now = at("2027-01-03T00:00+05:30");
       const moments = [now, now - 1, at("2027-01-01T23:59+05:30"), at("2026-12-31T23:59+05:30")];
       assert.deepEqual(
-        moments.map((moment) => nameDay(moment, now)),
+        moments.map((moment) => formatRelativeDay(moment, now)),
         ["today", "yesterday", "1 Jan", "31 Dec 2026"],
       );
     });

@@ -1,13 +1,13 @@
 import assert from "node:assert/strict";
 import { test } from "node:test";
 import { runInNewContext } from "node:vm";
-import { hostOf, sortShareText } from "./links";
-import { tidyOrderId } from "./orderIds";
+import { getHost, sortShareText } from "./links";
+import { normalizeOrderId } from "./orderIds";
 import { readPaise, readQuantity } from "./schemas/numbers";
 import { requestDraft } from "./schemas/records";
 import { commentText, day, email, id, link, noteText, orderId } from "./schemas/text";
 import { recordSearch } from "./search";
-import { fold, tidy } from "./text";
+import { foldText, trimText } from "./text";
 
 // Each nearly matches one of the patterns and fails at its end, where a pattern that backtracks would take minutes.
 const SIZE = 500_000;
@@ -42,7 +42,7 @@ test("a huge text is neither an amount nor a quantity", () => {
 test("a huge paste is tidied without being cut", () => {
   forEachHugeText((text) => {
     assert.ok(sortShareText({ description: text, itemUrl: "" }).description === text);
-    for (const tidied of [tidy, fold, tidyOrderId, hostOf]) assert.ok(tidied(text).endsWith("\\"));
+    for (const tidied of [trimText, foldText, normalizeOrderId, getHost]) assert.ok(tidied(text).endsWith("\\"));
   });
 });
 

@@ -1,6 +1,6 @@
 import assert from "node:assert/strict";
 import { test } from "node:test";
-import { hostOf, sortShareText } from "./links";
+import { getHost, sortShareText } from "./links";
 
 const LINK = "https://amzn.in/d/aB3";
 
@@ -71,8 +71,8 @@ test("text without a usable link stays as typed", () => {
 });
 
 test("a link is shown by the host that it opens", () => {
-  assert.equal(hostOf("https://WWW.Amazon.in:443/dp/B0?from=other.example"), "amazon.in");
-  assert.equal(hostOf("https://shop.example/@amazon.in"), "shop.example");
+  assert.equal(getHost("https://WWW.Amazon.in:443/dp/B0?from=other.example"), "amazon.in");
+  assert.equal(getHost("https://shop.example/@amazon.in"), "shop.example");
 });
 
 test("a second link pasted after the first is not dropped", () => {

@@ -185,4 +185,4 @@ export interface PurchaseRequest extends Approvable, RequestContent, Charged {
 
 export type AnyRecord = Nfa | PurchaseRequest;
 
-export type RecordOf<K extends Kind> = Extract<AnyRecord, { kind: K }>;
+export type RecordByKind<K extends Kind> = Extract<AnyRecord, { kind: K }>;

@@ -24,10 +24,10 @@ const orZero = (value: number | null, most: number) =>
   value !== null && Number.isInteger(value) && value > 0 && value <= most ? value : 0;
 
 /** Zero while either figure is missing or would be refused, so that a form can total what is still being typed. */
-export const lineTotalPaise = (line: Priced) =>
+export const getLineTotalPaise = (line: Priced) =>
   orZero(line.quantity, MAX_QUANTITY) * orZero(line.unitEstimatePaise, MAX_UNIT_PAISE);
 
-export const totalPaise = (lines: Priced[]) => lines.map(lineTotalPaise).reduce(addPaise, 0);
+export const totalPaise = (lines: Priced[]) => lines.map(getLineTotalPaise).reduce(addPaise, 0);
 
 /** Above 110%, in whole paise. The largest total times 11 is still a safe integer. */
 export const isOverEstimate = (actualPaise: number, estimatePaise: number) => actualPaise * 10 > estimatePaise * 11;

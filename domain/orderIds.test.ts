@@ -1,6 +1,6 @@
 import assert from "node:assert/strict";
 import { test } from "node:test";
-import { orderIdKey, tidyOrderId } from "./orderIds";
+import { getOrderIdKey, normalizeOrderId } from "./orderIds";
 
 const ID = "408-1234567-1234567";
 
@@ -15,7 +15,7 @@ test("an order ID loses the spaces, hidden marks and typeset dashes of the page 
     "408-\u200b123\ufeff4567-1234567",
     "४०८-१२३४५६७-१२३४५६७",
   ]) {
-    assert.equal(tidyOrderId(copied), ID, copied);
+    assert.equal(normalizeOrderId(copied), ID, copied);
   }
 });
 
@@ -33,15 +33,15 @@ test("the label in front of an order ID is dropped", () => {
     "Order No.",
     "Order number\n",
   ]) {
-    assert.equal(tidyOrderId(label + ID), ID, label);
+    assert.equal(normalizeOrderId(label + ID), ID, label);
   }
 });
 
 test("an ID that only begins like a label is kept whole", () => {
-  for (const id of ["ORDER-12345", "ORDER12345", "ORDERNO-12345", "OD12345"]) assert.equal(tidyOrderId(id), id);
+  for (const id of ["ORDER-12345", "ORDER12345", "ORDERNO-12345", "OD12345"]) assert.equal(normalizeOrderId(id), id);
 });
 
 test("order IDs that differ only in letter case are the same order", () => {
-  assert.equal(orderIdKey("od12345"), orderIdKey("OD12345"));
-  assert.notEqual(orderIdKey("OD-12345"), orderIdKey("OD12345"));
+  assert.equal(getOrderIdKey("od12345"), getOrderIdKey("OD12345"));
+  assert.notEqual(getOrderIdKey("OD-12345"), getOrderIdKey("OD12345"));
 });

@@ -1,6 +1,6 @@
 import { lengths } from "./limits";
 
-export interface Words {
+export interface UserMessage {
   message: string;
   /** A second line: the cause, or the next step. */
   help?: string;
@@ -43,18 +43,18 @@ export const refusals = {
   "user-inactive": { message: "This person is deactivated", help: "Choose someone else, or reactivate them first." },
   "last-admin": { message: "The last active admin cannot be removed", help: "Make someone else an admin first." },
   busy: { message: "Too many changes at once", help: "Nothing was saved. Try again in a moment." },
-} as const satisfies Record<string, Words>;
+} as const satisfies Record<string, UserMessage>;
 
 export const OVER_ESTIMATE_HELP = "The amount paid is more than 110% of the estimate. Say why.";
 
 export type Reason = keyof typeof refusals;
 
-export class Refusal extends Error implements Words {
+export class Refusal extends Error implements UserMessage {
   readonly reason: Reason;
   readonly help?: string;
 
   constructor(reason: Reason, help?: string) {
-    const words: Words = refusals[reason];
+    const words: UserMessage = refusals[reason];
     super(words.message);
     this.reason = reason;
     this.help = help ?? words.help;

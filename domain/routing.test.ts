@@ -1,6 +1,6 @@
 import assert from "node:assert/strict";
 import { test } from "node:test";
-import { whoDecides } from "./routing";
+import { findApprovalRoute } from "./routing";
 
 const TODAY = "2027-03-12";
 const AWAY = { awayUntil: TODAY };
@@ -15,7 +15,7 @@ function route(requesterId, { head = {}, backup = {}, engineering = {}, operatio
     board: { hodUserId: "top", parentDepartmentId: null },
   };
   const directory = { user: async (id) => users[id] ?? null, department: async (id) => departments[id] ?? null };
-  return whoDecides({ departmentId: "engineering", requesterId }, directory, today);
+  return findApprovalRoute({ departmentId: "engineering", requesterId }, directory, today);
 }
 
 const approver = (id, awayUntil = null) => ({ id, name: `The ${id}`, awayUntil });

@@ -20,26 +20,26 @@ export interface Route {
   standsInFor: Approver | null;
 }
 
-export const awayThrough = ({ awayUntil }: Pick<User, "awayUntil">, today: Day) =>
+export const getAwayEndDay = ({ awayUntil }: Pick<User, "awayUntil">, today: Day) =>
   awayUntil !== null && awayUntil >= today ? awayUntil : null;
 
-export async function headOf(
+export async function findHead(
   department: Department | null,
   directory: Directory,
   today: Day,
 ): Promise<Approver | null> {
   const user = department?.hodUserId ? await directory.user(department.hodUserId) : null;
   if (!user || !isActiveHod(user)) return null;
-  return { id: user.id, name: user.displayName, awayUntil: awayThrough(user, today) };
+  return { id: user.id, name: user.displayName, awayUntil: getAwayEndDay(user, today) };
 }
 
-export async function backupOf(department: Department, directory: Directory, today: Day): Promise<Approver | null> {
+export async function findBackup(department: Department, directory: Directory, today: Day): Promise<Approver | null> {
   const parent = department.parentDepartmentId ? await directory.department(department.parentDepartmentId) : null;
-  return headOf(parent, directory, today);
+  return findHead(parent, directory, today);
 }
 
 /** Who decides this requester's record in this department today, or null if nobody can. */
-export async function whoDecides(
+export async function findApprovalRoute(
   { departmentId, requesterId }: { departmentId: string | null; requesterId: string },
   directory: Directory,
   today: Day,
@@ -48,12 +48,12 @@ export async function whoDecides(
   if (!department) return null;
 
   const usableBackup = async () => {
-    const backup = await backupOf(department, directory, today);
+    const backup = await findBackup(department, directory, today);
     return backup?.id === requesterId ? null : backup;
   };
 
   const first =
-    department.hodUserId === requesterId ? await usableBackup() : await headOf(department, directory, today);
+    department.hodUserId === requesterId ? await usableBackup() : await findHead(department, directory, today);
   if (!first) return null;
 
   const standIn = first.awayUntil ? await usableBackup() : null;

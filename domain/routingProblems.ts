@@ -1,5 +1,5 @@
 import type { AnyRecord, Day, Department, User } from "./model";
-import { backupOf, headOf, whoDecides, type Directory } from "./routing";
+import { findBackup, findHead, findApprovalRoute, type Directory } from "./routing";
 
 export interface DepartmentProblem {
   department: Department;
@@ -27,15 +27,15 @@ export async function findRoutingProblems({ departments, hods, submittedRecords 
 
   const departmentProblems: DepartmentProblem[] = [];
   for (const department of departments.filter(({ active }) => active)) {
-    const head = await headOf(department, directory, today);
-    const backup = await backupOf(department, directory, today);
+    const head = await findHead(department, directory, today);
+    const backup = await findBackup(department, directory, today);
     if (!head) departmentProblems.push({ department, missingRole: "approver" });
     else if (!backup || backup.id === head.id) departmentProblems.push({ department, missingRole: "backup" });
   }
 
   const misroutedRecords: MisroutedRecord[] = [];
   for (const record of submittedRecords) {
-    const approver = (await whoDecides(record, directory, today))?.approver;
+    const approver = (await findApprovalRoute(record, directory, today))?.approver;
     if (approver?.id !== record.hodId) misroutedRecords.push({ record, approverName: approver?.name ?? null });
   }
 

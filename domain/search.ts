@@ -1,6 +1,6 @@
 import type { AnyRecord, Kind } from "./model";
-import { tidyOrderId } from "./orderIds";
-import { fold, withPlainDigits } from "./text";
+import { normalizeOrderId } from "./orderIds";
+import { foldText, normalizeDigits } from "./text";
 
 const MAX_TERMS = 500;
 const MAX_TERM_LENGTH = 24;
@@ -13,7 +13,7 @@ const RECORD_NUMBER_PREFIX = /^(pr|nfa)-(20\d\d)-0*$/;
 const withoutAccents = (text: string) => text.normalize("NFD").replace(/[\u0300-\u036f]/g, "");
 
 const wordsOf = (text: string) =>
-  (withoutAccents(withPlainDigits(fold(text))).match(/[\p{L}\p{M}\p{N}]+/gu) ?? []).map((word) =>
+  (withoutAccents(normalizeDigits(foldText(text))).match(/[\p{L}\p{M}\p{N}]+/gu) ?? []).map((word) =>
     Array.from(word).slice(0, MAX_TERM_LENGTH).join(""),
   );
 
@@ -55,7 +55,7 @@ export function wordSearch(text: string): Search | null {
 }
 
 export function recordSearch(typed: string): Search | null {
-  const text = withPlainDigits(fold(tidyOrderId(typed.slice(0, MAX_QUERY_LENGTH))));
+  const text = normalizeDigits(foldText(normalizeOrderId(typed.slice(0, MAX_QUERY_LENGTH))));
   const prefixMatch = RECORD_NUMBER_PREFIX.exec(text);
   if (prefixMatch) return { kind: prefixMatch[1] as Kind, terms: [`#${prefixMatch[2]}-`] };
 

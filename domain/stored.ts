@@ -25,7 +25,7 @@ export interface Documents {
 
 export type Collection = keyof Documents;
 
-export const collectionOf = { nfa: "nfas", pr: "purchaseRequests" } as const;
+export const recordCollections = { nfa: "nfas", pr: "purchaseRequests" } as const;
 
 /** Code holds times as numbers and Firestore as timestamps. A time is any field named `at` or `…At`. */
 const isTime = (field: string) => field === "at" || field.endsWith("At");

@@ -8,20 +8,20 @@ const BLANKS = new RegExp(`[${BLANK}]+`, "g");
 const HIDDEN_MARKS = new RegExp(`[${HIDDEN}]+`, "g");
 
 /** Trims white space, and the invisible marks that come along with pasted text. */
-export const tidy = (text: string) => FIRST_TO_LAST_VISIBLE.exec(text)?.[0] ?? "";
+export const trimText = (text: string) => FIRST_TO_LAST_VISIBLE.exec(text)?.[0] ?? "";
 
-export const withoutBlanks = (text: string) => text.replace(BLANKS, "");
+export const removeBlanks = (text: string) => text.replace(BLANKS, "");
 
-export const withoutHiddenMarks = (text: string) => text.replace(HIDDEN_MARKS, "");
+export const removeHiddenMarks = (text: string) => text.replace(HIDDEN_MARKS, "");
 
-export const lengthOf = (text: string) => Array.from(tidy(text)).length;
+export const countCodePoints = (text: string) => Array.from(trimText(text)).length;
 
 /** The form in which two spellings of one name are equal. */
-export const fold = (text: string) =>
-  withoutHiddenMarks(tidy(text)).normalize("NFKC").toLowerCase().replace(BLANKS, " ");
+export const foldText = (text: string) =>
+  removeHiddenMarks(trimText(text)).normalize("NFKC").toLowerCase().replace(BLANKS, " ");
 
 /** Indian and full-width keyboards have digits of their own; each script's zero ends in 6 or 0 in hexadecimal. */
-export const withPlainDigits = (text: string) =>
+export const normalizeDigits = (text: string) =>
   text
     .replace(/[०-९০-৯੦-੯૦-૯୦-୯௦-௯౦-౯೦-೯൦-൯]/g, (digit) => String((digit.charCodeAt(0) - 6) % 16))
     .replace(/[０-９]/g, (digit) => String(digit.charCodeAt(0) % 16));
@@ -29,7 +29,7 @@ export const withPlainDigits = (text: string) =>
 /** Indian grouping, done here because phones format numbers through their own settings. */
 export const groupDigits = (whole: number) => String(whole).replace(/\B(?=(\d\d)*\d{3}$)/g, ",");
 
-export const counted = (count: number, one: string, many = `${one}s`) =>
+export const formatCount = (count: number, one: string, many = `${one}s`) =>
   `${groupDigits(count)} ${count === 1 ? one : many}`;
 
-export const dotted = (...parts: (string | false | null | undefined)[]) => parts.filter(Boolean).join(" · ");
+export const joinWithDots = (...parts: (string | false | null | undefined)[]) => parts.filter(Boolean).join(" · ");

@@ -1,10 +1,10 @@
-import { heads, holds, type Person } from "./access";
+import { isDepartmentHead, hasAnyRole, type Person } from "./access";
 import { DAY_MS } from "./days";
 import type { ActorRole } from "./events";
 import { lengths } from "./limits";
 import type { AnyRecord, Instant, Kind, OrderInfo, Role, Status } from "./model";
 import { Refusal, type Reason } from "./refusals";
-import { lengthOf } from "./text";
+import { countCodePoints } from "./text";
 
 export const CLOSE_AFTER_MS = 7 * DAY_MS;
 
@@ -13,30 +13,30 @@ export const OPEN_ORDER = ["with_buyer", "placed", "shipped", "out_for_delivery"
 export const OPEN_REQUEST = ["submitted", "sent_back", "hod_approved", ...OPEN_ORDER] as const;
 const ORDERED = ["placed", "shipped", "out_for_delivery", "delivered", "closed"] as const;
 
-export const buyerOf = (record: AnyRecord) => (record.kind === "pr" ? record.buyerId : null);
+export const getBuyerId = (record: AnyRecord) => (record.kind === "pr" ? record.buyerId : null);
 
 /** The ways to stand to a record, each with the role that it needs. */
 const parties = {
   requester: { role: "requester", is: (person, record) => record.requesterId === person.id },
   approver: { role: "hod", is: (person, record) => record.hodId === person.id && record.requesterId !== person.id },
-  departmentHead: { role: "hod", is: (person, record) => heads(person, record.departmentId) },
+  departmentHead: { role: "hod", is: (person, record) => isDepartmentHead(person, record.departmentId) },
   admin: { role: "admin", is: () => true },
-  assignedBuyer: { role: "buyer", is: (person, record) => buyerOf(record) === person.id },
-  otherBuyer: { role: "buyer", is: (person, record) => buyerOf(record) !== person.id },
+  assignedBuyer: { role: "buyer", is: (person, record) => getBuyerId(record) === person.id },
+  otherBuyer: { role: "buyer", is: (person, record) => getBuyerId(record) !== person.id },
 } satisfies Record<string, { role: Role; is: (person: Person, record: AnyRecord) => boolean }>;
 
 /** The scheduled job, which is nobody's account. */
 export const SYSTEM = "system";
 type Actor = Person | typeof SYSTEM;
 
-export type NoteNeed = "remarks-required" | "note-required";
+export type NoteRequirement = "remarks-required" | "note-required";
 
 interface Step {
   from: readonly Status[];
   /** Left out where the status stays. */
   to?: Status | Record<Kind, Status>;
   by: readonly (keyof typeof parties)[] | typeof SYSTEM;
-  needs?: NoteNeed;
+  needs?: NoteRequirement;
   unless?: (order: OrderInfo, now: Instant) => Reason | false;
 }
 
@@ -89,14 +89,14 @@ export const workflow: Record<Action, Step> = steps;
 /** What the buyer's status sheet and the `updateStatus` callable choose from. */
 export const TRACKING_ACTIONS = ["ship", "send_out", "deliver", "deliver_directly", "close"] as const;
 
-export function statusAfter(action: Action, record: Pick<AnyRecord, "kind" | "status">): Status {
+export function getNextStatus(action: Action, record: Pick<AnyRecord, "kind" | "status">): Status {
   const { to = record.status } = workflow[action];
   return typeof to === "string" ? to : to[record.kind];
 }
 
 function roleFor({ by }: Step, actor: Actor, record: AnyRecord): ActorRole | undefined {
   if (by === SYSTEM || actor === SYSTEM) return by === actor ? SYSTEM : undefined;
-  return by.map((name) => parties[name]).find(({ role, is }) => holds(actor, role) && is(actor, record))?.role;
+  return by.map((name) => parties[name]).find(({ role, is }) => hasAnyRole(actor, role) && is(actor, record))?.role;
 }
 
 function judge(actor: Actor, action: Action, record: AnyRecord, now: Instant): { role: ActorRole } | Reason {
@@ -108,7 +108,7 @@ function judge(actor: Actor, action: Action, record: AnyRecord, now: Instant): {
   return typeof obstacle === "string" ? obstacle : { role };
 }
 
-export const may = (actor: Actor, action: Action, record: AnyRecord, now: Instant) =>
+export const canPerformAction = (actor: Actor, action: Action, record: AnyRecord, now: Instant) =>
   typeof judge(actor, action, record, now) !== "string";
 
 /** The role in which the actor takes the step; throws the refusal if they may not. */
@@ -118,12 +118,13 @@ export function authorise(actor: Actor, action: Action, record: AnyRecord, now: 
   return verdict.role;
 }
 
-export const isEnoughOfANote = (note: string | null) => lengthOf(note ?? "") >= lengths.note.min;
+export const isValidNote = (note: string | null) => countCodePoints(note ?? "") >= lengths.note.min;
 
-export const isRequesterOf = (person: Person, record: AnyRecord) =>
-  holds(person, "requester") && parties.requester.is(person, record);
+export const isRecordRequester = (person: Person, record: AnyRecord) =>
+  hasAnyRole(person, "requester") && parties.requester.is(person, record);
 
-export const mayRequestOn = (person: Person, nfa: AnyRecord) => nfa.status === "approved" && isRequesterOf(person, nfa);
+export const canCreateRequest = (person: Person, nfa: AnyRecord) =>
+  nfa.status === "approved" && isRecordRequester(person, nfa);
 
 /** Whether a request's estimate counts towards its NFA's amount. */
-export const countsOnNfa = (status: Status) => status !== "draft" && status !== "rejected" && status !== "cancelled";
+export const isCountedOnNfa = (status: Status) => status !== "draft" && status !== "rejected" && status !== "cancelled";

@@ -9,7 +9,7 @@ export function announce(message: string, type: "success" | "error" = "success")
 }
 
 /** Has a phone's screen reader say a message when it appears, as `role="alert"` does in a browser. */
-export function useSpoken(message: string | undefined) {
+export function useScreenReaderAnnouncement(message: string | undefined) {
   useEffect(() => {
     if (message) AccessibilityInfo.announceForAccessibility(message);
   }, [message]);

@@ -15,17 +15,17 @@ export const palette = {
   action: "#0B7A5C",
   danger: "#BE123C",
   onDark: "#FFFFFF",
-  veil: "rgba(28, 25, 23, 0.45)",
+  backdrop: "rgba(28, 25, 23, 0.45)",
 } as const;
 
 /** Pairs of text and ground, each with a contrast of at least 4.5. */
 export const tones = {
-  waiting: { ink: "#92400E", ground: "#FEF3C7" },
-  returned: { ink: "#9A3412", ground: "#FFEDD5" },
-  good: { ink: palette.action, ground: "#EAFAF3" },
-  moving: { ink: "#1D4ED8", ground: "#EFF6FF" },
-  bad: { ink: palette.danger, ground: "#FFF1F2" },
-  quiet: { ink: palette.second, ground: palette.inset },
+  waiting: { ink: "#92400E", background: "#FEF3C7" },
+  returned: { ink: "#9A3412", background: "#FFEDD5" },
+  good: { ink: palette.action, background: "#EAFAF3" },
+  moving: { ink: "#1D4ED8", background: "#EFF6FF" },
+  bad: { ink: palette.danger, background: "#FFF1F2" },
+  quiet: { ink: palette.second, background: palette.inset },
 } as const;
 
 export type Tone = keyof typeof tones;

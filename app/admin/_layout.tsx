@@ -1,10 +1,10 @@
 import { AppStack } from "../../components/shell/AppStack";
 import { RoleGate } from "../../components/shell/Unavailable";
-import { holds } from "../../domain/access";
+import { hasAnyRole } from "../../domain/access";
 
 export default function AdminLayout() {
   return (
-    <RoleGate admits={(viewer) => holds(viewer, "admin")}>
+    <RoleGate admits={(viewer) => hasAnyRole(viewer, "admin")}>
       <AppStack />
     </RoleGate>
   );

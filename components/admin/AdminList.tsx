@@ -1,17 +1,17 @@
 import { useState, type ReactElement, type ReactNode } from "react";
-import { allOf, type AdministeredCollection } from "../../domain/lookups/administered";
+import { getAllItemsLookup, type AdministeredCollection } from "../../domain/lookups/administered";
 import type { Lookup } from "../../domain/lookups/lookup";
 import type { Documents } from "../../domain/stored";
 import { administeredLabels } from "../../domain/words/labels";
 import { useList } from "../../lib/reading/hooks";
 import { space } from "../../lib/tokens";
 import { ActionButton } from "../kit/ActionButton";
-import { Blank } from "../kit/Blank";
-import { Down } from "../kit/layout";
+import { EmptyState } from "../kit/EmptyState";
+import { VStack } from "../kit/layout";
 import { Page } from "../kit/Page";
 import { PagedList } from "../kit/PagedList";
 import { adminCollections } from "./collections";
-import type { EditorProps } from "./EditorPanel";
+import type { EditorProps } from "./EditorSheet";
 import type { ItemRowProps } from "./ItemRow";
 
 interface Props<C extends AdministeredCollection> {
@@ -27,8 +27,8 @@ interface Props<C extends AdministeredCollection> {
 
 export function AdminList<C extends AdministeredCollection>(props: Props<C>) {
   const { collection, searchLookup, header, renderRow, renderEditor } = props;
-  const { title, description, glyph } = adminCollections[collection];
-  const list = useList([searchLookup ?? allOf(collection)]);
+  const { title, description, icon } = adminCollections[collection];
+  const list = useList([searchLookup ?? getAllItemsLookup(collection)]);
   const [editor, setEditor] = useState<{ item: Documents[C] | null } | null>(null);
 
   const openEditor = (item: Documents[C] | null) => setEditor({ item });
@@ -39,8 +39,8 @@ export function AdminList<C extends AdministeredCollection>(props: Props<C>) {
   const addButton = (
     <ActionButton
       online
-      look="primary"
-      glyph="plus"
+      variant="primary"
+      icon="plus"
       label={`Add ${administeredLabels[collection].toLowerCase()}`}
       onPress={() => openEditor(null)}
     />
@@ -53,17 +53,17 @@ export function AdminList<C extends AdministeredCollection>(props: Props<C>) {
         what={`the ${title.toLowerCase()}`}
         header={
           header && (
-            <Down gap="s" style={{ marginBottom: space.s }}>
+            <VStack gap="s" style={{ marginBottom: space.s }}>
               {header}
-            </Down>
+            </VStack>
           )
         }
         row={(item) => renderRow({ item, onPress: () => openItem(item) })}
         empty={
           searchLookup ? (
-            <Blank glyph="search" message="Nothing matches" help="Try the start of a name or an e-mail address." />
+            <EmptyState icon="search" message="Nothing matches" help="Try the start of a name or an e-mail address." />
           ) : (
-            <Blank glyph={glyph} message="Nothing here yet" help={`${description}.`} />
+            <EmptyState icon={icon} message="Nothing here yet" help={`${description}.`} />
           )
         }
       />

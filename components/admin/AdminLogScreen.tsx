@@ -1,12 +1,12 @@
 import { formatMoment } from "../../domain/days";
 import type { AdminAction, AdminEvent } from "../../domain/events";
-import { adminEvents } from "../../domain/lookups/events";
-import { dotted } from "../../domain/text";
+import { getAdminEventsLookup } from "../../domain/lookups/events";
+import { joinWithDots } from "../../domain/text";
 import { useList } from "../../lib/reading/hooks";
 import { space } from "../../lib/tokens";
 import { useNow } from "../../lib/useNow";
-import { Blank } from "../kit/Blank";
-import { Down } from "../kit/layout";
+import { EmptyState } from "../kit/EmptyState";
+import { VStack } from "../kit/layout";
 import { Page } from "../kit/Page";
 import { PagedList } from "../kit/PagedList";
 import { Txt } from "../kit/Txt";
@@ -23,15 +23,19 @@ const actionLabels: Record<AdminAction, string> = {
 function AdminEventRow({ event }: { event: AdminEvent }) {
   const now = useNow();
   return (
-    <Down gap="xs" testID="admin-event" style={{ paddingVertical: space.m }}>
-      <Down>
+    <VStack gap="xs" testID="admin-event" style={{ paddingVertical: space.m }}>
+      <VStack>
         <Txt as="strong">{event.subject}</Txt>
         <Txt as="fine">
-          {dotted(event.title, `${actionLabels[event.action]} by ${event.actorName}`, formatMoment(event.at, now))}
+          {joinWithDots(
+            event.title,
+            `${actionLabels[event.action]} by ${event.actorName}`,
+            formatMoment(event.at, now),
+          )}
         </Txt>
-      </Down>
+      </VStack>
       <ChangeList changes={event.changes} />
-    </Down>
+    </VStack>
   );
 }
 
@@ -39,10 +43,12 @@ export function AdminLogScreen() {
   return (
     <Page title="Admin log">
       <PagedList
-        list={useList([adminEvents()])}
+        list={useList([getAdminEventsLookup()])}
         what="the admin log"
         row={(event) => <AdminEventRow event={event} />}
-        empty={<Blank glyph="list" message="Nothing here yet" help="Changes to people and master data appear here." />}
+        empty={
+          <EmptyState icon="list" message="Nothing here yet" help="Changes to people and master data appear here." />
+        }
       />
     </Page>
   );

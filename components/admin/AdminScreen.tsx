@@ -18,7 +18,7 @@ function SetupChecklist({ steps }: { steps: ChecklistItem[] }) {
         {steps.map(({ title, collection, isDone }) => (
           <MenuRow
             key={title}
-            glyph={isDone ? "check" : "circle"}
+            icon={isDone ? "check" : "circle"}
             tone={isDone ? "good" : "quiet"}
             title={title}
             trailing={isDone && <Badge tone="good" label="Done" />}
@@ -37,14 +37,8 @@ export function AdminScreen() {
       <Scroller refreshable>
         {steps && <SetupChecklist steps={steps} />}
         <RowsCard>
-          {Object.values(adminCollections).map(({ title, description, glyph, path }) => (
-            <MenuRow
-              key={path}
-              glyph={glyph}
-              title={title}
-              detail={description}
-              onPress={() => router.navigate(path)}
-            />
+          {Object.values(adminCollections).map(({ title, description, icon, path }) => (
+            <MenuRow key={path} icon={icon} title={title} detail={description} onPress={() => router.navigate(path)} />
           ))}
         </RowsCard>
         <RoutingProblems />

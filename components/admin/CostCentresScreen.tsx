@@ -1,13 +1,13 @@
 import { lengths } from "../../domain/limits";
 import type { CostCentre } from "../../domain/model";
 import { costCentreFields } from "../../domain/schemas/admin";
-import { costCentreLabel, fieldLabels } from "../../domain/words/labels";
+import { formatCostCentre, fieldLabels } from "../../domain/words/labels";
 import { useEditForm } from "../../lib/forms/useEditForm";
 import { useOne } from "../../lib/reading/hooks";
-import { DepartmentEntry } from "../kit/DepartmentEntry";
-import { TextEntry } from "../kit/TextEntry";
+import { DepartmentField } from "../kit/DepartmentField";
+import { TextField } from "../kit/TextField";
 import { AdminList } from "./AdminList";
-import { EditorPanel, type EditorProps } from "./EditorPanel";
+import { EditorSheet, type EditorProps } from "./EditorSheet";
 import { ItemRow, type ItemRowProps } from "./ItemRow";
 
 function CostCentreEditor({ item, onClose }: EditorProps<CostCentre>) {
@@ -20,7 +20,7 @@ function CostCentreEditor({ item, onClose }: EditorProps<CostCentre>) {
   const form = useEditForm(storedValues, costCentreFields);
 
   return (
-    <EditorPanel
+    <EditorSheet
       collection="costCentres"
       item={item}
       buildIntent={() => form.whenValid((fields) => ({ name: "saveCostCentre", fields }))}
@@ -28,22 +28,22 @@ function CostCentreEditor({ item, onClose }: EditorProps<CostCentre>) {
       activeField={form.bind("active")}
       onClose={onClose}
     >
-      <TextEntry
+      <TextField
         label={fieldLabels.code}
         limit={lengths.name.max}
         autoCapitalize="characters"
         autoCorrect={false}
         {...form.bind("code")}
       />
-      <TextEntry label={fieldLabels.name} limit={lengths.name.max} {...form.bind("name")} />
-      <DepartmentEntry {...form.bind("departmentId")} />
-    </EditorPanel>
+      <TextField label={fieldLabels.name} limit={lengths.name.max} {...form.bind("name")} />
+      <DepartmentField {...form.bind("departmentId")} />
+    </EditorSheet>
   );
 }
 
 function CostCentreRow({ item, onPress }: ItemRowProps<CostCentre>) {
   const department = useOne("departments", item.departmentId).data;
-  return <ItemRow item={item} title={costCentreLabel(item)} detail={department?.name ?? ""} onPress={onPress} />;
+  return <ItemRow item={item} title={formatCostCentre(item)} detail={department?.name ?? ""} onPress={onPress} />;
 }
 
 export function CostCentresScreen() {

@@ -2,19 +2,19 @@ import { useState } from "react";
 import * as z from "zod";
 import { isActiveHod } from "../../domain/access";
 import { lengths } from "../../domain/limits";
-import { waitingIn } from "../../domain/lookups/records";
+import { getDepartmentPendingLookups } from "../../domain/lookups/records";
 import type { Department } from "../../domain/model";
 import { departmentFields } from "../../domain/schemas/admin";
 import type { Receipt } from "../../domain/schemas/commands";
-import { dotted } from "../../domain/text";
+import { joinWithDots } from "../../domain/text";
 import { fieldLabels } from "../../domain/words/labels";
 import { useEditForm } from "../../lib/forms/useEditForm";
 import { useOne } from "../../lib/reading/hooks";
 import { RerouteOffer } from "../approvals/RerouteOffer";
-import { DepartmentEntry } from "../kit/DepartmentEntry";
-import { TextEntry } from "../kit/TextEntry";
+import { DepartmentField } from "../kit/DepartmentField";
+import { TextField } from "../kit/TextField";
 import { AdminList } from "./AdminList";
-import { EditorPanel, type EditorProps } from "./EditorPanel";
+import { EditorSheet, type EditorProps } from "./EditorSheet";
 import { HodPicker } from "./HodPicker";
 import { ItemRow, type ItemRowProps } from "./ItemRow";
 
@@ -37,7 +37,7 @@ function DepartmentEditor({ item, onClose, onHodChanged }: DepartmentEditorProps
   const form = useEditForm(storedValues, editorSchema);
 
   return (
-    <EditorPanel
+    <EditorSheet
       collection="departments"
       item={item}
       buildIntent={() =>
@@ -48,8 +48,8 @@ function DepartmentEditor({ item, onClose, onHodChanged }: DepartmentEditorProps
       onClose={onClose}
       onSaved={form.values.hodUserId === storedValues.hodUserId ? undefined : onHodChanged}
     >
-      <TextEntry label={fieldLabels.name} limit={lengths.name.max} autoCapitalize="words" {...form.bind("name")} />
-      <DepartmentEntry
+      <TextField label={fieldLabels.name} limit={lengths.name.max} autoCapitalize="words" {...form.bind("name")} />
+      <DepartmentField
         label={fieldLabels.parentDepartmentId}
         hint="Its head is the backup approver."
         none="None"
@@ -57,7 +57,7 @@ function DepartmentEditor({ item, onClose, onHodChanged }: DepartmentEditorProps
         {...form.bind("parentDepartmentId")}
       />
       <HodPicker userIdField={form.bind("hodUserId")} searchField={form.bind("hodSearchText")} />
-    </EditorPanel>
+    </EditorSheet>
   );
 }
 
@@ -65,7 +65,7 @@ function DepartmentRow({ item, onPress }: ItemRowProps<Department>) {
   const head = useOne("users", item.hodUserId).data;
   const parent = useOne("departments", item.parentDepartmentId).data;
   const lacksApprover = item.hodUserId === null || (head && !isActiveHod(head));
-  const detail = dotted(lacksApprover ? "No approver" : head?.displayName, parent && `Under ${parent.name}`);
+  const detail = joinWithDots(lacksApprover ? "No approver" : head?.displayName, parent && `Under ${parent.name}`);
   return <ItemRow item={item} title={item.name} detail={detail} onPress={onPress} />;
 }
 
@@ -76,7 +76,7 @@ export function DepartmentsScreen() {
   const rerouteOffer = reassignedDepartment && (
     <RerouteOffer
       key={`${reassignedDepartment.id}/${reassignedDepartment.version}`}
-      waiting={waitingIn(reassignedDepartment.id)}
+      waiting={getDepartmentPendingLookups(reassignedDepartment.id)}
       where={`in ${reassignedName ?? "this department"}`}
       label="Reroute"
     />

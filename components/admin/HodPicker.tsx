@@ -1,25 +1,25 @@
-import { allOf, usersMatching } from "../../domain/lookups/administered";
+import { getAllItemsLookup, getUserSearchLookup } from "../../domain/lookups/administered";
 import { wordSearch } from "../../domain/search";
 import { fieldLabels } from "../../domain/words/labels";
-import type { Binding } from "../../lib/forms/useCheckedForm";
+import type { Binding } from "../../lib/forms/useValidatedForm";
 import { useList, useOne } from "../../lib/reading/hooks";
 import { useDebouncedSearch } from "../../lib/useSearch";
 import { ActionButton } from "../kit/ActionButton";
-import { EntryFrame, entryStyles } from "../kit/EntryFrame";
-import { Across, Down } from "../kit/layout";
+import { FieldFrame, fieldStyles } from "../kit/FieldFrame";
+import { HStack, VStack } from "../kit/layout";
 import { Loaded, LoadMoreButton } from "../kit/Loaded";
 import { MenuRow } from "../kit/MenuRow";
-import { SearchEntry } from "../kit/SearchEntry";
+import { SearchField } from "../kit/SearchField";
 import { Txt } from "../kit/Txt";
 
 const RESULTS_PAGE_SIZE = 4;
 
 function UserResults({ searchText, onSelect }: { searchText: string; onSelect: (userId: string) => void }) {
   const search = useDebouncedSearch(searchText, wordSearch);
-  const results = useList([search ? usersMatching(search) : allOf("users")], RESULTS_PAGE_SIZE);
+  const results = useList([search ? getUserSearchLookup(search) : getAllItemsLookup("users")], RESULTS_PAGE_SIZE);
   return (
-    <Down>
-      <Loaded reading={results} what="the users">
+    <VStack>
+      <Loaded query={results} what="the users">
         {(users) => {
           const activeUsers = users.filter(({ active }) => active);
           if (activeUsers.length === 0 && !results.hasNextPage) return <Txt as="detail">Nobody matches</Txt>;
@@ -29,7 +29,7 @@ function UserResults({ searchText, onSelect }: { searchText: string; onSelect: (
         }}
       </Loaded>
       <LoadMoreButton list={results} />
-    </Down>
+    </VStack>
   );
 }
 
@@ -51,36 +51,36 @@ export function HodPicker({ userIdField, searchField }: Props) {
   if (userIdField.value === null) {
     return (
       <>
-        <EntryFrame
+        <FieldFrame
           label={fieldLabels.hodUserId}
           hint="Until one is chosen, nothing can be submitted in this department."
           error={searchField.error}
-          summons={searchField.summons}
+          focusRequest={searchField.focusRequest}
         >
-          <SearchEntry
+          <SearchField
             label="Search users"
             placeholder="Name or e-mail"
             value={searchField.value}
             onChange={searchField.onChange}
           />
-        </EntryFrame>
+        </FieldFrame>
         <UserResults searchText={searchField.value} onSelect={selectUser} />
       </>
     );
   }
 
   return (
-    <EntryFrame label={fieldLabels.hodUserId} hint="They get the HOD role, and decide this department's purchases.">
-      <Across style={[entryStyles.box, { paddingRight: 0 }]}>
+    <FieldFrame label={fieldLabels.hodUserId} hint="They get the HOD role, and decide this department's purchases.">
+      <HStack style={[fieldStyles.box, { paddingRight: 0 }]}>
         <Txt fill>{user?.displayName ?? "Loading…"}</Txt>
         <ActionButton
           small
-          look="link"
+          variant="link"
           label="Change"
           accessibilityLabel="Change the head of department"
           onPress={() => userIdField.onChange(null)}
         />
-      </Across>
-    </EntryFrame>
+      </HStack>
+    </FieldFrame>
   );
 }

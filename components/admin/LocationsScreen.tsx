@@ -3,9 +3,9 @@ import type { DeliveryLocation } from "../../domain/model";
 import { locationFields } from "../../domain/schemas/admin";
 import { fieldLabels } from "../../domain/words/labels";
 import { useEditForm } from "../../lib/forms/useEditForm";
-import { TextEntry } from "../kit/TextEntry";
+import { TextField } from "../kit/TextField";
 import { AdminList } from "./AdminList";
-import { EditorPanel, type EditorProps } from "./EditorPanel";
+import { EditorSheet, type EditorProps } from "./EditorSheet";
 import { ItemRow } from "./ItemRow";
 
 function LocationEditor({ item, onClose }: EditorProps<DeliveryLocation>) {
@@ -17,7 +17,7 @@ function LocationEditor({ item, onClose }: EditorProps<DeliveryLocation>) {
   const form = useEditForm(storedValues, locationFields);
 
   return (
-    <EditorPanel
+    <EditorSheet
       collection="deliveryLocations"
       item={item}
       buildIntent={() => form.whenValid((fields) => ({ name: "saveLocation", fields }))}
@@ -25,9 +25,9 @@ function LocationEditor({ item, onClose }: EditorProps<DeliveryLocation>) {
       activeField={form.bind("active")}
       onClose={onClose}
     >
-      <TextEntry label={fieldLabels.label} limit={lengths.name.max} {...form.bind("label")} />
-      <TextEntry label={fieldLabels.addressText} multiline limit={lengths.address.max} {...form.bind("addressText")} />
-    </EditorPanel>
+      <TextField label={fieldLabels.label} limit={lengths.name.max} {...form.bind("label")} />
+      <TextField label={fieldLabels.addressText} multiline limit={lengths.address.max} {...form.bind("addressText")} />
+    </EditorSheet>
   );
 }
 

@@ -15,8 +15,8 @@ const INITIAL_RECORD_LIMIT = 25;
 const RECORD_LIMIT_MULTIPLIER = 4;
 
 const problemStyles = {
-  approver: { tone: "bad", glyph: "alert-circle", detail: "No approver. Name an active head of department." },
-  backup: { tone: "waiting", glyph: "user-x", detail: "No backup for its head's own purchases and time away." },
+  approver: { tone: "bad", icon: "alert-circle", detail: "No approver. Name an active head of department." },
+  backup: { tone: "waiting", icon: "user-x", detail: "No backup for its head's own purchases and time away." },
 } as const;
 
 function DepartmentRow({ department, missingRole }: DepartmentProblem) {
@@ -27,7 +27,7 @@ function DepartmentRow({ department, missingRole }: DepartmentProblem) {
 function MisroutedRow({ record, approverName }: MisroutedRecord) {
   return (
     <MenuRow
-      glyph="shuffle"
+      icon="shuffle"
       tone={approverName === null ? "bad" : "waiting"}
       title={`${record.number} ${record.title}`}
       detail={`With ${record.hodName}; would now go to ${approverName ?? "nobody"}`}
@@ -39,7 +39,7 @@ function MisroutedRow({ record, approverName }: MisroutedRecord) {
 export function RoutingProblems() {
   const [recordLimit, setRecordLimit] = useState(INITIAL_RECORD_LIMIT);
   const query = useRoutingProblems(recordLimit);
-  if (!query.data) return <NotLoaded reading={query} what="what needs attention" />;
+  if (!query.data) return <NotLoaded query={query} what="what needs attention" />;
 
   const { departmentProblems, misroutedRecords, isTruncated } = query.data;
   const reroutableRecords = misroutedRecords
@@ -55,7 +55,7 @@ export function RoutingProblems() {
   return (
     <>
       <Caption>Needs attention</Caption>
-      <Staleness reading={query} />
+      <Staleness query={query} />
       <RerouteCallout
         key={recordLimit}
         recordCount={reroutableRecords.length}
@@ -63,7 +63,7 @@ export function RoutingProblems() {
         where="for a new approver"
         label="Reroute"
       />
-      {problemCount === 0 && !isTruncated && <Callout tone="good" glyph="check" message="Nothing is stuck" />}
+      {problemCount === 0 && !isTruncated && <Callout tone="good" icon="check" message="Nothing is stuck" />}
       {problemCount > 0 && (
         <RowsCard>
           {renderDepartmentsMissing("approver")}
@@ -79,7 +79,7 @@ export function RoutingProblems() {
             small
             online
             label="Check more"
-            busy={query.isFetching}
+            loading={query.isFetching}
             onPress={() => setRecordLimit(recordLimit * RECORD_LIMIT_MULTIPLIER)}
           />
         </Callout>

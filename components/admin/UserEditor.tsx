@@ -3,15 +3,15 @@ import { ROLES, type Role, type User } from "../../domain/model";
 import { userFields } from "../../domain/schemas/admin";
 import { fieldLabels, roleLabels } from "../../domain/words/labels";
 import { usePasswordLink } from "../../lib/admin/usePasswordLink";
-import type { Binding } from "../../lib/forms/useCheckedForm";
+import type { Binding } from "../../lib/forms/useValidatedForm";
 import { useEditForm } from "../../lib/forms/useEditForm";
 import { useViewer } from "../../lib/session/viewer";
 import { Callout } from "../kit/Callout";
 import { ChipGroup, ChoiceChip } from "../kit/ChoiceChip";
-import { DepartmentEntry } from "../kit/DepartmentEntry";
-import { EntryFrame } from "../kit/EntryFrame";
-import { TextEntry } from "../kit/TextEntry";
-import { EditorPanel, type EditorProps } from "./EditorPanel";
+import { DepartmentField } from "../kit/DepartmentField";
+import { FieldFrame } from "../kit/FieldFrame";
+import { TextField } from "../kit/TextField";
+import { EditorSheet, type EditorProps } from "./EditorSheet";
 
 const DEFAULT_ROLES: Role[] = ["requester"];
 
@@ -20,19 +20,19 @@ function RolesEntry({ value: roles, onChange }: Binding<Role[]>) {
     onChange(roles.includes(role) ? roles.filter((other) => other !== role) : [...roles, role]);
 
   return (
-    <EntryFrame label={fieldLabels.roles} hint={roles.length === 0 ? "Without a role they cannot sign in." : undefined}>
+    <FieldFrame label={fieldLabels.roles} hint={roles.length === 0 ? "Without a role they cannot sign in." : undefined}>
       <ChipGroup label={fieldLabels.roles}>
         {ROLES.map((role) => (
           <ChoiceChip
             key={role}
             role="checkbox"
             label={roleLabels[role]}
-            chosen={roles.includes(role)}
+            selected={roles.includes(role)}
             onPress={() => toggleRole(role)}
           />
         ))}
       </ChipGroup>
-    </EntryFrame>
+    </FieldFrame>
   );
 }
 
@@ -50,7 +50,7 @@ export function UserEditor({ item, onClose }: EditorProps<User>) {
   const sendInvitation = () => passwordLink.mutate(userFields.parse(form.values).email);
 
   return (
-    <EditorPanel
+    <EditorSheet
       collection="users"
       item={item}
       buildIntent={() => form.whenValid((fields) => ({ name: "setUpUser", fields }))}
@@ -59,7 +59,7 @@ export function UserEditor({ item, onClose }: EditorProps<User>) {
       onClose={onClose}
       onSaved={item ? undefined : sendInvitation}
     >
-      <TextEntry
+      <TextField
         label={fieldLabels.email}
         hint={item ? undefined : "They get a link here to set their own password."}
         inputMode="email"
@@ -67,7 +67,7 @@ export function UserEditor({ item, onClose }: EditorProps<User>) {
         autoCorrect={false}
         {...form.bind("email")}
       />
-      <TextEntry
+      <TextField
         label={fieldLabels.displayName}
         limit={lengths.name.max}
         autoCapitalize="words"
@@ -77,7 +77,7 @@ export function UserEditor({ item, onClose }: EditorProps<User>) {
       {removesOwnAdminRole && (
         <Callout role="alert" message="You will lose access to Admin" help="Only another admin can give it back." />
       )}
-      <DepartmentEntry none="None" {...form.bind("departmentId")} />
-    </EditorPanel>
+      <DepartmentField none="None" {...form.bind("departmentId")} />
+    </EditorSheet>
   );
 }

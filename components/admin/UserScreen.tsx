@@ -1,13 +1,13 @@
 import { useState } from "react";
 import { isActiveHod } from "../../domain/access";
-import { waitingWith } from "../../domain/lookups/records";
+import { getApproverPendingLookups } from "../../domain/lookups/records";
 import type { User } from "../../domain/model";
 import { usePasswordLink } from "../../lib/admin/usePasswordLink";
 import { useOne } from "../../lib/reading/hooks";
 import { AwayCard } from "../approvals/AwayCard";
 import { RerouteOffer } from "../approvals/RerouteOffer";
 import { ActionButton } from "../kit/ActionButton";
-import { Across } from "../kit/layout";
+import { HStack } from "../kit/layout";
 import { Loaded, Staleness } from "../kit/Loaded";
 import { Page } from "../kit/Page";
 import { Scroller } from "../kit/Scroller";
@@ -21,24 +21,24 @@ function UserDetails({ user }: { user: User }) {
   return (
     <>
       <ProfileCard user={user}>
-        <Across wrap>
-          <ActionButton small online glyph="edit-2" label="Edit" onPress={() => setIsEditing(true)} />
+        <HStack wrap>
+          <ActionButton small online icon="edit-2" label="Edit" onPress={() => setIsEditing(true)} />
           {user.active && (
             <ActionButton
               small
               online
-              glyph="mail"
+              icon="mail"
               label="Send password link"
-              busy={passwordLink.isPending}
+              loading={passwordLink.isPending}
               onPress={() => passwordLink.mutate(user.email)}
             />
           )}
-        </Across>
+        </HStack>
       </ProfileCard>
       {isActiveHod(user) ? (
         <AwayCard hod={user} />
       ) : (
-        <RerouteOffer waiting={waitingWith(user.id)} where={`with ${user.displayName}`} label="Reroute" />
+        <RerouteOffer waiting={getApproverPendingLookups(user.id)} where={`with ${user.displayName}`} label="Reroute" />
       )}
       {isEditing && <UserEditor item={user} onClose={() => setIsEditing(false)} />}
     </>
@@ -50,8 +50,8 @@ export function UserScreen({ userId }: { userId: string }) {
   return (
     <Page title="User">
       <Scroller refreshable>
-        <Staleness reading={query} />
-        <Loaded reading={query} what="this user">
+        <Staleness query={query} />
+        <Loaded query={query} what="this user">
           {(user) => (user ? <UserDetails user={user} /> : <UnavailableRecord />)}
         </Loaded>
       </Scroller>

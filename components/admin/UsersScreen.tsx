@@ -1,9 +1,9 @@
 import { router } from "expo-router";
-import { usersMatching } from "../../domain/lookups/administered";
+import { getUserSearchLookup } from "../../domain/lookups/administered";
 import { wordSearch } from "../../domain/search";
 import { formatRoles } from "../../domain/words/labels";
 import { useSearch } from "../../lib/useSearch";
-import { SearchEntry } from "../kit/SearchEntry";
+import { SearchField } from "../kit/SearchField";
 import { AdminList } from "./AdminList";
 import { adminCollections } from "./collections";
 import { ItemRow } from "./ItemRow";
@@ -14,8 +14,8 @@ export function UsersScreen() {
   return (
     <AdminList
       collection="users"
-      searchLookup={search && usersMatching(search)}
-      header={<SearchEntry label="Search users" placeholder="Name or e-mail" {...entry} />}
+      searchLookup={search && getUserSearchLookup(search)}
+      header={<SearchField label="Search users" placeholder="Name or e-mail" {...entry} />}
       renderRow={({ item, onPress }) => (
         <ItemRow
           item={item}

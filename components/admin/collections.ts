@@ -1,10 +1,10 @@
 import type { AdministeredCollection } from "../../domain/lookups/administered";
-import type { GlyphName } from "../kit/Glyph";
+import type { IconName } from "../kit/Icon";
 
 interface CollectionInfo {
   title: string;
   description: string;
-  glyph: GlyphName;
+  icon: IconName;
   path: string;
 }
 
@@ -12,25 +12,25 @@ export const adminCollections: Record<AdministeredCollection, CollectionInfo> = 
   users: {
     title: "Users",
     description: "Who can sign in, and with which roles",
-    glyph: "users",
+    icon: "users",
     path: "/admin/users",
   },
   departments: {
     title: "Departments",
     description: "Each has a head, who decides its purchases",
-    glyph: "grid",
+    icon: "grid",
     path: "/admin/departments",
   },
   costCentres: {
     title: "Cost centres",
     description: "What a department's purchases are charged to",
-    glyph: "briefcase",
+    icon: "briefcase",
     path: "/admin/cost-centres",
   },
   deliveryLocations: {
     title: "Delivery locations",
     description: "Where orders are sent",
-    glyph: "map-pin",
+    icon: "map-pin",
     path: "/admin/locations",
   },
 };

@@ -1,19 +1,19 @@
 import { useState } from "react";
 import * as z from "zod";
-import { dayOf, formatDay } from "../../domain/days";
-import { waitingWith } from "../../domain/lookups/records";
+import { getDay, formatDay } from "../../domain/days";
+import { getApproverPendingLookups } from "../../domain/lookups/records";
 import type { Day, User } from "../../domain/model";
-import { awayThrough } from "../../domain/routing";
+import { getAwayEndDay } from "../../domain/routing";
 import { day } from "../../domain/schemas/text";
-import { useCheckedForm } from "../../lib/forms/useCheckedForm";
+import { useValidatedForm } from "../../lib/forms/useValidatedForm";
 import { useApprovalRoute } from "../../lib/reading/useApprovalRoute";
 import { useViewer } from "../../lib/session/viewer";
 import { useNow } from "../../lib/useNow";
 import { ActionButton } from "../kit/ActionButton";
 import { CommandButton } from "../kit/CommandButton";
-import { CommandPanel } from "../kit/CommandPanel";
-import { DayEntry } from "../kit/DayEntry";
-import { Across, Card, Down } from "../kit/layout";
+import { CommandSheet } from "../kit/CommandSheet";
+import { DateField } from "../kit/DateField";
+import { HStack, Card, VStack } from "../kit/layout";
 import { Txt } from "../kit/Txt";
 import { RerouteOffer } from "./RerouteOffer";
 
@@ -29,10 +29,10 @@ function useAwayExplanation(hod: User): string {
 const lastDay = z.object({ until: day("Choose the last day away") });
 
 function AwayPanel({ hod, today, onClose }: { hod: User; today: Day; onClose: () => void }) {
-  const form = useCheckedForm({ until: awayThrough(hod, today) }, lastDay);
+  const form = useValidatedForm({ until: getAwayEndDay(hod, today) }, lastDay);
   const explanation = useAwayExplanation(hod);
   return (
-    <CommandPanel
+    <CommandSheet
       title="Set time away"
       target={hod}
       intent={() => form.whenValid((fields) => ({ name: "setAway", ...fields }))}
@@ -41,37 +41,37 @@ function AwayPanel({ hod, today, onClose }: { hod: User; today: Day; onClose: ()
       onClose={onClose}
     >
       <Txt as="detail">{explanation}</Txt>
-      <DayEntry label="Last day away" earliest={today} {...form.bind("until")} />
-    </CommandPanel>
+      <DateField label="Last day away" earliest={today} {...form.bind("until")} />
+    </CommandSheet>
   );
 }
 
 /** An HOD's time away, as they or an admin set it. */
 export function AwayCard({ hod }: { hod: User }) {
   const own = useViewer().id === hod.id;
-  const today = dayOf(useNow());
-  const until = awayThrough(hod, today);
+  const today = getDay(useNow());
+  const until = getAwayEndDay(hod, today);
   const explanation = useAwayExplanation(hod);
   const [setting, setSetting] = useState(false);
 
   return (
     <Card gap="m">
-      <Down>
+      <VStack>
         <Txt as="strong">{until ? `Away through ${formatDay(until)}` : "Time away"}</Txt>
         <Txt as="detail">{until ? explanation : "Keep approvals moving during leave or travel."}</Txt>
-      </Down>
+      </VStack>
       {until && (
         <RerouteOffer
-          waiting={waitingWith(hod.id)}
+          waiting={getApproverPendingLookups(hod.id)}
           where={`with ${own ? "you" : hod.displayName}`}
           label={own ? "Hand over" : "Reroute"}
         />
       )}
-      <Across wrap>
+      <HStack wrap>
         <ActionButton
           small
           online
-          glyph="calendar"
+          icon="calendar"
           label={until ? "Change last day" : "Set time away"}
           onPress={() => setSetting(true)}
         />
@@ -84,7 +84,7 @@ export function AwayCard({ hod }: { hod: User }) {
             success="Time away ended"
           />
         )}
-      </Across>
+      </HStack>
       {setting && <AwayPanel hod={hod} today={today} onClose={() => setSetting(false)} />}
     </Card>
   );

@@ -3,8 +3,8 @@ import type { AnyRecord } from "../../domain/model";
 import { goBack, type RecordRef } from "../../lib/paths";
 import { useQueue } from "../../lib/reading/useQueue";
 import { space } from "../../lib/tokens";
-import { Glyph } from "../kit/Glyph";
-import { Across } from "../kit/layout";
+import { Icon } from "../kit/Icon";
+import { HStack } from "../kit/layout";
 import { Tappable } from "../kit/Tappable";
 import { Txt } from "../kit/Txt";
 import { RecordScreen } from "../record/RecordScreen";
@@ -15,10 +15,10 @@ export function QueueScreen({ kind, id }: RecordRef) {
   const moveOn = () => (next ? router.setParams({ kind: next.kind, id: next.id }) : goBack());
 
   const position = (
-    <Across gap="xs" style={{ paddingHorizontal: space.m }}>
+    <HStack gap="xs" style={{ paddingHorizontal: space.m }}>
       <Txt as="detail">{positionLabel ?? (next && "Next")}</Txt>
-      {next && <Glyph name="chevrons-right" size={16} />}
-    </Across>
+      {next && <Icon name="chevrons-right" size={16} />}
+    </HStack>
   );
   const skip = (
     <Tappable aria-label={`${positionLabel ?? "Next"}. Skip to the next record`} onPress={moveOn}>

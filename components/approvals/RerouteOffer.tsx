@@ -1,9 +1,9 @@
 import { useFocusEffect } from "expo-router";
 import type { RecordLookups } from "../../domain/lookups/records";
 import type { AnyRecord } from "../../domain/model";
-import { counted } from "../../domain/text";
+import { formatCount } from "../../domain/text";
 import { useServices } from "../../lib/backend/services";
-import { failureOf } from "../../lib/commands/failure";
+import { toFailure } from "../../lib/commands/failure";
 import { useRerouting } from "../../lib/commands/useRerouting";
 import { readMany } from "../../lib/reading/firestore";
 import { useCount } from "../../lib/reading/hooks";
@@ -33,10 +33,10 @@ export function RerouteCallout({ recordCount, loadRecords, where, label }: Callo
       <Callout
         role="alert"
         tone={skippedCount > 0 ? "waiting" : "good"}
-        message={`${counted(reroutedCount, "record")} rerouted`}
+        message={`${formatCount(reroutedCount, "record")} rerouted`}
         help={
           skippedCount > 0
-            ? `${counted(skippedCount, "record")} stayed: already decided, or nobody else to go to.`
+            ? `${formatCount(skippedCount, "record")} stayed: already decided, or nobody else to go to.`
             : undefined
         }
       />
@@ -45,10 +45,10 @@ export function RerouteCallout({ recordCount, loadRecords, where, label }: Callo
   if (recordCount === 0) return null;
   return (
     <>
-      <Callout message={`${counted(recordCount, "record is", "records are")} waiting ${where}`}>
-        <ActionButton small online label={label} busy={isPending} onPress={() => mutate()} />
+      <Callout message={`${formatCount(recordCount, "record is", "records are")} waiting ${where}`}>
+        <ActionButton small online label={label} loading={isPending} onPress={() => mutate()} />
       </Callout>
-      <FailureCallout failure={error && failureOf(error)} />
+      <FailureCallout failure={error && toFailure(error)} />
     </>
   );
 }

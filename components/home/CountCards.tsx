@@ -1,22 +1,22 @@
 import { router } from "expo-router";
 import { StyleSheet } from "react-native";
-import { holds } from "../../domain/access";
+import { hasAnyRole } from "../../domain/access";
 import type { ViewName } from "../../domain/lookups/records";
 import { groupDigits } from "../../domain/text";
 import { paths } from "../../lib/paths";
-import { useCount, type Reading } from "../../lib/reading/hooks";
+import { useCount, type QueryResult } from "../../lib/reading/hooks";
 import { useView } from "../../lib/reading/useView";
 import { useViewer } from "../../lib/session/viewer";
 import { space, textStyles } from "../../lib/tokens";
-import { Glyph } from "../kit/Glyph";
-import { Across, Caption, Down, surfaces } from "../kit/layout";
+import { Icon } from "../kit/Icon";
+import { HStack, Caption, VStack, surfaces } from "../kit/layout";
 import { Staleness } from "../kit/Loaded";
 import { Tappable } from "../kit/Tappable";
 import { Txt } from "../kit/Txt";
-import { viewFaces } from "../lists/viewFaces";
+import { viewDefinitions } from "../lists/viewDefinitions";
 
 /** A count that could not be read never shows as zero. */
-function countWords({ data, isError, fetchStatus }: Reading<number>): string {
+function countWords({ data, isError, fetchStatus }: QueryResult<number>): string {
   if (data !== undefined) return data === 0 ? "Nothing here yet" : groupDigits(data);
   if (fetchStatus === "paused") return "Not loaded";
   return isError ? "Could not load" : "Loading…";
@@ -24,17 +24,17 @@ function countWords({ data, isError, fetchStatus }: Reading<number>): string {
 
 function CountCard({ view }: { view: ViewName }) {
   const count = useCount(useView(view));
-  const { title, glyph } = viewFaces[view];
+  const { title, icon } = viewDefinitions[view];
   return (
     <Tappable
       aria-label={`${title}: ${countWords(count)}`}
       onPress={() => router.navigate(paths.view(view))}
       style={[surfaces.card, styles.card]}
     >
-      <Glyph name={glyph} />
-      <Down style={styles.figure}>
+      <Icon name={icon} />
+      <VStack style={styles.figure}>
         <Txt as={count.data ? "title" : "fine"}>{countWords(count)}</Txt>
-      </Down>
+      </VStack>
       <Txt as="label">{title}</Txt>
     </Tappable>
   );
@@ -44,24 +44,24 @@ export function CountCards({ caption, views }: { caption: string; views: ViewNam
   return (
     <>
       <Caption>{caption}</Caption>
-      <Across align="stretch">
+      <HStack align="stretch">
         {views.map((view) => (
           <CountCard key={view} view={view} />
         ))}
-      </Across>
+      </HStack>
     </>
   );
 }
 
 function ViewStaleness({ view }: { view: ViewName }) {
-  return <Staleness reading={useCount(useView(view))} />;
+  return <Staleness query={useCount(useView(view))} />;
 }
 
 /** Home's cards load together, so the first of them speaks for all. */
 export function HomeStaleness() {
   const viewer = useViewer();
   const first = (["pending", "ready-to-order", "all-open", "my-nfas"] as const).find((view) =>
-    holds(viewer, viewFaces[view].role),
+    hasAnyRole(viewer, viewDefinitions[view].role),
   );
   return first && <ViewStaleness view={first} />;
 }

@@ -9,7 +9,7 @@ import { useUnsentForms } from "../../lib/storage/unsentForms";
 import type { Tone } from "../../lib/tokens";
 import { Caption, RowsCard } from "../kit/layout";
 import { MenuRow } from "../kit/MenuRow";
-import { viewFaces } from "../lists/viewFaces";
+import { viewDefinitions } from "../lists/viewDefinitions";
 
 const SHOWN = 3;
 
@@ -22,12 +22,12 @@ interface Prompt {
 /** A row for each of the view's first records, except those that lead to `unsentPaths`, and one for the rest. */
 function usePrompts(view: ViewName, unsentPaths: string[], { tone, ask, path }: Prompt) {
   const list = useList(useView(view), SHOWN);
-  const { glyph, title } = viewFaces[view];
+  const { icon, title } = viewDefinitions[view];
   const records = (list.data ?? []).filter((record) => !unsentPaths.includes(path(record)));
   const rows = records.map((record) => (
     <MenuRow
       key={`${view} ${record.id}`}
-      {...{ glyph, tone }}
+      {...{ icon, tone }}
       title={record.title}
       detail={ask}
       onPress={() => router.navigate(path(record))}
@@ -36,7 +36,7 @@ function usePrompts(view: ViewName, unsentPaths: string[], { tone, ask, path }: 
   const rest = (
     <MenuRow
       key={view}
-      glyph="more-horizontal"
+      icon="more-horizontal"
       tone={tone}
       title={title}
       detail="See all"
@@ -66,7 +66,7 @@ export function NextSteps() {
     ...unsent.map(({ path, title }) => (
       <MenuRow
         key={path}
-        glyph="edit-2"
+        icon="edit-2"
         title={title}
         detail="Unsent, on this phone. Carry on"
         onPress={() => router.navigate(path)}
@@ -88,7 +88,7 @@ export function NextSteps() {
         {rows}
         {isNewcomer && (
           <MenuRow
-            glyph="plus"
+            icon="plus"
             tone="good"
             title="Raise your first NFA"
             detail="Every purchase starts with a Need for Approval"

@@ -1,7 +1,7 @@
 import { router } from "expo-router";
 import { StyleSheet, View } from "react-native";
-import { dayOf, formatNearDay } from "../../domain/days";
-import { awayThrough } from "../../domain/routing";
+import { getDay, formatNearDay } from "../../domain/days";
+import { getAwayEndDay } from "../../domain/routing";
 import { groupDigits } from "../../domain/text";
 import { paths } from "../../lib/paths";
 import { useCount, useList } from "../../lib/reading/hooks";
@@ -9,24 +9,24 @@ import { useView } from "../../lib/reading/useView";
 import { useViewer } from "../../lib/session/viewer";
 import { corners, palette, space } from "../../lib/tokens";
 import { useNow } from "../../lib/useNow";
-import { Glyph } from "../kit/Glyph";
-import { Across, RowsCard } from "../kit/layout";
+import { Icon } from "../kit/Icon";
+import { HStack, RowsCard } from "../kit/layout";
 import { NotLoaded } from "../kit/Loaded";
 import { MenuRow } from "../kit/MenuRow";
 import { Tappable } from "../kit/Tappable";
 import { Txt } from "../kit/Txt";
 import { RecordRow } from "../lists/RecordRow";
-import { viewFaces } from "../lists/viewFaces";
+import { viewDefinitions } from "../lists/viewDefinitions";
 
 const SHOWN = 3;
 
 export function PendingCard() {
   const now = useNow();
-  const awayUntil = awayThrough(useViewer(), dayOf(now));
+  const awayUntil = getAwayEndDay(useViewer(), getDay(now));
   const pending = useView("pending");
   const count = useCount(pending).data;
   const oldest = useList(pending, SHOWN);
-  const { title } = viewFaces.pending;
+  const { title } = viewDefinitions.pending;
 
   return (
     <RowsCard>
@@ -35,7 +35,7 @@ export function PendingCard() {
         onPress={() => router.navigate(paths.view("pending"))}
         style={styles.heading}
       >
-        <Across>
+        <HStack>
           <Txt as="lead" fill>
             {title}
           </Txt>
@@ -46,11 +46,11 @@ export function PendingCard() {
               </Txt>
             </View>
           ) : null}
-          <Glyph name="chevron-right" />
-        </Across>
+          <Icon name="chevron-right" />
+        </HStack>
       </Tappable>
       {oldest.data?.map((record) => <RecordRow key={record.id} record={record} inQueue />) ?? (
-        <NotLoaded reading={oldest} what="your queue" />
+        <NotLoaded query={oldest} what="your queue" />
       )}
       {oldest.data?.length === 0 && (
         <Txt color={palette.second} style={styles.nothing}>
@@ -59,7 +59,7 @@ export function PendingCard() {
       )}
       {awayUntil && (
         <MenuRow
-          glyph="calendar"
+          icon="calendar"
           tone="waiting"
           title={`You are away through ${formatNearDay(awayUntil, now)}`}
           detail="Hand over what waits, or end your time away"

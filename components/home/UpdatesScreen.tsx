@@ -2,9 +2,9 @@ import { router } from "expo-router";
 import { useState } from "react";
 import { formatMoment } from "../../domain/days";
 import type { RecordEvent } from "../../domain/events";
-import { updatesFor } from "../../domain/lookups/events";
-import { dotted } from "../../domain/text";
-import { eventSentence, statusMove } from "../../domain/words/events";
+import { getUpdatesLookup } from "../../domain/lookups/events";
+import { joinWithDots } from "../../domain/text";
+import { describeEvent, describeStatusChange } from "../../domain/words/events";
 import { paths } from "../../lib/paths";
 import { useList } from "../../lib/reading/hooks";
 import { useMarkUpdatesSeen } from "../../lib/reading/updates";
@@ -12,45 +12,45 @@ import { useViewer } from "../../lib/session/viewer";
 import { space } from "../../lib/tokens";
 import { useNow } from "../../lib/useNow";
 import { Badge, statusTones } from "../kit/Badge";
-import { Blank } from "../kit/Blank";
-import { GlyphDisc } from "../kit/GlyphDisc";
-import { Across, Down } from "../kit/layout";
+import { EmptyState } from "../kit/EmptyState";
+import { IconCircle } from "../kit/IconCircle";
+import { HStack, VStack } from "../kit/layout";
 import { Page } from "../kit/Page";
 import { PagedList } from "../kit/PagedList";
 import { Tappable } from "../kit/Tappable";
 import { Txt } from "../kit/Txt";
-import { actionGlyphs } from "../record/actionGlyphs";
+import { actionIcons } from "../record/actionIcons";
 
 // Smaller than other lists' pages, because marking the updates as seen costs a read too.
 const UPDATES_PAGE_SIZE = 20;
 
 function UpdateRow({ event, unseen }: { event: RecordEvent; unseen: boolean }) {
   const now = useNow();
-  const tone = event.toStatus && statusMove(event) ? statusTones[event.toStatus] : "quiet";
+  const tone = event.toStatus && describeStatusChange(event) ? statusTones[event.toStatus] : "quiet";
   const open = () => router.navigate(paths.record({ kind: event.entityType, id: event.entityId }));
   return (
     <Tappable testID="update-row" onPress={open} style={{ paddingVertical: space.m }}>
-      <Across gap="m" align="flex-start">
-        <GlyphDisc glyph={actionGlyphs[event.action]} tone={tone} />
-        <Down fill>
+      <HStack gap="m" align="flex-start">
+        <IconCircle icon={actionIcons[event.action]} tone={tone} />
+        <VStack fill>
           <Txt as="strong" numberOfLines={2}>
             {event.title}
           </Txt>
           <Txt as="detail" numberOfLines={3}>
-            {eventSentence(event)}
+            {describeEvent(event)}
             {event.remarks !== null && `: “${event.remarks}”`}
           </Txt>
-          <Txt as="fine">{dotted(event.subject, formatMoment(event.at, now))}</Txt>
-        </Down>
+          <Txt as="fine">{joinWithDots(event.subject, formatMoment(event.at, now))}</Txt>
+        </VStack>
         {unseen && <Badge tone="good" label="New" />}
-      </Across>
+      </HStack>
     </Tappable>
   );
 }
 
 export function UpdatesScreen() {
   const viewer = useViewer();
-  const list = useList([updatesFor(viewer.id)], UPDATES_PAGE_SIZE);
+  const list = useList([getUpdatesLookup(viewer.id)], UPDATES_PAGE_SIZE);
   // As it was on arrival, so that what is new stays marked while it is being read.
   const [seenAt] = useState(viewer.updatesSeenAt ?? 0);
   useMarkUpdatesSeen(list.data?.[0]?.at);
@@ -61,7 +61,9 @@ export function UpdatesScreen() {
         list={list}
         what="your updates"
         row={(event) => <UpdateRow event={event} unseen={event.at > seenAt} />}
-        empty={<Blank glyph="bell" message="Nothing here yet" help="What others do on your records appears here." />}
+        empty={
+          <EmptyState icon="bell" message="Nothing here yet" help="What others do on your records appears here." />
+        }
       />
     </Page>
   );

@@ -1,64 +1,64 @@
 import { ActivityIndicator, StyleSheet } from "react-native";
 import { useOnline } from "../../lib/device/useOnline";
 import { corners, palette, sizes, space } from "../../lib/tokens";
-import { Glyph, type GlyphName } from "./Glyph";
-import { Across } from "./layout";
+import { Icon, type IconName } from "./Icon";
+import { HStack } from "./layout";
 import { Tappable } from "./Tappable";
 import { Txt } from "./Txt";
 
-const looks = {
-  primary: { ink: palette.onDark, ground: palette.action, edge: palette.action },
-  plain: { ink: palette.ink, ground: palette.card, edge: palette.buttonEdge },
-  wary: { ink: palette.danger, ground: palette.card, edge: palette.buttonEdge },
-  final: { ink: palette.onDark, ground: palette.danger, edge: palette.danger },
-  link: { ink: palette.action, ground: "transparent", edge: "transparent" },
+const variants = {
+  primary: { ink: palette.onDark, background: palette.action, edge: palette.action },
+  plain: { ink: palette.ink, background: palette.card, edge: palette.buttonEdge },
+  destructive: { ink: palette.danger, background: palette.card, edge: palette.buttonEdge },
+  destructiveSolid: { ink: palette.onDark, background: palette.danger, edge: palette.danger },
+  link: { ink: palette.action, background: "transparent", edge: "transparent" },
 };
 
-export type ButtonLook = keyof typeof looks;
+export type ButtonVariant = keyof typeof variants;
 
 export interface ActionButtonProps {
   label: string;
   /** What screen readers say, where `label` alone is ambiguous. */
   accessibilityLabel?: string;
   onPress: () => void;
-  look?: ButtonLook;
-  glyph?: GlyphName;
+  variant?: ButtonVariant;
+  icon?: IconName;
   small?: boolean;
   /** Shares the width of a row with its neighbours. */
   fill?: boolean;
-  busy?: boolean;
+  loading?: boolean;
   disabled?: boolean;
   /** Ignores taps without looking disabled, for the moment in which a tap can only be a stray one. */
-  held?: boolean;
+  ignoresTaps?: boolean;
   /** It needs the server, so it is disabled offline. */
   online?: boolean;
 }
 
-export function ActionButton({ label, onPress, look = "plain", glyph, small, fill, ...state }: ActionButtonProps) {
+export function ActionButton({ label, onPress, variant = "plain", icon, small, fill, ...state }: ActionButtonProps) {
   const connected = useOnline();
   const unavailable = Boolean(state.disabled) || (Boolean(state.online) && !connected);
-  const { ink, ground, edge } = looks[look];
+  const { ink, background, edge } = variants[variant];
   return (
     <Tappable
       onPress={onPress}
-      disabled={unavailable || Boolean(state.busy) || state.held}
+      disabled={unavailable || Boolean(state.loading) || state.ignoresTaps}
       aria-label={state.accessibilityLabel ?? label}
-      aria-busy={state.busy}
+      aria-busy={state.loading}
       style={[
         styles.button,
-        { backgroundColor: ground, borderColor: edge },
+        { backgroundColor: background, borderColor: edge },
         !small && styles.regular,
-        fill && { flexGrow: look === "primary" ? 2 : 1 },
+        fill && { flexGrow: variant === "primary" ? 2 : 1 },
         unavailable && styles.unavailable,
       ]}
     >
-      <Across style={[styles.face, state.busy && styles.hidden]}>
-        {glyph && <Glyph name={glyph} size={16} color={ink} />}
+      <HStack style={[styles.face, state.loading && styles.hidden]}>
+        {icon && <Icon name={icon} size={16} color={ink} />}
         <Txt as={small ? "label" : "strong"} color={ink} centred>
           {label}
         </Txt>
-      </Across>
-      {state.busy && <ActivityIndicator color={ink} style={StyleSheet.absoluteFill} aria-hidden />}
+      </HStack>
+      {state.loading && <ActivityIndicator color={ink} style={StyleSheet.absoluteFill} aria-hidden />}
     </Tappable>
   );
 }

@@ -6,7 +6,7 @@ import { Txt } from "./Txt";
 
 export function Badge({ label, tone = "quiet" }: { label: string; tone?: Tone }) {
   return (
-    <View style={[styles.badge, { backgroundColor: tones[tone].ground }]}>
+    <View style={[styles.badge, { backgroundColor: tones[tone].background }]}>
       <Txt as="badge" color={tones[tone].ink}>
         {label}
       </Txt>

@@ -1,23 +1,23 @@
 import type { PropsWithChildren } from "react";
 import { StyleSheet } from "react-native";
-import type { Words } from "../../domain/refusals";
-import { useSpoken } from "../../lib/announce";
+import type { UserMessage } from "../../domain/refusals";
+import { useScreenReaderAnnouncement } from "../../lib/announce";
 import { space, tones, type Tone } from "../../lib/tokens";
-import { Glyph, type GlyphName } from "./Glyph";
-import { Across, Down } from "./layout";
+import { Icon, type IconName } from "./Icon";
+import { HStack, VStack } from "./layout";
 import { Txt } from "./Txt";
 
-type Props = PropsWithChildren<Words & { tone?: Tone; glyph?: GlyphName; role?: "alert" }>;
+type Props = PropsWithChildren<UserMessage & { tone?: Tone; icon?: IconName; role?: "alert" }>;
 
 /** Something that the reader should not miss. Its children are the buttons that answer it. */
-export function Callout({ message, help, tone = "waiting", glyph = "info", role, children }: Props) {
-  const { ink, ground } = tones[tone];
+export function Callout({ message, help, tone = "waiting", icon = "info", role, children }: Props) {
+  const { ink, background } = tones[tone];
   return (
-    <Across role={role} align="flex-start" style={[styles.callout, { backgroundColor: ground }]}>
-      <Down style={styles.glyph}>
-        <Glyph name={glyph} size={16} color={ink} />
-      </Down>
-      <Down fill>
+    <HStack role={role} align="flex-start" style={[styles.callout, { backgroundColor: background }]}>
+      <VStack style={styles.icon}>
+        <Icon name={icon} size={16} color={ink} />
+      </VStack>
+      <VStack fill>
         <Txt as="strong" color={ink}>
           {message}
         </Txt>
@@ -27,25 +27,25 @@ export function Callout({ message, help, tone = "waiting", glyph = "info", role,
           </Txt>
         ) : null}
         {children ? (
-          <Across wrap style={styles.answers}>
+          <HStack wrap style={styles.answers}>
             {children}
-          </Across>
+          </HStack>
         ) : null}
-      </Down>
-    </Across>
+      </VStack>
+    </HStack>
   );
 }
 
 /** What went wrong, if anything did; screen readers say it at once. */
-export function FailureCallout({ failure }: { failure: Words | null | undefined }) {
-  useSpoken(failure?.message);
+export function FailureCallout({ failure }: { failure: UserMessage | null | undefined }) {
+  useScreenReaderAnnouncement(failure?.message);
   return (
-    failure && <Callout role="alert" tone="bad" glyph="alert-circle" message={failure.message} help={failure.help} />
+    failure && <Callout role="alert" tone="bad" icon="alert-circle" message={failure.message} help={failure.help} />
   );
 }
 
 const styles = StyleSheet.create({
   callout: { borderRadius: space.m, padding: space.m },
-  glyph: { paddingTop: 3 },
+  icon: { paddingTop: 3 },
   answers: { marginTop: space.s },
 });

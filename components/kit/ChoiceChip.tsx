@@ -5,17 +5,17 @@ import { Txt } from "./Txt";
 
 interface Props {
   label: string;
-  chosen: boolean;
+  selected: boolean;
   onPress: () => void;
   /** "checkbox" where several can be chosen at once. */
   role?: "radio" | "checkbox";
 }
 
-export function ChoiceChip({ label, chosen, onPress, role = "radio" }: Props) {
+export function ChoiceChip({ label, selected, onPress, role = "radio" }: Props) {
   return (
-    <Tappable role={role} aria-checked={chosen} onPress={onPress} style={styles.target}>
-      <View style={[styles.chip, chosen && styles.chosen]}>
-        <Txt as="label" color={chosen ? palette.onDark : palette.ink} centred>
+    <Tappable role={role} aria-checked={selected} onPress={onPress} style={styles.target}>
+      <View style={[styles.chip, selected && styles.selected]}>
+        <Txt as="label" color={selected ? palette.onDark : palette.ink} centred>
           {label}
         </Txt>
       </View>
@@ -41,6 +41,6 @@ const styles = StyleSheet.create({
     paddingHorizontal: space.m,
     paddingVertical: space.s,
   },
-  chosen: { backgroundColor: palette.ink, borderColor: palette.ink },
+  selected: { backgroundColor: palette.ink, borderColor: palette.ink },
   group: { flexDirection: "row", flexWrap: "wrap", columnGap: space.s },
 });

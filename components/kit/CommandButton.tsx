@@ -16,7 +16,7 @@ function VersionedCommandButton({ target, intent, success, ...buttonProps }: Pro
     if (await send(intent)) announce(success);
   }
 
-  return <ActionButton {...buttonProps} online busy={sending !== null} onPress={() => void sendCommand()} />;
+  return <ActionButton {...buttonProps} online loading={sending !== null} onPress={() => void sendCommand()} />;
 }
 
 /** Sends a command without a confirmation. The key makes it use the `target.version` that is on screen. */

@@ -3,15 +3,15 @@ import { formatISO } from "date-fns/formatISO";
 import { parseISO } from "date-fns/parseISO";
 import { use, useRef, useState } from "react";
 import { Keyboard, Platform, StyleSheet, View } from "react-native";
-import { dayOf, formatDay } from "../../domain/days";
+import { getDay, formatDay } from "../../domain/days";
 import { palette, sizes } from "../../lib/tokens";
 import { useNow } from "../../lib/useNow";
 import type { DayPickerProps } from "./dayPickerProps";
-import { entryStyles } from "./EntryFrame";
-import { Glyph } from "./Glyph";
-import { GlyphButton } from "./GlyphButton";
-import { Across } from "./layout";
-import { RevealContext } from "./Scroller";
+import { fieldStyles } from "./FieldFrame";
+import { Icon } from "./Icon";
+import { IconButton } from "./IconButton";
+import { HStack } from "./layout";
+import { ScrollIntoViewContext } from "./Scroller";
 import { Tappable } from "./Tappable";
 import { Txt } from "./Txt";
 
@@ -19,11 +19,11 @@ import { Txt } from "./Txt";
  * A date field with the system's picker: a dialog on Android, and on iOS a calendar that expands below the field.
  * `value` is parsed and formatted in the device's time zone, so the day is the same in every zone.
  */
-export function DayPicker({ label, value, onChange, earliest, wrong }: DayPickerProps) {
+export function DayPicker({ label, value, onChange, earliest, invalid }: DayPickerProps) {
   const [isExpanded, setIsExpanded] = useState(false);
   const fieldRef = useRef<View>(null);
-  const scrollIntoView = use(RevealContext);
-  const today = dayOf(useNow());
+  const scrollIntoView = use(ScrollIntoViewContext);
+  const today = getDay(useNow());
 
   const preferredDay = value ?? today;
   const selectedDay = earliest && earliest > preferredDay ? earliest : preferredDay;
@@ -64,18 +64,18 @@ export function DayPicker({ label, value, onChange, earliest, wrong }: DayPicker
         <Tappable
           aria-label={`${label}: ${displayText}`}
           onPress={handlePress}
-          style={[entryStyles.box, styles.input, wrong && entryStyles.wrong]}
+          style={[fieldStyles.box, styles.input, invalid && fieldStyles.invalid]}
         >
-          <Across>
-            <Glyph name="calendar" />
+          <HStack>
+            <Icon name="calendar" />
             <Txt fill color={value ? palette.ink : palette.hint}>
               {displayText}
             </Txt>
-          </Across>
+          </HStack>
         </Tappable>
         {value !== null && (
           <View style={styles.clearButton}>
-            <GlyphButton glyph="x" size={16} label={`Clear ${label}`} onPress={clearValue} />
+            <IconButton icon="x" size={16} label={`Clear ${label}`} onPress={clearValue} />
           </View>
         )}
       </View>

@@ -14,17 +14,17 @@ const box: CSSProperties = {
   fontSize: textStyles.body.fontSize,
 };
 
-export function DayPicker({ label, value, onChange, earliest, wrong }: DayPickerProps) {
+export function DayPicker({ label, value, onChange, earliest, invalid }: DayPickerProps) {
   return (
     <input
       type="date"
       aria-label={label}
-      aria-invalid={wrong}
+      aria-invalid={invalid}
       value={value ?? ""}
       min={earliest ?? undefined}
       max="2099-12-31"
       onChange={(event) => onChange(event.target.value || null)}
-      style={{ ...box, border: `1px solid ${wrong ? palette.danger : palette.inputEdge}` }}
+      style={{ ...box, border: `1px solid ${invalid ? palette.danger : palette.inputEdge}` }}
     />
   );
 }

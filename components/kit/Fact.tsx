@@ -1,35 +1,35 @@
 import { Children, type PropsWithChildren } from "react";
 import { formatRupees } from "../../domain/money";
 import { palette } from "../../lib/tokens";
-import { Across, Down, surfaces } from "./layout";
+import { HStack, VStack, surfaces } from "./layout";
 import { Txt } from "./Txt";
 
 export function Fact({ label, value }: { label: string; value: string | null }) {
   return (
-    <Down>
+    <VStack>
       <Txt as="detail">{label}</Txt>
       {value ? <Txt selectable>{value}</Txt> : <Txt color={palette.hint}>Not given</Txt>}
-    </Down>
+    </VStack>
   );
 }
 
 export function FactPair({ children }: PropsWithChildren) {
   return (
-    <Across align="flex-start">
+    <HStack align="flex-start">
       {Children.map(children, (fact) => (
-        <Down fill>{fact}</Down>
+        <VStack fill>{fact}</VStack>
       ))}
-    </Across>
+    </HStack>
   );
 }
 
 export function AmountLine({ label, paise, strong }: { label: string; paise: number; strong?: boolean }) {
   return (
-    <Across wrap apart align="flex-start">
+    <HStack wrap spaceBetween align="flex-start">
       <Txt as={strong ? "strong" : "body"} style={surfaces.besideAmount}>
         {label}
       </Txt>
       <Txt as="amount">{formatRupees(paise)}</Txt>
-    </Across>
+    </HStack>
   );
 }

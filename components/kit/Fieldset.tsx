@@ -1,6 +1,6 @@
 import { createContext, useEffect, type PropsWithChildren } from "react";
 import { Keyboard, StyleSheet } from "react-native";
-import { Down } from "./layout";
+import { VStack } from "./layout";
 
 export const ReadOnlyContext = createContext(false);
 
@@ -11,9 +11,9 @@ export function Fieldset({ readOnly, children }: PropsWithChildren<{ readOnly: b
   }, [readOnly]);
 
   return (
-    <Down gap="m" collapsable={false} style={readOnly && styles.readOnly}>
+    <VStack gap="m" collapsable={false} style={readOnly && styles.readOnly}>
       <ReadOnlyContext value={readOnly}>{children}</ReadOnlyContext>
-    </Down>
+    </VStack>
   );
 }
 

@@ -1,27 +1,27 @@
 import type { ReactNode } from "react";
 import { space, type Tone } from "../../lib/tokens";
-import { Glyph, type GlyphName } from "./Glyph";
-import { GlyphDisc } from "./GlyphDisc";
-import { Across, Down } from "./layout";
+import { Icon, type IconName } from "./Icon";
+import { IconCircle } from "./IconCircle";
+import { HStack, VStack } from "./layout";
 import { Tappable } from "./Tappable";
 import { Txt } from "./Txt";
 
 interface Props {
   title: string;
   detail?: string;
-  glyph?: GlyphName;
+  icon?: IconName;
   tone?: Tone;
   trailing?: ReactNode;
   onPress: () => void;
 }
 
 /** A row that leads somewhere. */
-export function MenuRow({ title, detail, glyph, tone, trailing, onPress }: Props) {
+export function MenuRow({ title, detail, icon, tone, trailing, onPress }: Props) {
   return (
     <Tappable onPress={onPress} style={{ paddingVertical: space.m }}>
-      <Across gap="m">
-        {glyph && <GlyphDisc glyph={glyph} tone={tone} />}
-        <Down fill>
+      <HStack gap="m">
+        {icon && <IconCircle icon={icon} tone={tone} />}
+        <VStack fill>
           <Txt as="strong" numberOfLines={2}>
             {title}
           </Txt>
@@ -30,10 +30,10 @@ export function MenuRow({ title, detail, glyph, tone, trailing, onPress }: Props
               {detail}
             </Txt>
           ) : null}
-        </Down>
+        </VStack>
         {trailing}
-        <Glyph name="chevron-right" />
-      </Across>
+        <Icon name="chevron-right" />
+      </HStack>
     </Tappable>
   );
 }

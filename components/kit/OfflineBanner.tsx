@@ -1,8 +1,8 @@
 import { StyleSheet } from "react-native";
 import { useOnline } from "../../lib/device/useOnline";
 import { palette, space } from "../../lib/tokens";
-import { Glyph } from "./Glyph";
-import { Across } from "./layout";
+import { Icon } from "./Icon";
+import { HStack } from "./layout";
 import { Txt } from "./Txt";
 
 export const OFFLINE_MESSAGE = "You are offline. Connect to continue";
@@ -11,12 +11,12 @@ export const OFFLINE_MESSAGE = "You are offline. Connect to continue";
 export function OfflineBanner({ stalled }: { stalled?: boolean }) {
   if (useOnline() && !stalled) return null;
   return (
-    <Across role="alert" style={styles.banner}>
-      <Glyph name="wifi-off" size={14} color={palette.onDark} />
+    <HStack role="alert" style={styles.banner}>
+      <Icon name="wifi-off" size={14} color={palette.onDark} />
       <Txt as="detail" color={palette.onDark}>
         {OFFLINE_MESSAGE}
       </Txt>
-    </Across>
+    </HStack>
   );
 }
 

@@ -4,8 +4,8 @@ import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { useFooterPadding } from "../../lib/device/useFooterPadding";
 import { goBack } from "../../lib/paths";
 import { palette, space } from "../../lib/tokens";
-import { GlyphButton } from "./GlyphButton";
-import { Across, Down, surfaces } from "./layout";
+import { IconButton } from "./IconButton";
+import { HStack, VStack, surfaces } from "./layout";
 import { OfflineBanner } from "./OfflineBanner";
 import { Txt } from "./Txt";
 
@@ -24,12 +24,12 @@ export function PageFrame({ header, footer, stalled, children }: FrameProps) {
     <KeyboardAvoidingView behavior="padding" role="main" style={[styles.page, { paddingTop: insets.top }]}>
       {header}
       <OfflineBanner stalled={stalled} />
-      <Down fill>{children}</Down>
+      <VStack fill>{children}</VStack>
       {footer ? (
         <View style={[styles.footer, { paddingBottom: footerPadding }]}>
-          <Down gap="s" style={surfaces.column}>
+          <VStack gap="s" style={surfaces.column}>
             {footer}
-          </Down>
+          </VStack>
         </View>
       ) : null}
     </KeyboardAvoidingView>
@@ -41,15 +41,15 @@ type Props = Omit<FrameProps, "header"> & { title: string; trailing?: ReactNode 
 /** A screen pushed above the tabs. */
 export function Page({ title, trailing, ...frame }: Props) {
   const header = (
-    <Across style={[surfaces.column, styles.bar]}>
-      <Across style={styles.side}>
-        <GlyphButton glyph="chevron-left" size={24} label="Back" onPress={goBack} />
-      </Across>
+    <HStack style={[surfaces.column, styles.bar]}>
+      <HStack style={styles.side}>
+        <IconButton icon="chevron-left" size={24} label="Back" onPress={goBack} />
+      </HStack>
       <Txt as="lead" role="heading" aria-level={1} centred fill>
         {title}
       </Txt>
-      <Across style={[styles.side, styles.end]}>{trailing}</Across>
-    </Across>
+      <HStack style={[styles.side, styles.end]}>{trailing}</HStack>
+    </HStack>
   );
   return <PageFrame header={header} {...frame} />;
 }
@@ -57,8 +57,8 @@ export function Page({ title, trailing, ...frame }: Props) {
 /** One of the tabs. */
 export function TabPage({ title, above, trailing, ...frame }: Props & { above?: string }) {
   const header = (
-    <Across style={[surfaces.column, styles.masthead]}>
-      <Down fill>
+    <HStack style={[surfaces.column, styles.masthead]}>
+      <VStack fill>
         {above ? (
           <Txt as="detail" numberOfLines={1}>
             {above}
@@ -67,9 +67,9 @@ export function TabPage({ title, above, trailing, ...frame }: Props & { above?: 
         <Txt as="title" role="heading" aria-level={1} numberOfLines={1}>
           {title}
         </Txt>
-      </Down>
+      </VStack>
       {trailing}
-    </Across>
+    </HStack>
   );
   return <PageFrame header={header} {...frame} />;
 }

@@ -1,17 +1,17 @@
 import type { ReactElement, ReactNode } from "react";
 import { FlatList, StyleSheet, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
-import type { ListReading } from "../../lib/reading/hooks";
+import type { ListQueryResult } from "../../lib/reading/hooks";
 import type { Listed } from "../../lib/reading/paging";
 import { useAutoPaging } from "../../lib/reading/useAutoPaging";
 import { corners, palette, space } from "../../lib/tokens";
-import { Down, Rule, surfaces } from "./layout";
+import { VStack, Divider, surfaces } from "./layout";
 import { LoadMoreButton, NotLoaded, Staleness } from "./Loaded";
 import { PullToRefresh } from "./PullToRefresh";
 import { Txt } from "./Txt";
 
 interface Props<T extends Listed> {
-  list: ListReading<T>;
+  list: ListQueryResult<T>;
   /** What the list holds, as it fits after "Could not load". */
   what: string;
   row: (item: T) => ReactElement;
@@ -38,17 +38,17 @@ export function PagedList<T extends Listed>({ list, what, row, header, empty }: 
       keyExtractor={({ id }) => id}
       renderItem={({ item, index }) => (
         <View style={[styles.row, index === 0 && styles.first, item === rows?.at(-1) && styles.last]}>
-          {index > 0 && <Rule />}
+          {index > 0 && <Divider />}
           {row(item)}
         </View>
       )}
       ListHeaderComponent={
-        <Down gap="s" style={styles.header}>
+        <VStack gap="s" style={styles.header}>
           {header}
-          <Staleness reading={list} />
-        </Down>
+          <Staleness query={list} />
+        </VStack>
       }
-      ListEmptyComponent={rows ? emptyState : <NotLoaded reading={list} what={what} />}
+      ListEmptyComponent={rows ? emptyState : <NotLoaded query={list} what={what} />}
       ListFooterComponent={<LoadMoreButton list={list} />}
       onEndReached={handleEndReached}
       onEndReachedThreshold={0.5}

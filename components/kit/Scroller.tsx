@@ -6,7 +6,7 @@ import { surfaces } from "./layout";
 import { PullToRefresh } from "./PullToRefresh";
 
 /** Scrolls a view inside the nearest `Scroller` into sight. */
-export const RevealContext = createContext<((view: View) => void) | null>(null);
+export const ScrollIntoViewContext = createContext<((view: View) => void) | null>(null);
 
 type Props = PropsWithChildren<{ refreshable?: boolean; style?: StyleProp<ViewStyle> }>;
 
@@ -34,7 +34,7 @@ export function Scroller({ refreshable, style, children }: Props) {
         collapsable={false}
         style={[surfaces.column, styles.content, { paddingBottom: bottom + space.xl }, style]}
       >
-        <RevealContext value={reveal}>{children}</RevealContext>
+        <ScrollIntoViewContext value={reveal}>{children}</ScrollIntoViewContext>
       </View>
     </ScrollView>
   );

@@ -2,19 +2,19 @@ import { StyleSheet } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import Toast, { type ToastConfigParams } from "react-native-toast-message";
 import { palette, space } from "../../lib/tokens";
-import { Glyph } from "./Glyph";
-import { Across } from "./layout";
+import { Icon } from "./Icon";
+import { HStack } from "./layout";
 import { Txt } from "./Txt";
 
 const ABOVE_THE_BUTTONS = 88;
 
 const drawToast = ({ type, text1, isVisible }: ToastConfigParams<unknown>) => (
-  <Across role="status" aria-hidden={!isVisible} style={styles.toast}>
-    <Glyph name={type === "error" ? "alert-circle" : "check"} size={16} color={palette.onDark} />
+  <HStack role="status" aria-hidden={!isVisible} style={styles.toast}>
+    <Icon name={type === "error" ? "alert-circle" : "check"} size={16} color={palette.onDark} />
     <Txt as="label" color={palette.onDark}>
       {text1}
     </Txt>
-  </Across>
+  </HStack>
 );
 
 const config = { success: drawToast, error: drawToast };

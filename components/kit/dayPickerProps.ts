@@ -5,5 +5,5 @@ export interface DayPickerProps {
   value: Day | null;
   onChange: (day: Day | null) => void;
   earliest?: Day | null;
-  wrong: boolean;
+  invalid: boolean;
 }

@@ -3,33 +3,33 @@ import { StyleSheet, View, type ViewProps, type ViewStyle } from "react-native";
 import { corners, palette, sizes, space } from "../../lib/tokens";
 import { Txt } from "./Txt";
 
-interface Spaced extends ViewProps {
+interface StackProps extends ViewProps {
   gap?: keyof typeof space;
   fill?: boolean;
 }
 
-export function Down({ gap, fill, style, ...props }: Spaced) {
+export function VStack({ gap, fill, style, ...props }: StackProps) {
   return <View {...props} style={[gap && { gap: space[gap] }, fill && styles.fill, style]} />;
 }
 
-interface AcrossProps extends Spaced {
+interface HStackProps extends StackProps {
   align?: ViewStyle["alignItems"];
   /** Lets what does not fit drop to a new line. */
   wrap?: boolean;
   /** Pushes the first and the last child to the two ends. */
-  apart?: boolean;
+  spaceBetween?: boolean;
 }
 
-export function Across({ gap = "s", align = "center", wrap, apart, style, ...props }: AcrossProps) {
-  const own = [styles.across, { alignItems: align }, wrap && styles.wrap, apart && styles.apart];
-  return <Down {...props} gap={gap} style={[own, style]} />;
+export function HStack({ gap = "s", align = "center", wrap, spaceBetween, style, ...props }: HStackProps) {
+  const own = [styles.across, { alignItems: align }, wrap && styles.wrap, spaceBetween && styles.spaceBetween];
+  return <VStack {...props} gap={gap} style={[own, style]} />;
 }
 
-export function Card({ style, ...props }: Spaced) {
-  return <Down {...props} style={[surfaces.card, styles.padded, style]} />;
+export function Card({ style, ...props }: StackProps) {
+  return <VStack {...props} style={[surfaces.card, styles.padded, style]} />;
 }
 
-export function Rule() {
+export function Divider() {
   return <View style={styles.rule} />;
 }
 
@@ -39,7 +39,7 @@ export function RowsCard({ children }: PropsWithChildren) {
     <View style={[surfaces.card, styles.rows]}>
       {Children.toArray(children).map((row, index) => (
         <Fragment key={isValidElement(row) ? row.key : index}>
-          {index > 0 && <Rule />}
+          {index > 0 && <Divider />}
           {row}
         </Fragment>
       ))}
@@ -73,7 +73,7 @@ const styles = StyleSheet.create({
   fill: { flex: 1 },
   across: { flexDirection: "row" },
   wrap: { flexWrap: "wrap" },
-  apart: { justifyContent: "space-between", rowGap: 0 },
+  spaceBetween: { justifyContent: "space-between", rowGap: 0 },
   padded: { padding: space.l },
   rows: { paddingHorizontal: space.l, paddingVertical: space.xs },
   rule: { height: 1, backgroundColor: palette.edge },

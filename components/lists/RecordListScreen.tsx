@@ -1,34 +1,34 @@
 import { useState } from "react";
-import { holds } from "../../domain/access";
+import { hasAnyRole } from "../../domain/access";
 import { formatDay } from "../../domain/days";
-import { recordList } from "../../domain/lookups/records";
+import { getRecordListLookups } from "../../domain/lookups/records";
 import type { Kind } from "../../domain/model";
-import { dotted } from "../../domain/text";
+import { joinWithDots } from "../../domain/text";
 import { statusLabels } from "../../domain/words/labels";
 import { useListFilters } from "../../lib/listFilters";
 import { useList, useOne } from "../../lib/reading/hooks";
 import { useViewer } from "../../lib/session/viewer";
 import { ActionButton } from "../kit/ActionButton";
-import { Blank } from "../kit/Blank";
+import { EmptyState } from "../kit/EmptyState";
 import { ChipGroup, ChoiceChip } from "../kit/ChoiceChip";
-import { Across } from "../kit/layout";
+import { HStack } from "../kit/layout";
 import { TabPage } from "../kit/Page";
 import { PagedList } from "../kit/PagedList";
 import { Txt } from "../kit/Txt";
-import { FiltersPanel } from "./FiltersPanel";
+import { ListFiltersSheet } from "./ListFiltersSheet";
 import { RecordRow } from "./RecordRow";
 
 const faces = {
   nfa: {
     title: "NFAs",
     what: "the NFAs",
-    glyph: "file-text",
+    icon: "file-text",
     fills: "Every purchase starts with a Need for Approval.",
   },
   pr: {
     title: "Requests",
     what: "the requests",
-    glyph: "shopping-bag",
+    icon: "shopping-bag",
     fills: "A purchase request is raised on an approved NFA.",
   },
 } as const;
@@ -37,10 +37,10 @@ export function RecordListScreen({ kind }: { kind: Kind }) {
   const viewer = useViewer();
   const [filters, setFilters] = useListFilters(kind);
   const [filtering, setFiltering] = useState(false);
-  const list = useList(recordList(kind, viewer, filters));
+  const list = useList(getRecordListLookups(kind, viewer, filters));
   const department = useOne("departments", filters.departmentId ?? null).data;
 
-  const { title, what, glyph, fills } = faces[kind];
+  const { title, what, icon, fills } = faces[kind];
   const { status, departmentId, from, to, mine } = filters;
   const active = [
     status && statusLabels[status],
@@ -51,23 +51,23 @@ export function RecordListScreen({ kind }: { kind: Kind }) {
 
   const header = (
     <>
-      {holds(viewer, "requester") && viewer.roles.length > 1 && (
+      {hasAnyRole(viewer, "requester") && viewer.roles.length > 1 && (
         <ChipGroup label="Whose records">
-          <ChoiceChip label="All" chosen={!mine} onPress={() => setFilters({ ...filters, mine: false })} />
+          <ChoiceChip label="All" selected={!mine} onPress={() => setFilters({ ...filters, mine: false })} />
           <ChoiceChip
             label="Raised by me"
-            chosen={Boolean(mine)}
+            selected={Boolean(mine)}
             onPress={() => setFilters({ ...filters, mine: true })}
           />
         </ChipGroup>
       )}
       {active.length > 0 && (
-        <Across>
+        <HStack>
           <Txt as="detail" fill>
-            {dotted(...active)}
+            {joinWithDots(...active)}
           </Txt>
-          <ActionButton small look="link" label="Clear filters" onPress={() => setFilters({ mine })} />
-        </Across>
+          <ActionButton small variant="link" label="Clear filters" onPress={() => setFilters({ mine })} />
+        </HStack>
       )}
     </>
   );
@@ -76,7 +76,7 @@ export function RecordListScreen({ kind }: { kind: Kind }) {
   return (
     <TabPage
       title={title}
-      trailing={<ActionButton small glyph="sliders" label={label} onPress={() => setFiltering(true)} />}
+      trailing={<ActionButton small icon="sliders" label={label} onPress={() => setFiltering(true)} />}
     >
       <PagedList
         list={list}
@@ -85,14 +85,14 @@ export function RecordListScreen({ kind }: { kind: Kind }) {
         row={(record) => <RecordRow record={record} />}
         empty={
           active.length > 0 ? (
-            <Blank glyph="sliders" message="Nothing matches" help="Change or clear the filters." />
+            <EmptyState icon="sliders" message="Nothing matches" help="Change or clear the filters." />
           ) : (
-            <Blank glyph={glyph} message="Nothing here yet" help={fills} />
+            <EmptyState icon={icon} message="Nothing here yet" help={fills} />
           )
         }
       />
       {filtering && (
-        <FiltersPanel kind={kind} filters={filters} onApply={setFilters} onClose={() => setFiltering(false)} />
+        <ListFiltersSheet kind={kind} filters={filters} onApply={setFilters} onClose={() => setFiltering(false)} />
       )}
     </TabPage>
   );

@@ -1,35 +1,35 @@
-import { holds } from "../../domain/access";
+import { hasAnyRole } from "../../domain/access";
 import type { ViewName } from "../../domain/lookups/records";
 import { useList } from "../../lib/reading/hooks";
 import { useView } from "../../lib/reading/useView";
-import { Blank } from "../kit/Blank";
+import { EmptyState } from "../kit/EmptyState";
 import { Page } from "../kit/Page";
 import { PagedList } from "../kit/PagedList";
 import { RoleGate, UnknownPage } from "../shell/Unavailable";
 import { RecordRow } from "./RecordRow";
-import { viewFaces } from "./viewFaces";
+import { viewDefinitions } from "./viewDefinitions";
 
 function ViewList({ name }: { name: ViewName }) {
-  const { title, glyph, fills } = viewFaces[name];
+  const { title, icon, fills } = viewDefinitions[name];
   return (
     <Page title={title}>
       <PagedList
         list={useList(useView(name))}
         what="this list"
         row={(record) => <RecordRow record={record} inQueue={name === "pending"} />}
-        empty={<Blank glyph={glyph} message="Nothing here yet" help={fills} />}
+        empty={<EmptyState icon={icon} message="Nothing here yet" help={fills} />}
       />
     </Page>
   );
 }
 
-const isView = (name: string): name is ViewName => Object.keys(viewFaces).includes(name);
+const isView = (name: string): name is ViewName => Object.keys(viewDefinitions).includes(name);
 
 /** The list behind one of Home's cards. */
 export function ViewScreen({ name }: { name: string }) {
   if (!isView(name)) return <UnknownPage />;
   return (
-    <RoleGate admits={(viewer) => holds(viewer, viewFaces[name].role)}>
+    <RoleGate admits={(viewer) => hasAnyRole(viewer, viewDefinitions[name].role)}>
       <ViewList name={name} />
     </RoleGate>
   );

@@ -2,12 +2,12 @@ import type { PropsWithChildren } from "react";
 import { formatDay, formatMoment } from "../../domain/days";
 import type { OrderInfo, PurchaseRequest } from "../../domain/model";
 import { isOverEstimate } from "../../domain/money";
-import { dotted } from "../../domain/text";
+import { joinWithDots } from "../../domain/text";
 import { fieldLabels } from "../../domain/words/labels";
 import { useNow } from "../../lib/useNow";
 import { Badge } from "../kit/Badge";
 import { AmountLine, Fact, FactPair } from "../kit/Fact";
-import { Across, Caption, Card, Down, Rule } from "../kit/layout";
+import { HStack, Caption, Card, VStack, Divider } from "../kit/layout";
 import { Txt } from "../kit/Txt";
 
 interface Props {
@@ -19,14 +19,15 @@ function ProofOfDelivery({ request, order }: Props) {
   const now = useNow();
   if (order.deliveredAt === null) return null;
   const confirmed =
-    order.deliveredConfirmedAt !== null && dotted(request.requesterName, formatMoment(order.deliveredConfirmedAt, now));
+    order.deliveredConfirmedAt !== null &&
+    joinWithDots(request.requesterName, formatMoment(order.deliveredConfirmedAt, now));
   return (
     <>
-      <Rule />
+      <Divider />
       <Txt as="strong">Proof of delivery</Txt>
       <Fact
         label="Marked delivered by"
-        value={dotted(order.deliveredMarkedByName, formatMoment(order.deliveredAt, now))}
+        value={joinWithDots(order.deliveredMarkedByName, formatMoment(order.deliveredAt, now))}
       />
       <Fact label="Confirmed by" value={confirmed || "Not confirmed"} />
       <Fact label="Delivered to" value={request.deliveryAddress} />
@@ -49,15 +50,15 @@ export function OrderCard({ request, order, children }: PropsWithChildren<Props>
           <Fact label={fieldLabels.invoiceRef} value={order.invoiceRef} />
           <Fact label={fieldLabels.buyerId} value={request.buyerName} />
         </FactPair>
-        <Down>
+        <VStack>
           <AmountLine strong label={fieldLabels.actualAmountPaise} paise={order.actualAmountPaise} />
-          <Across wrap apart>
+          <HStack wrap spaceBetween>
             <Txt as="fine">Including GST and delivery</Txt>
             {isOverEstimate(order.actualAmountPaise, request.estimatedTotalPaise) && (
               <Badge tone="returned" label="Above 110% of estimate" />
             )}
-          </Across>
-        </Down>
+          </HStack>
+        </VStack>
         {children}
         <ProofOfDelivery request={request} order={order} />
       </Card>

@@ -1,21 +1,21 @@
 import { useState } from "react";
 import { ActionButton } from "../kit/ActionButton";
-import { BottomPanel } from "../kit/BottomPanel";
+import { BottomSheet } from "../kit/BottomSheet";
 import { Txt } from "../kit/Txt";
 
 export function DiscardButton({ onDiscard }: { onDiscard: () => void }) {
   const [asking, setAsking] = useState(false);
   return (
     <>
-      <ActionButton small look="link" label="Discard" onPress={() => setAsking(true)} />
+      <ActionButton small variant="link" label="Discard" onPress={() => setAsking(true)} />
       {asking && (
-        <BottomPanel
+        <BottomSheet
           title="Discard what you typed?"
           onClose={() => setAsking(false)}
-          footer={<ActionButton look="final" label="Discard" onPress={onDiscard} />}
+          footer={<ActionButton variant="destructiveSolid" label="Discard" onPress={onDiscard} />}
         >
           <Txt>It is removed from this phone. Anything already saved or submitted stays.</Txt>
-        </BottomPanel>
+        </BottomSheet>
       )}
     </>
   );

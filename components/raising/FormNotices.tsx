@@ -1,7 +1,7 @@
 import { router } from "expo-router";
 import { formatMoment } from "../../domain/days";
 import { statusLabels } from "../../domain/words/labels";
-import { may } from "../../domain/workflow";
+import { canPerformAction } from "../../domain/workflow";
 import type { RecordForm } from "../../lib/forms/useRecordForm";
 import { paths } from "../../lib/paths";
 import { useViewer } from "../../lib/session/viewer";
@@ -15,11 +15,11 @@ export function FormNotices({ state }: { state: RecordForm }) {
   const now = useNow();
   const { stored, sending, onPhone, leftAt } = state;
 
-  if (stored && !sending && !may(viewer, "edit", stored, now)) {
+  if (stored && !sending && !canPerformAction(viewer, "edit", stored, now)) {
     return (
       <Callout
         role="alert"
-        glyph="lock"
+        icon="lock"
         message={
           state.isEdit ? `${stored.number} can no longer be edited` : `This was already submitted as ${stored.number}`
         }
@@ -47,7 +47,7 @@ export function FormNotices({ state }: { state: RecordForm }) {
   return (
     leftAt !== null &&
     onPhone && (
-      <Callout tone="quiet" glyph="edit-2" message={`Restored what you typed on ${formatMoment(leftAt, now)}`} />
+      <Callout tone="quiet" icon="edit-2" message={`Restored what you typed on ${formatMoment(leftAt, now)}`} />
     )
   );
 }

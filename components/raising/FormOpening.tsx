@@ -1,7 +1,7 @@
 import type { ReactNode } from "react";
-import { holds } from "../../domain/access";
-import type { Kind, RecordOf } from "../../domain/model";
-import { isRequesterOf } from "../../domain/workflow";
+import { hasAnyRole } from "../../domain/access";
+import type { Kind, RecordByKind } from "../../domain/model";
+import { isRecordRequester } from "../../domain/workflow";
 import type { FormRules } from "../../lib/forms/formRules";
 import { loadFormStart, type FormSource, type FormStart } from "../../lib/forms/formStart";
 import { paths } from "../../lib/paths";
@@ -38,22 +38,22 @@ export function FormOpening<K extends Kind, V, F>(
   const originalId = editId ?? copyId ?? null;
   const original = useRecord(rules.kind, originalId);
 
-  if (originalId !== null && !(original.data && isRequesterOf(viewer, original.data))) {
+  if (originalId !== null && !(original.data && isRecordRequester(viewer, original.data))) {
     return (
       <Page title={title}>
-        {original.data === undefined ? <NotLoaded reading={original} what="this record" /> : <UnavailableRecord />}
+        {original.data === undefined ? <NotLoaded query={original} what="this record" /> : <UnavailableRecord />}
       </Page>
     );
   }
 
-  const sourceOf = (record: RecordOf<K>): FormSource<V> => ({
+  const sourceOf = (record: RecordByKind<K>): FormSource<V> => ({
     values: rules.valuesOf(record),
     ...(editId ? { path: paths.edit(record), stored: record } : { path: paths.copy(record) }),
   });
   const source = original.data ? sourceOf(original.data) : blank;
 
   return (
-    <RoleGate admits={(person) => holds(person, "requester")}>
+    <RoleGate admits={(person) => hasAnyRole(person, "requester")}>
       <Resumed key={source.path} {...props} source={source} />
     </RoleGate>
   );

@@ -7,7 +7,7 @@ import { useDoubleTapGuard } from "../../lib/useDoubleTapGuard";
 import { ActionButton } from "../kit/ActionButton";
 import { FailureCallout } from "../kit/Callout";
 import { Fieldset } from "../kit/Fieldset";
-import { Across, Down, surfaces } from "../kit/layout";
+import { HStack, VStack, surfaces } from "../kit/layout";
 import { Page } from "../kit/Page";
 import { Scroller } from "../kit/Scroller";
 import { Txt } from "../kit/Txt";
@@ -35,46 +35,46 @@ export function FormPage({ title, state, departmentId, totalPaise, children }: P
   const footer = (
     <>
       {state.failure && (
-        <Down style={hiddenWhileTyping}>
+        <VStack style={hiddenWhileTyping}>
           <FailureCallout failure={state.failure} />
-        </Down>
+        </VStack>
       )}
-      <Across wrap apart>
-        <Down style={surfaces.besideAmount}>
-          <Down style={hiddenWhileTyping}>
+      <HStack wrap spaceBetween>
+        <VStack style={surfaces.besideAmount}>
+          <VStack style={hiddenWhileTyping}>
             <GoesTo departmentId={departmentId} />
-          </Down>
+          </VStack>
           {onPhone && (
             <Txt as="fine" color={onPhone === "failed" ? palette.danger : undefined}>
               {onPhoneWords[onPhone]}
             </Txt>
           )}
-        </Down>
+        </VStack>
         {totalPaise !== undefined && (
-          <Down accessible role="group" aria-label={`Total: ${formatRupees(totalPaise)}`}>
+          <VStack accessible role="group" aria-label={`Total: ${formatRupees(totalPaise)}`}>
             <Txt as="title">{formatRupees(totalPaise)}</Txt>
-          </Down>
+          </VStack>
         )}
-      </Across>
-      <Across wrap>
+      </HStack>
+      <HStack wrap>
         <ActionButton
           fill
           online
           label="Save draft"
-          busy={sending === "draft"}
-          held={ignoresTaps}
+          loading={sending === "draft"}
+          ignoresTaps={ignoresTaps}
           onPress={state.saveDraft}
         />
         <ActionButton
           fill
           online
-          look="primary"
+          variant="primary"
           label={stored?.status === "sent_back" ? "Resubmit" : "Submit"}
-          busy={sending === "submit"}
-          held={ignoresTaps}
+          loading={sending === "submit"}
+          ignoresTaps={ignoresTaps}
           onPress={state.submit}
         />
-      </Across>
+      </HStack>
     </>
   );
 

@@ -5,16 +5,16 @@ import { lengths } from "../../domain/limits";
 import { sortShareText } from "../../domain/links";
 import { formatRupees } from "../../domain/money";
 import { fieldLabels } from "../../domain/words/labels";
-import { tidyAmountText } from "../../lib/forms/amountText";
+import { normalizeAmountInput } from "../../lib/forms/amountText";
 import { typedLinePaise, type TypedLine } from "../../lib/forms/requestForm";
-import type { Summons } from "../../lib/forms/useCheckedForm";
+import type { FocusRequest } from "../../lib/forms/useValidatedForm";
 import type { LineActions } from "../../lib/forms/useLineEditing";
 import { space } from "../../lib/tokens";
 import { ActionButton } from "../kit/ActionButton";
 import { Callout } from "../kit/Callout";
-import { GlyphButton } from "../kit/GlyphButton";
-import { Across, Card, Down } from "../kit/layout";
-import { TextEntry } from "../kit/TextEntry";
+import { IconButton } from "../kit/IconButton";
+import { HStack, Card, VStack } from "../kit/layout";
+import { TextField } from "../kit/TextField";
 import { Txt } from "../kit/Txt";
 
 // Phones report a paste as one change. No keystroke adds as much as the start of a link.
@@ -28,14 +28,14 @@ interface Props {
   removable: boolean;
   errors?: FormikErrors<TypedLine>;
   touched?: FormikTouched<TypedLine>;
-  summons?: Summons;
+  focusRequest?: FocusRequest;
 }
 
 type Typed = Exclude<keyof TypedLine, "id">;
 
 function tidied(line: TypedLine, field: Typed): TypedLine {
   if (field === "quantity") return line;
-  if (field === "unitEstimatePaise") return { ...line, [field]: tidyAmountText(line[field]) };
+  if (field === "unitEstimatePaise") return { ...line, [field]: normalizeAmountInput(line[field]) };
   return { ...line, ...sortShareText(line) };
 }
 
@@ -48,7 +48,7 @@ export const LineCard = memo(function LineCard({ line, index, actions, hasRoom, 
     label: fieldLabels[field],
     value: line[field],
     error: shown.touched?.[field] ? shown.errors?.[field] : undefined,
-    summons: shown.summons?.field.endsWith(field) ? shown.summons.count : undefined,
+    focusRequest: shown.focusRequest?.field.endsWith(field) ? shown.focusRequest.count : undefined,
     onChange(text: string) {
       const typed = { ...line, [field]: text };
       actions.change(index, text.length - line[field].length > PASTED_FROM ? tidied(typed, field) : typed);
@@ -62,34 +62,34 @@ export const LineCard = memo(function LineCard({ line, index, actions, hasRoom, 
 
   return (
     <Card gap="m" role="group" aria-label={name}>
-      <Across style={styles.heading}>
+      <HStack style={styles.heading}>
         <Txt as="strong">{name}</Txt>
         <Txt as="amount" fill style={styles.total}>
           {formatRupees(typedLinePaise(line))}
         </Txt>
         {hasRoom && (
-          <GlyphButton
-            glyph="copy"
+          <IconButton
+            icon="copy"
             size={17}
             label={`Duplicate ${name.toLowerCase()}`}
             onPress={() => actions.duplicate(index, line)}
           />
         )}
         {removable && (
-          <GlyphButton
-            glyph="trash-2"
+          <IconButton
+            icon="trash-2"
             size={17}
             label={`Remove ${name.toLowerCase()}`}
             onPress={() => actions.remove(index, line)}
           />
         )}
-      </Across>
-      <TextEntry
+      </HStack>
+      <TextField
         placeholder="Type it, or paste what you shared"
         limit={lengths.description.max}
         {...entry("description")}
       />
-      <TextEntry
+      <TextField
         placeholder="https://"
         inputMode="url"
         autoCapitalize="none"
@@ -97,7 +97,7 @@ export const LineCard = memo(function LineCard({ line, index, actions, hasRoom, 
         {...entry("itemUrl")}
       />
       {hasSecondLink && (
-        <Callout role="alert" glyph="link" message="The description has a different link">
+        <Callout role="alert" icon="link" message="The description has a different link">
           <ActionButton
             small
             label="Use it as the item link"
@@ -105,14 +105,14 @@ export const LineCard = memo(function LineCard({ line, index, actions, hasRoom, 
           />
         </Callout>
       )}
-      <Across gap="m" align="flex-start">
-        <Down style={styles.quantity}>
-          <TextEntry inputMode="numeric" selectTextOnFocus {...entry("quantity")} />
-        </Down>
-        <Down style={styles.estimate}>
-          <TextEntry inputMode="decimal" {...entry("unitEstimatePaise")} label="Unit estimate (₹)" />
-        </Down>
-      </Across>
+      <HStack gap="m" align="flex-start">
+        <VStack style={styles.quantity}>
+          <TextField inputMode="numeric" selectTextOnFocus {...entry("quantity")} />
+        </VStack>
+        <VStack style={styles.estimate}>
+          <TextField inputMode="decimal" {...entry("unitEstimatePaise")} label="Unit estimate (₹)" />
+        </VStack>
+      </HStack>
     </Card>
   );
 });

@@ -1,16 +1,16 @@
 import type { FormikErrors } from "formik";
 import { MAX_LINES } from "../../domain/limits";
 import { blankLine, type TypedLine, type TypedRequest } from "../../lib/forms/requestForm";
-import type { CheckedForm } from "../../lib/forms/useCheckedForm";
+import type { ValidatedForm } from "../../lib/forms/useValidatedForm";
 import { useLineEditing } from "../../lib/forms/useLineEditing";
 import { ActionButton } from "../kit/ActionButton";
-import { Across } from "../kit/layout";
+import { HStack } from "../kit/layout";
 import { Txt } from "../kit/Txt";
 import { LineCard } from "./LineCard";
 
-export function LineCards({ form }: { form: CheckedForm<TypedRequest> }) {
+export function LineCards({ form }: { form: ValidatedForm<TypedRequest> }) {
   const { actions, removed } = useLineEditing(form);
-  const { values, summons, formik } = form;
+  const { values, focusRequest, formik } = form;
   const { lines } = values;
   const hasRoom = lines.length < MAX_LINES;
 
@@ -21,16 +21,16 @@ export function LineCards({ form }: { form: CheckedForm<TypedRequest> }) {
       removable={lines.length > 1}
       errors={formik.errors.lines?.[index] as FormikErrors<TypedLine> | undefined}
       touched={formik.touched.lines?.[index]}
-      summons={summons?.field.startsWith(`lines.${index}.`) ? summons : undefined}
+      focusRequest={focusRequest?.field.startsWith(`lines.${index}.`) ? focusRequest : undefined}
     />
   ));
 
   if (removed) {
     const undo = (
-      <Across key="removed" role="status" apart>
+      <HStack key="removed" role="status" spaceBetween>
         <Txt as="detail">Line {removed.at + 1} removed</Txt>
-        <ActionButton small glyph="rotate-ccw" label="Undo" onPress={() => actions.insert(removed.at, removed.line)} />
-      </Across>
+        <ActionButton small icon="rotate-ccw" label="Undo" onPress={() => actions.insert(removed.at, removed.line)} />
+      </HStack>
     );
     cards.splice(removed.at, 0, undo);
   }
@@ -39,7 +39,7 @@ export function LineCards({ form }: { form: CheckedForm<TypedRequest> }) {
     <>
       {cards}
       {hasRoom ? (
-        <ActionButton glyph="plus" label="Add line" onPress={() => actions.insert(lines.length, blankLine())} />
+        <ActionButton icon="plus" label="Add line" onPress={() => actions.insert(lines.length, blankLine())} />
       ) : (
         <Txt as="detail" centred>
           A request holds at most {MAX_LINES} lines. Raise another on the same NFA for the rest.

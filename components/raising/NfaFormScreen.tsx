@@ -1,29 +1,29 @@
 import { lengths } from "../../domain/limits";
-import { allOf, costCentresOf } from "../../domain/lookups/administered";
+import { getAllItemsLookup, getCostCentresLookup } from "../../domain/lookups/administered";
 import type { NfaFields } from "../../domain/schemas/records";
-import { tidy } from "../../domain/text";
-import { costCentreLabel, fieldLabels } from "../../domain/words/labels";
+import { trimText } from "../../domain/text";
+import { formatCostCentre, fieldLabels } from "../../domain/words/labels";
 import type { FormStart } from "../../lib/forms/formStart";
 import { blankNfa, nfaForm } from "../../lib/forms/nfaForm";
 import { useRecordForm } from "../../lib/forms/useRecordForm";
 import { paths } from "../../lib/paths";
 import { useAll } from "../../lib/reading/hooks";
 import { useViewer } from "../../lib/session/viewer";
-import { DepartmentEntry } from "../kit/DepartmentEntry";
+import { DepartmentField } from "../kit/DepartmentField";
 import { Fact } from "../kit/Fact";
 import { Card } from "../kit/layout";
-import { MasterEntry } from "../kit/MasterEntry";
-import { TextEntry } from "../kit/TextEntry";
+import { MasterDataField } from "../kit/MasterDataField";
+import { TextField } from "../kit/TextField";
 import { FormOpening, type Origin } from "./FormOpening";
 import { FormPage } from "./FormPage";
 
 function NfaEntries({ title, start }: { title: string; start: FormStart<NfaFields> }) {
-  const { form, ...state } = useRecordForm(nfaForm, start, (values) => tidy(values.title) || "New NFA");
+  const { form, ...state } = useRecordForm(nfaForm, start, (values) => trimText(values.title) || "New NFA");
   const { values, bind } = form;
   const { departmentId } = values;
 
-  const costCentres = useAll(departmentId ? costCentresOf(departmentId) : null);
-  const locations = useAll(allOf("deliveryLocations")).data?.filter(({ active }) => active);
+  const costCentres = useAll(departmentId ? getCostCentresLookup(departmentId) : null);
+  const locations = useAll(getAllItemsLookup("deliveryLocations")).data?.filter(({ active }) => active);
 
   const text = (field: keyof NfaFields & keyof typeof lengths) => ({
     label: fieldLabels[field],
@@ -31,24 +31,25 @@ function NfaEntries({ title, start }: { title: string; start: FormStart<NfaField
     ...bind(field),
   });
 
-  function changeDepartment(chosen: string | null) {
-    if (chosen !== departmentId) void form.formik.setValues({ ...values, departmentId: chosen, costCentreId: null });
+  function changeDepartment(selected: string | null) {
+    if (selected !== departmentId)
+      void form.formik.setValues({ ...values, departmentId: selected, costCentreId: null });
   }
 
   return (
     <FormPage title={title} state={state} departmentId={departmentId}>
       <Card gap="m">
-        <TextEntry {...text("title")} />
-        <TextEntry multiline placeholder="Why does the business need this?" {...text("justification")} />
-        <TextEntry multiline placeholder="What is needed, how many, and by when?" {...text("requirementDetails")} />
+        <TextField {...text("title")} />
+        <TextField multiline placeholder="Why does the business need this?" {...text("justification")} />
+        <TextField multiline placeholder="What is needed, how many, and by when?" {...text("requirementDetails")} />
       </Card>
       <Card gap="m">
-        <TextEntry autoCorrect={false} {...text("budgetRef")} />
-        <DepartmentEntry {...bind("departmentId")} onChange={changeDepartment} />
-        <MasterEntry
+        <TextField autoCorrect={false} {...text("budgetRef")} />
+        <DepartmentField {...bind("departmentId")} onChange={changeDepartment} />
+        <MasterDataField
           label={fieldLabels.costCentreId}
-          reading={costCentres}
-          nameOf={costCentreLabel}
+          query={costCentres}
+          nameOf={formatCostCentre}
           disabled={!departmentId}
           placeholder={departmentId ? undefined : "Choose a department first"}
           {...bind("costCentreId")}

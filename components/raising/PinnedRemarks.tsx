@@ -3,9 +3,9 @@ import { StyleSheet } from "react-native";
 import type { SendBack } from "../../domain/model";
 import { useKeyboardHeight } from "../../lib/device/useKeyboardHeight";
 import { space, tones } from "../../lib/tokens";
-import { BottomPanel } from "../kit/BottomPanel";
-import { Glyph } from "../kit/Glyph";
-import { Across, Down, surfaces } from "../kit/layout";
+import { BottomSheet } from "../kit/BottomSheet";
+import { Icon } from "../kit/Icon";
+import { HStack, VStack, surfaces } from "../kit/layout";
 import { Tappable } from "../kit/Tappable";
 import { Txt } from "../kit/Txt";
 
@@ -17,32 +17,32 @@ export function PinnedRemarks({ sentBack }: { sentBack: SendBack }) {
   const { ink } = tones.returned;
 
   return (
-    <Down style={surfaces.column}>
+    <VStack style={surfaces.column}>
       <Tappable onPress={() => setIsExpanded(true)} style={styles.summary}>
-        <Across>
-          <Down fill>
+        <HStack>
+          <VStack fill>
             <Txt as="label" color={ink} numberOfLines={1}>
               {title}
             </Txt>
             <Txt as="detail" color={ink} numberOfLines={isKeyboardOpen ? 1 : 3}>
               {sentBack.remarks}
             </Txt>
-          </Down>
-          <Glyph name="maximize-2" size={14} color={ink} />
-        </Across>
+          </VStack>
+          <Icon name="maximize-2" size={14} color={ink} />
+        </HStack>
       </Tappable>
       {isExpanded && (
-        <BottomPanel title={title} onClose={() => setIsExpanded(false)}>
+        <BottomSheet title={title} onClose={() => setIsExpanded(false)}>
           <Txt selectable>{sentBack.remarks}</Txt>
-        </BottomPanel>
+        </BottomSheet>
       )}
-    </Down>
+    </VStack>
   );
 }
 
 const styles = StyleSheet.create({
   summary: {
-    backgroundColor: tones.returned.ground,
+    backgroundColor: tones.returned.background,
     borderRadius: space.m,
     marginVertical: space.xs,
     paddingHorizontal: space.m,

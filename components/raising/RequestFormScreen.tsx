@@ -1,10 +1,10 @@
-import { allOf } from "../../domain/lookups/administered";
+import { getAllItemsLookup } from "../../domain/lookups/administered";
 import type { Nfa } from "../../domain/model";
 import { addPaise } from "../../domain/money";
 import { refusals } from "../../domain/refusals";
-import { dotted } from "../../domain/text";
+import { joinWithDots } from "../../domain/text";
 import { fieldLabels, statusLabels } from "../../domain/words/labels";
-import { mayRequestOn } from "../../domain/workflow";
+import { canCreateRequest } from "../../domain/workflow";
 import type { FormStart } from "../../lib/forms/formStart";
 import { blankRequest, requestForm, typedLinePaise, type TypedRequest } from "../../lib/forms/requestForm";
 import { useRecordForm } from "../../lib/forms/useRecordForm";
@@ -12,11 +12,11 @@ import { paths } from "../../lib/paths";
 import { useAll, useOne } from "../../lib/reading/hooks";
 import { useRecord } from "../../lib/reading/useRecord";
 import { useViewer } from "../../lib/session/viewer";
-import { Blank } from "../kit/Blank";
+import { EmptyState } from "../kit/EmptyState";
 import { Callout } from "../kit/Callout";
-import { Glyph } from "../kit/Glyph";
-import { Across, Card, Down } from "../kit/layout";
-import { MasterEntry } from "../kit/MasterEntry";
+import { Icon } from "../kit/Icon";
+import { HStack, Card, VStack } from "../kit/layout";
+import { MasterDataField } from "../kit/MasterDataField";
 import { Page } from "../kit/Page";
 import { Txt } from "../kit/Txt";
 import { FormOpening, type Origin } from "./FormOpening";
@@ -26,13 +26,13 @@ import { LineCards } from "./LineCards";
 function FixedNfa({ nfa }: { nfa?: Nfa }) {
   return (
     <Card>
-      <Across>
-        <Down fill>
+      <HStack>
+        <VStack fill>
           <Txt as="strong">{nfa?.title ?? "Your approved NFA"}</Txt>
-          <Txt as="detail">{dotted(nfa?.number, statusLabels.approved)}</Txt>
-        </Down>
-        <Glyph name="lock" size={16} />
-      </Across>
+          <Txt as="detail">{joinWithDots(nfa?.number, statusLabels.approved)}</Txt>
+        </VStack>
+        <Icon name="lock" size={16} />
+      </HStack>
     </Card>
   );
 }
@@ -46,7 +46,7 @@ function InactivePayerNotice({ nfa }: { nfa: Nfa }) {
     <Callout
       role="alert"
       tone="bad"
-      glyph="alert-circle"
+      icon="alert-circle"
       message={`${department.active ? nfa.costCentreName : nfa.departmentName} is no longer in use`}
       help="This request cannot be submitted. Raise the NFA again, or ask your administrator."
     />
@@ -56,13 +56,13 @@ function InactivePayerNotice({ nfa }: { nfa: Nfa }) {
 function RequestEntries({ title, start }: { title: string; start: FormStart<TypedRequest> }) {
   const viewer = useViewer();
   const nfa = useRecord("nfa", start.values.nfaId).data;
-  const locations = useAll(allOf("deliveryLocations"));
+  const locations = useAll(getAllItemsLookup("deliveryLocations"));
   const { form, ...state } = useRecordForm(requestForm, start, () => (nfa ? `Request: ${nfa.title}` : title));
 
-  if (nfa === null || (nfa && !mayRequestOn(viewer, nfa))) {
+  if (nfa === null || (nfa && !canCreateRequest(viewer, nfa))) {
     return (
       <Page title={title}>
-        <Blank glyph="lock" {...refusals["nfa-not-usable"]} />
+        <EmptyState icon="lock" {...refusals["nfa-not-usable"]} />
       </Page>
     );
   }
@@ -73,10 +73,10 @@ function RequestEntries({ title, start }: { title: string; start: FormStart<Type
       <FixedNfa nfa={nfa} />
       {nfa && <InactivePayerNotice nfa={nfa} />}
       <LineCards form={form} />
-      <MasterEntry
+      <MasterDataField
         label={fieldLabels.deliveryLocationId}
         hint={locations.data?.find(({ id }) => id === form.values.deliveryLocationId)?.addressText}
-        reading={locations}
+        query={locations}
         nameOf={({ label }) => label}
         {...form.bind("deliveryLocationId")}
       />

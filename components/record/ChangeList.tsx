@@ -3,14 +3,14 @@ import { StyleSheet } from "react-native";
 import type { Change } from "../../domain/changes";
 import { describeChanges, type ChangeWords } from "../../domain/words/changes";
 import { ActionButton } from "../kit/ActionButton";
-import { Across, Down } from "../kit/layout";
+import { HStack, VStack } from "../kit/layout";
 import { Txt } from "../kit/Txt";
 
 function ChangeLine({ label, from, to }: ChangeWords) {
   return (
-    <Across
+    <HStack
       wrap
-      apart
+      spaceBetween
       accessible
       role="listitem"
       aria-label={`${label}: from ${from ?? "nothing"} to ${to ?? "nothing"}`}
@@ -27,7 +27,7 @@ function ChangeLine({ label, from, to }: ChangeWords) {
         {from !== null && to !== null && " → "}
         {to}
       </Txt>
-    </Across>
+    </HStack>
   );
 }
 
@@ -37,13 +37,18 @@ export function ChangeList({ changes, most = Infinity }: { changes: Change[]; mo
   const all = describeChanges(changes);
   return (
     <>
-      <Down gap="xs" role="list">
+      <VStack gap="xs" role="list">
         {all.slice(0, shown).map((words, index) => (
           <ChangeLine key={index} {...words} />
         ))}
-      </Down>
+      </VStack>
       {all.length > shown && (
-        <ActionButton small look="link" label={`Show all ${all.length} changes`} onPress={() => setShown(Infinity)} />
+        <ActionButton
+          small
+          variant="link"
+          label={`Show all ${all.length} changes`}
+          onPress={() => setShown(Infinity)}
+        />
       )}
     </>
   );

@@ -15,7 +15,7 @@ export function LatestComment({ events, children }: PropsWithChildren<{ events: 
   return (
     <Callout
       tone={isOwnComment ? "quiet" : "moving"}
-      glyph="message-circle"
+      icon="message-circle"
       message={isOwnComment ? "Your comment" : `Comment from ${event.actorName}`}
       help={event.remarks ?? undefined}
     >

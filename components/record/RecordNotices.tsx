@@ -1,5 +1,5 @@
 import { useState } from "react";
-import { contentChanges } from "../../domain/changes";
+import { getContentChanges } from "../../domain/changes";
 import type { AnyRecord } from "../../domain/model";
 import { useViewer } from "../../lib/session/viewer";
 import { ResubmissionCard } from "../approvals/ResubmissionCard";
@@ -10,7 +10,7 @@ function RemarksCallout({ record }: { record: AnyRecord }) {
   const tone = record.approvedAt === null ? statusTones[record.status] : "good";
   return (
     record.remarks !== null && (
-      <Callout tone={tone} glyph="message-square" message={`Remarks from ${record.hodName}`} help={record.remarks} />
+      <Callout tone={tone} icon="message-square" message={`Remarks from ${record.hodName}`} help={record.remarks} />
     )
   );
 }
@@ -24,14 +24,14 @@ interface Props {
 export function RecordNotices({ record, deciding }: Props) {
   const own = useViewer().id === record.requesterId;
   const [asOpened] = useState(record);
-  const changedOnScreen = !own && contentChanges(asOpened, record).length > 0;
+  const changedOnScreen = !own && getContentChanges(asOpened, record).length > 0;
 
   return (
     <>
       {changedOnScreen && (
         <Callout
           role="alert"
-          glyph="refresh-cw"
+          icon="refresh-cw"
           message="This was edited while you had it open"
           help="You are now looking at the new version."
         />

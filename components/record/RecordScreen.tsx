@@ -1,6 +1,6 @@
 import { useIsFocused } from "expo-router";
 import { useState, type ReactNode } from "react";
-import { heads } from "../../domain/access";
+import { isDepartmentHead } from "../../domain/access";
 import type { AnyRecord, User } from "../../domain/model";
 import type { RecordRef } from "../../lib/paths";
 import { useApprovalRoute } from "../../lib/reading/useApprovalRoute";
@@ -8,7 +8,7 @@ import { useRecord } from "../../lib/reading/useRecord";
 import { useTimeline } from "../../lib/reading/useTimeline";
 import { useViewer } from "../../lib/session/viewer";
 import { useNow } from "../../lib/useNow";
-import { may } from "../../domain/workflow";
+import { canPerformAction } from "../../domain/workflow";
 import { NotLoaded, Staleness } from "../kit/Loaded";
 import { Page } from "../kit/Page";
 import { Scroller } from "../kit/Scroller";
@@ -16,8 +16,8 @@ import { OrderCard } from "../orders/OrderCard";
 import { UnavailableRecord } from "../shell/Unavailable";
 import { LatestComment } from "./LatestComment";
 import { NfaContents } from "./NfaContents";
-import { OfferButtons, type Opened } from "./OfferButtons";
-import { offersAt, type Place } from "./offers";
+import { RecordActionButtons, type Opened } from "./RecordActionButtons";
+import { getRecordActions, type ActionSlot } from "./recordActions";
 import { RecordHeading } from "./RecordHeading";
 import { RecordNotices } from "./RecordNotices";
 import { RequestContents } from "./RequestContents";
@@ -32,7 +32,7 @@ interface InQueue {
 /** A present HOD who looks at their own department's record need not ask the server who should have it. */
 const mayBeMisplaced = (record: AnyRecord, viewer: User) =>
   record.status === "submitted" &&
-  !(record.hodId === viewer.id && heads(viewer, record.departmentId) && !viewer.awayUntil);
+  !(record.hodId === viewer.id && isDepartmentHead(viewer, record.departmentId) && !viewer.awayUntil);
 
 function OpenRecord({ record, staleness, trailing, onDecided }: InQueue & { record: AnyRecord; staleness: ReactNode }) {
   const viewer = useViewer();
@@ -45,15 +45,17 @@ function OpenRecord({ record, staleness, trailing, onDecided }: InQueue & { reco
   const isFocused = useIsFocused();
   if (opened && !isFocused) setOpened(null);
 
-  function buttonsAt(place: Place) {
-    const offers = offersAt(place, { record, viewer, now, route });
+  function buttonsAt(place: ActionSlot) {
+    const offers = getRecordActions(place, { record, viewer, now, route });
     return (
-      offers.length > 0 && <OfferButtons offers={offers} record={record} main={place === "bar"} onOpen={setOpened} />
+      offers.length > 0 && (
+        <RecordActionButtons offers={offers} record={record} main={place === "bar"} onOpen={setOpened} />
+      )
     );
   }
 
   // An approver wants first what is asked for; everyone else, where it has got to.
-  const deciding = may(viewer, "approve", record, now);
+  const deciding = canPerformAction(viewer, "approve", record, now);
   const standing = (
     <StandingCard record={record} route={route}>
       {buttonsAt("standing")}
@@ -66,7 +68,7 @@ function OpenRecord({ record, staleness, trailing, onDecided }: InQueue & { reco
         {staleness}
         <RecordHeading record={record} />
         <RecordNotices record={record} deciding={deciding} />
-        {may(viewer, "comment", record, now) && (
+        {canPerformAction(viewer, "comment", record, now) && (
           <LatestComment events={timeline.data ?? []}>{buttonsAt("comment")}</LatestComment>
         )}
         {!deciding && standing}
@@ -81,18 +83,23 @@ function OpenRecord({ record, staleness, trailing, onDecided }: InQueue & { reco
         {buttonsAt("timeline")}
       </Scroller>
       {opened && (
-        <opened.Panel record={record} label={opened.label} onClose={() => setOpened(null)} onDecided={onDecided} />
+        <opened.SheetComponent
+          record={record}
+          label={opened.label}
+          onClose={() => setOpened(null)}
+          onDecided={onDecided}
+        />
       )}
     </Page>
   );
 }
 
 export function RecordScreen({ kind, id, ...queue }: RecordRef & InQueue) {
-  const reading = useRecord(kind, id);
-  if (reading.data) return <OpenRecord record={reading.data} staleness={<Staleness reading={reading} />} {...queue} />;
+  const query = useRecord(kind, id);
+  if (query.data) return <OpenRecord record={query.data} staleness={<Staleness query={query} />} {...queue} />;
   return (
     <Page title={kind === "nfa" ? "NFA" : "Purchase request"}>
-      {reading.data === null ? <UnavailableRecord /> : <NotLoaded reading={reading} what="this record" />}
+      {query.data === null ? <UnavailableRecord /> : <NotLoaded query={query} what="this record" />}
     </Page>
   );
 }

@@ -1,35 +1,35 @@
 import { router } from "expo-router";
 import { Linking, StyleSheet } from "react-native";
-import { hostOf } from "../../domain/links";
+import { getHost } from "../../domain/links";
 import type { Line, PurchaseRequest } from "../../domain/model";
-import { lineTotalPaise } from "../../domain/money";
-import { dotted } from "../../domain/text";
-import { lineName, linePrice } from "../../domain/words/changes";
-import { countsOnNfa } from "../../domain/workflow";
+import { getLineTotalPaise } from "../../domain/money";
+import { joinWithDots } from "../../domain/text";
+import { getLineName, formatLinePrice } from "../../domain/words/changes";
+import { isCountedOnNfa } from "../../domain/workflow";
 import { announce } from "../../lib/announce";
 import { paths } from "../../lib/paths";
 import { useOne } from "../../lib/reading/hooks";
 import { palette, space } from "../../lib/tokens";
 import { AmountLine, Fact } from "../kit/Fact";
-import { Glyph } from "../kit/Glyph";
-import { Across, Card, Down, RowsCard } from "../kit/layout";
+import { Icon } from "../kit/Icon";
+import { HStack, Card, VStack, RowsCard } from "../kit/layout";
 import { Tappable } from "../kit/Tappable";
 import { Txt } from "../kit/Txt";
 
 function NeedCard({ request }: { request: PurchaseRequest }) {
   const nfa = useOne("nfas", request.nfaId).data;
-  const share = countsOnNfa(request.status) ? "with" : "without";
+  const share = isCountedOnNfa(request.status) ? "with" : "without";
   return (
     <Tappable onPress={() => router.navigate(paths.record({ kind: "nfa", id: request.nfaId }))}>
       <Card gap="xs">
-        <Across apart>
+        <HStack spaceBetween>
           <Txt as="strong">{request.nfaNumber}</Txt>
-          <Glyph name="chevron-right" />
-        </Across>
+          <Icon name="chevron-right" />
+        </HStack>
         <Txt as="detail" numberOfLines={6}>
           {request.justification}
         </Txt>
-        <Txt as="detail">{dotted(`Budget ${request.budgetRef}`, request.departmentName)}</Txt>
+        <Txt as="detail">{joinWithDots(`Budget ${request.budgetRef}`, request.departmentName)}</Txt>
         {nfa && <AmountLine label={`Requested on it, ${share} this one`} paise={nfa.requestedPaise} />}
       </Card>
     </Tappable>
@@ -39,26 +39,26 @@ function NeedCard({ request }: { request: PurchaseRequest }) {
 function ItemLink({ url }: { url: string }) {
   const open = () => void Linking.openURL(url).catch(() => announce("Could not open the link", "error"));
   return (
-    <Tappable role="link" aria-label={`Open the item on ${hostOf(url)}`} onPress={open} style={styles.link}>
-      <Across gap="xs">
+    <Tappable role="link" aria-label={`Open the item on ${getHost(url)}`} onPress={open} style={styles.link}>
+      <HStack gap="xs">
         <Txt as="label" color={palette.action}>
-          {hostOf(url)}
+          {getHost(url)}
         </Txt>
-        <Glyph name="external-link" size={13} color={palette.action} />
-      </Across>
+        <Icon name="external-link" size={13} color={palette.action} />
+      </HStack>
     </Tappable>
   );
 }
 
 function LineRow({ line }: { line: Line }) {
   return (
-    <Down style={styles.row}>
-      <AmountLine strong label={lineName(line)} paise={lineTotalPaise(line)} />
-      <Across wrap>
-        <Txt as="detail">{linePrice(line)}</Txt>
+    <VStack style={styles.row}>
+      <AmountLine strong label={getLineName(line)} paise={getLineTotalPaise(line)} />
+      <HStack wrap>
+        <Txt as="detail">{formatLinePrice(line)}</Txt>
         {line.itemUrl !== null && <ItemLink url={line.itemUrl} />}
-      </Across>
-    </Down>
+      </HStack>
+    </VStack>
   );
 }
 
@@ -71,16 +71,16 @@ export function RequestContents({ request }: { request: PurchaseRequest }) {
         {lines.map((line) => (
           <LineRow key={line.id} line={line} />
         ))}
-        <Down style={styles.row}>
+        <VStack style={styles.row}>
           <AmountLine label="Estimated total" paise={request.estimatedTotalPaise} />
           <Txt as="fine">Including GST and delivery</Txt>
-        </Down>
-        <Down style={styles.row}>
+        </VStack>
+        <VStack style={styles.row}>
           <Fact
             label={deliveryLocationName ? `Deliver to ${deliveryLocationName}` : "Delivery location"}
             value={deliveryAddress}
           />
-        </Down>
+        </VStack>
       </RowsCard>
     </>
   );

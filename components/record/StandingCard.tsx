@@ -3,20 +3,20 @@ import { StyleSheet, View } from "react-native";
 import { formatNearDay } from "../../domain/days";
 import type { AnyRecord } from "../../domain/model";
 import type { Route } from "../../domain/routing";
-import { MILESTONES, milestonesReached, standingOf } from "../../domain/words/standing";
+import { MILESTONES, milestonesReached, describeStatus } from "../../domain/words/standing";
 import { useViewer } from "../../lib/session/viewer";
 import { palette, space, tones } from "../../lib/tokens";
 import { useNow } from "../../lib/useNow";
 import { Callout } from "../kit/Callout";
-import { Across, Card, Down } from "../kit/layout";
+import { HStack, Card, VStack } from "../kit/layout";
 import { Txt } from "../kit/Txt";
 
 function Progress({ reached }: { reached: number }) {
   const label = `Progress: ${reached} of ${MILESTONES.length} steps, ${MILESTONES[reached - 1] ?? "not submitted"}`;
   return (
-    <Across accessible role="img" aria-label={label} gap="xs" align="flex-start">
+    <HStack accessible role="img" aria-label={label} gap="xs" align="flex-start">
       {MILESTONES.map((milestone, index) => (
-        <Down key={milestone} gap="xs" style={styles.milestone}>
+        <VStack key={milestone} gap="xs" style={styles.milestone}>
           <View style={[styles.bar, index < reached && styles.reached]} />
           <Txt
             as="fine"
@@ -26,9 +26,9 @@ function Progress({ reached }: { reached: number }) {
           >
             {milestone}
           </Txt>
-        </Down>
+        </VStack>
       ))}
-    </Across>
+    </HStack>
   );
 }
 
@@ -45,7 +45,7 @@ export function StandingCard({
   return (
     <Card gap="m">
       {reached !== null && <Progress reached={reached} />}
-      <Txt>{standingOf(record, viewer.id, now)}</Txt>
+      <Txt>{describeStatus(record, viewer.id, now)}</Txt>
       {holder?.awayUntil && (
         <Txt as="label" color={tones.waiting.ink}>
           {holder.id === viewer.id ? "You are" : `${holder.name} is`} away through{" "}
@@ -55,7 +55,7 @@ export function StandingCard({
       {route === null && (
         <Callout
           tone="bad"
-          glyph="alert-circle"
+          icon="alert-circle"
           message={`${record.departmentName} now has no approver for this`}
           help="An administrator needs to name one, then reroute it."
         />

@@ -2,29 +2,31 @@ import { StyleSheet, View } from "react-native";
 import { formatMoment } from "../../domain/days";
 import type { RecordEvent } from "../../domain/events";
 import type { Instant } from "../../domain/model";
-import { dotted } from "../../domain/text";
-import { eventSentence, statusMove } from "../../domain/words/events";
+import { joinWithDots } from "../../domain/text";
+import { describeEvent, describeStatusChange } from "../../domain/words/events";
 import { roleLabels } from "../../domain/words/labels";
-import type { Reading } from "../../lib/reading/hooks";
+import type { QueryResult } from "../../lib/reading/hooks";
 import { corners, palette, space } from "../../lib/tokens";
 import { useNow } from "../../lib/useNow";
-import { GlyphDisc } from "../kit/GlyphDisc";
-import { Across, Caption, Card, Down } from "../kit/layout";
+import { IconCircle } from "../kit/IconCircle";
+import { HStack, Caption, Card, VStack } from "../kit/layout";
 import { Loaded } from "../kit/Loaded";
 import { Txt } from "../kit/Txt";
-import { actionGlyphs } from "./actionGlyphs";
+import { actionIcons } from "./actionIcons";
 import { ChangeList } from "./ChangeList";
 
 function TimelineEntry({ event, last, now }: { event: RecordEvent; last: boolean; now: Instant }) {
   return (
-    <Across role="listitem" testID="timeline-event" gap="m" align="stretch">
+    <HStack role="listitem" testID="timeline-event" gap="m" align="stretch">
       <View style={styles.rail}>
-        <GlyphDisc glyph={actionGlyphs[event.action]} size={28} />
+        <IconCircle icon={actionIcons[event.action]} size={28} />
         {!last && <View style={styles.thread} />}
       </View>
-      <Down fill style={!last && styles.spaced}>
-        <Txt as="strong">{eventSentence(event)}</Txt>
-        <Txt as="fine">{dotted(roleLabels[event.actorRole], statusMove(event), formatMoment(event.at, now))}</Txt>
+      <VStack fill style={!last && styles.spaced}>
+        <Txt as="strong">{describeEvent(event)}</Txt>
+        <Txt as="fine">
+          {joinWithDots(roleLabels[event.actorRole], describeStatusChange(event), formatMoment(event.at, now))}
+        </Txt>
         {event.remarks !== null && (
           <Txt as="detail" color={palette.ink} selectable style={[styles.inset, styles.remarks]}>
             {event.remarks}
@@ -35,18 +37,18 @@ function TimelineEntry({ event, last, now }: { event: RecordEvent; last: boolean
             <ChangeList changes={event.changes} most={6} />
           </View>
         )}
-      </Down>
-    </Across>
+      </VStack>
+    </HStack>
   );
 }
 
-export function Timeline({ timeline }: { timeline: Reading<RecordEvent[]> }) {
+export function Timeline({ timeline }: { timeline: QueryResult<RecordEvent[]> }) {
   const now = useNow();
   return (
     <>
       <Caption>Timeline</Caption>
       <Card>
-        <Loaded reading={timeline} what="the timeline">
+        <Loaded query={timeline} what="the timeline">
           {(events) => (
             <View role="list" aria-label="Timeline">
               {events.map((event) => (

@@ -1,6 +1,6 @@
 import type { AnyRecord } from "../../domain/model";
-import { standingOf } from "../../domain/words/standing";
-import { may, type Action } from "../../domain/workflow";
+import { describeStatus } from "../../domain/words/standing";
+import { canPerformAction, type Action } from "../../domain/workflow";
 import { useViewer } from "../../lib/session/viewer";
 import { useNow } from "../../lib/useNow";
 
@@ -8,6 +8,6 @@ import { useNow } from "../../lib/useNow";
 export function useUnavailableReason(record: AnyRecord, action: Action): string | undefined {
   const viewer = useViewer();
   const now = useNow();
-  if (may(viewer, action, record, now)) return undefined;
-  return `You can no longer take this step. ${standingOf(record, viewer.id, now)}`;
+  if (canPerformAction(viewer, action, record, now)) return undefined;
+  return `You can no longer take this step. ${describeStatus(record, viewer.id, now)}`;
 }

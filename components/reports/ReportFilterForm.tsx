@@ -1,12 +1,12 @@
 import { useState } from "react";
-import { heads, isAuditor } from "../../domain/access";
+import { isDepartmentHead, isAuditor } from "../../domain/access";
 import type { Day } from "../../domain/model";
 import { getPresetPeriods } from "../../domain/reports/periods";
-import type { CheckedForm } from "../../lib/forms/useCheckedForm";
+import type { ValidatedForm } from "../../lib/forms/useValidatedForm";
 import { useViewer } from "../../lib/session/viewer";
 import { ChipGroup, ChoiceChip } from "../kit/ChoiceChip";
-import { DayEntry } from "../kit/DayEntry";
-import { DepartmentEntry } from "../kit/DepartmentEntry";
+import { DateField } from "../kit/DateField";
+import { DepartmentField } from "../kit/DepartmentField";
 
 export interface FilterValues {
   from: Day | null;
@@ -14,7 +14,7 @@ export interface FilterValues {
   departmentId: string | null;
 }
 
-export function ReportFilterForm({ form, today }: { form: CheckedForm<FilterValues>; today: Day }) {
+export function ReportFilterForm({ form, today }: { form: ValidatedForm<FilterValues>; today: Day }) {
   const viewer = useViewer();
   const [isCustomRange, setIsCustomRange] = useState(false);
   const { values } = form;
@@ -32,21 +32,21 @@ export function ReportFilterForm({ form, today }: { form: CheckedForm<FilterValu
           <ChoiceChip
             key={label}
             label={label}
-            chosen={!isCustomRange && values.from === from && values.to === to}
+            selected={!isCustomRange && values.from === from && values.to === to}
             onPress={() => selectPreset(from, to)}
           />
         ))}
-        <ChoiceChip label="Other dates" chosen={isCustomRange} onPress={() => setIsCustomRange(true)} />
+        <ChoiceChip label="Other dates" selected={isCustomRange} onPress={() => setIsCustomRange(true)} />
       </ChipGroup>
       {isCustomRange && (
         <>
-          <DayEntry label="From" {...form.bind("from")} error={form.formik.errors.from} />
-          <DayEntry label="To" earliest={values.from} {...form.bind("to")} error={form.formik.errors.to} />
+          <DateField label="From" {...form.bind("from")} error={form.formik.errors.from} />
+          <DateField label="To" earliest={values.from} {...form.bind("to")} error={form.formik.errors.to} />
         </>
       )}
-      <DepartmentEntry
+      <DepartmentField
         none={canReadAllDepartments ? "All departments" : "All my departments"}
-        filter={({ id }) => canReadAllDepartments || heads(viewer, id)}
+        filter={({ id }) => canReadAllDepartments || isDepartmentHead(viewer, id)}
         {...form.bind("departmentId")}
       />
     </>

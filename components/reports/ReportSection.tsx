@@ -4,7 +4,7 @@ import type { ReportFilters } from "../../domain/schemas/reports";
 import { announce } from "../../lib/announce";
 import { shareCsv } from "../../lib/device/sharing";
 import { ActionButton } from "../kit/ActionButton";
-import { Across, Card } from "../kit/layout";
+import { HStack, Card } from "../kit/layout";
 import { Txt } from "../kit/Txt";
 
 interface Props extends PropsWithChildren {
@@ -27,20 +27,20 @@ export function ReportSection({ title, definition, filters, createCsv, requiresN
 
   return (
     <Card gap="s" role="region" aria-label={title}>
-      <Across>
+      <HStack>
         <Txt as="lead" role="heading" aria-level={2} fill>
           {title}
         </Txt>
         <ActionButton
           small
-          glyph="share"
+          icon="share"
           label="CSV"
           accessibilityLabel={`Export ${title.toLowerCase()} as CSV`}
           online={requiresNetwork}
-          busy={csvExport.isPending}
+          loading={csvExport.isPending}
           onPress={() => csvExport.mutate()}
         />
-      </Across>
+      </HStack>
       {children}
       {definition !== undefined && <Txt as="fine">{definition}</Txt>}
     </Card>

@@ -4,14 +4,14 @@ import { approvalColumns, getSpendColumns, registerColumns, statusColumns } from
 import { buildCsv } from "../../domain/reports/csv";
 import type { Report, SpendRow } from "../../domain/reports/model";
 import type { ReportFilters } from "../../domain/schemas/reports";
-import { counted, groupDigits } from "../../domain/text";
+import { formatCount, groupDigits } from "../../domain/text";
 import { useServices } from "../../lib/backend/services";
 import { paths } from "../../lib/paths";
 import { fetchRegister } from "../../lib/reports/fetchRegister";
 import { palette } from "../../lib/tokens";
 import { StatusBadge } from "../kit/Badge";
 import { AmountLine } from "../kit/Fact";
-import { Across, Down, Rule } from "../kit/layout";
+import { HStack, VStack, Divider } from "../kit/layout";
 import { MenuRow } from "../kit/MenuRow";
 import { Txt } from "../kit/Txt";
 import { ReportSection } from "./ReportSection";
@@ -37,7 +37,7 @@ export function SpendSection({ report, filters, groupLabel, rows }: Props & { gr
           {rows.map(({ id, name, spendPaise }) => (
             <AmountLine key={id} label={name} paise={spendPaise} />
           ))}
-          <Rule />
+          <Divider />
           <AmountLine strong label="Total" paise={report.totalSpendPaise} />
         </>
       )}
@@ -55,10 +55,10 @@ export function StatusSection({ report, filters }: Props) {
     >
       {report.statusCounts.length === 0 && <Txt color={palette.second}>No requests in these dates</Txt>}
       {report.statusCounts.map(({ status, requestCount }) => (
-        <Across key={status} apart>
+        <HStack key={status} spaceBetween>
           <StatusBadge status={status} />
           <Txt as="amount">{groupDigits(requestCount)}</Txt>
-        </Across>
+        </HStack>
       ))}
     </ReportSection>
   );
@@ -76,10 +76,10 @@ export function ApprovalTimeSection({ report, filters }: Props) {
       {averageApprovalDays === null ? (
         <Txt color={palette.second}>No approvals</Txt>
       ) : (
-        <Across wrap apart>
+        <HStack wrap spaceBetween>
           <Txt as="title">{averageApprovalDays.toFixed(1)} days</Txt>
-          <Txt as="detail">{counted(approvalCount, "approval")}</Txt>
-        </Across>
+          <Txt as="detail">{formatCount(approvalCount, "approval")}</Txt>
+        </HStack>
       )}
     </ReportSection>
   );
@@ -103,7 +103,7 @@ export function FlaggedSection({ report, filters }: Props) {
       createCsv={createCsv}
       requiresNetwork
     >
-      <Down>
+      <VStack>
         {flaggedCount === 0 && <Txt color={palette.second}>None flagged</Txt>}
         {flaggedRequests.map(({ id, number, title, actualAmountPaise, estimatedTotalPaise }) => (
           <MenuRow
@@ -113,7 +113,7 @@ export function FlaggedSection({ report, filters }: Props) {
             onPress={() => router.navigate(paths.record({ kind: "pr", id }))}
           />
         ))}
-      </Down>
+      </VStack>
       {flaggedCount > flaggedRequests.length && (
         <Txt as="detail">
           Showing {flaggedRequests.length} of {groupDigits(flaggedCount)}. The CSV has all of them.

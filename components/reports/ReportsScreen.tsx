@@ -1,11 +1,11 @@
 import { useDebounce } from "use-debounce";
-import { dayOf, formatDay } from "../../domain/days";
+import { getDay, formatDay } from "../../domain/days";
 import { getFinancialYearRange } from "../../domain/reports/periods";
 import { reportFilters, type ReportFilters } from "../../domain/schemas/reports";
-import { counted } from "../../domain/text";
+import { formatCount } from "../../domain/text";
 import { fieldLabels } from "../../domain/words/labels";
-import { failureOf } from "../../lib/commands/failure";
-import { useCheckedForm } from "../../lib/forms/useCheckedForm";
+import { toFailure } from "../../lib/commands/failure";
+import { useValidatedForm } from "../../lib/forms/useValidatedForm";
 import { useReport } from "../../lib/reports/useReport";
 import { useNow } from "../../lib/useNow";
 import { FailureCallout } from "../kit/Callout";
@@ -25,21 +25,21 @@ function ReportResults({ filters }: { filters: ReportFilters }) {
   const query = useReport(filters);
   const report = query.data;
 
-  const failure = query.error && failureOf(query.error);
+  const failure = query.error && toFailure(query.error);
   if (failure && failure.reason !== "unconfirmed") return <FailureCallout failure={failure} />;
-  if (!report) return <NotLoaded reading={query} what="the report" />;
+  if (!report) return <NotLoaded query={query} what="the report" />;
 
   return (
     <>
-      <Staleness reading={query} />
+      <Staleness query={query} />
       <Card gap="xs" role="region" aria-label="Total spend">
         <Txt as="detail">
           Spend, {formatDay(filters.from)} to {formatDay(filters.to)}
         </Txt>
         <HeadlineAmount paise={report.totalSpendPaise} />
         <Txt as="fine">
-          Paid for {counted(report.orderCount, "order")}, from placed to closed, including GST and delivery. Counted by
-          order date, the first and last day included.
+          Paid for {formatCount(report.orderCount, "order")}, from placed to closed, including GST and delivery. Counted
+          by order date, the first and last day included.
         </Txt>
       </Card>
       <SpendSection
@@ -63,9 +63,9 @@ function ReportResults({ filters }: { filters: ReportFilters }) {
 }
 
 export function ReportsScreen() {
-  const today = dayOf(useNow());
+  const today = getDay(useNow());
   const initialValues: FilterValues = { ...getFinancialYearRange(today), departmentId: null };
-  const form = useCheckedForm(initialValues, reportFilters);
+  const form = useValidatedForm(initialValues, reportFilters);
   const [debouncedValues] = useDebounce(form.values, FILTER_DEBOUNCE_MS, { leading: true });
   const filters = reportFilters.safeParse(debouncedValues).data;
 

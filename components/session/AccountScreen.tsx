@@ -2,7 +2,7 @@ import { useQueryClient } from "@tanstack/react-query";
 import Constants from "expo-constants";
 import { router } from "expo-router";
 import { signOut } from "firebase/auth";
-import { holds } from "../../domain/access";
+import { hasAnyRole } from "../../domain/access";
 import { useServices } from "../../lib/backend/services";
 import { useViewer } from "../../lib/session/viewer";
 import { AwayCard } from "../approvals/AwayCard";
@@ -29,8 +29,8 @@ export function AccountScreen() {
     <Page title="Account">
       <Scroller>
         <ProfileCard user={viewer} />
-        {holds(viewer, "hod") && <AwayCard hod={viewer} />}
-        <ActionButton glyph="log-out" label="Sign out" onPress={signOutViewer} />
+        {hasAnyRole(viewer, "hod") && <AwayCard hod={viewer} />}
+        <ActionButton icon="log-out" label="Sign out" onPress={signOutViewer} />
         <Txt as="fine" centred>
           Mohar {Constants.expoConfig?.version}
         </Txt>

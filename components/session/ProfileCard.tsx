@@ -4,17 +4,17 @@ import { fieldLabels, formatRoles } from "../../domain/words/labels";
 import { useOne } from "../../lib/reading/hooks";
 import { Badge } from "../kit/Badge";
 import { Fact } from "../kit/Fact";
-import { Across, Card } from "../kit/layout";
+import { HStack, Card } from "../kit/layout";
 import { Txt } from "../kit/Txt";
 
 export function ProfileCard({ user, children }: PropsWithChildren<{ user: User }>) {
   const department = useOne("departments", user.departmentId).data;
   return (
     <Card gap="m">
-      <Across wrap apart>
+      <HStack wrap spaceBetween>
         <Txt as="heading">{user.displayName}</Txt>
         {!user.active && <Badge label="Deactivated" />}
-      </Across>
+      </HStack>
       <Fact label={fieldLabels.email} value={user.email} />
       {department && <Fact label={fieldLabels.departmentId} value={department.name} />}
       <Fact label={fieldLabels.roles} value={formatRoles(user.roles)} />

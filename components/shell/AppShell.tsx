@@ -6,7 +6,7 @@ import { useFonts } from "expo-font";
 import * as SplashScreen from "expo-splash-screen";
 import { StatusBar } from "expo-status-bar";
 import { useEffect, type PropsWithChildren } from "react";
-import { useSpoken } from "../../lib/announce";
+import { useScreenReaderAnnouncement } from "../../lib/announce";
 import { useServices } from "../../lib/backend/services";
 import { useOnline } from "../../lib/device/useOnline";
 import { watchDevice } from "../../lib/device/watchDevice";
@@ -28,7 +28,7 @@ export function AppShell({ children }: PropsWithChildren) {
   const ready = session.stage !== "starting" && (fontsLoaded || fontsFailure !== null);
 
   // Announced here, because every mounted screen has a banner of its own.
-  useSpoken(useOnline() ? undefined : OFFLINE_MESSAGE);
+  useScreenReaderAnnouncement(useOnline() ? undefined : OFFLINE_MESSAGE);
   useEffect(() => watchDevice(db), [db]);
   useEffect(() => {
     if (ready) SplashScreen.hide();

@@ -1,20 +1,20 @@
 import type { BottomTabBarProps } from "expo-router/js-tabs";
 import { useState } from "react";
 import { StyleSheet, View } from "react-native";
-import { holds, seesReports } from "../../domain/access";
+import { hasAnyRole, canViewReports } from "../../domain/access";
 import { useViewer } from "../../lib/session/viewer";
 import { corners, palette, space } from "../../lib/tokens";
-import { Glyph, type GlyphName } from "../kit/Glyph";
+import { Icon, type IconName } from "../kit/Icon";
 import { surfaces } from "../kit/layout";
 import { Tappable } from "../kit/Tappable";
 import { Txt } from "../kit/Txt";
-import { RaisePanel } from "../raising/RaisePanel";
+import { NewRecordSheet } from "../raising/NewRecordSheet";
 
 export function BottomBar({ state, navigation, insets }: BottomTabBarProps) {
   const viewer = useViewer();
   const [raising, setRaising] = useState(false);
 
-  function place(route: string, label: string, glyph: GlyphName) {
+  function place(route: string, label: string, icon: IconName) {
     const current = state.routes[state.index]?.name === route;
     const color = current ? palette.ink : palette.hint;
     return (
@@ -25,7 +25,7 @@ export function BottomBar({ state, navigation, insets }: BottomTabBarProps) {
         onPress={() => navigation.navigate(route, state.routes.find(({ name }) => name === route)?.params)}
         style={styles.place}
       >
-        <Glyph name={glyph} size={21} color={color} />
+        <Icon name={icon} size={21} color={color} />
         <Txt as={current ? "badge" : "fine"} color={color} maxFontSizeMultiplier={1.2} numberOfLines={1}>
           {label}
         </Txt>
@@ -38,17 +38,17 @@ export function BottomBar({ state, navigation, insets }: BottomTabBarProps) {
       <View style={[surfaces.column, styles.places]}>
         {place("index", "Home", "home")}
         {place("nfas", "NFAs", "file-text")}
-        {holds(viewer, "requester") && (
+        {hasAnyRole(viewer, "requester") && (
           <Tappable aria-label="Raise an NFA or request" onPress={() => setRaising(true)} style={styles.place}>
             <View style={styles.plus}>
-              <Glyph name="plus" size={22} color={palette.onDark} />
+              <Icon name="plus" size={22} color={palette.onDark} />
             </View>
           </Tappable>
         )}
         {place("requests", "Requests", "shopping-bag")}
-        {seesReports(viewer) && place("reports", "Reports", "bar-chart-2")}
+        {canViewReports(viewer) && place("reports", "Reports", "bar-chart-2")}
       </View>
-      {raising && <RaisePanel onClose={() => setRaising(false)} />}
+      {raising && <NewRecordSheet onClose={() => setRaising(false)} />}
     </View>
   );
 }

@@ -1,7 +1,7 @@
 import type { ErrorBoundaryProps } from "expo-router";
 import { forgetCopies } from "../../lib/storage/copies";
 import { ActionButton } from "../kit/ActionButton";
-import { Blank } from "../kit/Blank";
+import { EmptyState } from "../kit/EmptyState";
 import { PageFrame } from "../kit/Page";
 import { Scroller } from "../kit/Scroller";
 
@@ -11,9 +11,13 @@ export function CrashScreen({ retry }: ErrorBoundaryProps) {
   return (
     <PageFrame>
       <Scroller style={{ justifyContent: "center" }}>
-        <Blank glyph="alert-triangle" message="Mohar ran into a problem" help="Your records and unsent forms are safe.">
-          <ActionButton look="primary" label="Try again" onPress={startAfresh} />
-        </Blank>
+        <EmptyState
+          icon="alert-triangle"
+          message="Mohar ran into a problem"
+          help="Your records and unsent forms are safe."
+        >
+          <ActionButton variant="primary" label="Try again" onPress={startAfresh} />
+        </EmptyState>
       </Scroller>
     </PageFrame>
   );

@@ -4,7 +4,7 @@ import { refusals } from "../../domain/refusals";
 import { goHome } from "../../lib/paths";
 import { useViewer } from "../../lib/session/viewer";
 import { ActionButton } from "../kit/ActionButton";
-import { Blank } from "../kit/Blank";
+import { EmptyState } from "../kit/EmptyState";
 import { Page } from "../kit/Page";
 
 const homeButton = <ActionButton label="Go to Home" onPress={goHome} />;
@@ -12,18 +12,18 @@ const homeButton = <ActionButton label="Go to Home" onPress={goHome} />;
 export function UnknownPage() {
   return (
     <Page title="Not found">
-      <Blank glyph="compass" message="There is no such page" help="The link may be cut short or out of date.">
+      <EmptyState icon="compass" message="There is no such page" help="The link may be cut short or out of date.">
         {homeButton}
-      </Blank>
+      </EmptyState>
     </Page>
   );
 }
 
 export function UnavailableRecord() {
   return (
-    <Blank glyph="eye-off" {...refusals["not-found"]}>
+    <EmptyState icon="eye-off" {...refusals["not-found"]}>
       {homeButton}
-    </Blank>
+    </EmptyState>
   );
 }
 
@@ -32,9 +32,9 @@ export function RoleGate({ admits, children }: PropsWithChildren<{ admits: (view
   if (admits(useViewer())) return children;
   return (
     <Page title="Not available">
-      <Blank glyph="lock" message="Your role does not include this" help="Ask your administrator if you need it.">
+      <EmptyState icon="lock" message="Your role does not include this" help="Ask your administrator if you need it.">
         {homeButton}
-      </Blank>
+      </EmptyState>
     </Page>
   );
 }

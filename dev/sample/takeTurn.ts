@@ -1,9 +1,9 @@
 import { randomUUID } from "node:crypto";
-import { dayOf, daysAfter } from "../../domain/days";
+import { getDay, addDays } from "../../domain/days";
 import type { CommandName } from "../../domain/schemas/commands";
 import type { NfaFields, RequestFields } from "../../domain/schemas/records";
-import { collectionOf } from "../../domain/stored";
-import { buyerOf } from "../../domain/workflow";
+import { recordCollections } from "../../domain/stored";
+import { getBuyerId } from "../../domain/workflow";
 import type { Context } from "../../functions/src/context";
 import { handlers } from "../../functions/src/handlers";
 import { closeOverdue } from "../../functions/src/records/tracking";
@@ -39,11 +39,11 @@ export async function takeTurn(turn: Turn, context: Context): Promise<unknown> {
   const { note } = step;
   const [entityType, noun] = turn.request ? (["pr", "Request"] as const) : (["nfa", "Nfa"] as const);
   const reader = new Reader(context.db);
-  const record = await reader.get(collectionOf[entityType], id);
+  const record = await reader.get(recordCollections[entityType], id);
   const [, requester] = turn.story.need;
   const approver = record?.hodId;
-  const buyer = record && buyerOf(record);
-  const today = dayOf(context.now);
+  const buyer = record && getBuyerId(record);
+  const today = getDay(context.now);
 
   const call = (name: CommandName, callerId: string | null | undefined, input: object = {}) => {
     if (!callerId) throw new Error(`Nobody can call ${name} on ${id} yet`);
@@ -63,7 +63,7 @@ export async function takeTurn(turn: Turn, context: Context): Promise<unknown> {
       return call(`decide${noun}`, approver, { decision: step.decision, remarks: note });
     case "hand_over": {
       const user = await reader.get("users", approver);
-      await call("setAway", approver, { id: approver, version: user?.version, until: daysAfter(today, DAYS_OF_LEAVE) });
+      await call("setAway", approver, { id: approver, version: user?.version, until: addDays(today, DAYS_OF_LEAVE) });
       return call("rerouteApproval", approver, { entityType });
     }
     case "assign":
@@ -74,7 +74,7 @@ export async function takeTurn(turn: Turn, context: Context): Promise<unknown> {
         marketplaceOrderId: step.order.id,
         orderDate,
         sellerName: step.order.seller,
-        expectedDeliveryDate: daysAfter(orderDate, DAYS_TO_DELIVER),
+        expectedDeliveryDate: addDays(orderDate, DAYS_TO_DELIVER),
         invoiceRef: step.order.invoice,
         actualAmountPaise: paiseIn(step.order.rupees),
       };

@@ -1,4 +1,4 @@
-import { DAY_MS, dayOf, dayStart } from "../../domain/days";
+import { DAY_MS, getDay, getDayStart } from "../../domain/days";
 import type { Instant } from "../../domain/model";
 import type { SampleRequest, Step, Story } from "./story";
 
@@ -19,7 +19,7 @@ export interface Turn {
 
 /** Today's office hours shrink into the part of the day that has passed, so that nothing lies in the future. */
 function timeOf(daysAgo: number, minute: number, now: Instant): Instant {
-  const midnight = dayStart(dayOf(now - daysAgo * DAY_MS));
+  const midnight = getDayStart(getDay(now - daysAgo * DAY_MS));
   return midnight + Math.floor(minute * Math.min(MINUTE_MS, (now - midnight) / OFFICE_CLOSES));
 }
 

@@ -11,13 +11,14 @@ const byName = <C extends AdministeredCollection>(collection: C, ...conditions: 
   orderBy: ["sortKey", "asc"],
 });
 
-export const allOf = <C extends AdministeredCollection>(collection: C) => byName(collection);
+export const getAllItemsLookup = <C extends AdministeredCollection>(collection: C) => byName(collection);
 
-export const costCentresOf = (departmentId: string) => byName("costCentres", is("departmentId", departmentId));
+export const getCostCentresLookup = (departmentId: string) => byName("costCentres", is("departmentId", departmentId));
 
-export const activeUsersWith = (role: Role) => byName("users", ["roles", "array-contains", role], is("active", true));
+export const getActiveUsersLookup = (role: Role) =>
+  byName("users", ["roles", "array-contains", role], is("active", true));
 
-export const usersMatching = ({ terms: [term, ...alsoTerms] }: Search): Lookup<User> => ({
+export const getUserSearchLookup = ({ terms: [term, ...alsoTerms] }: Search): Lookup<User> => ({
   ...byName("users", ["searchTerms", "array-contains", term]),
   alsoTerms,
 });

@@ -2,19 +2,19 @@ import type { AdminEvent, RecordEvent } from "../events";
 import type { Kind } from "../model";
 import { is, type Lookup } from "./lookup";
 
-export const timelineOf = (kind: Kind, id: string): Lookup<RecordEvent> => ({
+export const getTimelineLookup = (kind: Kind, id: string): Lookup<RecordEvent> => ({
   collection: "auditEvents",
   anyOf: [[is("entityType", kind), is("entityId", id)]],
   orderBy: ["seq", "asc"],
 });
 
-export const updatesFor = (userId: string): Lookup<RecordEvent> => ({
+export const getUpdatesLookup = (userId: string): Lookup<RecordEvent> => ({
   collection: "auditEvents",
   anyOf: [[["recipientIds", "array-contains", userId]]],
   orderBy: ["at", "desc"],
 });
 
-export const adminEvents = (): Lookup<AdminEvent> => ({
+export const getAdminEventsLookup = (): Lookup<AdminEvent> => ({
   collection: "auditEvents",
   anyOf: [[["entityType", "in", ["user", "master"]]]],
   orderBy: ["at", "desc"],

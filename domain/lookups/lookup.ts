@@ -1,4 +1,4 @@
-import { dayEnd, dayStart } from "../days";
+import { getDayEnd, getDayStart } from "../days";
 import type { Day } from "../model";
 import type { Collection } from "../stored";
 
@@ -31,4 +31,4 @@ export const given = (...conditions: (Condition | false | "" | null | undefined)
 
 /** Conditions that keep the timestamp `field` within the IST days `from` and `to`, inclusive. Either may be absent. */
 export const getDayRangeConditions = (field: string, from?: Day, to?: Day) =>
-  given(from ? [field, ">=", dayStart(from)] : null, to ? [field, "<", dayEnd(to)] : null);
+  given(from ? [field, ">=", getDayStart(from)] : null, to ? [field, "<", getDayEnd(to)] : null);

@@ -1,8 +1,8 @@
-import { holds, readsEverything, type Person } from "../access";
-import { dayStart, firstOfMonth } from "../days";
+import { hasAnyRole, canReadAllRecords, type Person } from "../access";
+import { getDayStart, getMonthStart } from "../days";
 import { KINDS, type AnyRecord, type Day, type Instant, type Kind, type Status } from "../model";
 import type { Search } from "../search";
-import { collectionOf } from "../stored";
+import { recordCollections } from "../stored";
 import { CLOSE_AFTER_MS, OPEN_ORDER, OPEN_REQUEST } from "../workflow";
 import { getDayRangeConditions, given, is, type Condition, type Lookup } from "./lookup";
 
@@ -29,7 +29,7 @@ function find(
   const groups = Array.from({ length: Math.ceil(branches.length / MAX_BRANCHES) }, (_, group) =>
     branches.slice(group * MAX_BRANCHES, (group + 1) * MAX_BRANCHES),
   );
-  return kinds.flatMap((kind) => groups.map((anyOf) => ({ collection: collectionOf[kind], anyOf, orderBy })));
+  return kinds.flatMap((kind) => groups.map((anyOf) => ({ collection: recordCollections[kind], anyOf, orderBy })));
 }
 
 /**
@@ -42,10 +42,10 @@ function visibleTo(viewer: Person, filters: ListFilters, ...more: Condition[]): 
   const submitted = status ? null : is("everSubmitted", true);
 
   const branches: Condition[][] = [];
-  if (holds(viewer, "requester")) branches.push(given(is("requesterId", viewer.id), inDepartment));
-  if (!mine && readsEverything(viewer)) {
+  if (hasAnyRole(viewer, "requester")) branches.push(given(is("requesterId", viewer.id), inDepartment));
+  if (!mine && canReadAllRecords(viewer)) {
     branches.push(given(submitted, inDepartment));
-  } else if (!mine && holds(viewer, "hod")) {
+  } else if (!mine && hasAnyRole(viewer, "hod")) {
     const headed = viewer.headedDepartmentIds.filter((id) => !departmentId || id === departmentId);
     branches.push(given(is("hodId", viewer.id), inDepartment));
     branches.push(...headed.map((id) => given(submitted, is("departmentId", id))));
@@ -55,12 +55,13 @@ function visibleTo(viewer: Person, filters: ListFilters, ...more: Condition[]): 
   return branches.map((branch) => [...branch, ...shared, ...more]);
 }
 
-export const recordList = (kind: Kind, viewer: Person, filters: ListFilters) =>
+export const getRecordListLookups = (kind: Kind, viewer: Person, filters: ListFilters) =>
   find([kind], visibleTo(viewer, filters));
 
-export const requestsOn = (nfaId: string, viewer: Person) => find(["pr"], visibleTo(viewer, {}, is("nfaId", nfaId)));
+export const getNfaRequestLookups = (nfaId: string, viewer: Person) =>
+  find(["pr"], visibleTo(viewer, {}, is("nfaId", nfaId)));
 
-export function recordsMatching({ kind, terms: [term, ...alsoTerms] }: Search, viewer: Person): RecordLookups {
+export function getRecordSearchLookups({ kind, terms: [term, ...alsoTerms] }: Search, viewer: Person): RecordLookups {
   const branches = visibleTo(viewer, {}, ["searchTerms", "array-contains", term]);
   return find(kind ? [kind] : KINDS, branches).map((lookup) => ({ ...lookup, alsoTerms }));
 }
@@ -68,19 +69,19 @@ export function recordsMatching({ kind, terms: [term, ...alsoTerms] }: Search, v
 const waiting = (...conditions: Condition[]) =>
   find(KINDS, [[...conditions, is("status", "submitted")]], ["lastSubmittedAt", "asc"]);
 
-export const waitingAnywhere = () => waiting();
-export const waitingWith = (hodId: string) => waiting(is("hodId", hodId));
-export const waitingIn = (departmentId: string) => waiting(is("departmentId", departmentId));
+export const getAllPendingLookups = () => waiting();
+export const getApproverPendingLookups = (hodId: string) => waiting(is("hodId", hodId));
+export const getDepartmentPendingLookups = (departmentId: string) => waiting(is("departmentId", departmentId));
 
 /** Approved requests without an order. Every approval and every assignment puts its request first. */
 export const getUnorderedRequestsLookup = (): Lookup<AnyRecord> => ({
-  collection: collectionOf.pr,
+  collection: recordCollections.pr,
   anyOf: [[["status", "in", ["hod_approved", "with_buyer"]]]],
   orderBy: ["movedAt", "desc"],
 });
 
-export const overdueDeliveries = (now: Instant): Lookup<AnyRecord> => ({
-  collection: collectionOf.pr,
+export const getOverdueDeliveriesLookup = (now: Instant): Lookup<AnyRecord> => ({
+  collection: recordCollections.pr,
   anyOf: [[...UNCONFIRMED, ["order.deliveredAt", "<=", now - CLOSE_AFTER_MS]]],
   orderBy: ["order.deliveredAt", "asc"],
 });
@@ -90,7 +91,7 @@ const own = (kinds: readonly Kind[], viewer: Person, ...conditions: Condition[])
 
 /** What Home counts. A card and the list that it opens run the same lookups, so they cannot disagree. */
 export const views = {
-  pending: (viewer) => waitingWith(viewer.id),
+  pending: (viewer) => getApproverPendingLookups(viewer.id),
   "my-nfas": (viewer) => own(["nfa"], viewer),
   "my-requests": (viewer) => own(["pr"], viewer),
   drafts: (viewer) => own(KINDS, viewer, is("status", "draft")),
@@ -102,7 +103,7 @@ export const views = {
   "to-confirm": (viewer) => own(["pr"], viewer, ...UNCONFIRMED),
   "all-open": () => find(["pr"], [[["status", "in", OPEN_REQUEST]]]),
   "closed-this-month": (_, today) =>
-    find(["pr"], [[["closedAt", ">=", dayStart(firstOfMonth(today))]]], ["closedAt", "desc"]),
+    find(["pr"], [[["closedAt", ">=", getDayStart(getMonthStart(today))]]], ["closedAt", "desc"]),
 } satisfies Record<string, (viewer: Person, today: Day) => RecordLookups>;
 
 export type ViewName = keyof typeof views;

@@ -1,5 +1,5 @@
 import { isAuditor, type Person } from "../access";
-import { dayEnd, dayStart } from "../days";
+import { getDayEnd, getDayStart } from "../days";
 import type { PurchaseRequest } from "../model";
 import type { ReportFilters } from "../schemas/reports";
 import { is, type Condition, type Lookup } from "./lookup";
@@ -32,7 +32,7 @@ export function getReportLookups(caller: Person, { from, to, departmentId }: Rep
       orderBy: [sortField, "asc"],
     }));
 
-  const [start, end] = [dayStart(from), dayEnd(to)];
+  const [start, end] = [getDayStart(from), getDayEnd(to)];
   const buildOrderLookups = (...conditions: Condition[]) =>
     buildLookups("order.orderDate", [["order.orderDate", ">=", from], ["order.orderDate", "<=", to], ...conditions]);
 

@@ -1,5 +1,5 @@
 import { unparse } from "papaparse";
-import { dayOf } from "../days";
+import { getDay } from "../days";
 import type { Day, Instant } from "../model";
 import { formatPaise } from "../money";
 
@@ -39,7 +39,7 @@ export const toAmountCell = (paise: number): Cell => ({ literal: formatPaise(pai
 /** The day in IST, as YYYY-MM-DD. */
 export function toDateCell(date: Day | Instant | null): Cell {
   if (date === null) return null;
-  return { literal: typeof date === "number" ? dayOf(date) : date };
+  return { literal: typeof date === "number" ? getDay(date) : date };
 }
 
 export function buildCsv<Row>(columns: Columns<Row>, rows: Row[]): string {

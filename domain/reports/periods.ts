@@ -1,4 +1,4 @@
-import { daysAfter, firstOfMonth } from "../days";
+import { addDays, getMonthStart } from "../days";
 import type { Day } from "../model";
 
 /** Both ends are inclusive. */
@@ -8,9 +8,9 @@ interface DateRange {
 }
 
 function getMonthRange(day: Day): DateRange {
-  const from = firstOfMonth(day);
-  const nextMonthStart = firstOfMonth(daysAfter(from, 31));
-  return { from, to: daysAfter(nextMonthStart, -1) };
+  const from = getMonthStart(day);
+  const nextMonthStart = getMonthStart(addDays(from, 31));
+  return { from, to: addDays(nextMonthStart, -1) };
 }
 
 /** The Indian financial year, 1 April to 31 March, that contains `day`. */
@@ -25,8 +25,8 @@ export function getPresetPeriods(today: Day): (DateRange & { label: string })[] 
   const financialYear = getFinancialYearRange(today);
   return [
     { label: "This month", ...month },
-    { label: "Last month", ...getMonthRange(daysAfter(month.from, -1)) },
+    { label: "Last month", ...getMonthRange(addDays(month.from, -1)) },
     { label: "This financial year", ...financialYear },
-    { label: "Last financial year", ...getFinancialYearRange(daysAfter(financialYear.from, -1)) },
+    { label: "Last financial year", ...getFinancialYearRange(addDays(financialYear.from, -1)) },
   ];
 }

@@ -6,14 +6,14 @@ import { formatPaise, formatRupees } from "../money";
 import { actualAmountPaise, quantity, readPaise, readQuantity, unitEstimatePaise } from "./numbers";
 
 /** Each text gives this number, or this first error. */
-const outcomesOf = (read, schema) => (expected, texts) => {
+const countOutcomes = (read, schema) => (expected, texts) => {
   for (const text of texts) {
     const { data, error } = schema.safeParse(read(text));
     assert.deepEqual({ text, outcome: data ?? error.issues[0].message }, { text, outcome: expected });
   }
 };
-const amounts = outcomesOf(readPaise, unitEstimatePaise);
-const quantities = outcomesOf(readQuantity, quantity);
+const amounts = countOutcomes(readPaise, unitEstimatePaise);
+const quantities = countOutcomes(readQuantity, quantity);
 
 test("an amount is read with or without its currency and commas", () => {
   amounts(119_950, ["1199.5", "1,199.50", "₹ 1,199.50", "Rs. 1199.50", "INR 1199.50", "rs1199.5", "1199.5000"]);

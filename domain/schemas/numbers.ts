@@ -1,7 +1,7 @@
 import * as z from "zod";
 import { MAX_QUANTITY, MAX_TOTAL_PAISE, MAX_UNIT_PAISE } from "../limits";
 import { formatRupees } from "../money";
-import { groupDigits, tidy, withoutHiddenMarks, withPlainDigits } from "../text";
+import { groupDigits, trimText, removeHiddenMarks, normalizeDigits } from "../text";
 
 // Commas count only where Indian or Western grouping puts them, so that "12,50" is never read as 1250.
 const WHOLE = String.raw`\d+|[1-9]\d{0,2}(?:,\d{3})+|[1-9]\d?(?:,\d\d)+,\d{3}`;
@@ -20,9 +20,9 @@ const wholeNumber = (digits: string) => Number(digits.replaceAll(",", ""));
 const reader =
   (read: (text: string) => number) =>
   (typed: string): number | null => {
-    const text = tidy(typed);
+    const text = trimText(typed);
     if (text === "") return null;
-    return text.length > LONGEST_FIGURE ? NaN : read(withPlainDigits(withoutHiddenMarks(text)));
+    return text.length > LONGEST_FIGURE ? NaN : read(normalizeDigits(removeHiddenMarks(text)));
   };
 
 /** Null for nothing typed, and NaN, which the schemas below explain, for what is not a quantity. */

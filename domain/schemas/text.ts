@@ -1,10 +1,10 @@
 import * as z from "zod";
 import { lengths } from "../limits";
-import { isHttpsLink, tidyLink } from "../links";
-import { tidyOrderId } from "../orderIds";
+import { isHttpsLink, normalizeLink } from "../links";
+import { normalizeOrderId } from "../orderIds";
 import { refusals } from "../refusals";
-import { groupDigits, lengthOf, tidy, withoutHiddenMarks } from "../text";
-import { isEnoughOfANote, type NoteNeed } from "../workflow";
+import { groupDigits, countCodePoints, trimText, removeHiddenMarks } from "../text";
+import { isValidNote, type NoteRequirement } from "../workflow";
 
 interface Length {
   min: number;
@@ -18,9 +18,9 @@ export const optionalText = ({ max }: Length) =>
   z
     .string("Must be text")
     .nullish()
-    .transform((text) => tidy(text ?? ""))
+    .transform((text) => trimText(text ?? ""))
     // The first test spares counting the code points of something huge.
-    .refine((text) => text.length <= 2 * max && lengthOf(text) <= max, {
+    .refine((text) => text.length <= 2 * max && countCodePoints(text) <= max, {
       error: `Use at most ${groupDigits(max)} characters`,
       abort: true,
     })
@@ -29,14 +29,14 @@ export const optionalText = ({ max }: Length) =>
 export const requiredText = (length: Length, whenEmpty: string) =>
   optionalText(length)
     .refine((text) => text !== "", { error: whenEmpty, abort: true })
-    .refine((text) => lengthOf(text) >= length.min, `Use at least ${length.min} characters`);
+    .refine((text) => countCodePoints(text) >= length.min, `Use at least ${length.min} characters`);
 
 export const textOrNull = (length: Length) => optionalText(length).transform((text) => text || null);
 
-export const missingNote = (need: NoteNeed) => `${refusals[need].message}\n${refusals[need].help}`;
+export const missingNote = (need: NoteRequirement) => `${refusals[need].message}\n${refusals[need].help}`;
 
-export const noteText = (need?: NoteNeed) =>
-  need ? textOrNull(lengths.note).refine(isEnoughOfANote, missingNote(need)) : textOrNull(lengths.note);
+export const noteText = (need?: NoteRequirement) =>
+  need ? textOrNull(lengths.note).refine(isValidNote, missingNote(need)) : textOrNull(lengths.note);
 
 export const commentText = requiredText(lengths.comment, "Write a comment");
 
@@ -60,13 +60,13 @@ export const dayRangeCheck = z.refine<{ from?: string; to?: string }>(({ from, t
 
 export const link = optionalText(lengths.link)
   .refine((text) => text === "" || isHttpsLink(text), "Use a full link that begins with https://")
-  .transform((text) => tidyLink(text) || null);
+  .transform((text) => normalizeLink(text) || null);
 
 const NAMED_ADDRESS = /^[^<>;]*<([^<>]+)>$/;
 
 /** Also takes one address as mail programs copy it: "Asha Rao <asha@example.com>;". */
 export const email = requiredText(lengths.email, "Enter the work e-mail")
-  .transform((text) => withoutHiddenMarks(text).replace(/[;,]$/, ""))
+  .transform((text) => removeHiddenMarks(text).replace(/[;,]$/, ""))
   .transform((text) => (NAMED_ADDRESS.exec(text)?.[1] ?? text).replace(/^mailto:/i, "").toLowerCase())
   .pipe(z.email("Enter an e-mail like name@company.com"));
 
@@ -75,5 +75,5 @@ const ORDER_ID = new RegExp(`^(?=.*[a-z0-9])[a-z0-9-]{${min},${max}}$`, "i");
 
 export const orderId = z
   .string("Enter the order ID")
-  .transform((text) => (text.length > lengths.name.max ? text : tidyOrderId(text)))
+  .transform((text) => (text.length > lengths.name.max ? text : normalizeOrderId(text)))
   .refine((text) => ORDER_ID.test(text), `Use ${min} to ${max} letters, numbers and dashes, like 408-1234567-1234567`);

@@ -1,6 +1,6 @@
-import { fieldChanges, type Change, type FieldChange, type LineChange, type Value } from "../changes";
+import { getFieldChanges, type Change, type FieldChange, type LineChange, type Value } from "../changes";
 import { formatDay } from "../days";
-import { hostOf } from "../links";
+import { getHost } from "../links";
 import type { Line, Role } from "../model";
 import { formatRupees } from "../money";
 import { groupDigits } from "../text";
@@ -18,11 +18,11 @@ const LINE_FIELDS = ["description", "itemUrl", "quantity", "unitEstimatePaise"] 
 const LONG_TEXT_FIELDS = ["justification", "requirementDetails"];
 const MAX_LINE_LABEL_LENGTH = 32;
 
-export const lineName = (line: Line) =>
-  line.description || (line.itemUrl ? `Item on ${hostOf(line.itemUrl)}` : "Unnamed item");
+export const getLineName = (line: Line) =>
+  line.description || (line.itemUrl ? `Item on ${getHost(line.itemUrl)}` : "Unnamed item");
 
 /** "3 × ₹250.00" */
-export const linePrice = ({ quantity, unitEstimatePaise }: Line) =>
+export const formatLinePrice = ({ quantity, unitEstimatePaise }: Line) =>
   quantity === null || unitEstimatePaise === null
     ? "Not priced yet"
     : `${groupDigits(quantity)} × ${formatRupees(unitEstimatePaise)}`;
@@ -47,13 +47,13 @@ function fieldWords({ field, from, to, names }: FieldChange): ChangeWords {
 }
 
 function lineWords({ from, to }: LineChange): ChangeWords[] {
-  if (!to) return from ? [{ label: `Removed ${lineName(from)}`, from: linePrice(from), to: null }] : [];
-  if (!from) return [{ label: `Added ${lineName(to)}`, from: null, to: linePrice(to) }];
-  return fieldChanges(from, to, LINE_FIELDS)
+  if (!to) return from ? [{ label: `Removed ${getLineName(from)}`, from: formatLinePrice(from), to: null }] : [];
+  if (!from) return [{ label: `Added ${getLineName(to)}`, from: null, to: formatLinePrice(to) }];
+  return getFieldChanges(from, to, LINE_FIELDS)
     .map(fieldWords)
     .map((words) => ({
       ...words,
-      label: `${truncateText(lineName(to), MAX_LINE_LABEL_LENGTH)}: ${words.label.toLowerCase()}`,
+      label: `${truncateText(getLineName(to), MAX_LINE_LABEL_LENGTH)}: ${words.label.toLowerCase()}`,
     }));
 }
 

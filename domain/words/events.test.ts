@@ -1,10 +1,10 @@
 import assert from "node:assert/strict";
 import { test } from "node:test";
 import { workflow } from "../workflow";
-import { eventSentence, statusMove } from "./events";
+import { describeEvent, describeStatusChange } from "./events";
 
 const sentence = (action, fromStatus = null) =>
-  eventSentence({ actorName: "Asha Rao", action, fromStatus, changes: [] });
+  describeEvent({ actorName: "Asha Rao", action, fromStatus, changes: [] });
 
 test("an event says who did what", () => {
   assert.equal(sentence("send_back", "submitted"), "Asha Rao sent it back");
@@ -24,16 +24,16 @@ test("a submission after a send-back is a resubmission", () => {
 });
 
 test("the old and new status are shown only where the status moved", () => {
-  assert.equal(statusMove({ fromStatus: "submitted", toStatus: "sent_back" }), "Submitted to Sent back");
-  assert.equal(statusMove({ fromStatus: "placed", toStatus: "placed" }), null);
-  assert.equal(statusMove({ fromStatus: null, toStatus: "draft" }), null);
+  assert.equal(describeStatusChange({ fromStatus: "submitted", toStatus: "sent_back" }), "Submitted to Sent back");
+  assert.equal(describeStatusChange({ fromStatus: "placed", toStatus: "placed" }), null);
+  assert.equal(describeStatusChange({ fromStatus: null, toStatus: "draft" }), null);
 });
 
 test("a rerouting names the new approver", () => {
   const changes = [{ type: "field", field: "hodId", names: { from: "Meera Iyer", to: "Vikram Menon" } }];
 
   assert.equal(
-    eventSentence({ actorName: "Meera Iyer", action: "reroute", changes }),
+    describeEvent({ actorName: "Meera Iyer", action: "reroute", changes }),
     "Meera Iyer rerouted it to Vikram Menon",
   );
 });

@@ -26,7 +26,7 @@ const deeds: Record<Action, string> = {
 };
 
 /** "Asha Rao sent it back" */
-export function eventSentence(event: RecordEvent): string {
+export function describeEvent(event: RecordEvent): string {
   const { actorName, action, fromStatus } = event;
   if (action === "submit" && fromStatus === "sent_back") return `${actorName} resubmitted it`;
   const approverChange = action === "reroute" ? event.changes.find((change) => change.type === "field") : undefined;
@@ -34,5 +34,5 @@ export function eventSentence(event: RecordEvent): string {
 }
 
 /** "Submitted to Sent back", or null where the status stayed. */
-export const statusMove = ({ fromStatus, toStatus }: RecordEvent) =>
+export const describeStatusChange = ({ fromStatus, toStatus }: RecordEvent) =>
   fromStatus && toStatus && fromStatus !== toStatus ? `${statusLabels[fromStatus]} to ${statusLabels[toStatus]}` : null;

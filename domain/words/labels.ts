@@ -73,4 +73,4 @@ export const fieldLabels = {
   headedDepartmentId: "Head of",
 } as const;
 
-export const costCentreLabel = ({ code, name }: Pick<CostCentre, "code" | "name">) => `${code} ${name}`;
+export const formatCostCentre = ({ code, name }: Pick<CostCentre, "code" | "name">) => `${code} ${name}`;

@@ -1,6 +1,6 @@
 import assert from "node:assert/strict";
 import { test } from "node:test";
-import { MILESTONES, milestonesReached, standingOf } from "./standing";
+import { MILESTONES, milestonesReached, describeStatus } from "./standing";
 
 const NOW = Date.parse("2027-01-07T10:00+05:30");
 const MOVED = Date.parse("2027-01-04T00:10+05:30");
@@ -16,7 +16,7 @@ const people = {
 
 function standing(status, { viewer = "finance", kind = "pr", movedAt = MOVED, ...more } = {}) {
   const order = { expectedDeliveryDate: "2027-01-07", deliveredAt: MOVED, deliveredConfirmedBy: null, ...more };
-  return standingOf({ ...people, kind, status, movedAt, order }, viewer, NOW);
+  return describeStatus({ ...people, kind, status, movedAt, order }, viewer, NOW);
 }
 
 test("in every status a request says who has it, since when and what comes next", () => {

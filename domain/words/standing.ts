@@ -1,4 +1,4 @@
-import { dayOf, formatNearDay, nameDay } from "../days";
+import { getDay, formatNearDay, formatRelativeDay } from "../days";
 import type { AnyRecord, Instant, Status } from "../model";
 import { CLOSE_AFTER_MS } from "../workflow";
 
@@ -22,7 +22,7 @@ export const milestonesReached: Record<Status, number | null> = {
 };
 
 /** Who has the record, since when, and what happens next. */
-export function standingOf(record: AnyRecord, viewerId: string, now: Instant): string {
+export function describeStatus(record: AnyRecord, viewerId: string, now: Instant): string {
   const called = (id: string | null, name: string | null) => (id === viewerId ? "you" : (name ?? "nobody"));
   const request = record.kind === "pr" ? record : null;
   const order = request?.order;
@@ -30,10 +30,10 @@ export function standingOf(record: AnyRecord, viewerId: string, now: Instant): s
   const approver = called(record.hodId, record.hodName);
   const buyer = called(request?.buyerId ?? null, request?.buyerName ?? null);
 
-  const on = (at: Instant) => nameDay(at, now).replace(/^\d/, "on $&");
-  const since = `since ${nameDay(record.movedAt, now)}`;
+  const on = (at: Instant) => formatRelativeDay(at, now).replace(/^\d/, "on $&");
+  const since = `since ${formatRelativeDay(record.movedAt, now)}`;
   const due = order?.expectedDeliveryDate;
-  const expected = due ? `Delivery ${due < dayOf(now) ? "was" : "is"} expected by ${formatNearDay(due, now)}.` : "";
+  const expected = due ? `Delivery ${due < getDay(now) ? "was" : "is"} expected by ${formatNearDay(due, now)}.` : "";
 
   switch (record.status) {
     case "draft":
@@ -60,7 +60,7 @@ export function standingOf(record: AnyRecord, viewerId: string, now: Instant): s
       return `Out for delivery ${since}, tracked by ${buyer}. ${expected}`;
     case "delivered": {
       const deliveredAt = order?.deliveredAt ?? record.movedAt;
-      const closesOn = formatNearDay(dayOf(deliveredAt + CLOSE_AFTER_MS), now);
+      const closesOn = formatNearDay(getDay(deliveredAt + CLOSE_AFTER_MS), now);
       return order?.deliveredConfirmedBy
         ? `Delivered ${on(deliveredAt)} and confirmed. It is with ${buyer} to close.`
         : `Delivered ${on(deliveredAt)}. It is with ${requester} to confirm, or closes by itself on ${closesOn}.`;

@@ -1,5 +1,5 @@
 import type * as z from "zod";
-import { hasAccess, holds } from "../../domain/access";
+import { hasAccess, hasAnyRole } from "../../domain/access";
 import type { User } from "../../domain/model";
 import { Refusal } from "../../domain/refusals";
 import type { Reader } from "./store/reader";
@@ -19,7 +19,7 @@ export async function checkCaller(reader: Reader, callerId: string): Promise<Use
 }
 
 export function checkAdmin(actor: User) {
-  if (!holds(actor, "admin")) throw new Refusal("not-allowed");
+  if (!hasAnyRole(actor, "admin")) throw new Refusal("not-allowed");
 }
 
 /** Version 0 asks for something new. */

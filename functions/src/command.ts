@@ -6,12 +6,12 @@ import { checkCaller, checkInput } from "./checks";
 import type { Context, Handler } from "./context";
 import type { Store } from "./store/store";
 import { transact } from "./store/transact";
-import { beginWork, type Work } from "./work";
+import { createCommandContext, type CommandContext } from "./work";
 
 export interface CommandDefinition<Input> {
   /** Starts the reads that `change` will make, so that they share the first round trip. */
   prefetch?: (input: Input, store: Store, context: Context) => Promise<unknown>[];
-  change: (input: Input, work: Work) => Promise<Receipt>;
+  change: (input: Input, work: CommandContext) => Promise<Receipt>;
   /** What lies outside Firestore. It runs on a repeated call too, so a retry finishes what a failure left. */
   afterCommit?: (input: Input, receipt: Receipt, context: Context) => Promise<void>;
 }
@@ -38,7 +38,7 @@ export function command<Name extends CommandName>(
         store.get("auditEvents", call.eventId),
         ...(definition.prefetch?.(input, store, context) ?? []),
       ]);
-      if (!earlier) return definition.change(input, beginWork(context, store, actor, call));
+      if (!earlier) return definition.change(input, createCommandContext(context, store, actor, call));
       if (earlier.callHash !== call.callHash) throw new Refusal("op-reused");
       return { id: earlier.entityId, version: earlier.version };
     });
@@ -49,8 +49,8 @@ export function command<Name extends CommandName>(
 }
 
 /** A change that no user asked for: the schedule's, or an operator's. */
-export function asSystem<T>(context: Context, change: (work: Work<typeof SYSTEM>) => Promise<T>) {
+export function runAsSystem<T>(context: Context, change: (work: CommandContext<typeof SYSTEM>) => Promise<T>) {
   const opId = randomUUID();
   const call = { eventId: opId, opId, callHash: "" };
-  return transact(context.db, (store) => change(beginWork(context, store, SYSTEM, call)));
+  return transact(context.db, (store) => change(createCommandContext(context, store, SYSTEM, call)));
 }

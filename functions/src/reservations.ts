@@ -1,16 +1,16 @@
 import { createHash } from "node:crypto";
-import { orderIdKey } from "../../domain/orderIds";
+import { getOrderIdKey } from "../../domain/orderIds";
 import { Refusal } from "../../domain/refusals";
-import { fold } from "../../domain/text";
+import { foldText } from "../../domain/text";
 import type { Store } from "./store/store";
 
 // A document whose ID derives from a value makes that value unique: of two commits that create it, one fails.
 
 /** Hashed, because a name can contain a slash and can exceed the length of a document ID. */
-const hashName = (name: string) => createHash("sha256").update(fold(name)).digest("hex");
+const hashName = (name: string) => createHash("sha256").update(foldText(name)).digest("hex");
 
 const reservationTypes = {
-  orderIds: { getDocumentId: orderIdKey, reason: "order-id-taken" },
+  orderIds: { getDocumentId: getOrderIdKey, reason: "order-id-taken" },
   userEmails: { getDocumentId: hashName, reason: "email-taken" },
   departmentNames: { getDocumentId: hashName, reason: "name-taken" },
   costCentreCodes: { getDocumentId: hashName, reason: "code-taken" },

@@ -7,7 +7,7 @@ import type { Store } from "./store/store";
 
 type Stamp = "id" | "opId" | "callHash" | "actorId" | "actorName" | "at";
 
-export type Doer = User | typeof SYSTEM;
+export type Actor = User | typeof SYSTEM;
 
 interface Call {
   /** The ID of the call's first event, by which a repeat of the call finds it. */
@@ -17,24 +17,29 @@ interface Call {
 }
 
 /** A change under way: who makes it, when, and where its documents and events go. */
-export interface Work<Who extends Doer = User> extends Omit<Context, "db"> {
+export interface CommandContext<Who extends Actor = User> extends Omit<Context, "db"> {
   store: Store;
   actor: Who;
   log: (event: Omit<RecordEvent, Stamp> | Omit<AdminEvent, Stamp>) => void;
 }
 
-export const idOf = (actor: Doer) => (actor === SYSTEM ? SYSTEM : actor.id);
+export const getActorId = (actor: Actor) => (actor === SYSTEM ? SYSTEM : actor.id);
 
-export function beginWork<Who extends Doer>({ auth, now }: Context, store: Store, actor: Who, call: Call): Work<Who> {
+export function createCommandContext<Who extends Actor>(
+  { auth, now }: Context,
+  store: Store,
+  actor: Who,
+  call: Call,
+): CommandContext<Who> {
   const { eventId, ...identity } = call;
   const stamp = {
     ...identity,
-    actorId: idOf(actor),
+    actorId: getActorId(actor),
     actorName: actor === SYSTEM ? roleLabels.system : actor.displayName,
     at: now,
   };
   let logged = 0;
-  const log: Work["log"] = (event) => {
+  const log: CommandContext["log"] = (event) => {
     logged += 1;
     const id = logged === 1 ? eventId : `${eventId}.${logged}`;
     store.add("auditEvents", { ...event, ...stamp, id } satisfies AuditEvent);

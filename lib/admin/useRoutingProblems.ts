@@ -1,9 +1,9 @@
 import { keepPreviousData, useQuery } from "@tanstack/react-query";
 import { useIsFocused } from "expo-router";
 import type { Firestore } from "firebase/firestore";
-import { dayOf } from "../../domain/days";
-import { activeUsersWith, allOf } from "../../domain/lookups/administered";
-import { waitingAnywhere } from "../../domain/lookups/records";
+import { getDay } from "../../domain/days";
+import { getActiveUsersLookup, getAllItemsLookup } from "../../domain/lookups/administered";
+import { getAllPendingLookups } from "../../domain/lookups/records";
 import { findRoutingProblems } from "../../domain/routingProblems";
 import { useServices } from "../backend/services";
 import { readMany } from "../reading/firestore";
@@ -11,13 +11,13 @@ import { keys } from "../reading/keys";
 
 async function loadRoutingProblems(db: Firestore, recordLimit: number) {
   const [departments, hods, recordsByKind] = await Promise.all([
-    readMany(db, allOf("departments")),
-    readMany(db, activeUsersWith("hod")),
-    Promise.all(waitingAnywhere().map((lookup) => readMany(db, lookup, recordLimit))),
+    readMany(db, getAllItemsLookup("departments")),
+    readMany(db, getActiveUsersLookup("hod")),
+    Promise.all(getAllPendingLookups().map((lookup) => readMany(db, lookup, recordLimit))),
   ]);
   const routingData = { departments, hods, submittedRecords: recordsByKind.flat() };
   return {
-    ...(await findRoutingProblems(routingData, dayOf(Date.now()))),
+    ...(await findRoutingProblems(routingData, getDay(Date.now()))),
     isTruncated: recordsByKind.some((records) => records.length === recordLimit),
   };
 }

@@ -1,4 +1,8 @@
-import { activeUsersWith, allOf, type AdministeredCollection } from "../../domain/lookups/administered";
+import {
+  getActiveUsersLookup,
+  getAllItemsLookup,
+  type AdministeredCollection,
+} from "../../domain/lookups/administered";
 import { useAll, useCount } from "../reading/hooks";
 
 export interface ChecklistItem {
@@ -10,12 +14,12 @@ export interface ChecklistItem {
 
 /** The set-up checklist in dependency order, or null until all of its queries have loaded. */
 export function useSetupSteps(): ChecklistItem[] | null {
-  const departments = useAll(allOf("departments")).data;
+  const departments = useAll(getAllItemsLookup("departments")).data;
   const counts = {
-    requesters: useCount([activeUsersWith("requester")]).data,
-    buyers: useCount([activeUsersWith("buyer")]).data,
-    costCentres: useCount([allOf("costCentres")]).data,
-    locations: useCount([allOf("deliveryLocations")]).data,
+    requesters: useCount([getActiveUsersLookup("requester")]).data,
+    buyers: useCount([getActiveUsersLookup("buyer")]).data,
+    costCentres: useCount([getAllItemsLookup("costCentres")]).data,
+    locations: useCount([getAllItemsLookup("deliveryLocations")]).data,
   };
   if (!departments || Object.values(counts).includes(undefined)) return null;
 

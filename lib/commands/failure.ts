@@ -1,8 +1,8 @@
 import { FirebaseError } from "firebase/app";
 import * as z from "zod";
-import { refusals, type Reason, type Words } from "../../domain/refusals";
+import { refusals, type Reason, type UserMessage } from "../../domain/refusals";
 
-export interface Failure extends Words {
+export interface Failure extends UserMessage {
   /** "unconfirmed": no answer came, so the change may or may not have been stored. */
   reason: Reason | "unconfirmed";
 }
@@ -24,17 +24,17 @@ const UNAUTHENTICATED: Failure = {
   help: "Check your connection and try again.",
 };
 
-const FROM_A_NEWER_SERVER: Words = {
+const FROM_A_NEWER_SERVER: UserMessage = {
   message: "This was refused",
   help: "Update Mohar, or contact your administrator.",
 };
 
 /** A callable's error in the app's own words. */
-export function failureOf(error: unknown): Failure {
+export function toFailure(error: unknown): Failure {
   if (error instanceof FirebaseError && error.code === "functions/unauthenticated") return UNAUTHENTICATED;
   const details = refused.safeParse(error).data?.details;
   if (!details) return UNCONFIRMED;
   const reason = details.reason as Reason;
-  const words: Words = refusals[reason] ?? FROM_A_NEWER_SERVER;
+  const words: UserMessage = refusals[reason] ?? FROM_A_NEWER_SERVER;
   return { reason, message: words.message, help: details.help ?? words.help };
 }

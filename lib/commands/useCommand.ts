@@ -6,7 +6,7 @@ import type { CommandInput, CommandName, Receipt } from "../../domain/schemas/co
 import { useServices } from "../backend/services";
 import { refresh } from "../reading/refresh";
 import { call } from "./call";
-import { failureOf, type Failure } from "./failure";
+import { toFailure, type Failure } from "./failure";
 
 /** A callable's name with its own input. `opId` is for a caller that keeps one across restarts. */
 export type Intent = {
@@ -40,11 +40,11 @@ export function useCommand(target: Receipt, options: Options = {}) {
     mutationFn: ({ name, ...input }: Intent & Receipt) => call<Receipt>(functions, name, input),
     onError: (error) => {
       setValuesAtFailure(values);
-      onFailure?.(failureOf(error));
+      onFailure?.(toFailure(error));
     },
     onSettled: () => void refresh(client),
   });
-  const failure = mutation.error && failureOf(mutation.error);
+  const failure = mutation.error && toFailure(mutation.error);
   const isInputRefusal = failure?.reason !== "unconfirmed" && failure?.reason !== "changed";
   const isCorrected = isInputRefusal && !equal(values, valuesAtFailure);
 

@@ -4,7 +4,7 @@ import type { AnyRecord } from "../../domain/model";
 import { useServices } from "../backend/services";
 import { refresh } from "../reading/refresh";
 import { call } from "./call";
-import { failureOf } from "./failure";
+import { toFailure } from "./failure";
 
 /** Reroutes each record from `loadRecords`. A refused record is skipped; a call without a response aborts the run. */
 export function useRerouting(loadRecords: () => AnyRecord[] | Promise<AnyRecord[]>) {
@@ -19,7 +19,7 @@ export function useRerouting(loadRecords: () => AnyRecord[] | Promise<AnyRecord[
         await call(functions, "rerouteApproval", { entityType: kind, id, version, opId: randomUUID() });
         reroutedCount += 1;
       } catch (error) {
-        if (failureOf(error).reason === "unconfirmed") throw error;
+        if (toFailure(error).reason === "unconfirmed") throw error;
       }
     }
     return { reroutedCount, skippedCount: records.length - reroutedCount };

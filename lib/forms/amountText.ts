@@ -1,10 +1,10 @@
 import { formatPaise } from "../../domain/money";
 import { actualAmountPaise, readPaise } from "../../domain/schemas/numbers";
 
-export const amountText = (paise: number | null) => (paise === null ? "" : formatPaise(paise));
+export const formatAmountInput = (paise: number | null) => (paise === null ? "" : formatPaise(paise));
 
 /** Shows how a typed amount was understood. What was not understood stays as typed, beside its error. */
-export function tidyAmountText(typed: string): string {
+export function normalizeAmountInput(typed: string): string {
   const paise = actualAmountPaise.safeParse(readPaise(typed)).data;
-  return paise === undefined ? typed : amountText(paise);
+  return paise === undefined ? typed : formatAmountInput(paise);
 }

@@ -1,5 +1,5 @@
 import type * as z from "zod";
-import type { Kind, RecordOf } from "../../domain/model";
+import type { Kind, RecordByKind } from "../../domain/model";
 import type { Intent } from "../commands/useCommand";
 
 export type FormStep = "create" | "edit" | "submit";
@@ -11,7 +11,7 @@ export interface FormRules<K extends Kind, Values, Fields> {
   typed: z.ZodType<Values>;
   draft: z.ZodType<Fields>;
   complete: z.ZodType<Fields>;
-  valuesOf: (record: RecordOf<K>) => Values;
+  valuesOf: (record: RecordByKind<K>) => Values;
   intent: (step: FormStep, fields: Fields) => Intent;
   /** The choice to offer again next time, and the name to keep it under. */
   remembered: (values: Values) => { name: string; field: keyof Values; id: string | null };

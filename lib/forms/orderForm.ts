@@ -5,15 +5,15 @@ import { isOverEstimate } from "../../domain/money";
 import { readPaise } from "../../domain/schemas/numbers";
 import { orderDetails } from "../../domain/schemas/records";
 import { missingNote, noteText } from "../../domain/schemas/text";
-import { isEnoughOfANote } from "../../domain/workflow";
-import { amountText } from "./amountText";
+import { isValidNote } from "../../domain/workflow";
+import { formatAmountInput } from "./amountText";
 
 export const typeOrder = ({ order }: PurchaseRequest, today: Day) => ({
   marketplaceOrderId: order?.marketplaceOrderId ?? "",
   orderDate: (order?.orderDate ?? today) as Day | null,
   sellerName: order?.sellerName ?? "",
   expectedDeliveryDate: order?.expectedDeliveryDate ?? null,
-  actualAmountPaise: amountText(order?.actualAmountPaise ?? null),
+  actualAmountPaise: formatAmountInput(order?.actualAmountPaise ?? null),
   invoiceRef: order?.invoiceRef ?? "",
   note: "",
 });
@@ -35,7 +35,7 @@ export function orderForm(request: PurchaseRequest, today: Day) {
         path: ["note"],
         error: "Nothing was changed\nChange a detail, or add a comment instead.",
       })
-      .refine(({ actualAmountPaise, note }) => !needsNote(actualAmountPaise) || isEnoughOfANote(note), {
+      .refine(({ actualAmountPaise, note }) => !needsNote(actualAmountPaise) || isValidNote(note), {
         path: ["note"],
         error: missingNote("note-required"),
       }),

@@ -1,11 +1,11 @@
 import { randomUUID } from "expo-crypto";
 import * as z from "zod";
 import type { Line } from "../../domain/model";
-import { lineTotalPaise } from "../../domain/money";
+import { getLineTotalPaise } from "../../domain/money";
 import { readPaise, readQuantity } from "../../domain/schemas/numbers";
 import { requestComplete, requestDraft, type RequestFields } from "../../domain/schemas/records";
 import type { Intent } from "../commands/useCommand";
-import { amountText } from "./amountText";
+import { formatAmountInput } from "./amountText";
 import type { FormRules } from "./formRules";
 
 // The numbers are text here, under the names that they have on the server, so that errors land on their inputs.
@@ -34,11 +34,11 @@ const typeLine = (line: Line): TypedLine => ({
   description: line.description,
   itemUrl: line.itemUrl ?? "",
   quantity: String(line.quantity ?? ""),
-  unitEstimatePaise: amountText(line.unitEstimatePaise),
+  unitEstimatePaise: formatAmountInput(line.unitEstimatePaise),
 });
 
 /** A number that is missing or refused counts as nothing, so a total is always a real amount. */
-export const typedLinePaise = (line: TypedLine) => lineTotalPaise(readLine(line));
+export const typedLinePaise = (line: TypedLine) => getLineTotalPaise(readLine(line));
 
 export const blankLine = (): TypedLine => ({
   id: randomUUID(),

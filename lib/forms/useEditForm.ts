@@ -2,14 +2,14 @@ import equal from "fast-deep-equal";
 import { useEffect } from "react";
 import type * as z from "zod";
 import { getEditedFields } from "./editedFields";
-import { useCheckedForm } from "./useCheckedForm";
+import { useValidatedForm } from "./useValidatedForm";
 
 /**
  * A form on a document that others can change meanwhile. Fields that the user has not edited follow `storedValues`,
  * so that saving after a version conflict does not revert the other change.
  */
 export function useEditForm<Values extends object, Output>(storedValues: Values, schema: z.ZodType<Output>) {
-  const form = useCheckedForm(storedValues, schema);
+  const form = useValidatedForm(storedValues, schema);
   const { initialValues, values, resetForm, setValues } = form.formik;
 
   useEffect(() => {

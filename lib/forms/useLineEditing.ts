@@ -1,7 +1,7 @@
 import { randomUUID } from "expo-crypto";
 import { useMemo, useState } from "react";
 import type { TypedLine, TypedRequest } from "./requestForm";
-import type { CheckedForm } from "./useCheckedForm";
+import type { ValidatedForm } from "./useValidatedForm";
 
 function spliced<T>(items: T[], at: number, removing: number, ...adding: T[]): T[] {
   return [...items.slice(0, at), ...adding, ...items.slice(at + removing)];
@@ -10,7 +10,7 @@ function spliced<T>(items: T[], at: number, removing: number, ...adding: T[]): T
 /** What can be done to a request's lines. `actions` never changes, so a keystroke redraws only its own line. */
 export function useLineEditing({
   formik: { setFieldValue, setFieldTouched, setFormikState, setValues },
-}: CheckedForm<TypedRequest>) {
+}: ValidatedForm<TypedRequest>) {
   const [removed, setRemoved] = useState<{ at: number; line: TypedLine } | null>(null);
 
   const actions = useMemo(() => {

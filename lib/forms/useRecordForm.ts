@@ -15,7 +15,7 @@ import { dropUnsentForm, keepUnsentForm } from "../storage/unsentForms";
 import type { FormRules, FormStep } from "./formRules";
 import type { FormStart } from "./formStart";
 import { useAutosave } from "./useAutosave";
-import { useCheckedForm } from "./useCheckedForm";
+import { useValidatedForm } from "./useValidatedForm";
 
 /** A form for an NFA or a request: kept on the phone while it is typed, and sent as a draft or for approval. */
 export function useRecordForm<K extends Kind, Values extends object, Fields>(
@@ -27,7 +27,7 @@ export function useRecordForm<K extends Kind, Values extends object, Fields>(
   const [id, setId] = useState(start.id);
   const viewer = useViewer();
   const navigation = useNavigation();
-  const form = useCheckedForm(start.values, rules.complete);
+  const form = useValidatedForm(start.values, rules.complete);
   const [pristine, setPristine] = useState(start.pristine);
   const [finished, setFinished] = useState(false);
 

@@ -6,7 +6,7 @@ import { getSheetDraftStore, type StoredSheetDraft } from "../storage/sheetDraft
 import { useFromStorage } from "../storage/useFromStorage";
 import { getEditedFields } from "./editedFields";
 import { useAutosave } from "./useAutosave";
-import type { CheckedForm } from "./useCheckedForm";
+import type { ValidatedForm } from "./useValidatedForm";
 
 export interface SheetDraft {
   /** The `opId` of the current input, which is the same after a restart. */
@@ -21,7 +21,7 @@ export interface SheetDraft {
 export function useSheetDraft<Values extends Record<string, string | null>>(
   recordId: string,
   sheetName: string,
-  form: CheckedForm<Values>,
+  form: ValidatedForm<Values>,
 ): SheetDraft {
   const { values, initialValues, dirty, setValues } = form.formik;
   const store = getSheetDraftStore(useViewer().id);

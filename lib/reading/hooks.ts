@@ -11,7 +11,7 @@ const PAGE_SIZE = 25;
 const LONG_LIST_FRESH_MS = 60_000;
 
 /** What a screen needs to know of any read. */
-export type Reading<T> = Pick<UseQueryResult<T>, "data" | "isError" | "fetchStatus" | "dataUpdatedAt"> & {
+export type QueryResult<T> = Pick<UseQueryResult<T>, "data" | "isError" | "fetchStatus" | "dataUpdatedAt"> & {
   refetch: () => Promise<unknown>;
 };
 
@@ -45,7 +45,7 @@ export function useCount(lookups: Lookup<unknown>[]) {
   });
 }
 
-export const rowsOf = <T>({ pages }: InfiniteData<ListPage<T>>) => pages.flatMap((page) => page.rows);
+export const getRows = <T>({ pages }: InfiniteData<ListPage<T>>) => pages.flatMap((page) => page.rows);
 
 /** The lookups as one list, read a page at a time. */
 export function useList<T extends Listed>(lookups: Lookup<T>[], size = PAGE_SIZE) {
@@ -58,14 +58,14 @@ export function useList<T extends Listed>(lookups: Lookup<T>[], size = PAGE_SIZE
     },
     initialPageParam: null as Cursor | null,
     getNextPageParam: (page) => page.next,
-    select: rowsOf<T>,
+    select: getRows<T>,
     // Catching up reads every page again, which is too much for each return to a list scrolled far down.
     staleTime: ({ state }) => ((state.data?.pages.length ?? 0) > 2 ? LONG_LIST_FRESH_MS : 0),
     subscribed: useIsFocused(),
   });
 }
 
-export type ListReading<T extends Listed> = ReturnType<typeof useList<T>>;
+export type ListQueryResult<T extends Listed> = ReturnType<typeof useList<T>>;
 
-export const canFetchNextPage = <T extends Listed>(list: ListReading<T>) =>
+export const canFetchNextPage = <T extends Listed>(list: ListQueryResult<T>) =>
   list.hasNextPage && list.fetchStatus === "idle" && !list.isError;

@@ -2,8 +2,8 @@ import type { QueryClient, QueryFilters } from "@tanstack/react-query";
 import equal from "fast-deep-equal";
 import { doc, updateDoc } from "firebase/firestore";
 import { createContext, use, useEffect, useMemo } from "react";
-import { holds } from "../../domain/access";
-import { updatesFor } from "../../domain/lookups/events";
+import { hasAnyRole } from "../../domain/access";
+import { getUpdatesLookup } from "../../domain/lookups/events";
 import { getUnorderedRequestsLookup, views } from "../../domain/lookups/records";
 import type { Instant, User } from "../../domain/model";
 import { toStored } from "../../domain/stored";
@@ -27,12 +27,12 @@ const UNORDERED_REQUESTS = getUnorderedRequestsLookup();
 export function useLiveUpdates(viewer: User, client: QueryClient): Instant {
   // A request's events are addressed to a buyer only after assignment, so buyers need a second listener.
   useChangeListener(
-    holds(viewer, "buyer") ? UNORDERED_REQUESTS : null,
+    hasAnyRole(viewer, "buyer") ? UNORDERED_REQUESTS : null,
     (request) => request.movedAt,
     () => void refresh(client, BUYER_QUERIES),
   );
 
-  const eventsLookup = useMemo(() => updatesFor(viewer.id), [viewer.id]);
+  const eventsLookup = useMemo(() => getUpdatesLookup(viewer.id), [viewer.id]);
   return useChangeListener(
     eventsLookup,
     (event) => event.at,

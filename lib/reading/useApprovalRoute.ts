@@ -3,7 +3,7 @@ import { useIsFocused } from "expo-router";
 import type { Route } from "../../domain/routing";
 import { useServices } from "../backend/services";
 import { call } from "../commands/call";
-import { failureOf } from "../commands/failure";
+import { toFailure } from "../commands/failure";
 import { keys } from "./keys";
 
 /** Who would decide this requester's record in this department now; null if nobody would. */
@@ -12,7 +12,7 @@ export function useApprovalRoute(departmentId: string | null, requesterId: strin
   const question = { departmentId, requesterId };
   const ask = () =>
     call<Route>(functions, "previewApprover", question).catch((error: unknown) => {
-      if (failureOf(error).reason === "no-approver") return null;
+      if (toFailure(error).reason === "no-approver") return null;
       throw error;
     });
   return useQuery({

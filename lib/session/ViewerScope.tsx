@@ -21,11 +21,12 @@ function openCache(userId: string) {
 
 /** Someone who loses a role or a department also loses what they had read with it. */
 function useForgetOnLostAccess({ roles, headedDepartmentIds }: User, client: QueryClient) {
-  const held = useRef<string[]>([]);
+  const previousGrants = useRef<string[]>([]);
   useEffect(() => {
-    const holds = [...roles, ...headedDepartmentIds];
-    if (held.current.some((each) => !holds.includes(each))) void forgetCopies().then(() => client.resetQueries());
-    held.current = holds;
+    const grants = [...roles, ...headedDepartmentIds];
+    if (previousGrants.current.some((each) => !grants.includes(each)))
+      void forgetCopies().then(() => client.resetQueries());
+    previousGrants.current = grants;
   }, [roles, headedDepartmentIds, client]);
 }
 

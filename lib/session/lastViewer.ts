@@ -1,6 +1,6 @@
 import * as z from "zod";
 import { ROLES, type User } from "../../domain/model";
-import { shelf } from "../storage/shelf";
+import { createJsonStore } from "../storage/jsonStore";
 
 const essentials = z.object({
   id: z.string(),
@@ -9,7 +9,7 @@ const essentials = z.object({
   headedDepartmentIds: z.array(z.string()),
 });
 
-const stored = shelf(
+const stored = createJsonStore(
   "mohar/viewer",
   z.custom<User>((value) => essentials.safeParse(value).success),
 );

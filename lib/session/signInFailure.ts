@@ -1,9 +1,9 @@
 import { FirebaseError } from "firebase/app";
-import { refusals, type Words } from "../../domain/refusals";
+import { refusals, type UserMessage } from "../../domain/refusals";
 
 const INCORRECT = { message: "Incorrect e-mail or password" };
 
-const byCode: Record<string, Words> = {
+const byCode: Record<string, UserMessage> = {
   "auth/invalid-credential": INCORRECT,
   "auth/wrong-password": INCORRECT,
   "auth/user-not-found": INCORRECT,
@@ -16,7 +16,7 @@ const byCode: Record<string, Words> = {
   },
 };
 
-export const signInFailure = (error: unknown): Words =>
+export const signInFailure = (error: unknown): UserMessage =>
   (error instanceof FirebaseError ? byCode[error.code] : undefined) ?? {
     message: "That did not work",
     help: "Try again. If it keeps failing, contact your administrator.",

@@ -1,12 +1,12 @@
 import { useState } from "react";
-import type { Words } from "../../domain/refusals";
+import type { UserMessage } from "../../domain/refusals";
 import { signInFailure } from "./signInFailure";
 
 interface Attempt<Purpose> {
   number: number;
   purpose: Purpose;
   outcome: "waiting" | "done" | "failed";
-  failure?: Words;
+  failure?: UserMessage;
 }
 
 /** The latest request to Firebase Auth. A slow one can be tried again, and its late answer is then ignored. */

@@ -1,6 +1,6 @@
 import { hashKey, type InfiniteData, type QueryClient } from "@tanstack/react-query";
 import * as z from "zod";
-import { shelf } from "./shelf";
+import { createJsonStore } from "./jsonStore";
 
 // Android gives an app 6 MB in all and about 2 MB a key, and a character takes up to three bytes.
 const MAX_CHARACTERS = 1_000_000;
@@ -17,9 +17,9 @@ const copySchema = z.object({
 type Copy = z.output<typeof copySchema>;
 
 const ROOT = "mohar/copy/";
-const copiesOf = (userId: string) => shelf(`${ROOT}${userId}/`, copySchema);
+const copiesOf = (userId: string) => createJsonStore(`${ROOT}${userId}/`, copySchema);
 
-export const forgetCopies = () => shelf(ROOT, copySchema).clear();
+export const forgetCopies = () => createJsonStore(ROOT, copySchema).clear();
 
 function firstPages(data: unknown) {
   const paged = data as Partial<InfiniteData<unknown>> | null;

@@ -1,5 +1,5 @@
 import * as z from "zod";
-import { shelf } from "./shelf";
+import { createJsonStore } from "./jsonStore";
 
 /** What the user last picked in a form's field, by the field's name. */
-export const lastChoicesOf = (userId: string) => shelf(`mohar/choice/${userId}/`, z.string().nullable());
+export const lastChoicesOf = (userId: string) => createJsonStore(`mohar/choice/${userId}/`, z.string().nullable());

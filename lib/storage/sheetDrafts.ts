@@ -1,5 +1,5 @@
 import * as z from "zod";
-import { shelf } from "./shelf";
+import { createJsonStore } from "./jsonStore";
 
 const sheetDraftSchema = z.object({
   format: z.literal(1),
@@ -10,4 +10,4 @@ const sheetDraftSchema = z.object({
 export type StoredSheetDraft = z.output<typeof sheetDraftSchema>;
 
 /** What the user has typed in a record's sheets and has neither sent nor discarded. */
-export const getSheetDraftStore = (userId: string) => shelf(`mohar/sheet/${userId}/`, sheetDraftSchema);
+export const getSheetDraftStore = (userId: string) => createJsonStore(`mohar/sheet/${userId}/`, sheetDraftSchema);

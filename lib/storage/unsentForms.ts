@@ -2,7 +2,7 @@ import { useFocusEffect } from "expo-router";
 import { useCallback, useState } from "react";
 import * as z from "zod";
 import { forgetCopies } from "./copies";
-import { shelf } from "./shelf";
+import { createJsonStore } from "./jsonStore";
 
 const unsentForm = z.object({
   format: z.literal(1),
@@ -20,7 +20,7 @@ const unsentForm = z.object({
 
 type UnsentForm = z.output<typeof unsentForm>;
 
-export const unsentFormsOf = (userId: string) => shelf(`mohar/form/${userId}/`, unsentForm);
+export const unsentFormsOf = (userId: string) => createJsonStore(`mohar/form/${userId}/`, unsentForm);
 
 const watchers = new Set<() => unknown>();
 const tellWatchers = () => watchers.forEach((watcher) => watcher());

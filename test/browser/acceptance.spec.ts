@@ -1,4 +1,4 @@
-import { lineOf, REMARKS } from "../support/records";
+import { createLine, REMARKS } from "../support/records";
 import { expect, test } from "./support/fixtures";
 import { fillLine, fillNfaForm, fillOrderSheet, getLine, NFA_TITLE } from "./support/forms";
 import {
@@ -137,8 +137,8 @@ test("check 11: offline", async ({ company, openAs }) => {
 });
 
 test("check 12: report by department", async ({ company, openAs }) => {
-  await company.requestIn("closed", { fields: { lines: [lineOf("Chair", 1, 100_000)] } });
-  await company.requestIn("closed", { fields: { lines: [lineOf("Lamp", 1, 50_000)] } });
+  await company.requestIn("closed", { fields: { lines: [createLine("Chair", 1, 100_000)] } });
+  await company.requestIn("closed", { fields: { lines: [createLine("Lamp", 1, 50_000)] } });
   const page = await openAs(company.finance, "/reports");
 
   await selectOption(page, "Department", company.department.name);

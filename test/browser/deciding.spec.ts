@@ -1,5 +1,5 @@
-import { dayOf, daysAfter } from "../../domain/days";
-import { lineOf } from "../support/records";
+import { getDay, addDays } from "../../domain/days";
+import { createLine } from "../support/records";
 import { expect, test } from "./support/fixtures";
 import {
   confirmSheet,
@@ -144,7 +144,7 @@ test("a resubmission shows the net change across several saves", async ({ compan
     sentBack,
     buildEditInput({ ...keyboard, quantity: 9 }),
   );
-  const finalLines = buildEditInput({ ...keyboard, quantity: 2 }, lineOf("Mouse pad", 1, 9900));
+  const finalLines = buildEditInput({ ...keyboard, quantity: 2 }, createLine("Mouse pad", 1, 9900));
   await company.act("submitRequest", company.requester, edited, finalLines);
 
   const page = await openAs(company.hod, getRecordPath(sentBack));
@@ -186,7 +186,7 @@ test("an HOD who goes away hands the waiting records to the backup", async ({ co
   const nfa = await company.nfaIn("submitted");
   const page = await openAs(company.hod, "/account");
   await tapButton(page, "Set time away");
-  await getField(page, "Last day away").fill(daysAfter(dayOf(Date.now()), 5));
+  await getField(page, "Last day away").fill(addDays(getDay(Date.now()), 5));
   await confirmSheet(page, "Save");
 
   await tapButton(page, "Hand over");

@@ -1,6 +1,6 @@
 import { fireEvent, screen } from "@testing-library/react-native";
 import { Share } from "react-native";
-import { costCentreLabel } from "../../domain/words/labels";
+import { formatCostCentre } from "../../domain/words/labels";
 import { paths } from "../../lib/paths";
 import { expectRecordStatus, fillInput, findEnabledControl, pressButton, selectOption } from "./support/actions";
 import { launchAppAs } from "./support/app";
@@ -15,7 +15,7 @@ test("a requester submits an NFA", async () => {
   await fillInput("Justification", "Two designers join next month.");
   await fillInput("Requirement details", "Two 27-inch monitors.");
   await fillInput("Budget reference", "CAPEX/26-27/003");
-  await selectOption("Cost centre", costCentreLabel(company.costCentre));
+  await selectOption("Cost centre", formatCostCentre(company.costCentre));
   await pressButton("Submit");
 
   await expectRecordStatus("Submitted");

@@ -2,7 +2,7 @@ import { act, fireEvent, screen, waitFor } from "@testing-library/react-native";
 import { parseISO } from "date-fns/parseISO";
 import { router } from "expo-router";
 import { FlatList, Keyboard, NativeModules, Platform, StyleSheet } from "react-native";
-import { dayOf, daysAfter, formatDay } from "../../domain/days";
+import { getDay, addDays, formatDay } from "../../domain/days";
 import type { Nfa, PurchaseRequest } from "../../domain/model";
 import { paths } from "../../lib/paths";
 import {
@@ -73,9 +73,9 @@ test("a date filter can be cleared", async () => {
 });
 
 describe("the date picker in the Record order sheet", () => {
-  const today = dayOf(Date.now());
-  const lastWeek = daysAfter(today, -7);
-  const nextWeek = daysAfter(today, 7);
+  const today = getDay(Date.now());
+  const lastWeek = addDays(today, -7);
+  const nextWeek = addDays(today, 7);
   let unorderedRequest: PurchaseRequest;
 
   async function openOrderSheet(request: PurchaseRequest) {

@@ -1,5 +1,5 @@
 import { act, renderHook } from "@testing-library/react-native";
-import { updatesFor } from "../../domain/lookups/events";
+import { getUpdatesLookup } from "../../domain/lookups/events";
 import { ServicesContext, type Services } from "../../lib/backend/services";
 import * as firestore from "../../lib/reading/firestore";
 import { useAutoPaging } from "../../lib/reading/useAutoPaging";
@@ -10,7 +10,7 @@ afterEach(() => jest.useRealTimers());
 test("a change listener resubscribes after an error", () => {
   jest.useFakeTimers();
   const watchQuery = jest.spyOn(firestore, "watchQuery").mockReturnValue(jest.fn());
-  const lookup = updatesFor("user-1");
+  const lookup = getUpdatesLookup("user-1");
   const wrapper = ({ children }) => <ServicesContext value={{} as Services}>{children}</ServicesContext>;
   renderHook(() => useChangeListener(lookup, jest.fn(), jest.fn()), { wrapper });
   const onFailure = watchQuery.mock.calls[0][4];

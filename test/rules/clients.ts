@@ -7,7 +7,7 @@ import type { Backend } from "../support/backend";
 setLogLevel("silent");
 
 /** Client connections to a back end, under `firestore.rules` as it is on disk. */
-export async function clientsOf({ projectId, auth }: Backend) {
+export async function createClients({ projectId, auth }: Backend) {
   const firestore = { rules: readFileSync("firestore.rules", "utf8") };
   const environment = await initializeTestEnvironment({ projectId, firestore });
   const withClaims = (id: string, claims?: object) =>
@@ -22,7 +22,7 @@ export async function clientsOf({ projectId, auth }: Backend) {
   };
 }
 
-export type Clients = Awaited<ReturnType<typeof clientsOf>>;
+export type Clients = Awaited<ReturnType<typeof createClients>>;
 
 export const isAllowed = (attempt: Promise<unknown>) =>
   attempt.then(

@@ -16,7 +16,7 @@ import { ROLES, type PurchaseRequest } from "../../domain/model";
 import type { Collection } from "../../domain/stored";
 import { newId, ownBackend } from "../support/backend";
 import { makeCompany, type Company } from "../support/company";
-import { clientsOf, isAllowed, type Clients } from "./clients";
+import { createClients, isAllowed, type Clients } from "./clients";
 
 const AUDITORS = ["finance", "admin"];
 const READ_ALL = ["buyer", ...AUDITORS];
@@ -30,7 +30,7 @@ let company: Company;
 let request: PurchaseRequest;
 
 before(async () => {
-  [clients, company] = await Promise.all([clientsOf(backend), makeCompany(backend)]);
+  [clients, company] = await Promise.all([createClients(backend), makeCompany(backend)]);
   const { requester, hod, parentHod, buyer, finance, admin, department, addPerson, change } = company;
   request = await company.requestIn("placed");
 
@@ -90,9 +90,9 @@ const DOCUMENTS: [
   ["a cost centre code's reservation", "costCentreCodes", () => getFirstId("costCentreCodes"), [], []],
 ];
 
-for (const [what, name, idOf, getters, listers] of DOCUMENTS) {
+for (const [what, name, getActorId, getters, listers] of DOCUMENTS) {
   test(`${what} is read by ${getters.join(", ") || "nobody"}, and written by nobody`, async () => {
-    const id = await idOf();
+    const id = await getActorId();
     const copy = await backend.read(name as never, id);
 
     await assertOnly(getters, (db) => getDocFromServer(doc(db, name, id)));

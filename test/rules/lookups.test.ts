@@ -1,25 +1,25 @@
 import assert from "node:assert/strict";
 import { after, before, test } from "node:test";
-import { mayRead } from "../../domain/access";
-import { adminEvents, timelineOf, updatesFor } from "../../domain/lookups/events";
+import { canReadRecord } from "../../domain/access";
+import { getAdminEventsLookup, getTimelineLookup, getUpdatesLookup } from "../../domain/lookups/events";
 import type { Lookup } from "../../domain/lookups/lookup";
 import {
-  recordList,
-  recordsMatching,
+  getRecordListLookups,
+  getRecordSearchLookups,
   views,
-  waitingAnywhere,
-  waitingIn,
+  getAllPendingLookups,
+  getDepartmentPendingLookups,
   type ListFilters,
 } from "../../domain/lookups/records";
 import type { PurchaseRequest } from "../../domain/model";
 import { recordSearch } from "../../domain/search";
-import { collectionOf } from "../../domain/stored";
+import { recordCollections } from "../../domain/stored";
 import { readCount, readMany, readOne } from "../../lib/reading/firestore";
 import { ownBackend } from "../support/backend";
 import { makeCompany, type Company } from "../support/company";
 import { appLookups } from "../support/everyLookup";
 import { times } from "../support/races";
-import { clientsOf, isAllowed, type Clients } from "./clients";
+import { createClients, isAllowed, type Clients } from "./clients";
 
 const PAGE = 26;
 
@@ -30,7 +30,7 @@ let elsewhere: Company;
 let request: PurchaseRequest;
 
 before(async () => {
-  clients = await clientsOf(backend);
+  clients = await createClients(backend);
   company = await makeCompany(backend);
   elsewhere = await makeCompany(backend);
   request = await company.requestIn("placed");
@@ -75,7 +75,7 @@ test("an HOD of 40 departments can run every lookup, and finds the first departm
 
   await assertEveryLookupRuns(head, requests[1]);
   const { find, viewer } = await appOf(head);
-  assert.deepEqual(idsOf(await find(recordList("pr", viewer, {}))), idsOf(requests));
+  assert.deepEqual(idsOf(await find(getRecordListLookups("pr", viewer, {}))), idsOf(requests));
 });
 
 test("a requester or an HOD is refused any lookup that reaches past their own", async () => {
@@ -83,15 +83,19 @@ test("a requester or an HOD is refused any lookup that reaches past their own", 
   const { viewer: requester } = await appOf(company.requester);
   const { viewer: hod } = await appOf(elsewhere.hod);
   const lookups = [
-    ...recordList("pr", finance, {}),
-    ...recordList("nfa", requester, {}),
-    ...recordsMatching({ terms: ["keyb"] }, finance),
-    ...recordList("pr", { ...hod, headedDepartmentIds: [elsewhere.department.id, company.department.id] }, {}),
-    ...waitingAnywhere(),
-    ...waitingIn(company.department.id),
-    timelineOf("pr", request.id),
-    updatesFor(requester.id),
-    adminEvents(),
+    ...getRecordListLookups("pr", finance, {}),
+    ...getRecordListLookups("nfa", requester, {}),
+    ...getRecordSearchLookups({ terms: ["keyb"] }, finance),
+    ...getRecordListLookups(
+      "pr",
+      { ...hod, headedDepartmentIds: [elsewhere.department.id, company.department.id] },
+      {},
+    ),
+    ...getAllPendingLookups(),
+    ...getDepartmentPendingLookups(company.department.id),
+    getTimelineLookup("pr", request.id),
+    getUpdatesLookup(requester.id),
+    getAdminEventsLookup(),
   ];
 
   for (const { find } of [await appOf(elsewhere.requester), await appOf(elsewhere.hod)]) {
@@ -104,7 +108,7 @@ test("another's draft stays out of lists unless a status filter asks for it", as
   const [draft, submitted] = [await own.nfaIn("draft"), await own.nfaIn("submitted")];
   const listed = async (person: { id: string }, filters: ListFilters) => {
     const { find, viewer } = await appOf(person);
-    return idsOf(await find(recordList("nfa", viewer, { departmentId: own.department.id, ...filters })));
+    return idsOf(await find(getRecordListLookups("nfa", viewer, { departmentId: own.department.id, ...filters })));
   };
 
   assert.deepEqual(await listed(own.requester, {}), idsOf([draft, submitted]));
@@ -121,7 +125,7 @@ test("5 March to 5 March holds that day's first and last millisecond in India, a
   for (const now of [first - 1, first, last, last + 1]) await company.nfaIn("draft", { by, now });
 
   const { find, viewer } = await appOf(by);
-  const found = await find(recordList("nfa", viewer, { from: "2027-03-05", to: "2027-03-05" }));
+  const found = await find(getRecordListLookups("nfa", viewer, { from: "2027-03-05", to: "2027-03-05" }));
   assert.deepEqual(
     found.map(({ createdAt }) => createdAt),
     [last, first],
@@ -152,7 +156,7 @@ test("search finds a request by number, order ID or the start of a word, only fo
   const [insider, outsider] = [await appOf(company.hod), await appOf(elsewhere.hod)];
   for (const typed of ["1", "pr 1", request.number.toLowerCase(), request.order.marketplaceOrderId, "wirel"]) {
     const finds = async ({ find, viewer }: typeof insider) =>
-      idsOf(await find(recordsMatching(recordSearch(typed), viewer))).has(request.id);
+      idsOf(await find(getRecordSearchLookups(recordSearch(typed), viewer))).has(request.id);
     assert.deepEqual([await finds(insider), await finds(outsider)], [true, false], typed);
   }
 });
@@ -166,12 +170,13 @@ test("an earlier approver still opens the request, its NFA and both timelines, a
   const takenOver = await company.act("rerouteApproval", hod, standIns);
 
   const { db, find } = await appOf(parentHod);
-  const actionsIn = async (lookup: ReturnType<typeof timelineOf>) => (await find(lookup)).map(({ action }) => action);
+  const actionsIn = async (lookup: ReturnType<typeof getTimelineLookup>) =>
+    (await find(lookup)).map(({ action }) => action);
   assert.deepEqual(await readOne(db, ["purchaseRequests", takenOver.id]), takenOver);
   assert.equal((await readOne(db, ["nfas", nfaId])).status, "approved");
-  assert.deepEqual(await actionsIn(timelineOf("pr", takenOver.id)), ["submit", "reroute"]);
-  assert.deepEqual(await actionsIn(timelineOf("nfa", nfaId)), ["submit", "approve"]);
-  assert.deepEqual(await actionsIn(updatesFor(parentHod.id)), ["reroute", "submit"]);
+  assert.deepEqual(await actionsIn(getTimelineLookup("pr", takenOver.id)), ["submit", "reroute"]);
+  assert.deepEqual(await actionsIn(getTimelineLookup("nfa", nfaId)), ["submit", "approve"]);
+  assert.deepEqual(await actionsIn(getUpdatesLookup(parentHod.id)), ["reroute", "submit"]);
 });
 
 test("Updates hold what others did, newest first, and close to an old token at deactivation", async () => {
@@ -179,12 +184,16 @@ test("Updates hold what others did, newest first, and close to an old token at d
   const own = await company.requestIn("with_buyer", { by });
   const { find, viewer } = await appOf(by);
   assert.deepEqual(
-    (await find(updatesFor(by.id))).map(({ entityType, action }) => `${entityType} ${action}`),
+    (await find(getUpdatesLookup(by.id))).map(({ entityType, action }) => `${entityType} ${action}`),
     ["pr assign", "pr approve", "nfa approve"],
   );
 
   await company.change("users", by, { active: false });
-  for (const lookup of [updatesFor(by.id), timelineOf("pr", own.id), ...recordList("pr", viewer, {})]) {
+  for (const lookup of [
+    getUpdatesLookup(by.id),
+    getTimelineLookup("pr", own.id),
+    ...getRecordListLookups("pr", viewer, {}),
+  ]) {
     assert.equal(await isAllowed(find<unknown>(lookup)), false);
   }
 });
@@ -193,7 +202,7 @@ test("the rules and the callables agree on who may open each record", async () =
   const records = [...(await backend.all("nfas")), ...(await backend.all("purchaseRequests"))];
   for (const person of [company.requester, company.hod, company.parentHod, company.buyer]) {
     const { db, viewer } = await appOf(person);
-    const opened = await Promise.all(records.map(({ kind, id }) => readOne(db, [collectionOf[kind], id])));
-    assert.deepEqual(idsOf(opened.filter(Boolean)), idsOf(records.filter((record) => mayRead(viewer, record))));
+    const opened = await Promise.all(records.map(({ kind, id }) => readOne(db, [recordCollections[kind], id])));
+    assert.deepEqual(idsOf(opened.filter(Boolean)), idsOf(records.filter((record) => canReadRecord(viewer, record))));
   }
 });

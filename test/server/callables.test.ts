@@ -2,7 +2,7 @@ import assert from "node:assert/strict";
 import { before, test } from "node:test";
 import * as deployed from "../../functions/src/index";
 import { assertHas } from "../support/assertHas";
-import { callOverHttp, connect, newId, PASSWORD, tokenOf } from "../support/backend";
+import { callOverHttp, connect, newId, PASSWORD, getIdToken } from "../support/backend";
 import { makeCompany, type Company, type Member } from "../support/company";
 import { times } from "../support/races";
 
@@ -124,7 +124,7 @@ test("every deployed callable is tried here", () => {
 for (const [name, validCall] of Object.entries(validCalls)) {
   test(`${name} needs a sign-in, names the field of any bad input, and ignores the server's fields`, async () => {
     const [caller, input] = await validCall(company);
-    const token = await tokenOf(caller);
+    const token = await getIdToken(caller);
     const invalid = { status: "INVALID_ARGUMENT", reason: "invalid" };
 
     await assert.rejects(callOverHttp(name, null, input), { status: "UNAUTHENTICATED" });
@@ -140,7 +140,7 @@ for (const [name, validCall] of Object.entries(validCalls)) {
 
 test("a refusal reaches the app with its message, a stable reason and a second line", async () => {
   const nfa = await company.nfaIn("submitted");
-  const decide = async (input: object) => callOverHttp("decideNfa", await tokenOf(company.hod), on(nfa, input));
+  const decide = async (input: object) => callOverHttp("decideNfa", await getIdToken(company.hod), on(nfa, input));
 
   await assert.rejects(decide({ decision: "reject" }), {
     message: "Remarks required",
@@ -157,26 +157,26 @@ const submitWith = (token: string) => callOverHttp("submitNfa", token, fresh(com
 
 test("an old token is refused as soon as its owner loses the role or is deactivated", async () => {
   const person = await company.addPerson("Omar", ["requester"]);
-  const token = await tokenOf(person);
+  const token = await getIdToken(person);
   assertHas(await submitWith(token), { version: 1 });
 
   await company.change("users", person, { roles: ["finance"] });
   await assert.rejects(submitWith(token), { status: "PERMISSION_DENIED", reason: "not-allowed" });
   await company.change("users", person, { roles: ["requester"], active: false });
   await assert.rejects(submitWith(token), { message: "Access not set up; contact your administrator" });
-  await assert.rejects(tokenOf(person), /USER_DISABLED/);
+  await assert.rejects(getIdToken(person), /USER_DISABLED/);
 });
 
 test("whoever signed up with a colleague's address is locked out when the colleague is added", async () => {
   const email = `priya.${company.tag}@example.com`.toLowerCase();
   const { uid } = await backend.auth.createUser({ email, password: PASSWORD });
-  const squattersToken = await tokenOf({ email });
+  const squattersToken = await getIdToken({ email });
 
   const fields = { email, displayName: "Priya Nair", roles: ["requester"], active: true };
   assertHas(await backend.call("setUpUser", company.admin, fresh(fields)), { id: uid });
-  await assert.rejects(tokenOf({ email }), /INVALID_PASSWORD/);
+  await assert.rejects(getIdToken({ email }), /INVALID_PASSWORD/);
   await assert.rejects(submitWith(squattersToken), { reason: "no-access" });
 
   await backend.auth.updateUser(uid, { password: "Chosen by Priya" });
-  assertHas(await submitWith(await tokenOf({ email }, "Chosen by Priya")), { version: 1 });
+  assertHas(await submitWith(await getIdToken({ email }, "Chosen by Priya")), { version: 1 });
 });

@@ -3,7 +3,7 @@ import { after, before, test } from "node:test";
 import { assertHas } from "../support/assertHas";
 import { newId, ownBackend } from "../support/backend";
 import { makeCompany, type Company } from "../support/company";
-import { outcomesOf, times } from "../support/races";
+import { countOutcomes, times } from "../support/races";
 
 const backend = ownBackend();
 let company: Company;
@@ -91,7 +91,7 @@ test("of two simultaneous uses of a name or a code, one succeeds", async () => {
     ...times(2, () => company.addCostCentre("STO", company.department.id)),
   ];
 
-  assert.deepEqual(await outcomesOf(calls), {
+  assert.deepEqual(await countOutcomes(calls), {
     done: 2,
     "A department with this name already exists": 1,
     "A cost centre with this code already exists": 1,
@@ -115,7 +115,7 @@ test("two departments cannot be put under each other at the same moment", async 
     company.change("departments", west, { parentDepartmentId: east.id }),
   ];
 
-  assert.deepEqual(await outcomesOf(calls), { done: 1, "A department cannot be under itself": 1 });
+  assert.deepEqual(await countOutcomes(calls), { done: 1, "A department cannot be under itself": 1 });
 });
 
 test("naming an HOD grants the role, and the headship moves from one person to the next", async () => {

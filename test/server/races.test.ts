@@ -3,8 +3,8 @@ import { after, before, test } from "node:test";
 import { GrpcStatus } from "firebase-admin/firestore";
 import { newId, ownBackend } from "../support/backend";
 import { makeCompany, type Company } from "../support/company";
-import { outcomesOf, times } from "../support/races";
-import { lineOf, REMARKS } from "../support/records";
+import { countOutcomes, times } from "../support/races";
+import { createLine, REMARKS } from "../support/records";
 
 const backend = ownBackend();
 let company: Company;
@@ -30,7 +30,7 @@ test("100 simultaneous submits before the year's counter exists get the numbers 
 test("100 simultaneous requests on one NFA continue the numbering and all count towards its sum", async () => {
   const now = Date.parse("2032-06-01T04:00:00Z");
   const { nfaId } = await company.requestIn("draft", { now });
-  const fields = { nfaId, lines: [lineOf("Cable", 2, 150)] };
+  const fields = { nfaId, lines: [createLine("Cable", 2, 150)] };
   const requests = await Promise.all(times(100, () => company.requestIn("submitted", { fields, now })));
 
   assert.deepEqual(requests.map(({ number }) => number).sort(), numbered("PR-2032", 2));
@@ -45,7 +45,7 @@ test("of 20 racing decisions one wins, and 19 are told that the record changed",
     company.act("decideRequest", company.hod, request, { decision, remarks: REMARKS }).then(() => decision),
   );
 
-  assert.deepEqual(await outcomesOf(calls), { done: 1, "This record changed; reloaded": 19 });
+  assert.deepEqual(await countOutcomes(calls), { done: 1, "This record changed; reloaded": 19 });
   assert.deepEqual(await actionsOn(request), ["submit", await Promise.any(calls)]);
 });
 
@@ -53,7 +53,7 @@ test("of two buyers who pick up one request together, one gets it", async () => 
   const request = await company.requestIn("hod_approved");
   const calls = [company.buyer, company.otherBuyer].map((buyer) => company.act("assignBuyer", buyer, request));
 
-  assert.deepEqual(await outcomesOf(calls), { done: 1, "This record changed; reloaded": 1 });
+  assert.deepEqual(await countOutcomes(calls), { done: 1, "This record changed; reloaded": 1 });
 });
 
 test("of 20 simultaneous uses of one order ID, one succeeds", async () => {
@@ -64,7 +64,7 @@ test("of 20 simultaneous uses of one order ID, one succeeds", async () => {
     return company.act("recordOrder", company.buyer, request, { order });
   });
 
-  assert.deepEqual(await outcomesOf(calls), { done: 1, "Order ID already recorded": 19 });
+  assert.deepEqual(await countOutcomes(calls), { done: 1, "Order ID already recorded": 19 });
   const ordered = (await Promise.all(requests.map(company.reload))).filter(({ status }) => status === "placed");
   assert.deepEqual(
     ordered.map(({ id }) => id),
@@ -93,7 +93,7 @@ test("three taps on a comment, an approval or an order act once", async () => {
   ] as const;
   for (const [name, caller, input] of steps) {
     const taps = times(3, () => backend.call(name, caller, { ...input, id, opId: name }));
-    assert.deepEqual(await outcomesOf(taps), { done: 3 });
+    assert.deepEqual(await countOutcomes(taps), { done: 3 });
   }
 
   assert.deepEqual(await actionsOn({ id }), ["submit", "comment", "approve", "assign", "record_order"]);

@@ -3,8 +3,8 @@ import { after, before, test } from "node:test";
 import { assertHas } from "../support/assertHas";
 import { newId, ownBackend } from "../support/backend";
 import { makeCompany, type Company } from "../support/company";
-import { outcomesOf, times } from "../support/races";
-import { lineOf, REMARKS } from "../support/records";
+import { countOutcomes, times } from "../support/races";
+import { createLine, REMARKS } from "../support/records";
 
 const backend = ownBackend();
 let company: Company;
@@ -74,7 +74,7 @@ test("a save that changes nothing writes nothing", async () => {
 
 test("an old form saved after approval is refused, and the total stays", async () => {
   const approved = await company.requestIn("hod_approved");
-  const fields = company.requestFields(approved.nfaId, { lines: [lineOf("Laptop", 1, 9_000_000)] });
+  const fields = company.requestFields(approved.nfaId, { lines: [createLine("Laptop", 1, 9_000_000)] });
   const save = (version: number) => company.act("editRequest", company.requester, approved, { fields, version });
 
   await backend.assertUnchangedBy(async () => {
@@ -171,7 +171,9 @@ test("a record keeps the names and the address as they were at submission", asyn
 test("an NFA's sum leaves out draft, rejected and cancelled requests, and is no change to the NFA", async () => {
   const { requester, act } = company;
   const nfa = await company.nfaIn("approved");
-  const costing = (paise: number) => ({ fields: company.requestFields(nfa.id, { lines: [lineOf("Pen", 1, paise)] }) });
+  const costing = (paise: number) => ({
+    fields: company.requestFields(nfa.id, { lines: [createLine("Pen", 1, paise)] }),
+  });
   const sum = async () => (await company.reload(nfa)).requestedPaise;
 
   await company.requestIn("draft", costing(1));
@@ -189,17 +191,20 @@ test("an NFA's sum leaves out draft, rejected and cancelled requests, and is no 
 
 test("a sum too large to hold exactly is refused, also when the requests come together", async () => {
   const nfa = await company.nfaIn("approved");
-  const fields = { nfaId: nfa.id, lines: times(50, () => lineOf("Server", 9999, 1_000_000_000)) };
+  const fields = { nfaId: nfa.id, lines: times(50, () => createLine("Server", 9999, 1_000_000_000)) };
   const drafts = await Promise.all(times(20, () => company.requestIn("draft", { fields })));
   const calls = drafts.map((draft) => company.act("submitRequest", company.requester, draft));
 
-  assert.deepEqual(await outcomesOf(calls), { done: 18, "The total is too large to record exactly": 2 });
+  assert.deepEqual(await countOutcomes(calls), { done: 18, "The total is too large to record exactly": 2 });
   assertHas(await company.reload(nfa), { requestedPaise: 18 * 499_950_000_000_000 });
 });
 
 test("the longest request, in a script of three bytes a letter, can be sent back and wholly rewritten", async () => {
   const linesOf = (letter: string) =>
-    times(50, () => ({ ...lineOf(letter.repeat(500), 1, 100), itemUrl: "https://a.example/".padEnd(2048, letter) }));
+    times(50, () => ({
+      ...createLine(letter.repeat(500), 1, 100),
+      itemUrl: "https://a.example/".padEnd(2048, letter),
+    }));
   const sentBack = await company.requestIn("sent_back", { fields: { lines: linesOf("க") } });
   const fields = company.requestFields(sentBack.nfaId, { lines: linesOf("ம") });
 

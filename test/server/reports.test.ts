@@ -7,7 +7,7 @@ import { getReport } from "../../functions/src/reports/report";
 import { assertHas } from "../support/assertHas";
 import { ownBackend } from "../support/backend";
 import { makeCompany, type Company, type Member } from "../support/company";
-import { lineOf } from "../support/records";
+import { createLine } from "../support/records";
 
 const DAY_MS = 86_400_000;
 const START_TIME = Date.parse("2027-03-01T00:00:00+05:30");
@@ -36,7 +36,7 @@ async function createRequest({ companyIndex, status, createdHour, approvalHours,
   const laterTime = createdAt + approvalHours * 3_600_000;
   const options = {
     now: createdAt,
-    fields: { lines: [lineOf("Cable", 1, estimatePaise)] },
+    fields: { lines: [createLine("Cable", 1, estimatePaise)] },
     order: { orderDate: toIndianDay(laterTime), actualAmountPaise: Math.floor((estimatePaise * paidPercent) / 100) },
     note: "The price changed",
   };

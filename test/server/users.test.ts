@@ -7,7 +7,7 @@ import { makeAdmin } from "../../functions/src/admin/users";
 import { assertHas } from "../support/assertHas";
 import { newId, ownBackend } from "../support/backend";
 import { makeAdministration, type Member } from "../support/company";
-import { outcomesOf, times } from "../support/races";
+import { countOutcomes, times } from "../support/races";
 
 const LAST_ADMIN = "The last active admin cannot be removed";
 const EMAIL_TAKEN = "Someone already has this e-mail address";
@@ -70,13 +70,13 @@ test("when the last two admins step down at the same moment, one stays", async (
   ];
   const calls = inputs.map((input) => backend.call("setUpUser", input, input));
 
-  assert.deepEqual(await outcomesOf(calls), { done: 1, [LAST_ADMIN]: 1 });
+  assert.deepEqual(await countOutcomes(calls), { done: 1, [LAST_ADMIN]: 1 });
 });
 
 test("of two simultaneous additions of an address, one succeeds", async () => {
   const { admin } = await makeAdministration(backend);
 
-  const outcomes = await outcomesOf(times(2, () => backend.call("setUpUser", admin, adding(BUYER))));
+  const outcomes = await countOutcomes(times(2, () => backend.call("setUpUser", admin, adding(BUYER))));
 
   // The refusal varies: the loser gets a version conflict if the winner adopted its Auth account.
   assert.equal(outcomes.done, 1);
@@ -93,7 +93,7 @@ test("three taps on adding a person make one account and one event", async () =>
   const { admin } = await makeAdministration(backend);
   const input = adding(BUYER);
 
-  assert.deepEqual(await outcomesOf(times(3, () => backend.call("setUpUser", admin, input))), { done: 3 });
+  assert.deepEqual(await countOutcomes(times(3, () => backend.call("setUpUser", admin, input))), { done: 3 });
   assert.equal((await backend.timeline(input)).length, 1);
 });
 

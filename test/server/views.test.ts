@@ -1,6 +1,6 @@
 import assert from "node:assert/strict";
 import { after, before, test } from "node:test";
-import { dayOf } from "../../domain/days";
+import { getDay } from "../../domain/days";
 import { views, type ViewName } from "../../domain/lookups/records";
 import { STATUSES } from "../../domain/model";
 import { toQuery } from "../../functions/src/store/queries";
@@ -33,7 +33,7 @@ const expectedRecordsByView: Partial<Record<ViewName, string[]>> = {
 
 for (const [viewName, expectedRecords] of Object.entries(expectedRecordsByView)) {
   test(`Home's ${viewName} card holds exactly its kinds and statuses`, async () => {
-    const lookups = views[viewName](await backend.read("users", company.requester.id), dayOf(NOW));
+    const lookups = views[viewName](await backend.read("users", company.requester.id), getDay(NOW));
 
     const snapshots = await Promise.all(lookups.map((lookup) => toQuery(backend.db, lookup).get()));
 

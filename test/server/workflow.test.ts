@@ -2,7 +2,7 @@ import assert from "node:assert/strict";
 import { after, before, test } from "node:test";
 import { KINDS, STATUSES, type AnyRecord, type Kind, type Status } from "../../domain/model";
 import type { CommandName } from "../../domain/schemas/commands";
-import { collectionOf, toStored } from "../../domain/stored";
+import { recordCollections, toStored } from "../../domain/stored";
 import { newId, ownBackend } from "../support/backend";
 import { makeCompany, type Company } from "../support/company";
 import { commandFor, REMARKS } from "../support/records";
@@ -138,7 +138,7 @@ function attemptsOn(record: AnyRecord): Record<string, [CommandName, object]> {
 
 async function copyOf(record: AnyRecord) {
   const copy = { ...record, id: newId() };
-  await backend.db.doc(`${collectionOf[copy.kind]}/${copy.id}`).create(toStored(copy));
+  await backend.db.doc(`${recordCollections[copy.kind]}/${copy.id}`).create(toStored(copy));
   return copy;
 }
 
@@ -166,15 +166,15 @@ for (const kind of KINDS) {
         }
       });
 
-      for (const [attempt, [permitted, statusAfter]] of Object.entries(allowed)) {
+      for (const [attempt, [permitted, getNextStatus]] of Object.entries(allowed)) {
         for (const who of permitted.split(" ")) {
           const [name, input] = attempts[attempt];
           const moved = await company.act(name, callers[who], await copyOf(record), input);
           const events = await backend.timeline(moved);
-          assert.equal(moved.status, statusAfter, `${who}: ${attempt}`);
+          assert.equal(moved.status, getNextStatus, `${who}: ${attempt}`);
           assert.deepEqual(
             events.map((event) => [event.actorId, event.actorRole, event.fromStatus, event.toStatus]),
-            [[callers[who].id, ROLE_USED[who], status, statusAfter]],
+            [[callers[who].id, ROLE_USED[who], status, getNextStatus]],
           );
         }
       }

@@ -26,7 +26,7 @@ async function post(url: string, body: unknown, token?: string | null) {
 }
 
 /** The ID token of someone in the app's own project; rejects with Auth's reason if they cannot sign in. */
-export async function tokenOf({ email }: { email: string }, password = PASSWORD): Promise<string> {
+export async function getIdToken({ email }: { email: string }, password = PASSWORD): Promise<string> {
   const url = `${origin("auth")}/identitytoolkit.googleapis.com/v1/accounts:signInWithPassword?key=any`;
   const { idToken, error } = await post(url, { email, password, returnSecureToken: true });
   if (error) throw new Error(error.message);

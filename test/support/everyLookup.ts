@@ -1,4 +1,4 @@
-import { holds, type Person } from "../../domain/access";
+import { hasAnyRole, type Person } from "../../domain/access";
 import * as administered from "../../domain/lookups/administered";
 import * as events from "../../domain/lookups/events";
 import type { Lookup } from "../../domain/lookups/lookup";
@@ -54,37 +54,41 @@ function listReportLookups(caller: Person, { departmentIds }: Subjects) {
 
 /** By the name under which `domain/lookups/` exports it. */
 export const uses: Record<string, Use[]> = {
-  allOf: [
-    [ROLES, () => MASTERS.map(administered.allOf)],
-    [["admin", "finance"], () => administered.allOf("users")],
+  getAllItemsLookup: [
+    [ROLES, () => MASTERS.map(administered.getAllItemsLookup)],
+    [["admin", "finance"], () => administered.getAllItemsLookup("users")],
   ],
-  costCentresOf: [[ROLES, (_, { departmentIds }) => departmentIds.map(administered.costCentresOf)]],
-  activeUsersWith: [[["admin"], () => administered.activeUsersWith("hod")]],
-  usersMatching: [[["admin"], () => administered.usersMatching({ terms: ["ravi"] })]],
+  getCostCentresLookup: [[ROLES, (_, { departmentIds }) => departmentIds.map(administered.getCostCentresLookup)]],
+  getActiveUsersLookup: [[["admin"], () => administered.getActiveUsersLookup("hod")]],
+  getUserSearchLookup: [[["admin"], () => administered.getUserSearchLookup({ terms: ["ravi"] })]],
 
-  timelineOf: [
-    [ROLES, (_, { nfaId, requestId }) => [events.timelineOf("nfa", nfaId), events.timelineOf("pr", requestId)]],
+  getTimelineLookup: [
+    [
+      ROLES,
+      (_, { nfaId, requestId }) => [events.getTimelineLookup("nfa", nfaId), events.getTimelineLookup("pr", requestId)],
+    ],
   ],
-  updatesFor: [[ROLES, (viewer) => events.updatesFor(viewer.id)]],
-  adminEvents: [[["admin", "finance"], events.adminEvents]],
+  getUpdatesLookup: [[ROLES, (viewer) => events.getUpdatesLookup(viewer.id)]],
+  getAdminEventsLookup: [[["admin", "finance"], events.getAdminEventsLookup]],
 
-  recordList: KINDS.map((kind) => [
+  getRecordListLookups: KINDS.map((kind) => [
     ROLES,
-    (viewer, subjects) => listFilters(subjects).flatMap((filters) => records.recordList(kind, viewer, filters)),
+    (viewer, subjects) =>
+      listFilters(subjects).flatMap((filters) => records.getRecordListLookups(kind, viewer, filters)),
   ]),
-  requestsOn: [[ROLES, (viewer, { nfaId }) => records.requestsOn(nfaId, viewer)]],
-  recordsMatching: [[ROLES, (viewer) => records.recordsMatching({ terms: ["keyb"] }, viewer)]],
-  waitingAnywhere: [[["admin"], records.waitingAnywhere]],
-  waitingWith: [
-    [["hod"], (viewer) => records.waitingWith(viewer.id)],
-    [["admin"], () => records.waitingWith("someone")],
+  getNfaRequestLookups: [[ROLES, (viewer, { nfaId }) => records.getNfaRequestLookups(nfaId, viewer)]],
+  getRecordSearchLookups: [[ROLES, (viewer) => records.getRecordSearchLookups({ terms: ["keyb"] }, viewer)]],
+  getAllPendingLookups: [[["admin"], records.getAllPendingLookups]],
+  getApproverPendingLookups: [
+    [["hod"], (viewer) => records.getApproverPendingLookups(viewer.id)],
+    [["admin"], () => records.getApproverPendingLookups("someone")],
   ],
-  waitingIn: [
-    [["hod"], (viewer) => viewer.headedDepartmentIds.slice(-1).flatMap(records.waitingIn)],
-    [["admin"], (_, { departmentIds }) => departmentIds.flatMap(records.waitingIn)],
+  getDepartmentPendingLookups: [
+    [["hod"], (viewer) => viewer.headedDepartmentIds.slice(-1).flatMap(records.getDepartmentPendingLookups)],
+    [["admin"], (_, { departmentIds }) => departmentIds.flatMap(records.getDepartmentPendingLookups)],
   ],
   getUnorderedRequestsLookup: [[["buyer"], records.getUnorderedRequestsLookup]],
-  overdueDeliveries: [[SERVER, () => records.overdueDeliveries(Date.parse(DAY))]],
+  getOverdueDeliveriesLookup: [[SERVER, () => records.getOverdueDeliveriesLookup(Date.parse(DAY))]],
   getReportLookups: [[SERVER, listReportLookups]],
   views: Object.entries(records.views).map(([name, view]) => [
     VIEW_ROLES[name] ? [VIEW_ROLES[name]] : ROLES,
@@ -100,7 +104,7 @@ function lookupsOf(wanted: (roles: readonly Role[]) => boolean, viewer: Person, 
 }
 
 export const appLookups = (viewer: Person, subjects: Subjects) =>
-  lookupsOf((roles) => holds(viewer, ...roles), viewer, subjects);
+  lookupsOf((roles) => hasAnyRole(viewer, ...roles), viewer, subjects);
 
 export const serverLookups = (caller: Person, subjects: Subjects) =>
   lookupsOf((roles) => roles === SERVER, caller, subjects);

@@ -1,9 +1,9 @@
 import { randomInt } from "node:crypto";
-import { dayOf, daysAfter } from "../../domain/days";
+import { getDay, addDays } from "../../domain/days";
 import type { AnyRecord, Kind, Nfa, OrderDetails, PurchaseRequest, Status } from "../../domain/model";
 import type { CommandName } from "../../domain/schemas/commands";
 import type { NfaFields, RequestFields } from "../../domain/schemas/records";
-import { collectionOf } from "../../domain/stored";
+import { recordCollections } from "../../domain/stored";
 import { newId, type Backend } from "./backend";
 
 type Identified = { id: string };
@@ -34,7 +34,7 @@ export const commandFor = (verb: "create" | "edit" | "submit" | "cancel" | "deci
 
 export const newOrderId = () => `408-${randomInt(1e6, 1e7)}-${randomInt(1e6, 1e7)}`;
 
-export const lineOf = (description: string, quantity: number, unitEstimatePaise: number) => ({
+export const createLine = (description: string, quantity: number, unitEstimatePaise: number) => ({
   id: newId(),
   description,
   itemUrl: null,
@@ -59,24 +59,24 @@ export function recordSteps(backend: Backend, { requester, buyer, department, co
     nfaId,
     deliveryLocationId: location.id,
     lines: [
-      lineOf("USB keyboard", 3, 25_000),
-      { ...lineOf("Wireless mouse", 1, 119_950), itemUrl: "https://shop.example.com/d/aB3" },
+      createLine("USB keyboard", 3, 25_000),
+      { ...createLine("Wireless mouse", 1, 119_950), itemUrl: "https://shop.example.com/d/aB3" },
     ],
     ...changed,
   });
 
   const orderFields = (changed?: Partial<OrderDetails>, now = Date.now()): OrderDetails => ({
     marketplaceOrderId: newOrderId(),
-    orderDate: dayOf(now),
+    orderDate: getDay(now),
     sellerName: "Deccan Office Supplies",
-    expectedDeliveryDate: daysAfter(changed?.orderDate ?? dayOf(now), 4),
+    expectedDeliveryDate: addDays(changed?.orderDate ?? getDay(now), 4),
     invoiceRef: null,
     actualAmountPaise: 194_950,
     ...changed,
   });
 
   const reload = async <R extends AnyRecord>({ kind, id }: Pick<R, "kind" | "id"> | R) =>
-    (await backend.read(collectionOf[kind], id)) as R;
+    (await backend.read(recordCollections[kind], id)) as R;
 
   /** Runs a command on the record at the version given, and returns the record as it then is. */
   async function act<R extends AnyRecord>(name: CommandName, by: Identified, record: R, input = {}, now?: number) {

@@ -3,7 +3,7 @@ import type { Auth } from "firebase-admin/auth";
 import { Refusal } from "../../../domain/refusals";
 import type { Context } from "../context";
 import { Reader } from "../store/reader";
-import type { Doer, Work } from "../work";
+import type { Actor, CommandContext } from "../work";
 
 /** Nobody ever sees it; the suffix meets any password policy that the project may set. */
 const randomPassword = () => `${randomBytes(18).toString("base64url")}aA1!`;
@@ -14,7 +14,7 @@ export const accountWith = async (email: string, auth: Auth) => (await auth.getU
  * The uid of an Auth account for a new user. It grants nothing until the user's document is stored.
  * Anyone can sign up with any address, so whoever made an account earlier is first locked out of it.
  */
-export async function openAccount(uid: string, email: string, { auth, store }: Work<Doer>): Promise<string> {
+export async function openAccount(uid: string, email: string, { auth, store }: CommandContext<Actor>): Promise<string> {
   const { users } = await auth.getUsers([{ email }, { uid }]);
   // An account under this uid and another address is left from an attempt that failed before its commit.
   const earlier = users.find((account) => account.email === email) ?? users[0];

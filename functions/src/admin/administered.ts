@@ -4,11 +4,11 @@ import type { AdministeredCollection } from "../../../domain/lookups/administere
 import type { Administered } from "../../../domain/model";
 import type { Receipt } from "../../../domain/schemas/commands";
 import type { Documents } from "../../../domain/stored";
-import { fold } from "../../../domain/text";
+import { foldText } from "../../../domain/text";
 import { administeredLabels } from "../../../domain/words/labels";
 import { SYSTEM } from "../../../domain/workflow";
 import type { Store } from "../store/store";
-import type { Doer, Work } from "../work";
+import type { Actor, CommandContext } from "../work";
 
 export type Values<C extends AdministeredCollection> = Omit<Documents[C], keyof Administered> & { active: boolean };
 
@@ -32,7 +32,7 @@ function actionFor(before: Administered | null, active: boolean): AdminAction {
 export async function saveAdministered<C extends AdministeredCollection>(
   collection: C,
   { id, values, subject, changes, action, actorRole }: Saving<C>,
-  { store, actor, now, log }: Work<Doer>,
+  { store, actor, now, log }: CommandContext<Actor>,
 ): Promise<Receipt> {
   const before: Administered | null = await store.get(collection, id);
   if (before && changes.length === 0) return { id, version: before.version };
@@ -40,7 +40,7 @@ export async function saveAdministered<C extends AdministeredCollection>(
   const kept: Administered = {
     id,
     active: values.active,
-    sortKey: fold(subject),
+    sortKey: foldText(subject),
     version: (before?.version ?? 0) + 1,
     lastSeq: (before?.lastSeq ?? 0) + 1,
     createdAt: before?.createdAt ?? now,

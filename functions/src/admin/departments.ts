@@ -1,9 +1,9 @@
-import { fieldChanges } from "../../../domain/changes";
+import { getFieldChanges } from "../../../domain/changes";
 import { Refusal } from "../../../domain/refusals";
 import type { Command } from "../../../domain/schemas/commands";
 import { findOwnerId, reserveValue } from "../reservations";
 import type { Store } from "../store/store";
-import type { Work } from "../work";
+import type { CommandContext } from "../work";
 import { syncAccount } from "./accounts";
 import { defineAdminCommand } from "./adminCommand";
 import { saveAdministered } from "./administered";
@@ -27,7 +27,7 @@ const withNames = async (fields: Input["fields"], store: Store) => ({
 });
 
 /** The read rules look for an HOD's departments on the user's own document, so both people change with it. */
-async function moveHeadship({ id, fields }: Input, formerId: string | null, work: Work) {
+async function moveHeadship({ id, fields }: Input, formerId: string | null, work: CommandContext) {
   const headship = { headedDepartmentId: id as string | null, headedDepartmentName: fields.name as string | null };
   const none = { headedDepartmentId: null, headedDepartmentName: null };
   const [former, next] = await Promise.all([
@@ -37,19 +37,19 @@ async function moveHeadship({ id, fields }: Input, formerId: string | null, work
 
   if (former) {
     const headedDepartmentIds = former.headedDepartmentIds.filter((headed) => headed !== id);
-    const changes = fieldChanges<typeof headship>(headship, none, ["headedDepartmentId"]);
+    const changes = getFieldChanges<typeof headship>(headship, none, ["headedDepartmentId"]);
     await changeUser({ ...former, headedDepartmentIds }, work, { changes });
   }
   if (next) {
     if (!next.active) throw new Refusal("user-inactive");
     const headedDepartmentIds = [...next.headedDepartmentIds, id];
-    const changes = fieldChanges<typeof headship>(none, headship, ["headedDepartmentId"]);
+    const changes = getFieldChanges<typeof headship>(none, headship, ["headedDepartmentId"]);
     await changeUser({ ...next, headedDepartmentIds, roles: withRole(next.roles, "hod") }, work, { changes });
   }
 }
 
 /** Grants `hod` again to an active head who has lost it since they were named. */
-async function restoreHodRole(hodUserId: string | null, work: Work) {
+async function restoreHodRole(hodUserId: string | null, work: CommandContext) {
   const head = await work.store.get("users", hodUserId);
   if (head?.active) await changeUser({ ...head, roles: withRole(head.roles, "hod") }, work);
 }
@@ -69,7 +69,11 @@ export const saveDepartment = defineAdminCommand("saveDepartment", {
     await checkNoCycle(input, store);
 
     const audited = ["name", "hodUserId", "parentDepartmentId", "active"] as const;
-    const changes = fieldChanges(before ? await withNames(before, store) : {}, await withNames(fields, store), audited);
+    const changes = getFieldChanges(
+      before ? await withNames(before, store) : {},
+      await withNames(fields, store),
+      audited,
+    );
     const receipt = await saveAdministered("departments", { id, values: fields, subject: fields.name, changes }, work);
 
     const formerId = before?.hodUserId ?? null;

@@ -1,9 +1,9 @@
-import { fieldChanges } from "../../../domain/changes";
+import { getFieldChanges } from "../../../domain/changes";
 import type { AdministeredCollection } from "../../../domain/lookups/administered";
 import type { Receipt } from "../../../domain/schemas/commands";
 import { checkAdmin, checkVersion } from "../checks";
 import { findOwnerId, reserveValue } from "../reservations";
-import type { Work } from "../work";
+import type { CommandContext } from "../work";
 import { defineAdminCommand } from "./adminCommand";
 import { saveAdministered, withDepartmentName } from "./administered";
 
@@ -11,7 +11,7 @@ import { saveAdministered, withDepartmentName } from "./administered";
 export async function storedForAdmin<C extends AdministeredCollection>(
   collection: C,
   { id, version }: Receipt,
-  work: Work,
+  work: CommandContext,
 ) {
   checkAdmin(work.actor);
   const stored = await work.store.get(collection, id);
@@ -29,7 +29,7 @@ export const saveCostCentre = defineAdminCommand("saveCostCentre", {
     const { store } = work;
     const before = await storedForAdmin("costCentres", { id, version }, work);
     await reserveValue(store, "costCentreCodes", { ownerId: id, value: fields.code, previousValue: before?.code });
-    const changes = fieldChanges(
+    const changes = getFieldChanges(
       before ? await withDepartmentName(before, store) : {},
       await withDepartmentName(fields, store),
       ["code", "name", "departmentId", "active"],
@@ -42,7 +42,7 @@ export const saveLocation = defineAdminCommand("saveLocation", {
   prefetch: ({ id }, store) => [store.get("deliveryLocations", id)],
   change: async ({ id, version, fields }, work) => {
     const before = await storedForAdmin("deliveryLocations", { id, version }, work);
-    const changes = fieldChanges<typeof fields>(before ?? {}, fields, ["label", "addressText", "active"]);
+    const changes = getFieldChanges<typeof fields>(before ?? {}, fields, ["label", "addressText", "active"]);
     return saveAdministered("deliveryLocations", { id, values: fields, subject: fields.label, changes }, work);
   },
 });

@@ -1,18 +1,18 @@
 import { randomUUID } from "node:crypto";
-import { holds } from "../../../domain/access";
-import { fieldChanges } from "../../../domain/changes";
-import { dayOf } from "../../../domain/days";
-import { activeUsersWith } from "../../../domain/lookups/administered";
+import { hasAnyRole } from "../../../domain/access";
+import { getFieldChanges } from "../../../domain/changes";
+import { getDay } from "../../../domain/days";
+import { getActiveUsersLookup } from "../../../domain/lookups/administered";
 import { ROLES, type Role, type User } from "../../../domain/model";
 import { Refusal } from "../../../domain/refusals";
 import { userFields } from "../../../domain/schemas/admin";
 import type { Command } from "../../../domain/schemas/commands";
 import { textTerms } from "../../../domain/search";
 import { checkAdmin, checkInput, checkVersion } from "../checks";
-import { asSystem } from "../command";
+import { runAsSystem } from "../command";
 import type { Context } from "../context";
 import { findOwnerId, reserveValue } from "../reservations";
-import type { Doer, Work } from "../work";
+import type { Actor, CommandContext } from "../work";
 import { accountWith, openAccount, syncAccount } from "./accounts";
 import { defineAdminCommand, incrementAdminLock } from "./adminCommand";
 import { saveAdministered, withDepartmentName, type Saving, type Values } from "./administered";
@@ -27,7 +27,7 @@ export const withRole = (roles: Role[], role: Role) => ROLES.filter((each) => ea
 /** Every change to a user's document goes through here. `syncAccount` follows once it is committed. */
 export async function changeUser(
   { id, ...fields }: UserFields & Partial<Values<"users">> & { id: string },
-  work: Work<Doer>,
+  work: CommandContext<Actor>,
   event: Partial<Pick<Saving<"users">, "action" | "actorRole" | "changes">> = {},
 ) {
   const { store } = work;
@@ -42,7 +42,7 @@ export async function changeUser(
     searchTerms: textTerms(`${fields.displayName} ${fields.email}`),
   };
   const changes = [
-    ...fieldChanges(
+    ...getFieldChanges(
       before ? await withDepartmentName(before, store) : {},
       await withDepartmentName(values, store),
       AUDITED,
@@ -52,11 +52,11 @@ export async function changeUser(
   return saveAdministered("users", { ...event, id, values, subject: fields.displayName, changes }, work);
 }
 
-const isActiveAdmin = (user: UserFields) => user.active && holds(user, "admin");
+const isActiveAdmin = (user: UserFields) => user.active && hasAnyRole(user, "admin");
 
-async function checkEdit(before: User, fields: UserFields, { store, auth }: Work) {
+async function checkEdit(before: User, fields: UserFields, { store, auth }: CommandContext) {
   if (isActiveAdmin(before) && !isActiveAdmin(fields)) {
-    const admins = await store.find(activeUsersWith("admin"), 2);
+    const admins = await store.find(getActiveUsersLookup("admin"), 2);
     if (admins.length < 2) throw new Refusal("last-admin");
   }
   const holder = fields.email === before.email ? undefined : await accountWith(fields.email, auth);
@@ -83,13 +83,13 @@ export const setUpUser = defineAdminCommand("setUpUser", {
 
 export const setAway = defineAdminCommand("setAway", {
   change: async ({ id, version, until }, work) => {
-    const forThemselves = id === work.actor.id && holds(work.actor, "hod");
+    const forThemselves = id === work.actor.id && hasAnyRole(work.actor, "hod");
     if (!forThemselves) checkAdmin(work.actor);
     const user = await work.store.user(id);
     if (!user) throw new Refusal("not-found");
     checkVersion(user, version);
-    if (until !== null && !holds(user, "hod")) throw new Refusal("invalid", "Only an HOD can be marked away.");
-    if (until !== null && until < dayOf(work.now)) throw new Refusal("invalid", "Choose today or a later day.");
+    if (until !== null && !hasAnyRole(user, "hod")) throw new Refusal("invalid", "Only an HOD can be marked away.");
+    if (until !== null && until < getDay(work.now)) throw new Refusal("invalid", "Choose today or a later day.");
     return changeUser({ ...user, awayUntil: until }, work, {
       action: "set_away",
       actorRole: forThemselves ? "hod" : "admin",
@@ -100,7 +100,7 @@ export const setAway = defineAdminCommand("setAway", {
 /** For the operator: makes the person with this address an active admin, adding them if need be. */
 export async function makeAdmin(context: Context, person: { email: unknown; displayName: unknown }) {
   const fields = checkInput(userFields, { ...person, roles: ["admin"], active: true });
-  const { id } = await asSystem(context, async (work) => {
+  const { id } = await runAsSystem(context, async (work) => {
     await incrementAdminLock(work.store);
     const user = await work.store.get("users", await findOwnerId(work.store, "userEmails", fields.email));
     return user

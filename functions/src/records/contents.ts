@@ -1,12 +1,12 @@
 import type * as z from "zod";
-import type { Approvable, Kind, RecordOf } from "../../../domain/model";
+import type { Approvable, Kind, RecordByKind } from "../../../domain/model";
 import { totalPaise } from "../../../domain/money";
 import { Refusal } from "../../../domain/refusals";
 import { nfaComplete, requestComplete, type NfaFields, type RequestFields } from "../../../domain/schemas/records";
-import { costCentreLabel } from "../../../domain/words/labels";
-import { mayRequestOn } from "../../../domain/workflow";
+import { formatCostCentre } from "../../../domain/words/labels";
+import { canCreateRequest } from "../../../domain/workflow";
 import type { Store } from "../store/store";
-import type { Work } from "../work";
+import type { CommandContext } from "../work";
 import { prefetchDepartmentAndHod, prefetchReferences } from "./prefetch";
 
 /** All that differs between writing an NFA and writing a request. */
@@ -14,9 +14,9 @@ export interface ContentRules<K extends Kind, Fields> {
   kind: K;
   complete: z.ZodType<Fields>;
   prefetch: (fields: Fields, store: Store) => Promise<unknown>[];
-  start: (draft: Approvable, fields: Fields, work: Work) => Promise<RecordOf<K>>;
+  start: (draft: Approvable, fields: Fields, work: CommandContext) => Promise<RecordByKind<K>>;
   /** The record with these fields, and with today's names for what they refer to. */
-  rewrite: (record: RecordOf<K>, fields: Fields, store: Store) => Promise<RecordOf<K>>;
+  rewrite: (record: RecordByKind<K>, fields: Fields, store: Store) => Promise<RecordByKind<K>>;
 }
 
 async function chargedTo(
@@ -31,7 +31,7 @@ async function chargedTo(
     departmentId,
     departmentName: department?.name ?? null,
     costCentreId,
-    costCentreName: costCentre && costCentreLabel(costCentre),
+    costCentreName: costCentre && formatCostCentre(costCentre),
   };
 }
 
@@ -78,7 +78,7 @@ export const requestRules: ContentRules<"pr", RequestFields> = {
   ],
   start: async (draft, fields, { store, actor }) => {
     const nfa = await store.get("nfas", fields.nfaId);
-    if (!nfa || !mayRequestOn(actor, nfa)) throw new Refusal("nfa-not-usable");
+    if (!nfa || !canCreateRequest(actor, nfa)) throw new Refusal("nfa-not-usable");
     return {
       ...draft,
       ...(await chargedTo(nfa, store)),

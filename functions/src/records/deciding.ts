@@ -1,12 +1,12 @@
-import { contentOf } from "../../../domain/changes";
+import { getContent } from "../../../domain/changes";
 import type { AnyRecord } from "../../../domain/model";
 import type { Command } from "../../../domain/schemas/commands";
-import type { Work } from "../work";
+import type { CommandContext } from "../work";
 import type { Move } from "./moves";
 
 export const decide = <R extends AnyRecord>(
   { decision, remarks }: Command<"decideNfa" | "decideRequest">,
-  { actor, now }: Work,
+  { actor, now }: CommandContext,
 ): Move<R> => ({
   action: decision,
   note: remarks,
@@ -16,13 +16,13 @@ export const decide = <R extends AnyRecord>(
       remarks,
       ...(decision === "approve" && { approvedAt: now }),
       ...(decision === "send_back" && {
-        sentBack: { byId: actor.id, byName: actor.displayName, remarks: remarks ?? "", content: contentOf(record) },
+        sentBack: { byId: actor.id, byName: actor.displayName, remarks: remarks ?? "", content: getContent(record) },
       }),
     },
   }),
 });
 
-export const comment = ({ text }: Command<"addComment">, { actor }: Work): Move => ({
+export const comment = ({ text }: Command<"addComment">, { actor }: CommandContext): Move => ({
   action: "comment",
   note: text,
   effect: (record) => ({

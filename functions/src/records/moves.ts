@@ -4,9 +4,9 @@ import type { AnyRecord } from "../../../domain/model";
 import { Refusal } from "../../../domain/refusals";
 import type { Receipt } from "../../../domain/schemas/commands";
 import { recordTerms } from "../../../domain/search";
-import { collectionOf } from "../../../domain/stored";
-import { authorise, buyerOf, isEnoughOfANote, statusAfter, workflow, type Action } from "../../../domain/workflow";
-import { idOf, type Doer, type Work } from "../work";
+import { recordCollections } from "../../../domain/stored";
+import { authorise, getBuyerId, isValidNote, getNextStatus, workflow, type Action } from "../../../domain/workflow";
+import { getActorId, type Actor, type CommandContext } from "../work";
 import { updateNfaOf } from "./nfaTotals";
 import { takeNumber } from "./numbers";
 
@@ -31,27 +31,27 @@ interface Taken<R extends AnyRecord> {
   changes: Change[];
 }
 
-const holdersOf = (record: AnyRecord) => [record.requesterId, record.hodId, buyerOf(record)];
+const holdersOf = (record: AnyRecord) => [record.requesterId, record.hodId, getBuyerId(record)];
 
 /** Once an order is placed, `movedAt` dates its tracking status, so a change of buyer no longer resets it. */
 const hasMoved = (before: AnyRecord, after: AnyRecord) =>
   after.status !== before.status ||
   after.hodId !== before.hodId ||
-  (after.status === "with_buyer" && buyerOf(after) !== buyerOf(before));
+  (after.status === "with_buyer" && getBuyerId(after) !== getBuyerId(before));
 
 async function take<R extends AnyRecord>(
   move: Move<R>,
   before: R,
-  { actor, now }: Work<Doer>,
+  { actor, now }: CommandContext<Actor>,
 ): Promise<Taken<R> | null> {
   const actorRole = authorise(actor, move.action, before, now);
   const { needs } = workflow[move.action];
-  if (needs && !isEnoughOfANote(move.note ?? null)) throw new Refusal(needs);
+  if (needs && !isValidNote(move.note ?? null)) throw new Refusal(needs);
 
   const { record, changes } = (await move.effect?.(before)) ?? { record: before };
   if (changes?.length === 0) return null;
 
-  const after = { ...record, status: statusAfter(move.action, before), lastSeq: before.lastSeq + 1 };
+  const after = { ...record, status: getNextStatus(move.action, before), lastSeq: before.lastSeq + 1 };
   if (hasMoved(before, after)) after.movedAt = now;
   return { move, actorRole, before, after, changes: changes ?? [] };
 }
@@ -59,7 +59,7 @@ async function take<R extends AnyRecord>(
 function logEvent<R extends AnyRecord>(
   { move, actorRole, before, after, changes }: Taken<R>,
   saved: R,
-  work: Work<Doer>,
+  work: CommandContext<Actor>,
 ) {
   const involved = new Set([...holdersOf(before), ...holdersOf(after)]);
   work.log({
@@ -75,12 +75,16 @@ function logEvent<R extends AnyRecord>(
     toStatus: after.status,
     remarks: move.note ?? null,
     changes,
-    recipientIds: [...involved].filter((id) => id !== null).filter((id) => id !== idOf(work.actor)),
+    recipientIds: [...involved].filter((id) => id !== null).filter((id) => id !== getActorId(work.actor)),
   });
 }
 
 /** Checks each move against the workflow, then stores the record with one event for each. */
-export async function makeMoves<R extends AnyRecord>(stored: R, moves: Move<R>[], work: Work<Doer>): Promise<Receipt> {
+export async function makeMoves<R extends AnyRecord>(
+  stored: R,
+  moves: Move<R>[],
+  work: CommandContext<Actor>,
+): Promise<Receipt> {
   const taken: Taken<R>[] = [];
   for (const move of moves) {
     const step = await take(move, taken.at(-1)?.after ?? stored, work);
@@ -99,7 +103,7 @@ export async function makeMoves<R extends AnyRecord>(stored: R, moves: Move<R>[]
   const hasNewWords = taken.some(({ move, changes }) => changes.length > 0 || move.action === "record_order");
   if (isNew || hasNewWords) saved.searchTerms = recordTerms(saved);
 
-  await work.store.put(collectionOf[saved.kind], saved);
+  await work.store.put(recordCollections[saved.kind], saved);
   if (stored.kind === "pr" && saved.kind === "pr") await updateNfaOf(stored, saved, work.store);
   for (const step of taken) logEvent(step, saved, work);
   return { id: saved.id, version: saved.version };

@@ -1,10 +1,10 @@
 import { FieldValue } from "firebase-admin/firestore";
 import type { PurchaseRequest } from "../../../domain/model";
 import { addPaise } from "../../../domain/money";
-import { countsOnNfa } from "../../../domain/workflow";
+import { isCountedOnNfa } from "../../../domain/workflow";
 import type { Store } from "../store/store";
 
-const countedPaise = (request: PurchaseRequest) => (countsOnNfa(request.status) ? request.estimatedTotalPaise : 0);
+const countedPaise = (request: PurchaseRequest) => (isCountedOnNfa(request.status) ? request.estimatedTotalPaise : 0);
 
 /** Keeps an NFA's sum, count and readers in step with one of its requests, leaving its version and timeline alone. */
 export async function updateNfaOf(before: PurchaseRequest, after: PurchaseRequest, store: Store) {

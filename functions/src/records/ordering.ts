@@ -1,11 +1,11 @@
-import { fieldChanges } from "../../../domain/changes";
+import { getFieldChanges } from "../../../domain/changes";
 import type { OrderDetails, OrderInfo, PurchaseRequest } from "../../../domain/model";
 import { isOverEstimate } from "../../../domain/money";
 import { OVER_ESTIMATE_HELP, Refusal } from "../../../domain/refusals";
 import type { Command } from "../../../domain/schemas/commands";
-import { isEnoughOfANote } from "../../../domain/workflow";
+import { isValidNote } from "../../../domain/workflow";
 import { reserveValue } from "../reservations";
-import type { Work } from "../work";
+import type { CommandContext } from "../work";
 import type { Move } from "./moves";
 
 const NOT_DELIVERED = {
@@ -17,29 +17,29 @@ const NOT_DELIVERED = {
 
 export function assign(
   { note }: Command<"assignBuyer">,
-  { actor }: Work,
+  { actor }: CommandContext,
   request: PurchaseRequest,
 ): Move<PurchaseRequest> {
   const record: PurchaseRequest = { ...request, buyerId: actor.id, buyerName: actor.displayName };
   return request.buyerId === null
     ? { action: "assign", note, effect: () => ({ record }) }
-    : { action: "take_over", note, effect: () => ({ record, changes: fieldChanges(request, record, ["buyerId"]) }) };
+    : { action: "take_over", note, effect: () => ({ record, changes: getFieldChanges(request, record, ["buyerId"]) }) };
 }
 
 export const recordOrder = (
   { order, note }: Command<"recordOrder">,
-  { store }: Work,
+  { store }: CommandContext,
   request: PurchaseRequest,
 ): Move<PurchaseRequest> => ({
   action: request.order ? "correct_order" : "record_order",
   note,
   effect: async () => {
     const fields = Object.keys(order) as (keyof OrderDetails)[];
-    const changes = request.order ? fieldChanges<OrderDetails>(request.order, order, fields) : undefined;
+    const changes = request.order ? getFieldChanges<OrderDetails>(request.order, order, fields) : undefined;
     if (request.status === "closed" && changes?.some(({ field }) => field !== "invoiceRef")) {
       throw new Refusal("order-closed");
     }
-    if (isOverEstimate(order.actualAmountPaise, request.estimatedTotalPaise) && !isEnoughOfANote(note)) {
+    if (isOverEstimate(order.actualAmountPaise, request.estimatedTotalPaise) && !isValidNote(note)) {
       throw new Refusal("note-required", OVER_ESTIMATE_HELP);
     }
     await reserveValue(store, "orderIds", {

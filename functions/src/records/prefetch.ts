@@ -1,5 +1,5 @@
 import type { Kind } from "../../../domain/model";
-import { collectionOf } from "../../../domain/stored";
+import { recordCollections } from "../../../domain/stored";
 import type { Reader } from "../store/reader";
 
 /** Selects what to prefetch and nothing else: routing uses the live documents, so a stale entry only wastes a read. */
@@ -17,7 +17,7 @@ export async function prefetchDepartmentAndHod(departmentId: string | null, read
 
 /** Reads a stored record, then every document that it refers to in one round trip. */
 export async function prefetchReferences(kind: Kind, id: string, reader: Reader): Promise<void> {
-  const record = await reader.get(collectionOf[kind], id);
+  const record = await reader.get(recordCollections[kind], id);
   if (!record) return;
   const request = record.kind === "pr" ? record : null;
   await Promise.all([

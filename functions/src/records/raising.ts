@@ -1,16 +1,16 @@
-import { contentChanges } from "../../../domain/changes";
-import type { AnyRecord, Approvable, Kind, RecordOf } from "../../../domain/model";
+import { getContentChanges } from "../../../domain/changes";
+import type { AnyRecord, Approvable, Kind, RecordByKind } from "../../../domain/model";
 import { Refusal } from "../../../domain/refusals";
 import { checkInput } from "../checks";
 import type { Store } from "../store/store";
-import type { Work } from "../work";
+import type { CommandContext } from "../work";
 import type { ContentRules } from "./contents";
 import type { Move } from "./moves";
 import { prefetchReferences } from "./prefetch";
 import type { RecordChange } from "./recordCommand";
 import { routed } from "./routing";
 
-const blankDraft = (id: string, { actor, now }: Work): Approvable => ({
+const blankDraft = (id: string, { actor, now }: CommandContext): Approvable => ({
   id,
   number: "",
   status: "draft",
@@ -48,15 +48,19 @@ async function checkStillInUse(record: AnyRecord, store: Store) {
   if (location && !location.active) throw new Refusal("location-inactive");
 }
 
-const edit = <K extends Kind, F>(rules: ContentRules<K, F>, fields: F, { store }: Work): Move<RecordOf<K>> => ({
+const edit = <K extends Kind, F>(
+  rules: ContentRules<K, F>,
+  fields: F,
+  { store }: CommandContext,
+): Move<RecordByKind<K>> => ({
   action: "edit",
   effect: async (before) => {
     const record = await rules.rewrite(before, fields, store);
-    return { record, changes: contentChanges(before, record) };
+    return { record, changes: getContentChanges(before, record) };
   },
 });
 
-const submit = <K extends Kind, F>(rules: ContentRules<K, F>, work: Work): Move<RecordOf<K>> => ({
+const submit = <K extends Kind, F>(rules: ContentRules<K, F>, work: CommandContext): Move<RecordByKind<K>> => ({
   action: "submit",
   effect: async (draft) => {
     const { store, actor, now } = work;

@@ -1,20 +1,24 @@
-import { mayRead } from "../../../domain/access";
-import type { Kind, RecordOf } from "../../../domain/model";
+import { canReadRecord } from "../../../domain/access";
+import type { Kind, RecordByKind } from "../../../domain/model";
 import { Refusal } from "../../../domain/refusals";
 import type { Command, CommandName } from "../../../domain/schemas/commands";
-import { collectionOf } from "../../../domain/stored";
+import { recordCollections } from "../../../domain/stored";
 import { checkVersion } from "../checks";
 import { command } from "../command";
 import type { Store } from "../store/store";
-import type { Work } from "../work";
+import type { CommandContext } from "../work";
 import { makeMoves, type Move } from "./moves";
 import { counterId } from "./numbers";
 
 export interface RecordChange<Input, K extends Kind> {
   kind: K | ((input: Input) => K);
-  moves: (input: Input, work: Work, record: RecordOf<K>) => Move<RecordOf<K>> | Move<RecordOf<K>>[];
+  moves: (
+    input: Input,
+    work: CommandContext,
+    record: RecordByKind<K>,
+  ) => Move<RecordByKind<K>> | Move<RecordByKind<K>>[];
   /** For the commands that can create: the draft to start from, at version 0. */
-  start?: (input: Input, work: Work) => Promise<RecordOf<K>>;
+  start?: (input: Input, work: CommandContext) => Promise<RecordByKind<K>>;
   prefetch?: (input: Input, store: Store) => Promise<unknown>[];
 }
 
@@ -25,7 +29,7 @@ export function recordCommand<Name extends CommandName, K extends Kind>(
 ) {
   const kindOf = (input: Command<Name>): Kind => (typeof change.kind === "function" ? change.kind(input) : change.kind);
   const read = (input: Command<Name>, store: Store) =>
-    store.get(collectionOf[kindOf(input)], input.id) as Promise<RecordOf<K> | null>;
+    store.get(recordCollections[kindOf(input)], input.id) as Promise<RecordByKind<K> | null>;
 
   return command(name, {
     prefetch: (input, store, { now }) => [
@@ -35,7 +39,7 @@ export function recordCommand<Name extends CommandName, K extends Kind>(
     ],
     change: async (input, work) => {
       const stored = await read(input, work.store);
-      if (stored && !mayRead(work.actor, stored)) throw new Refusal("not-found");
+      if (stored && !canReadRecord(work.actor, stored)) throw new Refusal("not-found");
       if (name !== "addComment") checkVersion(stored, input.version);
       const record = stored ?? (await change.start?.(input, work));
       if (!record) throw new Refusal("not-found");

@@ -1,12 +1,12 @@
-import { overdueDeliveries } from "../../../domain/lookups/records";
+import { getOverdueDeliveriesLookup } from "../../../domain/lookups/records";
 import type { OrderInfo, PurchaseRequest } from "../../../domain/model";
 import { Refusal } from "../../../domain/refusals";
 import type { Command } from "../../../domain/schemas/commands";
-import { may, TRACKING_ACTIONS, workflow } from "../../../domain/workflow";
-import { asSystem } from "../command";
+import { canPerformAction, TRACKING_ACTIONS, workflow } from "../../../domain/workflow";
+import { runAsSystem } from "../command";
 import type { Context } from "../context";
 import { pagesOf, toQuery } from "../store/queries";
-import type { Work } from "../work";
+import type { CommandContext } from "../work";
 import { makeMoves, type Move } from "./moves";
 
 const CLOSING_PAGE = 50;
@@ -17,7 +17,7 @@ const withOrder = (request: PurchaseRequest, more: Partial<OrderInfo>) => ({
 
 export function updateStatus(
   { status, note }: Command<"updateStatus">,
-  { actor, now }: Work,
+  { actor, now }: CommandContext,
   request: PurchaseRequest,
 ): Move<PurchaseRequest> {
   const action = TRACKING_ACTIONS.find(
@@ -34,7 +34,10 @@ export function updateStatus(
   };
 }
 
-export const confirmDelivery = ({ note }: Command<"confirmDelivery">, { actor, now }: Work): Move<PurchaseRequest> => ({
+export const confirmDelivery = (
+  { note }: Command<"confirmDelivery">,
+  { actor, now }: CommandContext,
+): Move<PurchaseRequest> => ({
   action: "confirm_delivery",
   note,
   effect: (request) => withOrder(request, { deliveredConfirmedBy: actor.id, deliveredConfirmedAt: now }),
@@ -42,9 +45,9 @@ export const confirmDelivery = ({ note }: Command<"confirmDelivery">, { actor, n
 
 /** Checks again in its own commit: the schedule may fire twice, and the requester may just have confirmed. */
 const closeIfOverdue = (context: Context, id: string) =>
-  asSystem(context, async (work) => {
+  runAsSystem(context, async (work) => {
     const request = await work.store.get("purchaseRequests", id);
-    if (!request || !may(work.actor, "close_overdue", request, work.now)) return false;
+    if (!request || !canPerformAction(work.actor, "close_overdue", request, work.now)) return false;
     const effect = () => ({ record: { ...request, closedAt: work.now } });
     await makeMoves<PurchaseRequest>(request, [{ action: "close_overdue", effect }], work);
     return true;
@@ -52,7 +55,7 @@ const closeIfOverdue = (context: Context, id: string) =>
 
 /** Closes every request that has been delivered and unconfirmed for 7 days, and says how many. */
 export async function closeOverdue(context: Context): Promise<number> {
-  const lookup = overdueDeliveries(context.now);
+  const lookup = getOverdueDeliveriesLookup(context.now);
   let closed = 0;
   for await (const page of pagesOf(toQuery(context.db, lookup).select(lookup.orderBy[0]), CLOSING_PAGE)) {
     closed += (await Promise.all(page.map(({ id }) => closeIfOverdue(context, id)))).filter(Boolean).length;

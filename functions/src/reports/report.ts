@@ -4,7 +4,7 @@ import type { ReportLookups, RequestLookup } from "../../../domain/lookups/repor
 import { STATUSES } from "../../../domain/model";
 import type { Report, SpendRow } from "../../../domain/reports/model";
 import { reportFilters, type ReportFilters } from "../../../domain/schemas/reports";
-import { costCentreLabel } from "../../../domain/words/labels";
+import { formatCostCentre } from "../../../domain/words/labels";
 import { checkInput } from "../checks";
 import type { Handler } from "../context";
 import { toQuery } from "../store/queries";
@@ -56,7 +56,7 @@ async function buildSpendRows(
     [...subtotals].map(async ([id, subtotal]) => {
       const item = await reader.get(collection, id);
       if (!item) throw new Error(`An ordered request refers to ${collection}/${id}, which does not exist`);
-      return { id, name: "code" in item ? costCentreLabel(item) : item.name, ...subtotal };
+      return { id, name: "code" in item ? formatCostCentre(item) : item.name, ...subtotal };
     }),
   );
   return rows.sort((a, b) => b.spendPaise - a.spendPaise);

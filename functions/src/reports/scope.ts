@@ -1,5 +1,5 @@
 import type { Firestore } from "firebase-admin/firestore";
-import { seesReports } from "../../../domain/access";
+import { canViewReports } from "../../../domain/access";
 import { MAX_REPORT_REQUESTS } from "../../../domain/limits";
 import { getReportLookups, type ReportLookups, type RequestLookup } from "../../../domain/lookups/reports";
 import { Refusal } from "../../../domain/refusals";
@@ -15,7 +15,7 @@ export async function loadReportLookups(
   filters: ReportFilters,
 ): Promise<ReportLookups> {
   const caller = await checkCaller(new Reader(db), callerId);
-  if (!seesReports(caller)) throw new Refusal("not-allowed");
+  if (!canViewReports(caller)) throw new Refusal("not-allowed");
   return getReportLookups(caller, filters);
 }
 

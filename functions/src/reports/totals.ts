@@ -1,5 +1,5 @@
 import type { Timestamp } from "firebase-admin/firestore";
-import { dayEnd, dayStart } from "../../../domain/days";
+import { getDayEnd, getDayStart } from "../../../domain/days";
 import type { Day, Status } from "../../../domain/model";
 import { addPaise, isOverEstimate } from "../../../domain/money";
 import { MAX_FLAGGED_ROWS, type SpendRow } from "../../../domain/reports/model";
@@ -67,7 +67,7 @@ export class ReportTotals {
   }
 
   private isInRange(time: Timestamp): boolean {
-    return dayStart(this.range.from) <= time.toMillis() && time.toMillis() < dayEnd(this.range.to);
+    return getDayStart(this.range.from) <= time.toMillis() && time.toMillis() < getDayEnd(this.range.to);
   }
 
   private addOrder(requestId: string, request: ProjectedRequest, paidPaise: number) {

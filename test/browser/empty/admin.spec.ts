@@ -1,4 +1,4 @@
-import { dayOf } from "../../../domain/days";
+import { getDay } from "../../../domain/days";
 import { connect } from "../../support/backend";
 import { expect, test } from "../support/fixtures";
 import { dropResponse, interceptNextCall } from "../support/network";
@@ -76,7 +76,7 @@ test("an admin sets time away for an HOD", async ({ company, openAs }) => {
 
 test("Admin lists a record that would now go to someone else, and reroutes it", async ({ company, openAs }) => {
   const nfa = await company.nfaIn("submitted");
-  await company.setAway(company.hod, dayOf(Date.now() + 86_400_000));
+  await company.setAway(company.hod, getDay(Date.now() + 86_400_000));
   const page = await openAs(company.admin, "/admin");
   await expect(getButton(page, new RegExp(nfa.number))).toContainText(`go to ${company.parentHod.displayName}`);
 

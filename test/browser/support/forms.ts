@@ -1,5 +1,5 @@
 import type { Page } from "@playwright/test";
-import { dayOf, daysAfter } from "../../../domain/days";
+import { getDay, addDays } from "../../../domain/days";
 import { fillFields, getSheet, selectOption } from "./ui";
 
 export const NFA_TITLE = "Desk kit for new joiners";
@@ -26,7 +26,7 @@ export function fillOrderSheet(page: Page, orderId: string, amount = "1,949.50")
   return fillFields(getSheet(page), {
     "Marketplace order ID": orderId,
     "Seller name": "M/s. R&K (India)",
-    "Expected delivery date": daysAfter(dayOf(Date.now()), 3),
+    "Expected delivery date": addDays(getDay(Date.now()), 3),
     "Actual amount paid (₹)": amount,
   });
 }

@@ -36,8 +36,8 @@ function checkTimeline(record: AnyRecord, events: AuditEvent[]) {
 }
 
 function checkSum(nfa: Nfa, requests: PurchaseRequest[]) {
-  const counted = requests.filter(({ status }) => !["draft", "rejected", "cancelled"].includes(status));
-  const sum = counted
+  const countedRequests = requests.filter(({ status }) => !["draft", "rejected", "cancelled"].includes(status));
+  const sum = countedRequests
     .flatMap(({ lines }) => lines)
     .reduce((all, line) => all + line.quantity * line.unitEstimatePaise, 0);
   assert.deepEqual([nfa.requestedPaise, nfa.requestCount], [sum, requests.length]);
@@ -55,11 +55,11 @@ export async function checkInvariants(backend: Backend) {
   ]);
   const records = [...nfas, ...requests];
   events.sort((a, b) => a.seq - b.seq);
-  const timelineOf = ({ id }: AnyRecord) => events.filter(({ entityId }) => entityId === id);
-  const requestsOn = ({ id }: Nfa) => requests.filter(({ nfaId }) => nfaId === id);
+  const getTimelineLookup = ({ id }: AnyRecord) => events.filter(({ entityId }) => entityId === id);
+  const getNfaRequestLookups = ({ id }: Nfa) => requests.filter(({ nfaId }) => nfaId === id);
 
-  for (const record of records) checkTimeline(record, timelineOf(record));
-  for (const nfa of nfas) checkSum(nfa, requestsOn(nfa));
+  for (const record of records) checkTimeline(record, getTimelineLookup(record));
+  for (const nfa of nfas) checkSum(nfa, getNfaRequestLookups(nfa));
 
   const issued = counters.flatMap(({ id, next }) => times(next - 1, (n) => `${id}-${String(n + 1).padStart(5, "0")}`));
   assert.deepEqual(records.map(({ number }) => number).sort(), issued.sort());

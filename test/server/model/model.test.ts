@@ -1,6 +1,6 @@
 import assert from "node:assert/strict";
 import { after, test } from "node:test";
-import { contentOf } from "../../../domain/changes";
+import { getContent } from "../../../domain/changes";
 import { DAY_MS } from "../../../domain/days";
 import type { AnyRecord } from "../../../domain/model";
 import { Refusal } from "../../../domain/refusals";
@@ -42,7 +42,7 @@ test(`${STEPS} random commands from seed ${SEED} leave every record, timeline, n
     records.set(id, record);
     if (!receipt) return assert.equal(record.lastSeq, before.lastSeq);
     if (call.name !== "addComment") assert.equal(version, before?.version ?? 0, "a stale version was accepted");
-    if (before?.approvedAt) assert.deepEqual(contentOf(record), contentOf(before));
+    if (before?.approvedAt) assert.deepEqual(getContent(record), getContent(before));
     if (record.lastSeq !== before?.lastSeq) stored.push([call, receipt]);
   }
 

@@ -1,5 +1,5 @@
 import { createHash } from "node:crypto";
-import { dayOf, daysAfter } from "../../../domain/days";
+import { getDay, addDays } from "../../../domain/days";
 import { KINDS, ROLES, STATUSES, type AnyRecord, type Kind, type Status } from "../../../domain/model";
 import type { CommandName } from "../../../domain/schemas/commands";
 import type { Company } from "../../support/company";
@@ -95,7 +95,7 @@ export function randomCalls(seed: string, company: Company, records: Map<string,
   async function reorganise(now: number) {
     if (oneIn(3)) {
       const { id, version } = await backend.read("users", oneOf([hod, parentHod]).id);
-      return call("setAway", id, { id, version, until: daysAfter(dayOf(now), below(5)) });
+      return call("setAway", id, { id, version, until: addDays(getDay(now), below(5)) });
     }
     if (oneIn(3)) {
       const { id, version, ...user } = await backend.read("users", finance.id);

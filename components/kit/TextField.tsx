@@ -1,25 +1,25 @@
 import { use, useEffect, useRef } from "react";
 import { StyleSheet, TextInput, type TextInputProps } from "react-native";
-import { groupDigits, lengthOf } from "../../domain/text";
-import type { Binding } from "../../lib/forms/useCheckedForm";
+import { groupDigits, countCodePoints } from "../../domain/text";
+import type { Binding } from "../../lib/forms/useValidatedForm";
 import { palette, space, textStyles } from "../../lib/tokens";
-import { EntryFrame, entryStyles, type Labelled } from "./EntryFrame";
+import { FieldFrame, fieldStyles, type LabelProps } from "./FieldFrame";
 import { ReadOnlyContext } from "./Fieldset";
 import { Txt } from "./Txt";
 
-interface Props extends Labelled, Binding<string>, Omit<TextInputProps, keyof Binding<string> | "maxLength"> {
+interface Props extends LabelProps, Binding<string>, Omit<TextInputProps, keyof Binding<string> | "maxLength"> {
   /** Shown as a count. It never cuts the text: too long a paste is the writer's to shorten. */
   limit?: number;
 }
 
-export function TextEntry({ label, hint, value, onChange, error, summons, limit, ...input }: Props) {
+export function TextField({ label, hint, value, onChange, error, focusRequest, limit, ...input }: Props) {
   const box = useRef<TextInput>(null);
   const readOnly = use(ReadOnlyContext);
   useEffect(() => {
-    if (summons) box.current?.focus();
-  }, [summons]);
+    if (focusRequest) box.current?.focus();
+  }, [focusRequest]);
 
-  const length = lengthOf(value);
+  const length = countCodePoints(value);
   const count = limit !== undefined && (Boolean(input.multiline) || length > limit * 0.8) && (
     <Txt as="fine" color={length > limit ? palette.danger : undefined}>
       {groupDigits(length)} / {groupDigits(limit)}
@@ -27,7 +27,7 @@ export function TextEntry({ label, hint, value, onChange, error, summons, limit,
   );
 
   return (
-    <EntryFrame {...{ label, hint, error, summons }} corner={count} onLabelPress={() => box.current?.focus()}>
+    <FieldFrame {...{ label, hint, error, focusRequest }} corner={count} onLabelPress={() => box.current?.focus()}>
       <TextInput
         ref={box}
         aria-label={label}
@@ -39,9 +39,14 @@ export function TextEntry({ label, hint, value, onChange, error, summons, limit,
         {...input}
         value={value}
         onChangeText={onChange}
-        style={[entryStyles.box, entryStyles.text, input.multiline && styles.tall, Boolean(error) && entryStyles.wrong]}
+        style={[
+          fieldStyles.box,
+          fieldStyles.text,
+          input.multiline && styles.tall,
+          Boolean(error) && fieldStyles.invalid,
+        ]}
       />
-    </EntryFrame>
+    </FieldFrame>
   );
 }
 

@@ -5,17 +5,17 @@ import { paths } from "../../lib/paths";
 import { useViewer } from "../../lib/session/viewer";
 import { useUnsentForms } from "../../lib/storage/unsentForms";
 import { ActionButton } from "../kit/ActionButton";
-import { BottomPanel } from "../kit/BottomPanel";
-import { CommandPanel } from "../kit/CommandPanel";
+import { BottomSheet } from "../kit/BottomSheet";
+import { CommandSheet } from "../kit/CommandSheet";
 import { Txt } from "../kit/Txt";
-import type { PanelProps } from "../record/NotePanel";
+import type { SheetProps } from "../record/NoteSheet";
 import { useUnavailableReason } from "../record/useUnavailableReason";
 import { GoesTo } from "./GoesTo";
 
 const labels: Record<string, string> = fieldLabels;
 
 /** Submits a stored record as it stands, or says what it still lacks. */
-export function SubmitPanel({ record, onClose }: PanelProps) {
+export function SubmitSheet({ record, onClose }: SheetProps) {
   const issues = (record.kind === "nfa" ? nfaComplete : requestComplete).safeParse(record).error?.issues;
   const unavailableReason = useUnavailableReason(record, "submit");
   const hasUnsentEdits = useUnsentForms(useViewer().id).some(({ path }) => path === paths.edit(record));
@@ -27,31 +27,31 @@ export function SubmitPanel({ record, onClose }: PanelProps) {
 
   if (hasUnsentEdits) {
     return (
-      <BottomPanel
+      <BottomSheet
         title="You have unsent changes"
         onClose={onClose}
-        footer={<ActionButton look="primary" label="Open my changes" onPress={openForm} />}
+        footer={<ActionButton variant="primary" label="Open my changes" onPress={openForm} />}
       >
         <Txt>They are saved on this phone only. Submit or discard them from the form.</Txt>
-      </BottomPanel>
+      </BottomSheet>
     );
   }
 
   if (issues) {
     const lacking = new Set(issues.map(({ path }) => labels[String(path.at(-1))] ?? "Lines"));
     return (
-      <BottomPanel
+      <BottomSheet
         title="Not ready to submit"
         onClose={onClose}
-        footer={<ActionButton look="primary" label="Complete it" onPress={openForm} />}
+        footer={<ActionButton variant="primary" label="Complete it" onPress={openForm} />}
       >
         <Txt>Still needed: {[...lacking].join(", ").toLowerCase()}.</Txt>
-      </BottomPanel>
+      </BottomSheet>
     );
   }
 
   return (
-    <CommandPanel
+    <CommandSheet
       title={`Submit ${record.number}?`}
       target={record}
       unavailableReason={unavailableReason}
@@ -62,6 +62,6 @@ export function SubmitPanel({ record, onClose }: PanelProps) {
     >
       <Txt>Once submitted, it cannot be changed unless it is sent back.</Txt>
       <GoesTo departmentId={record.departmentId} />
-    </CommandPanel>
+    </CommandSheet>
   );
 }

@@ -1,31 +1,31 @@
 import { useState } from "react";
-import { dayOf } from "../../domain/days";
+import { getDay } from "../../domain/days";
 import { lengths } from "../../domain/limits";
 import type { PurchaseRequest } from "../../domain/model";
 import { formatRupees, isOverEstimate } from "../../domain/money";
-import { tidyOrderId } from "../../domain/orderIds";
+import { normalizeOrderId } from "../../domain/orderIds";
 import { OVER_ESTIMATE_HELP, refusals } from "../../domain/refusals";
 import { readPaise } from "../../domain/schemas/numbers";
 import { fieldLabels } from "../../domain/words/labels";
-import { tidyAmountText } from "../../lib/forms/amountText";
+import { normalizeAmountInput } from "../../lib/forms/amountText";
 import { orderForm, typeOrder } from "../../lib/forms/orderForm";
 import { useEditForm } from "../../lib/forms/useEditForm";
 import { useSheetDraft } from "../../lib/forms/useSheetDraft";
 import { useNow } from "../../lib/useNow";
 import { Callout } from "../kit/Callout";
-import { CommandPanel } from "../kit/CommandPanel";
-import { DayEntry } from "../kit/DayEntry";
-import { TextEntry } from "../kit/TextEntry";
+import { CommandSheet } from "../kit/CommandSheet";
+import { DateField } from "../kit/DateField";
+import { TextField } from "../kit/TextField";
 import { Txt } from "../kit/Txt";
-import type { PanelProps } from "../record/NotePanel";
+import type { SheetProps } from "../record/NoteSheet";
 import { useUnavailableReason } from "../record/useUnavailableReason";
 
-function OrderEntries({ record, label, onClose }: PanelProps & { record: PurchaseRequest }) {
+function OrderEntries({ record, label, onClose }: SheetProps & { record: PurchaseRequest }) {
   const [correcting] = useState(record.order !== null);
   const action = correcting ? "correct_order" : "record_order";
   const isClosed = record.status === "closed";
   const unavailableReason = useUnavailableReason(record, action);
-  const today = dayOf(useNow());
+  const today = getDay(useNow());
   const form = useEditForm(typeOrder(record, today), orderForm(record, today));
   const draft = useSheetDraft(record.id, isClosed ? "correct_invoice" : action, form);
   const { values, bind } = form;
@@ -33,36 +33,36 @@ function OrderEntries({ record, label, onClose }: PanelProps & { record: Purchas
 
   const details = (
     <>
-      <TextEntry
+      <TextField
         label={fieldLabels.marketplaceOrderId}
         autoCapitalize="characters"
         autoCorrect={false}
-        {...bind("marketplaceOrderId", tidyOrderId)}
+        {...bind("marketplaceOrderId", normalizeOrderId)}
       />
-      <DayEntry label={fieldLabels.orderDate} {...bind("orderDate")} />
-      <TextEntry
+      <DateField label={fieldLabels.orderDate} {...bind("orderDate")} />
+      <TextField
         label={fieldLabels.sellerName}
         limit={lengths.name.max}
         autoCapitalize="words"
         {...bind("sellerName")}
       />
-      <DayEntry
+      <DateField
         label={fieldLabels.expectedDeliveryDate}
         earliest={values.orderDate}
         {...bind("expectedDeliveryDate")}
       />
-      <TextEntry
+      <TextField
         label={`${fieldLabels.actualAmountPaise} (₹)`}
         hint={`Including GST and delivery. The estimate is ${formatRupees(record.estimatedTotalPaise)}.`}
         inputMode="decimal"
-        {...bind("actualAmountPaise", tidyAmountText)}
+        {...bind("actualAmountPaise", normalizeAmountInput)}
       />
-      {over && <Callout glyph="flag" message={OVER_ESTIMATE_HELP} />}
+      {over && <Callout icon="flag" message={OVER_ESTIMATE_HELP} />}
     </>
   );
 
   return (
-    <CommandPanel
+    <CommandSheet
       title={label}
       target={record}
       unavailableReason={unavailableReason}
@@ -75,24 +75,24 @@ function OrderEntries({ record, label, onClose }: PanelProps & { record: Purchas
       onClose={onClose}
     >
       {isClosed ? <Txt as="detail">{refusals["order-closed"].message}.</Txt> : details}
-      <TextEntry
+      <TextField
         label={`${fieldLabels.invoiceRef} (optional)`}
         limit={lengths.invoiceRef.max}
         autoCorrect={false}
         {...bind("invoiceRef")}
       />
-      <TextEntry
+      <TextField
         label={over || correcting ? "Note" : "Note (optional)"}
         placeholder={correcting ? "What is being corrected, and why?" : undefined}
         multiline
         limit={lengths.note.max}
         {...bind("note")}
       />
-    </CommandPanel>
+    </CommandSheet>
   );
 }
 
 /** Records an order, or corrects the one that is recorded. */
-export function OrderPanel({ record, ...props }: PanelProps) {
+export function OrderSheet({ record, ...props }: SheetProps) {
   return record.kind === "pr" && <OrderEntries record={record} {...props} />;
 }

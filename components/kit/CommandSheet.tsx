@@ -5,8 +5,8 @@ import { announce } from "../../lib/announce";
 import { useCommand, type Intent } from "../../lib/commands/useCommand";
 import type { SheetDraft } from "../../lib/forms/useSheetDraft";
 import { useDoubleTapGuard } from "../../lib/useDoubleTapGuard";
-import { ActionButton, type ButtonLook } from "./ActionButton";
-import { BottomPanel } from "./BottomPanel";
+import { ActionButton, type ButtonVariant } from "./ActionButton";
+import { BottomSheet } from "./BottomSheet";
 import { Callout, FailureCallout } from "./Callout";
 import { Fieldset } from "./Fieldset";
 
@@ -17,7 +17,7 @@ interface Props extends PropsWithChildren {
   /** The command to send, or null if the form has errors to show. */
   intent: () => Intent | null;
   confirm: string;
-  look?: ButtonLook;
+  variant?: ButtonVariant;
   /** Announced once it is stored. */
   success: string;
   /** Whether closing would lose typing, and so must ask first. */
@@ -33,7 +33,7 @@ interface Props extends PropsWithChildren {
 }
 
 /** A sheet that sends one command. A failure shows inside it, beside what was typed. */
-export function CommandPanel({ title, target, intent, confirm, look = "primary", success, dirty, ...props }: Props) {
+export function CommandSheet({ title, target, intent, confirm, variant = "primary", success, dirty, ...props }: Props) {
   const { send, sending, failure } = useCommand(target, { values: props.values, getOpId: props.draft?.getOpId });
   const ignoresTaps = useDoubleTapGuard();
   const [leaving, setLeaving] = useState(false);
@@ -67,17 +67,17 @@ export function CommandPanel({ title, target, intent, confirm, look = "primary",
   const footer = leaving ? (
     <Callout role="alert" message="Discard what you typed?">
       <ActionButton small label="Keep editing" onPress={() => setLeaving(false)} />
-      <ActionButton small look="wary" label="Discard" onPress={closeSheet} />
+      <ActionButton small variant="destructive" label="Discard" onPress={closeSheet} />
     </Callout>
   ) : (
     <>
       <FailureCallout failure={visibleFailure} />
       <ActionButton
         online
-        look={look}
+        variant={variant}
         label={confirm}
-        busy={sending !== null}
-        held={ignoresTaps}
+        loading={sending !== null}
+        ignoresTaps={ignoresTaps}
         disabled={isUnavailable}
         onPress={() => void submit()}
       />
@@ -85,8 +85,8 @@ export function CommandPanel({ title, target, intent, confirm, look = "primary",
   );
 
   return (
-    <BottomPanel title={title} onClose={requestClose} footer={footer}>
+    <BottomSheet title={title} onClose={requestClose} footer={footer}>
       <Fieldset readOnly={sending !== null}>{props.children}</Fieldset>
-    </BottomPanel>
+    </BottomSheet>
   );
 }

@@ -1,18 +1,18 @@
 import { useApprovalRoute } from "../../lib/reading/useApprovalRoute";
 import { useViewer } from "../../lib/session/viewer";
-import { CommandPanel } from "../kit/CommandPanel";
+import { CommandSheet } from "../kit/CommandSheet";
 import { Txt } from "../kit/Txt";
-import type { PanelProps } from "../record/NotePanel";
+import type { SheetProps } from "../record/NoteSheet";
 import { useUnavailableReason } from "../record/useUnavailableReason";
 
-export function ReroutePanel({ record, label, onClose }: PanelProps) {
+export function RerouteSheet({ record, label, onClose }: SheetProps) {
   const viewer = useViewer();
   const unavailableReason = useUnavailableReason(record, "reroute");
   const next = useApprovalRoute(record.departmentId, record.requesterId).data?.approver;
   const from = record.hodId === viewer.id ? "you" : record.hodName;
   const to = next?.id === viewer.id ? "you" : (next?.name ?? "whoever decides it now");
   return (
-    <CommandPanel
+    <CommandSheet
       title={`${label} ${record.number}?`}
       target={record}
       unavailableReason={unavailableReason}
@@ -24,6 +24,6 @@ export function ReroutePanel({ record, label, onClose }: PanelProps) {
       <Txt>
         It moves from {from} to {to}. The timeline records the move.
       </Txt>
-    </CommandPanel>
+    </CommandSheet>
   );
 }

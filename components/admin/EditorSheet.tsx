@@ -4,11 +4,11 @@ import type { AdministeredCollection } from "../../domain/lookups/administered";
 import type { Receipt } from "../../domain/schemas/commands";
 import { administeredLabels } from "../../domain/words/labels";
 import type { Intent } from "../../lib/commands/useCommand";
-import type { Binding } from "../../lib/forms/useCheckedForm";
+import type { Binding } from "../../lib/forms/useValidatedForm";
 import { useOne } from "../../lib/reading/hooks";
 import { ChipGroup, ChoiceChip } from "../kit/ChoiceChip";
-import { CommandPanel } from "../kit/CommandPanel";
-import { EntryFrame } from "../kit/EntryFrame";
+import { CommandSheet } from "../kit/CommandSheet";
+import { FieldFrame } from "../kit/FieldFrame";
 
 export interface EditorProps<Item> {
   /** Null to create an item. */
@@ -26,7 +26,7 @@ interface Props extends PropsWithChildren, EditorProps<Receipt> {
 }
 
 /** The sheet that creates or edits a user or a master item. `children` are the item's own fields. */
-export function EditorPanel({ collection, item, buildIntent, formState, activeField, children, ...callbacks }: Props) {
+export function EditorSheet({ collection, item, buildIntent, formState, activeField, children, ...callbacks }: Props) {
   const [newId] = useState(randomUUID);
   // A create whose response was lost has stored the item. A corrected retry must then edit it.
   const createdItem = useOne(collection, item ? null : newId).data;
@@ -37,7 +37,7 @@ export function EditorPanel({ collection, item, buildIntent, formState, activeFi
       : "Submissions that use it are refused, requests on approved NFAs included. Submitted records carry on.";
 
   return (
-    <CommandPanel
+    <CommandSheet
       title={`${item ? "Edit" : "Add"} ${typeLabel.toLowerCase()}`}
       target={item ?? createdItem ?? { id: newId, version: 0 }}
       intent={buildIntent}
@@ -50,13 +50,13 @@ export function EditorPanel({ collection, item, buildIntent, formState, activeFi
     >
       {children}
       {item && (
-        <EntryFrame label="Status" hint={activeField.value ? undefined : deactivationHint}>
+        <FieldFrame label="Status" hint={activeField.value ? undefined : deactivationHint}>
           <ChipGroup label="Status">
-            <ChoiceChip label="Active" chosen={activeField.value} onPress={() => activeField.onChange(true)} />
-            <ChoiceChip label="Deactivated" chosen={!activeField.value} onPress={() => activeField.onChange(false)} />
+            <ChoiceChip label="Active" selected={activeField.value} onPress={() => activeField.onChange(true)} />
+            <ChoiceChip label="Deactivated" selected={!activeField.value} onPress={() => activeField.onChange(false)} />
           </ChipGroup>
-        </EntryFrame>
+        </FieldFrame>
       )}
-    </CommandPanel>
+    </CommandSheet>
   );
 }

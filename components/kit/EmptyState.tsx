@@ -1,18 +1,18 @@
 import type { PropsWithChildren } from "react";
 import { ActivityIndicator, StyleSheet } from "react-native";
-import type { Words } from "../../domain/refusals";
+import type { UserMessage } from "../../domain/refusals";
 import { palette, space } from "../../lib/tokens";
-import type { GlyphName } from "./Glyph";
-import { GlyphDisc } from "./GlyphDisc";
-import { Down } from "./layout";
+import type { IconName } from "./Icon";
+import { IconCircle } from "./IconCircle";
+import { VStack } from "./layout";
 import { Txt } from "./Txt";
 
 /** Stands where content would be, and says why there is none. Its children are the way on. */
-export function Blank({ glyph, message, help, children }: PropsWithChildren<Words & { glyph: GlyphName }>) {
+export function EmptyState({ icon, message, help, children }: PropsWithChildren<UserMessage & { icon: IconName }>) {
   return (
-    <Down gap="m" style={styles.blank}>
-      <GlyphDisc glyph={glyph} size={52} />
-      <Down gap="xs">
+    <VStack gap="m" style={styles.blank}>
+      <IconCircle icon={icon} size={52} />
+      <VStack gap="xs">
         <Txt as="heading" centred>
           {message}
         </Txt>
@@ -21,9 +21,9 @@ export function Blank({ glyph, message, help, children }: PropsWithChildren<Word
             {help}
           </Txt>
         ) : null}
-      </Down>
+      </VStack>
       {children}
-    </Down>
+    </VStack>
   );
 }
 

@@ -1,31 +1,31 @@
 import type { Administered } from "../../domain/model";
 import { useOnline } from "../../lib/device/useOnline";
-import type { Reading } from "../../lib/reading/hooks";
-import { Down } from "./layout";
+import type { QueryResult } from "../../lib/reading/hooks";
+import { VStack } from "./layout";
 import { RetryButton } from "./Loaded";
-import { PickEntry, type PickEntryProps } from "./PickEntry";
+import { SelectField, type SelectFieldProps } from "./SelectField";
 
-interface Props<T> extends Omit<PickEntryProps, "choices"> {
-  reading: Reading<T[]>;
+interface Props<T> extends Omit<SelectFieldProps, "choices"> {
+  query: QueryResult<T[]>;
   nameOf: (item: T) => string;
   /** Which items are offered; by default the active ones. The chosen one always shows. */
   offers?: (item: T) => boolean;
 }
 
 /** Picks one of the things that an admin keeps, and says so while their list is not there. */
-export function MasterEntry<T extends Administered>({
-  reading,
+export function MasterDataField<T extends Administered>({
+  query,
   nameOf,
   offers = (item) => item.active,
   ...pick
 }: Props<T>) {
   const online = useOnline();
-  const isUnavailable = !reading.data && !pick.disabled;
-  const choices = (reading.data ?? [])
+  const isUnavailable = !query.data && !pick.disabled;
+  const choices = (query.data ?? [])
     .filter((item) => offers(item) || item.id === pick.value)
     .map((item) => ({ value: item.id, label: item.active ? nameOf(item) : `${nameOf(item)} (inactive)` }));
 
-  const onlinePlaceholder = reading.isError ? "Could not load the list" : "Loading…";
+  const onlinePlaceholder = query.isError ? "Could not load the list" : "Loading…";
   const unavailableProps = {
     none: undefined,
     disabled: true,
@@ -33,9 +33,9 @@ export function MasterEntry<T extends Administered>({
   };
 
   return (
-    <Down gap="s">
-      <PickEntry {...pick} choices={choices} {...(isUnavailable && unavailableProps)} />
-      {isUnavailable && reading.isError && <RetryButton reading={reading} />}
-    </Down>
+    <VStack gap="s">
+      <SelectField {...pick} choices={choices} {...(isUnavailable && unavailableProps)} />
+      {isUnavailable && query.isError && <RetryButton query={query} />}
+    </VStack>
   );
 }

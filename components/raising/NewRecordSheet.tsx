@@ -1,19 +1,19 @@
 import { router } from "expo-router";
 import { formatRupees } from "../../domain/money";
-import { dotted } from "../../domain/text";
+import { joinWithDots } from "../../domain/text";
 import { paths } from "../../lib/paths";
 import { useList } from "../../lib/reading/hooks";
 import { useView } from "../../lib/reading/useView";
-import { BottomPanel } from "../kit/BottomPanel";
-import { Caption, Down } from "../kit/layout";
+import { BottomSheet } from "../kit/BottomSheet";
+import { Caption, VStack } from "../kit/layout";
 import { Loaded, LoadMoreButton } from "../kit/Loaded";
 import { MenuRow } from "../kit/MenuRow";
 import { Txt } from "../kit/Txt";
-import { viewFaces } from "../lists/viewFaces";
+import { viewDefinitions } from "../lists/viewDefinitions";
 
 const NFAS_AT_FIRST = 5;
 
-export function RaisePanel({ onClose }: { onClose: () => void }) {
+export function NewRecordSheet({ onClose }: { onClose: () => void }) {
   const approved = useList(useView("approved-nfas"), NFAS_AT_FIRST);
 
   function open(path: string) {
@@ -22,26 +22,26 @@ export function RaisePanel({ onClose }: { onClose: () => void }) {
   }
 
   return (
-    <BottomPanel title="Raise something new" onClose={onClose}>
-      <Down>
+    <BottomSheet title="Raise something new" onClose={onClose}>
+      <VStack>
         <MenuRow
-          glyph="file-plus"
+          icon="file-plus"
           tone="good"
           title="New NFA"
           detail="Get a need approved before any money is spent"
           onPress={() => open(paths.newNfa())}
         />
         <Caption>Purchase request on an approved NFA</Caption>
-      </Down>
-      <Down>
-        <Loaded reading={approved} what="your approved NFAs">
+      </VStack>
+      <VStack>
+        <Loaded query={approved} what="your approved NFAs">
           {(nfas) =>
             nfas.map((nfa) => (
               <MenuRow
                 key={nfa.id}
-                glyph="shopping-bag"
+                icon="shopping-bag"
                 title={nfa.title}
-                detail={dotted(
+                detail={joinWithDots(
                   nfa.number,
                   nfa.kind === "nfa" && nfa.requestedPaise > 0 && `${formatRupees(nfa.requestedPaise)} so far`,
                 )}
@@ -50,9 +50,9 @@ export function RaisePanel({ onClose }: { onClose: () => void }) {
             ))
           }
         </Loaded>
-        {approved.data?.length === 0 && <Txt as="detail">{viewFaces["approved-nfas"].fills}</Txt>}
-      </Down>
+        {approved.data?.length === 0 && <Txt as="detail">{viewDefinitions["approved-nfas"].fills}</Txt>}
+      </VStack>
       <LoadMoreButton list={approved} />
-    </BottomPanel>
+    </BottomSheet>
   );
 }

@@ -2,16 +2,16 @@ import { useState } from "react";
 import { Keyboard, Platform, StyleSheet } from "react-native";
 import DropDownPicker, { type RenderListItemPropsInterface } from "react-native-dropdown-picker";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
-import { fold } from "../../domain/text";
+import { foldText } from "../../domain/text";
 import { useKeyboardHeight } from "../../lib/device/useKeyboardHeight";
-import type { Binding } from "../../lib/forms/useCheckedForm";
+import type { Binding } from "../../lib/forms/useValidatedForm";
 import { palette, space, textStyles } from "../../lib/tokens";
-import { EntryFrame, entryStyles, type Labelled } from "./EntryFrame";
-import { Glyph } from "./Glyph";
-import { GlyphButton } from "./GlyphButton";
-import { Across, Down, surfaces } from "./layout";
+import { FieldFrame, fieldStyles, type LabelProps } from "./FieldFrame";
+import { Icon } from "./Icon";
+import { IconButton } from "./IconButton";
+import { HStack, VStack, surfaces } from "./layout";
 import { OfflineBanner } from "./OfflineBanner";
-import { SearchEntry } from "./SearchEntry";
+import { SearchField } from "./SearchField";
 import { Tappable } from "./Tappable";
 import { Txt } from "./Txt";
 
@@ -20,7 +20,7 @@ export interface Choice {
   label: string;
 }
 
-export interface PickEntryProps extends Labelled, Binding<string | null> {
+export interface SelectFieldProps extends LabelProps, Binding<string | null> {
   choices: Choice[];
   /** Offers null as a choice, under this name. */
   none?: string;
@@ -31,24 +31,24 @@ export interface PickEntryProps extends Labelled, Binding<string | null> {
 const NONE = "(none)";
 const SEARCH_FROM = 9;
 
-const Chevron = () => <Glyph name="chevron-down" color={palette.ink} />;
+const Chevron = () => <Icon name="chevron-down" color={palette.ink} />;
 
 function ChoiceLine({ item, isSelected, onPress }: RenderListItemPropsInterface<string>) {
   // The library's types say that `onPress` takes the value, but it takes the item.
   const choose = () => onPress(item as never);
   return (
     <Tappable role="radio" aria-checked={isSelected} onPress={choose} style={styles.choice}>
-      <Across>
+      <HStack>
         <Txt as={isSelected ? "strong" : "body"} fill>
           {item.label}
         </Txt>
-        {isSelected && <Glyph name="check" color={palette.action} />}
-      </Across>
+        {isSelected && <Icon name="check" color={palette.action} />}
+      </HStack>
     </Tappable>
   );
 }
 
-export function PickEntry({
+export function SelectField({
   choices,
   none,
   placeholder = "Choose",
@@ -56,15 +56,15 @@ export function PickEntry({
   value,
   onChange,
   ...frame
-}: PickEntryProps) {
+}: SelectFieldProps) {
   const insets = useSafeAreaInsets();
   const keyboardHeight = useKeyboardHeight();
   const [open, setOpen] = useState(false);
   const [searchText, setSearchText] = useState("");
 
   const all = none ? [{ value: NONE, label: none }, ...choices] : choices;
-  const chosen = all.find((choice) => choice.value === (value ?? NONE));
-  const filteredChoices = open ? all.filter((choice) => fold(choice.label).includes(fold(searchText))) : all;
+  const selected = all.find((choice) => choice.value === (value ?? NONE));
+  const filteredChoices = open ? all.filter((choice) => foldText(choice.label).includes(foldText(searchText))) : all;
 
   function handleOpen() {
     Keyboard.dismiss();
@@ -73,28 +73,28 @@ export function PickEntry({
 
   // In place of the library's own heading, whose close button has no label.
   const heading = (
-    <Down gap="s" style={styles.heading}>
-      <Across>
+    <VStack gap="s" style={styles.heading}>
+      <HStack>
         <Txt as="heading" role="heading" aria-level={2} fill>
           {frame.label}
         </Txt>
-        <GlyphButton glyph="x" label="Close" onPress={() => setOpen(false)} />
-      </Across>
+        <IconButton icon="x" label="Close" onPress={() => setOpen(false)} />
+      </HStack>
       <OfflineBanner />
       {all.length >= SEARCH_FROM && (
-        <SearchEntry label="Search this list" value={searchText} onChange={setSearchText} />
+        <SearchField label="Search this list" value={searchText} onChange={setSearchText} />
       )}
-    </Down>
+    </VStack>
   );
 
   return (
-    <EntryFrame {...frame}>
+    <FieldFrame {...frame}>
       <DropDownPicker
         listMode="MODAL"
         // The default, "AUTO", delays opening for a measurement that a modal does not use.
         dropDownDirection="BOTTOM"
         items={filteredChoices}
-        value={chosen?.value ?? null}
+        value={selected?.value ?? null}
         setValue={() => undefined}
         onSelectItem={(item) => onChange(item.value === NONE ? null : (item.value ?? null))}
         open={open}
@@ -104,7 +104,7 @@ export function PickEntry({
         placeholder={placeholder}
         translation={{ NOTHING_TO_SHOW: searchText ? "Nothing matches" : "Nothing to choose from yet" }}
         // The field is a TouchableOpacity, which does not forward `role`.
-        props={{ accessibilityRole: "button", "aria-label": `${frame.label}: ${chosen?.label ?? placeholder}` }}
+        props={{ accessibilityRole: "button", "aria-label": `${frame.label}: ${selected?.label ?? placeholder}` }}
         modalProps={{ "aria-label": frame.label, animationType: "fade" }}
         flatListProps={{
           ListHeaderComponent: heading,
@@ -116,14 +116,14 @@ export function PickEntry({
         renderListItem={ChoiceLine}
         ArrowDownIconComponent={Chevron}
         ArrowUpIconComponent={Chevron}
-        style={[entryStyles.box, Boolean(frame.error) && entryStyles.wrong, disabled && styles.disabled]}
-        textStyle={[entryStyles.text, textStyles.body]}
+        style={[fieldStyles.box, Boolean(frame.error) && fieldStyles.invalid, disabled && styles.disabled]}
+        textStyle={[fieldStyles.text, textStyles.body]}
         placeholderStyle={styles.placeholder}
         searchContainerStyle={styles.hidden}
         // The library keeps clear of the status bar on iOS only.
         modalContentContainerStyle={Platform.OS === "android" && { paddingTop: insets.top }}
       />
-    </EntryFrame>
+    </FieldFrame>
   );
 }
 

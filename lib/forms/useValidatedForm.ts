@@ -10,10 +10,10 @@ export interface Binding<Value> {
   /** A message, and perhaps a second line of help. */
   error?: string;
   /** Changes each time that a refused submit finds this input to be the first with an error. */
-  summons?: number;
+  focusRequest?: number;
 }
 
-export interface Summons {
+export interface FocusRequest {
   field: string;
   count: number;
 }
@@ -34,29 +34,29 @@ function errorsOf<Values>(schema: z.ZodType, values: Values): FormikErrors<Value
 }
 
 /** Formik with a zod schema. An error shows once its field has been left with something in it, or on submit. */
-export function useCheckedForm<Values extends object, Output>(initialValues: Values, schema: z.ZodType<Output>) {
+export function useValidatedForm<Values extends object, Output>(initialValues: Values, schema: z.ZodType<Output>) {
   const formik = useFormik({
     initialValues,
     validate: (values) => errorsOf(schema, values),
     onSubmit: () => undefined,
   });
-  const [summons, setSummons] = useState<Summons>();
+  const [focusRequest, setFocusRequest] = useState<FocusRequest>();
   const { values, errors, touched } = formik;
 
   /** `tidy` rewrites the value when the input is left, never while it is typed. */
   function bind<Name extends keyof Values & string>(
     field: Name,
-    tidy?: (value: Values[Name]) => Values[Name],
+    normalize?: (value: Values[Name]) => Values[Name],
   ): Binding<Values[Name]> {
     return {
       value: values[field],
       onChange: (value) => void formik.setFieldValue(field, value),
       onBlur: () => {
         if (values[field] !== "") void formik.setFieldTouched(field);
-        if (tidy) void formik.setFieldValue(field, tidy(values[field]));
+        if (normalize) void formik.setFieldValue(field, normalize(values[field]));
       },
       error: touched[field] ? (getIn(errors, field) as string | undefined) : undefined,
-      summons: summons?.field === field ? summons.count : undefined,
+      focusRequest: focusRequest?.field === field ? focusRequest.count : undefined,
     };
   }
 
@@ -67,7 +67,7 @@ export function useCheckedForm<Values extends object, Output>(initialValues: Val
     const fields = error.issues.map(fieldOf);
     void formik.setTouched(fields.reduce((all, field) => setIn(all, field, true) as FormikTouched<Values>, touched));
     const topmostField = listFieldPaths(values).find((path) => fields.includes(path));
-    setSummons({ field: topmostField ?? "", count: (summons?.count ?? 0) + 1 });
+    setFocusRequest({ field: topmostField ?? "", count: (focusRequest?.count ?? 0) + 1 });
     return null;
   }
 
@@ -76,7 +76,7 @@ export function useCheckedForm<Values extends object, Output>(initialValues: Val
     return checked === null ? null : next(checked);
   }
 
-  return { formik, values, summons, bind, checkAgainst, whenValid };
+  return { formik, values, focusRequest, bind, checkAgainst, whenValid };
 }
 
-export type CheckedForm<Values extends object> = ReturnType<typeof useCheckedForm<Values, unknown>>;
+export type ValidatedForm<Values extends object> = ReturnType<typeof useValidatedForm<Values, unknown>>;

@@ -4,8 +4,8 @@ import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { useFooterPadding } from "../../lib/device/useFooterPadding";
 import { palette, sizes, space } from "../../lib/tokens";
 import { useDoubleTapGuard } from "../../lib/useDoubleTapGuard";
-import { GlyphButton } from "./GlyphButton";
-import { Across, Down } from "./layout";
+import { IconButton } from "./IconButton";
+import { HStack, VStack } from "./layout";
 import { OfflineBanner } from "./OfflineBanner";
 import { Scroller } from "./Scroller";
 import { Txt } from "./Txt";
@@ -13,7 +13,7 @@ import { Txt } from "./Txt";
 type Props = PropsWithChildren<{ title: string; onClose: () => void; footer?: ReactNode }>;
 
 /** A sheet over the foot of the screen, open for as long as it is mounted. */
-export function BottomPanel({ title, onClose, footer, children }: Props) {
+export function BottomSheet({ title, onClose, footer, children }: Props) {
   const insets = useSafeAreaInsets();
   const footerPadding = useFooterPadding();
   const ignoresBackdropTaps = useDoubleTapGuard();
@@ -30,7 +30,7 @@ export function BottomPanel({ title, onClose, footer, children }: Props) {
       aria-label={title}
       onRequestClose={onClose}
     >
-      <KeyboardAvoidingView behavior="padding" style={[styles.veil, { paddingTop: insets.top + space.xl }]}>
+      <KeyboardAvoidingView behavior="padding" style={[styles.backdrop, { paddingTop: insets.top + space.xl }]}>
         <Pressable
           aria-hidden
           tabIndex={-1}
@@ -38,17 +38,17 @@ export function BottomPanel({ title, onClose, footer, children }: Props) {
           style={StyleSheet.absoluteFill}
         />
         <View onAccessibilityEscape={onClose} style={[styles.panel, { paddingBottom: footerPadding }]}>
-          <Across style={styles.heading}>
+          <HStack style={styles.heading}>
             <Txt as="heading" role="heading" aria-level={2} fill>
               {title}
             </Txt>
-            <GlyphButton glyph="x" label="Close" onPress={onClose} />
-          </Across>
+            <IconButton icon="x" label="Close" onPress={onClose} />
+          </HStack>
           <OfflineBanner />
           <Scroller style={styles.content}>{children}</Scroller>
-          <Down gap="s" style={styles.footer}>
+          <VStack gap="s" style={styles.footer}>
             {footer}
-          </Down>
+          </VStack>
         </View>
       </KeyboardAvoidingView>
     </Modal>
@@ -56,7 +56,7 @@ export function BottomPanel({ title, onClose, footer, children }: Props) {
 }
 
 const styles = StyleSheet.create({
-  veil: { flex: 1, justifyContent: "flex-end", alignItems: "center", backgroundColor: palette.veil },
+  backdrop: { flex: 1, justifyContent: "flex-end", alignItems: "center", backgroundColor: palette.backdrop },
   panel: {
     flexShrink: 1,
     width: "100%",

@@ -3,13 +3,13 @@ import type { ListFilters } from "../../domain/lookups/records";
 import { STATUSES, type Kind } from "../../domain/model";
 import { day, dayRangeCheck, id } from "../../domain/schemas/text";
 import { statusLabels } from "../../domain/words/labels";
-import { useCheckedForm } from "../../lib/forms/useCheckedForm";
+import { useValidatedForm } from "../../lib/forms/useValidatedForm";
 import { ActionButton } from "../kit/ActionButton";
-import { BottomPanel } from "../kit/BottomPanel";
+import { BottomSheet } from "../kit/BottomSheet";
 import { ChipGroup, ChoiceChip } from "../kit/ChoiceChip";
-import { DayEntry } from "../kit/DayEntry";
-import { DepartmentEntry } from "../kit/DepartmentEntry";
-import { EntryFrame } from "../kit/EntryFrame";
+import { DateField } from "../kit/DateField";
+import { DepartmentField } from "../kit/DepartmentField";
+import { FieldFrame } from "../kit/FieldFrame";
 
 const ifSet = <T extends z.ZodType>(schema: T) => schema.nullable().transform((value) => value ?? undefined);
 
@@ -22,38 +22,38 @@ interface Props {
   onClose: () => void;
 }
 
-export function FiltersPanel({ kind, filters, onApply, onClose }: Props) {
+export function ListFiltersSheet({ kind, filters, onApply, onClose }: Props) {
   const { status, departmentId = null, from = null, to = null, mine } = filters;
-  const form = useCheckedForm({ status, departmentId, from, to }, narrowing);
-  const chosen = form.bind("status");
+  const form = useValidatedForm({ status, departmentId, from, to }, narrowing);
+  const selected = form.bind("status");
 
   const apply = () =>
     form.whenValid((narrowed) => {
-      onApply({ ...narrowed, status: chosen.value, mine });
+      onApply({ ...narrowed, status: selected.value, mine });
       onClose();
     });
 
   return (
-    <BottomPanel
+    <BottomSheet
       title="Filter the list"
       onClose={onClose}
-      footer={<ActionButton look="primary" label="Apply filters" onPress={apply} />}
+      footer={<ActionButton variant="primary" label="Apply filters" onPress={apply} />}
     >
-      <EntryFrame label="Status">
+      <FieldFrame label="Status">
         <ChipGroup label="Status">
           {[undefined, ...STATUSES[kind]].map((each) => (
             <ChoiceChip
               key={each ?? "any"}
               label={each ? statusLabels[each] : "Any"}
-              chosen={each === chosen.value}
-              onPress={() => chosen.onChange(each)}
+              selected={each === selected.value}
+              onPress={() => selected.onChange(each)}
             />
           ))}
         </ChipGroup>
-      </EntryFrame>
-      <DepartmentEntry none="All departments" filter={() => true} {...form.bind("departmentId")} />
-      <DayEntry label="Created from" {...form.bind("from")} />
-      <DayEntry label="Created to" earliest={form.values.from} {...form.bind("to")} />
-    </BottomPanel>
+      </FieldFrame>
+      <DepartmentField none="All departments" filter={() => true} {...form.bind("departmentId")} />
+      <DateField label="Created from" {...form.bind("from")} />
+      <DateField label="Created to" earliest={form.values.from} {...form.bind("to")} />
+    </BottomSheet>
   );
 }

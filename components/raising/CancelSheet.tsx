@@ -1,23 +1,23 @@
 import { kindNouns } from "../../domain/words/labels";
-import { CommandPanel } from "../kit/CommandPanel";
+import { CommandSheet } from "../kit/CommandSheet";
 import { Txt } from "../kit/Txt";
-import type { PanelProps } from "../record/NotePanel";
+import type { SheetProps } from "../record/NoteSheet";
 import { useUnavailableReason } from "../record/useUnavailableReason";
 
-export function CancelPanel({ record, onClose }: PanelProps) {
+export function CancelSheet({ record, onClose }: SheetProps) {
   const unavailableReason = useUnavailableReason(record, "cancel");
   return (
-    <CommandPanel
+    <CommandSheet
       title={`Cancel ${record.number}?`}
       target={record}
       unavailableReason={unavailableReason}
       intent={() => ({ name: record.kind === "nfa" ? "cancelNfa" : "cancelRequest" })}
-      look="final"
+      variant="destructiveSolid"
       confirm={`Cancel ${kindNouns[record.kind]}`}
       success={`${record.number} cancelled`}
       onClose={onClose}
     >
       <Txt>This is final. It stays on record for audit, and you can raise it again as a new one.</Txt>
-    </CommandPanel>
+    </CommandSheet>
   );
 }

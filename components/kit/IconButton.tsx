@@ -1,22 +1,22 @@
 import { StyleSheet, View } from "react-native";
 import { corners, palette } from "../../lib/tokens";
-import { Glyph, type GlyphName } from "./Glyph";
+import { Icon, type IconName } from "./Icon";
 import { Tappable } from "./Tappable";
 
 interface Props {
-  glyph: GlyphName;
+  icon: IconName;
   label: string;
   onPress: () => void;
   size?: number;
-  ringed?: boolean;
+  outlined?: boolean;
   /** A dot for something unseen. The label must say so too. */
   marked?: boolean;
 }
 
-export function GlyphButton({ glyph, label, onPress, size = 20, ringed, marked }: Props) {
+export function IconButton({ icon, label, onPress, size = 20, outlined, marked }: Props) {
   return (
-    <Tappable aria-label={label} onPress={onPress} style={[styles.button, ringed && styles.ring]}>
-      <Glyph name={glyph} size={size} color={palette.ink} />
+    <Tappable aria-label={label} onPress={onPress} style={[styles.button, outlined && styles.ring]}>
+      <Icon name={icon} size={size} color={palette.ink} />
       {marked && <View style={styles.mark} />}
     </Tappable>
   );

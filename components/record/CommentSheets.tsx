@@ -1,8 +1,8 @@
-import { NotePanel, type PanelProps } from "./NotePanel";
+import { NoteSheet, type SheetProps } from "./NoteSheet";
 
-export function CommentPanel({ record, label, onClose, readyMade }: PanelProps & { readyMade?: string }) {
+export function CommentSheet({ record, label, onClose, readyMade }: SheetProps & { readyMade?: string }) {
   return (
-    <NotePanel
+    <NoteSheet
       {...{ record, onClose, readyMade }}
       action="comment"
       title={label}
@@ -15,6 +15,6 @@ export function CommentPanel({ record, label, onClose, readyMade }: PanelProps &
   );
 }
 
-export function AskToSendBackPanel(props: PanelProps) {
-  return <CommentPanel {...props} readyMade="Please send this back to me. I need to correct it." />;
+export function AskToSendBackSheet(props: SheetProps) {
+  return <CommentSheet {...props} readyMade="Please send this back to me. I need to correct it." />;
 }

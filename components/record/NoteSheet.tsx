@@ -3,19 +3,19 @@ import * as z from "zod";
 import { lengths } from "../../domain/limits";
 import type { AnyRecord } from "../../domain/model";
 import { commentText, noteText } from "../../domain/schemas/text";
-import { tidy } from "../../domain/text";
+import { trimText } from "../../domain/text";
 import { workflow, type Action } from "../../domain/workflow";
 import type { Intent } from "../../lib/commands/useCommand";
-import { useCheckedForm } from "../../lib/forms/useCheckedForm";
+import { useValidatedForm } from "../../lib/forms/useValidatedForm";
 import { useSheetDraft } from "../../lib/forms/useSheetDraft";
 import { ChipGroup, ChoiceChip } from "../kit/ChoiceChip";
-import { CommandPanel } from "../kit/CommandPanel";
-import { TextEntry } from "../kit/TextEntry";
+import { CommandSheet } from "../kit/CommandSheet";
+import { TextField } from "../kit/TextField";
 import { Txt } from "../kit/Txt";
 import { useUnavailableReason } from "./useUnavailableReason";
 
 /** What every sheet on a record is given. */
-export interface PanelProps {
+export interface SheetProps {
   record: AnyRecord;
   /** Of the button that opened it. */
   label: string;
@@ -23,7 +23,7 @@ export interface PanelProps {
   onDecided?: (record: AnyRecord) => void;
 }
 
-interface Props extends Omit<ComponentProps<typeof CommandPanel>, "target" | "intent" | "dirty" | "draft"> {
+interface Props extends Omit<ComponentProps<typeof CommandSheet>, "target" | "intent" | "dirty" | "draft"> {
   record: AnyRecord;
   /** Its row of the workflow says whether the note is required. */
   action: Action;
@@ -35,10 +35,10 @@ interface Props extends Omit<ComponentProps<typeof CommandPanel>, "target" | "in
   intent: (note: string | null) => Intent;
 }
 
-const without = (text: string, reason: string) => tidy(text.replace(`${reason}. `, "").replace(`${reason}.`, ""));
+const without = (text: string, reason: string) => trimText(text.replace(`${reason}. `, "").replace(`${reason}.`, ""));
 
 /** A step on a record that takes one piece of text. */
-export function NotePanel({
+export function NoteSheet({
   record,
   action,
   intro,
@@ -50,21 +50,21 @@ export function NotePanel({
   ...panel
 }: Props) {
   const note = action === "comment" ? commentText : noteText(workflow[action].needs);
-  const form = useCheckedForm({ note: readyMade }, z.object({ note }));
+  const form = useValidatedForm({ note: readyMade }, z.object({ note }));
   const draft = useSheetDraft(record.id, readyMade ? `ready_made_${action}` : action, form);
   const entry = form.bind("note");
   const optional = note.safeParse("").success;
   const unavailableReason = useUnavailableReason(record, action);
 
   function chip(reason: string) {
-    const chosen = entry.value.includes(`${reason}.`);
+    const selected = entry.value.includes(`${reason}.`);
     const toggle = () =>
-      entry.onChange(chosen ? without(entry.value, reason) : tidy(`${tidy(entry.value)} ${reason}.`));
-    return <ChoiceChip key={reason} role="checkbox" label={reason} chosen={chosen} onPress={toggle} />;
+      entry.onChange(selected ? without(entry.value, reason) : trimText(`${trimText(entry.value)} ${reason}.`));
+    return <ChoiceChip key={reason} role="checkbox" label={reason} selected={selected} onPress={toggle} />;
   }
 
   return (
-    <CommandPanel
+    <CommandSheet
       {...panel}
       target={record}
       unavailableReason={unavailableReason}
@@ -75,7 +75,7 @@ export function NotePanel({
       {intro ? <Txt as="detail">{intro}</Txt> : null}
       {children}
       {reasons.length > 0 && <ChipGroup label="Common reasons">{reasons.map(chip)}</ChipGroup>}
-      <TextEntry label={optional ? `${label} (optional)` : label} multiline limit={lengths.note.max} {...entry} />
-    </CommandPanel>
+      <TextField label={optional ? `${label} (optional)` : label} multiline limit={lengths.note.max} {...entry} />
+    </CommandSheet>
   );
 }

@@ -1,7 +1,7 @@
 import type { Kind } from "../../domain/model";
 import { formatRupees } from "../../domain/money";
 import { kindNouns } from "../../domain/words/labels";
-import { NotePanel, type PanelProps } from "../record/NotePanel";
+import { NoteSheet, type SheetProps } from "../record/NoteSheet";
 
 const commonReasons: Record<"send_back" | "reject", Record<Kind, string[]>> = {
   send_back: {
@@ -14,16 +14,16 @@ const commonReasons: Record<"send_back" | "reject", Record<Kind, string[]>> = {
   },
 };
 
-function deciding(action: "approve" | "send_back" | "reject", { record, onClose, onDecided }: PanelProps) {
+function deciding(action: "approve" | "send_back" | "reject", { record, onClose, onDecided }: SheetProps) {
   const name = record.kind === "nfa" ? "decideNfa" : "decideRequest";
   const intent = (remarks: string | null) => ({ name, decision: action, remarks }) as const;
   return { record, action, label: "Remarks", intent, onClose, onDone: () => onDecided?.(record) };
 }
 
-export function ApprovePanel(props: PanelProps) {
+export function ApproveSheet(props: SheetProps) {
   const { record } = props;
   return (
-    <NotePanel
+    <NoteSheet
       {...deciding("approve", props)}
       title={record.kind === "pr" ? `Approve ${formatRupees(record.estimatedTotalPaise)}?` : "Approve this NFA?"}
       intro={
@@ -37,10 +37,10 @@ export function ApprovePanel(props: PanelProps) {
   );
 }
 
-export function SendBackPanel(props: PanelProps) {
+export function SendBackSheet(props: SheetProps) {
   const { record } = props;
   return (
-    <NotePanel
+    <NoteSheet
       {...deciding("send_back", props)}
       title="Send back for corrections"
       intro={`${record.requesterName} can edit ${record.number} and resubmit it.`}
@@ -51,15 +51,15 @@ export function SendBackPanel(props: PanelProps) {
   );
 }
 
-export function RejectPanel(props: PanelProps) {
+export function RejectSheet(props: SheetProps) {
   const { record } = props;
   return (
-    <NotePanel
+    <NoteSheet
       {...deciding("reject", props)}
       title={`Reject this ${kindNouns[record.kind]}`}
       intro={`This is final: ${record.number} cannot be resubmitted. To ask for changes, send it back instead.`}
       reasons={commonReasons.reject[record.kind]}
-      look="final"
+      variant="destructiveSolid"
       confirm="Reject"
       success={`${record.number} rejected`}
     />

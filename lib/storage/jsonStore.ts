@@ -2,7 +2,7 @@ import AsyncStorage from "@react-native-async-storage/async-storage";
 import type * as z from "zod";
 
 /** Values of one shape under one prefix of the phone's storage. What cannot be read as that shape counts as absent. */
-export function shelf<T>(prefix: string, schema: z.ZodType<T>) {
+export function createJsonStore<T>(prefix: string, schema: z.ZodType<T>) {
   const keys = async () => (await AsyncStorage.getAllKeys()).filter((key) => key.startsWith(prefix));
 
   async function get(name: string): Promise<T | null> {

@@ -1,7 +1,7 @@
 import type { Action } from "../../domain/workflow";
-import type { GlyphName } from "../kit/Glyph";
+import type { IconName } from "../kit/Icon";
 
-export const actionGlyphs: Record<Action, GlyphName> = {
+export const actionIcons: Record<Action, IconName> = {
   create: "file-plus",
   edit: "edit-2",
   submit: "send",

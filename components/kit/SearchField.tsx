@@ -1,9 +1,9 @@
 import { StyleSheet, TextInput } from "react-native";
 import { corners, palette, sizes, space } from "../../lib/tokens";
-import { entryStyles } from "./EntryFrame";
-import { Glyph } from "./Glyph";
-import { GlyphButton } from "./GlyphButton";
-import { Across, Down } from "./layout";
+import { fieldStyles } from "./FieldFrame";
+import { Icon } from "./Icon";
+import { IconButton } from "./IconButton";
+import { HStack, VStack } from "./layout";
 
 interface Props {
   label: string;
@@ -12,9 +12,9 @@ interface Props {
   onChange: (text: string) => void;
 }
 
-export function SearchEntry({ label, placeholder = label, value, onChange }: Props) {
+export function SearchField({ label, placeholder = label, value, onChange }: Props) {
   return (
-    <Across>
+    <HStack>
       <TextInput
         role="searchbox"
         aria-label={label}
@@ -25,17 +25,17 @@ export function SearchEntry({ label, placeholder = label, value, onChange }: Pro
         enterKeyHint="search"
         value={value}
         onChangeText={onChange}
-        style={[entryStyles.box, entryStyles.text, styles.input]}
+        style={[fieldStyles.box, fieldStyles.text, styles.input]}
       />
-      <Down style={styles.lens}>
-        <Glyph name="search" size={16} />
-      </Down>
+      <VStack style={styles.lens}>
+        <Icon name="search" size={16} />
+      </VStack>
       {value !== "" && (
-        <Down style={styles.clear}>
-          <GlyphButton glyph="x" size={16} label="Clear search" onPress={() => onChange("")} />
-        </Down>
+        <VStack style={styles.clear}>
+          <IconButton icon="x" size={16} label="Clear search" onPress={() => onChange("")} />
+        </VStack>
       )}
-    </Across>
+    </HStack>
   );
 }
 

@@ -1,9 +1,9 @@
 import Feather from "@expo/vector-icons/Feather";
 import { palette } from "../../lib/tokens";
 
-export type GlyphName = keyof typeof Feather.glyphMap;
+export type IconName = keyof typeof Feather.glyphMap;
 
 /** Decoration: the words beside it, or its button's label, carry the meaning. */
-export function Glyph({ name, size = 18, color = palette.second }: { name: GlyphName; size?: number; color?: string }) {
+export function Icon({ name, size = 18, color = palette.second }: { name: IconName; size?: number; color?: string }) {
   return <Feather name={name} size={size} color={color} aria-hidden />;
 }

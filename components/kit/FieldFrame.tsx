@@ -1,42 +1,42 @@
 import { use, useEffect, useRef, type PropsWithChildren, type ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
-import { useSpoken } from "../../lib/announce";
+import { useScreenReaderAnnouncement } from "../../lib/announce";
 import { corners, palette, sizes, space, textStyles } from "../../lib/tokens";
-import { Across, Down } from "./layout";
-import { RevealContext } from "./Scroller";
+import { HStack, VStack } from "./layout";
+import { ScrollIntoViewContext } from "./Scroller";
 import { Txt } from "./Txt";
 
-export interface Labelled {
+export interface LabelProps {
   label: string;
   hint?: string;
 }
 
-interface Props extends PropsWithChildren, Labelled {
+interface Props extends PropsWithChildren, LabelProps {
   error?: string;
-  summons?: number;
+  focusRequest?: number;
   /** Sits at the right, below the input. */
   corner?: ReactNode;
   onLabelPress?: () => void;
 }
 
 /** The label above an input and the error below it. */
-export function EntryFrame({ label, hint, error, summons, corner, onLabelPress, children }: Props) {
+export function FieldFrame({ label, hint, error, focusRequest, corner, onLabelPress, children }: Props) {
   const frame = useRef<View>(null);
-  const reveal = use(RevealContext);
+  const reveal = use(ScrollIntoViewContext);
   const [message, help] = error?.split("\n") ?? [];
 
-  useSpoken(error && `${label}: ${error}`);
+  useScreenReaderAnnouncement(error && `${label}: ${error}`);
   useEffect(() => {
-    if (summons && frame.current) reveal?.(frame.current);
-  }, [summons, reveal]);
+    if (focusRequest && frame.current) reveal?.(frame.current);
+  }, [focusRequest, reveal]);
 
   const problem = message && (
-    <Down role="alert">
+    <VStack role="alert">
       <Txt as="label" color={palette.danger}>
         {message}
       </Txt>
       {help && <Txt as="detail">{help}</Txt>}
-    </Down>
+    </VStack>
   );
   const below = problem ?? (hint && <Txt as="fine">{hint}</Txt>);
 
@@ -47,16 +47,16 @@ export function EntryFrame({ label, hint, error, summons, corner, onLabelPress, 
       </Txt>
       {children}
       {below || corner ? (
-        <Across align="flex-start">
-          <Down fill>{below}</Down>
+        <HStack align="flex-start">
+          <VStack fill>{below}</VStack>
           {corner}
-        </Across>
+        </HStack>
       ) : null}
     </View>
   );
 }
 
-export const entryStyles = StyleSheet.create({
+export const fieldStyles = StyleSheet.create({
   box: {
     minHeight: sizes.control,
     backgroundColor: palette.card,
@@ -66,7 +66,7 @@ export const entryStyles = StyleSheet.create({
     paddingHorizontal: space.m,
   },
   text: { fontFamily: textStyles.body.fontFamily, fontSize: textStyles.body.fontSize, color: palette.ink },
-  wrong: { borderColor: palette.danger },
+  invalid: { borderColor: palette.danger },
 });
 
 const styles = StyleSheet.create({ frame: { gap: space.xs } });

@@ -1,24 +1,24 @@
 import { useState } from "react";
 import { statusLabels } from "../../domain/words/labels";
-import { may, statusAfter, TRACKING_ACTIONS } from "../../domain/workflow";
+import { canPerformAction, getNextStatus, TRACKING_ACTIONS } from "../../domain/workflow";
 import type { Intent } from "../../lib/commands/useCommand";
 import { useViewer } from "../../lib/session/viewer";
 import { useNow } from "../../lib/useNow";
 import { ChipGroup, ChoiceChip } from "../kit/ChoiceChip";
-import { NotePanel, type PanelProps } from "../record/NotePanel";
+import { NoteSheet, type SheetProps } from "../record/NoteSheet";
 
-export function StatusPanel({ record, onClose }: PanelProps) {
+export function StatusSheet({ record, onClose }: SheetProps) {
   const viewer = useViewer();
   const now = useNow();
   // Fixed on opening: if the record moves on meanwhile, the button must not come to mean the step after.
-  const [steps] = useState(() => TRACKING_ACTIONS.filter((step) => may(viewer, step, record, now)));
+  const [steps] = useState(() => TRACKING_ACTIONS.filter((step) => canPerformAction(viewer, step, record, now)));
   const [action, setAction] = useState(steps[0]);
   if (!action) return null;
 
-  const status = statusAfter(action, record);
+  const status = getNextStatus(action, record);
   const words = statusLabels[status].toLowerCase();
   return (
-    <NotePanel
+    <NoteSheet
       {...{ record, action, onClose }}
       title="Update status"
       intro={
@@ -35,19 +35,19 @@ export function StatusPanel({ record, onClose }: PanelProps) {
         {steps.map((step) => (
           <ChoiceChip
             key={step}
-            label={statusLabels[statusAfter(step, record)]}
-            chosen={step === action}
+            label={statusLabels[getNextStatus(step, record)]}
+            selected={step === action}
             onPress={() => setAction(step)}
           />
         ))}
       </ChipGroup>
-    </NotePanel>
+    </NoteSheet>
   );
 }
 
-export function TakeOverPanel({ record, onClose }: PanelProps) {
+export function TakeOverSheet({ record, onClose }: SheetProps) {
   return (
-    <NotePanel
+    <NoteSheet
       {...{ record, onClose }}
       action="take_over"
       title={`Take over ${record.number}?`}
@@ -60,9 +60,9 @@ export function TakeOverPanel({ record, onClose }: PanelProps) {
   );
 }
 
-export function ConfirmDeliveryPanel({ record, onClose }: PanelProps) {
+export function ConfirmDeliverySheet({ record, onClose }: SheetProps) {
   return (
-    <NotePanel
+    <NoteSheet
       {...{ record, onClose }}
       action="confirm_delivery"
       title="Has it all arrived?"

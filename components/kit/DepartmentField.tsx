@@ -1,0 +1,20 @@
+import { getAllItemsLookup } from "../../domain/lookups/administered";
+import type { Department } from "../../domain/model";
+import { fieldLabels } from "../../domain/words/labels";
+import type { Binding } from "../../lib/forms/useValidatedForm";
+import { useAll } from "../../lib/reading/hooks";
+import { MasterDataField } from "./MasterDataField";
+
+interface Props extends Binding<string | null> {
+  label?: string;
+  hint?: string;
+  /** Adds null as an option, with this label. */
+  none?: string;
+  /** Selects the departments to list; by default the active ones. */
+  filter?: (department: Department) => boolean;
+}
+
+export function DepartmentField({ label = fieldLabels.departmentId, filter, ...props }: Props) {
+  const departments = useAll(getAllItemsLookup("departments"));
+  return <MasterDataField label={label} query={departments} nameOf={({ name }) => name} offers={filter} {...props} />;
+}
