@@ -1,12 +1,12 @@
 import path from "node:path";
 import { defineConfig } from "@playwright/test";
 import { launchOptions } from "./dev/chromium";
-import { LOOPBACK } from "./dev/emulatorSettings";
+import { LOOPBACK, PORT_OFFSET } from "./dev/emulatorSettings";
 import "./dev/pointAtEmulators";
 
 // With a folder and a port each, several runs can share a checkout. Expo reads a relative folder from dev/.
 const webDir = path.resolve(__dirname, "dev", process.env.MOHAR_WEB_DIR ?? "out");
-const port = process.env.MOHAR_WEB_PORT ?? "4173";
+const port = process.env.MOHAR_WEB_PORT ?? 4173 + PORT_OFFSET;
 const baseURL = `http://${LOOPBACK}:${port}`;
 
 export default defineConfig({

@@ -1,13 +1,13 @@
-import firebaseConfig from "../firebase.json";
+import { getEmulatorPorts, PROJECT_ID } from "./emulatorProject";
+import { parsePortOffset } from "./portOffset";
 
-const { auth, firestore, functions } = firebaseConfig.emulators;
-
-// A project ID that starts with "demo-" keeps the Firebase tools away from every hosted project.
-export const PROJECT_ID = "demo-mohar";
+export { PROJECT_ID };
 
 export const LOOPBACK = "127.0.0.1";
 
-export const ports = { auth: auth.port, firestore: firestore.port, functions: functions.port };
+export const PORT_OFFSET = parsePortOffset(process.env.MOHAR_PORT_OFFSET);
+
+export const ports = getEmulatorPorts(PORT_OFFSET);
 
 /** Points firebase-admin at the emulators. */
 export const emulatorEnv = {

@@ -6,10 +6,11 @@ import { connectFirestoreEmulator } from "firebase/firestore";
 import { connectFunctionsEmulator } from "firebase/functions";
 import { connect } from "../lib/backend/connect";
 import { startApp } from "../lib/start";
-import { ports, PROJECT_ID } from "./emulatorSettings";
+import { getEmulatorPorts, PROJECT_ID } from "./emulatorProject";
 
 // The emulators run on the computer that served the app.
 const host = Constants.expoConfig?.hostUri?.split(":")[0] ?? location.hostname;
+const ports = getEmulatorPorts(Number(Constants.expoConfig?.extra?.portOffset));
 
 const services = connect({ projectId: PROJECT_ID, apiKey: "any-key", appId: "any-app" });
 connectAuthEmulator(services.auth, `http://${host}:${ports.auth}`, { disableWarnings: true });

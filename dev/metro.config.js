@@ -1,4 +1,9 @@
 const path = require("node:path");
 const { getDefaultConfig } = require("expo/metro-config");
 
-module.exports = { ...getDefaultConfig(__dirname), watchFolders: [path.dirname(__dirname)] };
+module.exports = {
+  ...getDefaultConfig(__dirname),
+  watchFolders: [path.dirname(__dirname)],
+  // The port offset is compiled in.
+  cacheVersion: `port offset ${process.env.MOHAR_PORT_OFFSET}`,
+};

@@ -1,10 +1,10 @@
 import { spawn } from "node:child_process";
 import pRetry from "p-retry";
-import { LOOPBACK } from "../emulatorSettings";
+import { LOOPBACK, PORT_OFFSET } from "../emulatorSettings";
 import { CommandError } from "./command";
 import { asService, unlessInterrupted } from "./processes";
 
-export const APP_PORT = 8081;
+export const APP_PORT = 8081 + PORT_OFFSET;
 
 const APP_ADDRESS = `http://${LOOPBACK}:${APP_PORT}`;
 

@@ -1,5 +1,7 @@
 import { spawn } from "node:child_process";
-import { writeFileSync } from "node:fs";
+import { mkdirSync, writeFileSync } from "node:fs";
+import { tmpdir } from "node:os";
+import path from "node:path";
 import firebaseConfig from "../../firebase.json";
 import { LOOPBACK, ports, PROJECT_ID } from "../emulatorSettings";
 import "../pointAtEmulators";
@@ -13,8 +15,8 @@ interface EmulatorOptions {
   lan?: boolean;
   /** The folder that data is loaded from and saved to. Without one, the emulators start empty and keep nothing. */
   dataDir?: string;
-  /** A Firebase config file to use instead of firebase.json, with the same ports. It takes precedence over `lan`. */
-  configPath?: string;
+  /** The root of the Firebase project to run; by default the repository. */
+  projectDirectory?: string;
 }
 
 const cliEnv = {
@@ -25,19 +27,25 @@ const cliEnv = {
   // In seconds. The default of 10 is too few on a busy machine.
   FUNCTIONS_DISCOVERY_TIMEOUT: "60",
   NO_UPDATE_NOTIFIER: "1",
+  // The CLI finds its emulators through a file here that is named by project ID, which all checkouts share.
+  TMPDIR: path.join(tmpdir(), `mohar-emulators-${ports.firestore}`),
 };
 
-/** The Firebase CLI takes hosts only from a config file, which must lie in the project's root. */
-function writeLanConfig(): string {
-  const path = "firebase.lan.json";
-  writeFileSync(path, JSON.stringify(firebaseConfig).replaceAll(LOOPBACK, "0.0.0.0"));
-  return path;
+/** The Firebase CLI takes hosts and ports only from a config file, which must lie in the project's root. */
+function writeLocalConfig({ lan, projectDirectory = "." }: EmulatorOptions): string {
+  const host = lan ? "0.0.0.0" : LOOPBACK;
+  const addresses = Object.fromEntries(Object.entries(ports).map(([name, port]) => [name, { host, port }]));
+  const config = { ...firebaseConfig, emulators: { ...firebaseConfig.emulators, ...addresses } };
+  const configPath = path.join(projectDirectory, "firebase.local.json");
+  writeFileSync(configPath, JSON.stringify(config));
+  return configPath;
 }
 
-function startEmulators({ lan, dataDir, configPath }: EmulatorOptions) {
+function startEmulators(options: EmulatorOptions) {
+  const { dataDir } = options;
   const args = ["emulators:start", "--only", Object.keys(ports).join(), "--project", PROJECT_ID];
-  if (configPath) args.push("--config", configPath);
-  else if (lan) args.push("--config", writeLanConfig());
+  args.push("--config", writeLocalConfig(options));
+  mkdirSync(cliEnv.TMPDIR, { recursive: true });
   if (dataDir) args.push("--import", dataDir, "--export-on-exit");
 
   // Detached, so that ours is the only signal it gets: at a second one it quits without saving and leaves Java running.

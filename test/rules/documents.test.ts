@@ -90,9 +90,9 @@ const DOCUMENTS: [
   ["a cost centre code's reservation", "costCentreCodes", () => getFirstId("costCentreCodes"), [], []],
 ];
 
-for (const [what, name, getActorId, getters, listers] of DOCUMENTS) {
+for (const [what, name, getDocumentId, getters, listers] of DOCUMENTS) {
   test(`${what} is read by ${getters.join(", ") || "nobody"}, and written by nobody`, async () => {
-    const id = await getActorId();
+    const id = await getDocumentId();
     const copy = await backend.read(name as never, id);
 
     await assertOnly(getters, (db) => getDocFromServer(doc(db, name, id)));
