@@ -16,7 +16,7 @@ import { Txt } from "../kit/Txt";
 import { viewDefinitions } from "../lists/viewDefinitions";
 
 /** A count that could not be read never shows as zero. */
-function countWords({ data, isError, fetchStatus }: QueryResult<number>): string {
+function formatCountResult({ data, isError, fetchStatus }: QueryResult<number>): string {
   if (data !== undefined) return data === 0 ? "Nothing here yet" : groupDigits(data);
   if (fetchStatus === "paused") return "Not loaded";
   return isError ? "Could not load" : "Loading…";
@@ -27,13 +27,13 @@ function CountCard({ view }: { view: ViewName }) {
   const { title, icon } = viewDefinitions[view];
   return (
     <Tappable
-      aria-label={`${title}: ${countWords(count)}`}
+      aria-label={`${title}: ${formatCountResult(count)}`}
       onPress={() => router.navigate(paths.view(view))}
       style={[surfaces.card, styles.card]}
     >
       <Icon name={icon} />
       <VStack style={styles.figure}>
-        <Txt as={count.data ? "title" : "fine"}>{countWords(count)}</Txt>
+        <Txt as={count.data ? "title" : "fine"}>{formatCountResult(count)}</Txt>
       </VStack>
       <Txt as="label">{title}</Txt>
     </Tappable>
@@ -57,7 +57,7 @@ function ViewStaleness({ view }: { view: ViewName }) {
   return <Staleness query={useCount(useView(view))} />;
 }
 
-/** Home's cards load together, so the first of them speaks for all. */
+/** Home's queries load together, so the first one's age stands for all. */
 export function HomeStaleness() {
   const viewer = useViewer();
   const first = (["pending", "ready-to-order", "all-open", "my-nfas"] as const).find((view) =>

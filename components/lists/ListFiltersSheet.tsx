@@ -11,9 +11,12 @@ import { DateField } from "../kit/DateField";
 import { DepartmentField } from "../kit/DepartmentField";
 import { FieldFrame } from "../kit/FieldFrame";
 
-const ifSet = <T extends z.ZodType>(schema: T) => schema.nullable().transform((value) => value ?? undefined);
+const mapNullToUndefined = <T extends z.ZodType>(schema: T) =>
+  schema.nullable().transform((value) => value ?? undefined);
 
-const narrowing = z.object({ departmentId: ifSet(id()), from: ifSet(day()), to: ifSet(day()) }).check(dayRangeCheck);
+const filtersSchema = z
+  .object({ departmentId: mapNullToUndefined(id()), from: mapNullToUndefined(day()), to: mapNullToUndefined(day()) })
+  .check(dayRangeCheck);
 
 interface Props {
   kind: Kind;
@@ -24,12 +27,12 @@ interface Props {
 
 export function ListFiltersSheet({ kind, filters, onApply, onClose }: Props) {
   const { status, departmentId = null, from = null, to = null, mine } = filters;
-  const form = useValidatedForm({ status, departmentId, from, to }, narrowing);
-  const selected = form.bind("status");
+  const form = useValidatedForm({ status, departmentId, from, to }, filtersSchema);
+  const statusField = form.bind("status");
 
-  const apply = () =>
-    form.whenValid((narrowed) => {
-      onApply({ ...narrowed, status: selected.value, mine });
+  const applyFilters = () =>
+    form.whenValid((validFilters) => {
+      onApply({ ...validFilters, status: statusField.value, mine });
       onClose();
     });
 
@@ -37,16 +40,16 @@ export function ListFiltersSheet({ kind, filters, onApply, onClose }: Props) {
     <BottomSheet
       title="Filter the list"
       onClose={onClose}
-      footer={<ActionButton variant="primary" label="Apply filters" onPress={apply} />}
+      footer={<ActionButton variant="primary" label="Apply filters" onPress={applyFilters} />}
     >
       <FieldFrame label="Status">
         <ChipGroup label="Status">
-          {[undefined, ...STATUSES[kind]].map((each) => (
+          {[undefined, ...STATUSES[kind]].map((option) => (
             <ChoiceChip
-              key={each ?? "any"}
-              label={each ? statusLabels[each] : "Any"}
-              selected={each === selected.value}
-              onPress={() => selected.onChange(each)}
+              key={option ?? "any"}
+              label={option ? statusLabels[option] : "Any"}
+              selected={option === statusField.value}
+              onPress={() => statusField.onChange(option)}
             />
           ))}
         </ChipGroup>

@@ -18,31 +18,31 @@ import { Txt } from "../kit/Txt";
 import { ListFiltersSheet } from "./ListFiltersSheet";
 import { RecordRow } from "./RecordRow";
 
-const faces = {
+const listTexts = {
   nfa: {
     title: "NFAs",
     what: "the NFAs",
     icon: "file-text",
-    fills: "Every purchase starts with a Need for Approval.",
+    emptyHelp: "Every purchase starts with a Need for Approval.",
   },
   pr: {
     title: "Requests",
     what: "the requests",
     icon: "shopping-bag",
-    fills: "A purchase request is raised on an approved NFA.",
+    emptyHelp: "A purchase request is raised on an approved NFA.",
   },
 } as const;
 
 export function RecordListScreen({ kind }: { kind: Kind }) {
   const viewer = useViewer();
   const [filters, setFilters] = useListFilters(kind);
-  const [filtering, setFiltering] = useState(false);
+  const [isFilterOpen, setIsFilterOpen] = useState(false);
   const list = useList(getRecordListLookups(kind, viewer, filters));
   const department = useOne("departments", filters.departmentId ?? null).data;
 
-  const { title, what, icon, fills } = faces[kind];
+  const { title, what, icon, emptyHelp } = listTexts[kind];
   const { status, departmentId, from, to, mine } = filters;
-  const active = [
+  const filterLabels = [
     status && statusLabels[status],
     departmentId && (department?.name ?? "One department"),
     from && `From ${formatDay(from)}`,
@@ -61,10 +61,10 @@ export function RecordListScreen({ kind }: { kind: Kind }) {
           />
         </ChipGroup>
       )}
-      {active.length > 0 && (
+      {filterLabels.length > 0 && (
         <HStack>
           <Txt as="detail" fill>
-            {joinWithDots(...active)}
+            {joinWithDots(...filterLabels)}
           </Txt>
           <ActionButton small variant="link" label="Clear filters" onPress={() => setFilters({ mine })} />
         </HStack>
@@ -72,11 +72,11 @@ export function RecordListScreen({ kind }: { kind: Kind }) {
     </>
   );
 
-  const label = active.length > 0 ? `Filter (${active.length})` : "Filter";
+  const label = filterLabels.length > 0 ? `Filter (${filterLabels.length})` : "Filter";
   return (
     <TabPage
       title={title}
-      trailing={<ActionButton small icon="sliders" label={label} onPress={() => setFiltering(true)} />}
+      trailing={<ActionButton small icon="sliders" label={label} onPress={() => setIsFilterOpen(true)} />}
     >
       <PagedList
         list={list}
@@ -84,15 +84,15 @@ export function RecordListScreen({ kind }: { kind: Kind }) {
         header={header}
         row={(record) => <RecordRow record={record} />}
         empty={
-          active.length > 0 ? (
+          filterLabels.length > 0 ? (
             <EmptyState icon="sliders" message="Nothing matches" help="Change or clear the filters." />
           ) : (
-            <EmptyState icon={icon} message="Nothing here yet" help={fills} />
+            <EmptyState icon={icon} message="Nothing here yet" help={emptyHelp} />
           )
         }
       />
-      {filtering && (
-        <ListFiltersSheet kind={kind} filters={filters} onApply={setFilters} onClose={() => setFiltering(false)} />
+      {isFilterOpen && (
+        <ListFiltersSheet kind={kind} filters={filters} onApply={setFilters} onClose={() => setIsFilterOpen(false)} />
       )}
     </TabPage>
   );

@@ -10,14 +10,14 @@ import { RecordRow } from "./RecordRow";
 import { viewDefinitions } from "./viewDefinitions";
 
 function ViewList({ name }: { name: ViewName }) {
-  const { title, icon, fills } = viewDefinitions[name];
+  const { title, icon, emptyHelp } = viewDefinitions[name];
   return (
     <Page title={title}>
       <PagedList
         list={useList(useView(name))}
         what="this list"
         row={(record) => <RecordRow record={record} inQueue={name === "pending"} />}
-        empty={<EmptyState icon={icon} message="Nothing here yet" help={fills} />}
+        empty={<EmptyState icon={icon} message="Nothing here yet" help={emptyHelp} />}
       />
     </Page>
   );

@@ -50,7 +50,7 @@ export function NewRecordSheet({ onClose }: { onClose: () => void }) {
             ))
           }
         </Loaded>
-        {approved.data?.length === 0 && <Txt as="detail">{viewDefinitions["approved-nfas"].fills}</Txt>}
+        {approved.data?.length === 0 && <Txt as="detail">{viewDefinitions["approved-nfas"].emptyHelp}</Txt>}
       </VStack>
       <LoadMoreButton list={approved} />
     </BottomSheet>

@@ -21,7 +21,7 @@ const MAX_BRANCHES = 14;
 const NEWEST_FIRST = ["createdAt", "desc"] as const;
 const UNCONFIRMED = [is("status", "delivered"), is("order.deliveredConfirmedBy", null)];
 
-function find(
+function createLookups(
   kinds: readonly Kind[],
   branches: Condition[][],
   orderBy: Lookup<AnyRecord>["orderBy"] = NEWEST_FIRST,
@@ -36,7 +36,7 @@ function find(
  * Rules are not filters: each branch must itself prove that the viewer may read what it finds. Other people's
  * never-submitted records stay out unless a status is asked for.
  */
-function visibleTo(viewer: Person, filters: ListFilters, ...more: Condition[]): Condition[][] {
+function getReadableBranches(viewer: Person, filters: ListFilters, ...extraConditions: Condition[]): Condition[][] {
   const { status, departmentId, from, to, mine } = filters;
   const inDepartment = departmentId ? is("departmentId", departmentId) : null;
   const submitted = status ? null : is("everSubmitted", true);
@@ -46,32 +46,33 @@ function visibleTo(viewer: Person, filters: ListFilters, ...more: Condition[]): 
   if (!mine && canReadAllRecords(viewer)) {
     branches.push(given(submitted, inDepartment));
   } else if (!mine && hasAnyRole(viewer, "hod")) {
-    const headed = viewer.headedDepartmentIds.filter((id) => !departmentId || id === departmentId);
+    const headedIds = viewer.headedDepartmentIds.filter((id) => !departmentId || id === departmentId);
     branches.push(given(is("hodId", viewer.id), inDepartment));
-    branches.push(...headed.map((id) => given(submitted, is("departmentId", id))));
+    branches.push(...headedIds.map((id) => given(submitted, is("departmentId", id))));
   }
 
-  const shared = given(status && is("status", status), ...getDayRangeConditions("createdAt", from, to));
-  return branches.map((branch) => [...branch, ...shared, ...more]);
+  const sharedConditions = given(status && is("status", status), ...getDayRangeConditions("createdAt", from, to));
+  return branches.map((branch) => [...branch, ...sharedConditions, ...extraConditions]);
 }
 
 export const getRecordListLookups = (kind: Kind, viewer: Person, filters: ListFilters) =>
-  find([kind], visibleTo(viewer, filters));
+  createLookups([kind], getReadableBranches(viewer, filters));
 
 export const getNfaRequestLookups = (nfaId: string, viewer: Person) =>
-  find(["pr"], visibleTo(viewer, {}, is("nfaId", nfaId)));
+  createLookups(["pr"], getReadableBranches(viewer, {}, is("nfaId", nfaId)));
 
 export function getRecordSearchLookups({ kind, terms: [term, ...alsoTerms] }: Search, viewer: Person): RecordLookups {
-  const branches = visibleTo(viewer, {}, ["searchTerms", "array-contains", term]);
-  return find(kind ? [kind] : KINDS, branches).map((lookup) => ({ ...lookup, alsoTerms }));
+  const branches = getReadableBranches(viewer, {}, ["searchTerms", "array-contains", term]);
+  return createLookups(kind ? [kind] : KINDS, branches).map((lookup) => ({ ...lookup, alsoTerms }));
 }
 
-const waiting = (...conditions: Condition[]) =>
-  find(KINDS, [[...conditions, is("status", "submitted")]], ["lastSubmittedAt", "asc"]);
+const getPendingLookups = (...conditions: Condition[]) =>
+  createLookups(KINDS, [[...conditions, is("status", "submitted")]], ["lastSubmittedAt", "asc"]);
 
-export const getAllPendingLookups = () => waiting();
-export const getApproverPendingLookups = (hodId: string) => waiting(is("hodId", hodId));
-export const getDepartmentPendingLookups = (departmentId: string) => waiting(is("departmentId", departmentId));
+export const getAllPendingLookups = () => getPendingLookups();
+export const getApproverPendingLookups = (hodId: string) => getPendingLookups(is("hodId", hodId));
+export const getDepartmentPendingLookups = (departmentId: string) =>
+  getPendingLookups(is("departmentId", departmentId));
 
 /** Approved requests without an order. Every approval and every assignment puts its request first. */
 export const getUnorderedRequestsLookup = (): Lookup<AnyRecord> => ({
@@ -86,24 +87,24 @@ export const getOverdueDeliveriesLookup = (now: Instant): Lookup<AnyRecord> => (
   orderBy: ["order.deliveredAt", "asc"],
 });
 
-const own = (kinds: readonly Kind[], viewer: Person, ...conditions: Condition[]) =>
-  find(kinds, [[is("requesterId", viewer.id), ...conditions]]);
+const getOwnLookups = (kinds: readonly Kind[], viewer: Person, ...conditions: Condition[]) =>
+  createLookups(kinds, [[is("requesterId", viewer.id), ...conditions]]);
 
 /** What Home counts. A card and the list that it opens run the same lookups, so they cannot disagree. */
 export const views = {
   pending: (viewer) => getApproverPendingLookups(viewer.id),
-  "my-nfas": (viewer) => own(["nfa"], viewer),
-  "my-requests": (viewer) => own(["pr"], viewer),
-  drafts: (viewer) => own(KINDS, viewer, is("status", "draft")),
-  "sent-back": (viewer) => own(KINDS, viewer, is("status", "sent_back")),
-  "approved-nfas": (viewer) => own(["nfa"], viewer, is("status", "approved")),
-  "unused-nfas": (viewer) => own(["nfa"], viewer, is("status", "approved"), is("requestCount", 0)),
-  "ready-to-order": () => find(["pr"], [[is("status", "hod_approved")]]),
-  "open-orders": () => find(["pr"], [[["status", "in", OPEN_ORDER]]]),
-  "to-confirm": (viewer) => own(["pr"], viewer, ...UNCONFIRMED),
-  "all-open": () => find(["pr"], [[["status", "in", OPEN_REQUEST]]]),
+  "my-nfas": (viewer) => getOwnLookups(["nfa"], viewer),
+  "my-requests": (viewer) => getOwnLookups(["pr"], viewer),
+  drafts: (viewer) => getOwnLookups(KINDS, viewer, is("status", "draft")),
+  "sent-back": (viewer) => getOwnLookups(KINDS, viewer, is("status", "sent_back")),
+  "approved-nfas": (viewer) => getOwnLookups(["nfa"], viewer, is("status", "approved")),
+  "unused-nfas": (viewer) => getOwnLookups(["nfa"], viewer, is("status", "approved"), is("requestCount", 0)),
+  "ready-to-order": () => createLookups(["pr"], [[is("status", "hod_approved")]]),
+  "open-orders": () => createLookups(["pr"], [[["status", "in", OPEN_ORDER]]]),
+  "to-confirm": (viewer) => getOwnLookups(["pr"], viewer, ...UNCONFIRMED),
+  "all-open": () => createLookups(["pr"], [[["status", "in", OPEN_REQUEST]]]),
   "closed-this-month": (_, today) =>
-    find(["pr"], [[["closedAt", ">=", getDayStart(getMonthStart(today))]]], ["closedAt", "desc"]),
+    createLookups(["pr"], [[["closedAt", ">=", getDayStart(getMonthStart(today))]]], ["closedAt", "desc"]),
 } satisfies Record<string, (viewer: Person, today: Day) => RecordLookups>;
 
 export type ViewName = keyof typeof views;
