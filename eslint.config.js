@@ -22,6 +22,14 @@ const zones = Object.entries(mayImport).map(([target, allowed]) => ({
   message: `${target} may import only ${[...allowed, "libraries"].join(", ")}.`,
 }));
 
+// Within components/: kit ← actions ← the feature directories ← record ← queue.
+const componentZones = [
+  { target: "components/kit", from: "components", except: ["kit"] },
+  { target: "components/actions", from: "components", except: ["actions", "kit"] },
+  { target: "components/!(record|queue)/**", from: "components/record" },
+  { target: "components/!(queue)/**", from: "components/queue" },
+];
+
 // Metro keeps everything that a package's root exports.
 const heavyRoots = [
   { regex: "^date-fns(/locale|/fp)?$", message: "Import one function, as in date-fns/format." },
@@ -86,7 +94,7 @@ module.exports = defineConfig([
       "@typescript-eslint/no-non-null-assertion": "error",
       "@typescript-eslint/no-unused-vars": ["error", { ignoreRestSiblings: true }],
       "@typescript-eslint/switch-exhaustiveness-check": ["error", { considerDefaultExhaustiveForUnions: true }],
-      "import/no-restricted-paths": ["error", { basePath: __dirname, zones }],
+      "import/no-restricted-paths": ["error", { basePath: __dirname, zones: [...zones, ...componentZones] }],
     },
   },
   {

@@ -1,5 +1,5 @@
 import { useLocalSearchParams } from "expo-router";
-import { QueueScreen } from "../components/approvals/QueueScreen";
+import { QueueScreen } from "../components/queue/QueueScreen";
 
 export default function Queue() {
   const { kind, id = "" } = useLocalSearchParams<{ kind?: string; id?: string }>();

@@ -10,7 +10,7 @@ import { VStack } from "../kit/layout";
 import { Page } from "../kit/Page";
 import { PagedList } from "../kit/PagedList";
 import { Txt } from "../kit/Txt";
-import { ChangeList } from "../record/ChangeList";
+import { ChangeList } from "../kit/ChangeList";
 
 const actionLabels: Record<AdminAction, string> = {
   create: "Added",

@@ -1,7 +1,7 @@
 import type { Kind } from "../../domain/model";
 import { formatRupees } from "../../domain/money";
 import { kindNouns } from "../../domain/words/labels";
-import { NoteSheet, type SheetProps } from "../record/NoteSheet";
+import { NoteSheet, type SheetProps } from "../actions/NoteSheet";
 
 const commonReasons: Record<"send_back" | "reject", Record<Kind, string[]>> = {
   send_back: {

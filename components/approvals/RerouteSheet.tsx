@@ -2,8 +2,8 @@ import { useApprovalRoute } from "../../lib/reading/useApprovalRoute";
 import { useViewer } from "../../lib/session/viewer";
 import { CommandSheet } from "../kit/CommandSheet";
 import { Txt } from "../kit/Txt";
-import type { SheetProps } from "../record/NoteSheet";
-import { useUnavailableReason } from "../record/useUnavailableReason";
+import type { SheetProps } from "../actions/NoteSheet";
+import { useUnavailableReason } from "../actions/useUnavailableReason";
 
 export function RerouteSheet({ record, label, onClose }: SheetProps) {
   const viewer = useViewer();

@@ -4,7 +4,7 @@ import { useViewer } from "../../lib/session/viewer";
 import { palette } from "../../lib/tokens";
 import { Card, VStack } from "../kit/layout";
 import { Txt } from "../kit/Txt";
-import { ChangeList } from "../record/ChangeList";
+import { ChangeList } from "../kit/ChangeList";
 
 /** What was asked for, and what differs from the version that was sent back. */
 export function ResubmissionCard({ record, sentBack }: { record: AnyRecord; sentBack: SendBack }) {

@@ -19,7 +19,7 @@ import { Page } from "../kit/Page";
 import { PagedList } from "../kit/PagedList";
 import { Tappable } from "../kit/Tappable";
 import { Txt } from "../kit/Txt";
-import { actionIcons } from "../record/actionIcons";
+import { actionIcons } from "../actions/actionIcons";
 
 // Smaller than other lists' pages, because marking the updates as seen costs a read too.
 const UPDATES_PAGE_SIZE = 20;

@@ -1,4 +1,14 @@
-import { useEffect, type PropsWithChildren, type ReactNode } from "react";
+import {
+  createContext,
+  use,
+  useEffect,
+  useId,
+  useImperativeHandle,
+  useRef,
+  type PropsWithChildren,
+  type ReactNode,
+  type Ref,
+} from "react";
 import { Keyboard, KeyboardAvoidingView, Modal, Pressable, StyleSheet, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { useFooterPadding } from "../../lib/device/useFooterPadding";
@@ -12,24 +22,46 @@ import { Txt } from "./Txt";
 
 type Props = PropsWithChildren<{ title: string; onClose: () => void; footer?: ReactNode }>;
 
-/** A sheet over the foot of the screen, open for as long as it is mounted. */
-export function BottomSheet({ title, onClose, footer, children }: Props) {
-  const insets = useSafeAreaInsets();
-  const footerPadding = useFooterPadding();
-  const ignoresBackdropTaps = useDoubleTapGuard();
+interface Host {
+  titleId: string;
+  /** Holds the `onClose` of the sheet on show, for the system's Back button. */
+  closeRef: Ref<() => void>;
+}
 
-  // KeyboardAvoidingView ignores a keyboard that opened before it mounted, so that keyboard would cover the sheet.
-  useEffect(() => Keyboard.dismiss(), []);
+const HostContext = createContext<Host | null>(null);
 
+/**
+ * One Modal for a sequence of bottom sheets. On iOS, replacing a Modal with another one can leave an invisible layer
+ * that blocks every touch.
+ */
+export function SheetHost({ children }: PropsWithChildren) {
+  const titleId = useId();
+  const closeRef = useRef<() => void>(null);
   return (
     <Modal
       transparent
       statusBarTranslucent
       navigationBarTranslucent
       animationType="fade"
-      aria-label={title}
-      onRequestClose={onClose}
+      aria-labelledby={titleId}
+      onRequestClose={() => closeRef.current?.()}
     >
+      <HostContext value={{ titleId, closeRef }}>{children}</HostContext>
+    </Modal>
+  );
+}
+
+function SheetPanel({ title, onClose, footer, children, titleId, closeRef }: Props & Host) {
+  const insets = useSafeAreaInsets();
+  const footerPadding = useFooterPadding();
+  const ignoresBackdropTaps = useDoubleTapGuard();
+  useImperativeHandle(closeRef, () => onClose);
+
+  // KeyboardAvoidingView ignores a keyboard that opened before it mounted, so that keyboard would cover the sheet.
+  useEffect(() => Keyboard.dismiss(), []);
+
+  return (
+    <HostContext value={null}>
       <KeyboardAvoidingView behavior="padding" style={[styles.backdrop, { paddingTop: insets.top + space.xl }]}>
         <Pressable
           aria-hidden
@@ -39,7 +71,7 @@ export function BottomSheet({ title, onClose, footer, children }: Props) {
         />
         <View onAccessibilityEscape={onClose} style={[styles.panel, { paddingBottom: footerPadding }]}>
           <HStack style={styles.heading}>
-            <Txt as="heading" role="heading" aria-level={2} fill>
+            <Txt id={titleId} as="heading" role="heading" aria-level={2} fill>
               {title}
             </Txt>
             <IconButton icon="x" label="Close" onPress={onClose} />
@@ -51,7 +83,18 @@ export function BottomSheet({ title, onClose, footer, children }: Props) {
           </VStack>
         </View>
       </KeyboardAvoidingView>
-    </Modal>
+    </HostContext>
+  );
+}
+
+/** A sheet over the foot of the screen, open for as long as it is mounted. */
+export function BottomSheet(props: Props) {
+  const host = use(HostContext);
+  if (host) return <SheetPanel {...props} {...host} />;
+  return (
+    <SheetHost>
+      <BottomSheet {...props} />
+    </SheetHost>
   );
 }
 

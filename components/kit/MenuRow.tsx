@@ -12,13 +12,22 @@ interface Props {
   icon?: IconName;
   tone?: Tone;
   trailing?: ReactNode;
+  /** What screen readers say, in place of the whole text. */
+  accessibilityLabel?: string;
+  disabled?: boolean;
   onPress: () => void;
 }
 
 /** A row that leads somewhere. */
-export function MenuRow({ title, detail, icon, tone, trailing, onPress }: Props) {
+export function MenuRow({ title, detail, icon, tone, trailing, accessibilityLabel, disabled, onPress }: Props) {
   return (
-    <Tappable onPress={onPress} style={{ paddingVertical: space.m }}>
+    <Tappable
+      aria-label={accessibilityLabel}
+      accessibilityHint={accessibilityLabel && detail}
+      disabled={disabled}
+      onPress={onPress}
+      style={{ paddingVertical: space.m, opacity: disabled ? 0.45 : 1 }}
+    >
       <HStack gap="m">
         {icon && <IconCircle icon={icon} tone={tone} />}
         <VStack fill>

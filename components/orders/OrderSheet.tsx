@@ -17,8 +17,8 @@ import { CommandSheet } from "../kit/CommandSheet";
 import { DateField } from "../kit/DateField";
 import { TextField } from "../kit/TextField";
 import { Txt } from "../kit/Txt";
-import type { SheetProps } from "../record/NoteSheet";
-import { useUnavailableReason } from "../record/useUnavailableReason";
+import type { SheetProps } from "../actions/NoteSheet";
+import { useUnavailableReason } from "../actions/useUnavailableReason";
 
 function OrderEntries({ record, label, onClose }: SheetProps & { record: PurchaseRequest }) {
   const [correcting] = useState(record.order !== null);

@@ -5,7 +5,7 @@ import type { Intent } from "../../lib/commands/useCommand";
 import { useViewer } from "../../lib/session/viewer";
 import { useNow } from "../../lib/useNow";
 import { ChipGroup, ChoiceChip } from "../kit/ChoiceChip";
-import { NoteSheet, type SheetProps } from "../record/NoteSheet";
+import { NoteSheet, type SheetProps } from "../actions/NoteSheet";
 
 export function StatusSheet({ record, onClose }: SheetProps) {
   const viewer = useViewer();

@@ -1,8 +1,8 @@
 import { kindNouns } from "../../domain/words/labels";
 import { CommandSheet } from "../kit/CommandSheet";
 import { Txt } from "../kit/Txt";
-import type { SheetProps } from "../record/NoteSheet";
-import { useUnavailableReason } from "../record/useUnavailableReason";
+import type { SheetProps } from "../actions/NoteSheet";
+import { useUnavailableReason } from "../actions/useUnavailableReason";
 
 export function CancelSheet({ record, onClose }: SheetProps) {
   const unavailableReason = useUnavailableReason(record, "cancel");

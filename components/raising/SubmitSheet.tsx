@@ -8,8 +8,8 @@ import { ActionButton } from "../kit/ActionButton";
 import { BottomSheet } from "../kit/BottomSheet";
 import { CommandSheet } from "../kit/CommandSheet";
 import { Txt } from "../kit/Txt";
-import type { SheetProps } from "../record/NoteSheet";
-import { useUnavailableReason } from "../record/useUnavailableReason";
+import type { SheetProps } from "../actions/NoteSheet";
+import { useUnavailableReason } from "../actions/useUnavailableReason";
 import { GoesTo } from "./GoesTo";
 
 const labels: Record<string, string> = fieldLabels;

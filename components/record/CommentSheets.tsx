@@ -1,4 +1,4 @@
-import { NoteSheet, type SheetProps } from "./NoteSheet";
+import { NoteSheet, type SheetProps } from "../actions/NoteSheet";
 
 export function CommentSheet({ record, label, onClose, readyMade }: SheetProps & { readyMade?: string }) {
   return (

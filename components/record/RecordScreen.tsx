@@ -1,5 +1,4 @@
-import { useIsFocused } from "expo-router";
-import { useState, type ReactNode } from "react";
+import type { ReactNode } from "react";
 import { isDepartmentHead } from "../../domain/access";
 import type { AnyRecord, User } from "../../domain/model";
 import type { RecordRef } from "../../lib/paths";
@@ -9,15 +8,19 @@ import { useTimeline } from "../../lib/reading/useTimeline";
 import { useViewer } from "../../lib/session/viewer";
 import { useNow } from "../../lib/useNow";
 import { canPerformAction } from "../../domain/workflow";
+import { selectActions, type ActionRule } from "../actions/actionRules";
+import { MoreMenu } from "../actions/MoreMenu";
+import { RecordActionButtons } from "../actions/RecordActionButtons";
+import { RecordSheetsProvider } from "../actions/RecordSheets";
 import { NotLoaded, Staleness } from "../kit/Loaded";
 import { Page } from "../kit/Page";
 import { Scroller } from "../kit/Scroller";
+import { orderCardRules } from "../orders/orderActions";
 import { OrderCard } from "../orders/OrderCard";
 import { UnavailableRecord } from "../shell/Unavailable";
 import { LatestComment } from "./LatestComment";
 import { NfaContents } from "./NfaContents";
-import { RecordActionButtons, type Opened } from "./RecordActionButtons";
-import { getRecordActions, type ActionSlot } from "./recordActions";
+import { footerRules, menuRules, replyRules, standingRules, timelineRules } from "./recordActions";
 import { RecordHeading } from "./RecordHeading";
 import { RecordNotices } from "./RecordNotices";
 import { RequestContents } from "./RequestContents";
@@ -39,58 +42,51 @@ function OpenRecord({ record, staleness, trailing, onDecided }: InQueue & { reco
   const now = useNow();
   const timeline = useTimeline(record);
   const route = useApprovalRoute(mayBeMisplaced(record, viewer) ? record.departmentId : null, record.requesterId).data;
-  // Held here, not by its button, so that a sheet and its typing outlast the record moving on beneath it.
-  const [opened, setOpened] = useState<Opened | null>(null);
-  // A link can push another screen, which the sheet would cover. Its draft stays stored.
-  const isFocused = useIsFocused();
-  if (opened && !isFocused) setOpened(null);
+  const context = { record, viewer, now, route };
 
-  function buttonsAt(place: ActionSlot) {
-    const offers = getRecordActions(place, { record, viewer, now, route });
-    return (
-      offers.length > 0 && (
-        <RecordActionButtons offers={offers} record={record} main={place === "bar"} onOpen={setOpened} />
-      )
-    );
+  function renderButtons(rules: ActionRule[]) {
+    const actions = selectActions(rules, context);
+    return actions.length > 0 && <RecordActionButtons actions={actions} main={rules === footerRules} />;
   }
+
+  const headerActions = (
+    <>
+      {trailing}
+      <MoreMenu label="More" title={record.number} actions={selectActions(menuRules, context)} />
+    </>
+  );
 
   // An approver wants first what is asked for; everyone else, where it has got to.
   const deciding = canPerformAction(viewer, "approve", record, now);
   const standing = (
     <StandingCard record={record} route={route}>
-      {buttonsAt("standing")}
+      {renderButtons(standingRules)}
     </StandingCard>
   );
 
   return (
-    <Page title={record.number} trailing={trailing} footer={buttonsAt("bar")}>
-      <Scroller refreshable>
-        {staleness}
-        <RecordHeading record={record} />
-        <RecordNotices record={record} deciding={deciding} />
-        {canPerformAction(viewer, "comment", record, now) && (
-          <LatestComment events={timeline.data ?? []}>{buttonsAt("comment")}</LatestComment>
-        )}
-        {!deciding && standing}
-        {record.kind === "pr" && record.order && (
-          <OrderCard request={record} order={record.order}>
-            {buttonsAt("order")}
-          </OrderCard>
-        )}
-        {record.kind === "nfa" ? <NfaContents nfa={record} /> : <RequestContents request={record} />}
-        {deciding && standing}
-        <Timeline timeline={timeline} />
-        {buttonsAt("timeline")}
-      </Scroller>
-      {opened && (
-        <opened.SheetComponent
-          record={record}
-          label={opened.label}
-          onClose={() => setOpened(null)}
-          onDecided={onDecided}
-        />
-      )}
-    </Page>
+    <RecordSheetsProvider record={record} onDecided={onDecided}>
+      <Page title={record.number} trailing={headerActions} footer={renderButtons(footerRules)}>
+        <Scroller refreshable>
+          {staleness}
+          <RecordHeading record={record} />
+          <RecordNotices record={record} deciding={deciding} />
+          {canPerformAction(viewer, "comment", record, now) && (
+            <LatestComment events={timeline.data ?? []}>{renderButtons(replyRules)}</LatestComment>
+          )}
+          {!deciding && standing}
+          {record.kind === "pr" && record.order && (
+            <OrderCard request={record} order={record.order}>
+              {renderButtons(orderCardRules)}
+            </OrderCard>
+          )}
+          {record.kind === "nfa" ? <NfaContents nfa={record} /> : <RequestContents request={record} />}
+          {deciding && standing}
+          <Timeline timeline={timeline} />
+          {renderButtons(timelineRules)}
+        </Scroller>
+      </Page>
+    </RecordSheetsProvider>
   );
 }
 

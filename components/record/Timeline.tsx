@@ -12,8 +12,8 @@ import { IconCircle } from "../kit/IconCircle";
 import { HStack, Caption, Card, VStack } from "../kit/layout";
 import { Loaded } from "../kit/Loaded";
 import { Txt } from "../kit/Txt";
-import { actionIcons } from "./actionIcons";
-import { ChangeList } from "./ChangeList";
+import { actionIcons } from "../actions/actionIcons";
+import { ChangeList } from "../kit/ChangeList";
 
 function TimelineEntry({ event, last, now }: { event: RecordEvent; last: boolean; now: Instant }) {
   return (

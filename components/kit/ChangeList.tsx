@@ -2,9 +2,9 @@ import { useState } from "react";
 import { StyleSheet } from "react-native";
 import type { Change } from "../../domain/changes";
 import { describeChanges, type ChangeWords } from "../../domain/words/changes";
-import { ActionButton } from "../kit/ActionButton";
-import { HStack, VStack } from "../kit/layout";
-import { Txt } from "../kit/Txt";
+import { ActionButton } from "./ActionButton";
+import { HStack, VStack } from "./layout";
+import { Txt } from "./Txt";
 
 function ChangeLine({ label, from, to }: ChangeWords) {
   return (
