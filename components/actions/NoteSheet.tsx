@@ -3,7 +3,7 @@ import * as z from "zod";
 import { lengths } from "../../domain/limits";
 import type { AnyRecord } from "../../domain/model";
 import { commentText, noteText } from "../../domain/schemas/text";
-import { trimText } from "../../domain/text";
+import { addReason, hasReason, removeReason } from "../../domain/words/reasons";
 import { workflow, type Action } from "../../domain/workflow";
 import type { Intent } from "../../lib/commands/useCommand";
 import { useValidatedForm } from "../../lib/forms/useValidatedForm";
@@ -35,8 +35,6 @@ interface Props extends Omit<ComponentProps<typeof CommandSheet>, "target" | "in
   intent: (note: string | null) => Intent;
 }
 
-const without = (text: string, reason: string) => trimText(text.replace(`${reason}. `, "").replace(`${reason}.`, ""));
-
 /** A step on a record that takes one piece of text. */
 export function NoteSheet({
   record,
@@ -57,9 +55,8 @@ export function NoteSheet({
   const unavailableReason = useUnavailableReason(record, action);
 
   function chip(reason: string) {
-    const selected = entry.value.includes(`${reason}.`);
-    const toggle = () =>
-      entry.onChange(selected ? without(entry.value, reason) : trimText(`${trimText(entry.value)} ${reason}.`));
+    const selected = hasReason(entry.value, reason);
+    const toggle = () => entry.onChange(selected ? removeReason(entry.value, reason) : addReason(entry.value, reason));
     return <ChoiceChip key={reason} role="checkbox" label={reason} selected={selected} onPress={toggle} />;
   }
 
@@ -70,7 +67,7 @@ export function NoteSheet({
       unavailableReason={unavailableReason}
       intent={() => form.whenValid((fields) => intent(fields.note))}
       draft={draft}
-      dirty={form.formik.dirty && reasons.reduce(without, entry.value) !== ""}
+      dirty={form.formik.dirty && reasons.reduce(removeReason, entry.value) !== ""}
     >
       {intro ? <Txt as="detail">{intro}</Txt> : null}
       {children}
