@@ -4,7 +4,7 @@ import { getHost, sortShareText } from "./links";
 
 const LINK = "https://amzn.in/d/aB3";
 
-function splitsInEitherField(text, description, itemUrl = LINK) {
+function assertSplitInEitherField(text, description, itemUrl = LINK) {
   assert.deepEqual(sortShareText({ description: text, itemUrl: "" }), { description, itemUrl });
   assert.deepEqual(sortShareText({ description: "", itemUrl: text }), { description, itemUrl });
 }
@@ -19,7 +19,7 @@ test("share text pasted into either field is split into description and link", (
     `Wireless mouse \u200e${LINK}\u200e`,
     "Wireless mouse Https://amzn.in/d/aB3",
   ]) {
-    splitsInEitherField(text, "Wireless mouse");
+    assertSplitInEitherField(text, "Wireless mouse");
   }
 });
 
@@ -34,15 +34,15 @@ test("the sentence's punctuation is no part of the link", () => {
     `"${LINK}",`,
     `“${LINK}”`,
   ]) {
-    splitsInEitherField(`माउस ${written}`, "माउस");
+    assertSplitInEitherField(`माउस ${written}`, "माउस");
   }
 });
 
 test("a link keeps its own closing bracket, and a link pasted alone is kept whole", () => {
   const bracketed = "https://www.amazon.in/s?k=mouse+(black)";
-  splitsInEitherField(`Mouse ${bracketed}.`, "Mouse", bracketed);
-  splitsInEitherField(`Mouse (${bracketed})`, "Mouse", bracketed);
-  for (const link of [bracketed, "https://www.amazon.in/s?k=R+K+Ltd."]) splitsInEitherField(link, "", link);
+  assertSplitInEitherField(`Mouse ${bracketed}.`, "Mouse", bracketed);
+  assertSplitInEitherField(`Mouse (${bracketed})`, "Mouse", bracketed);
+  for (const link of [bracketed, "https://www.amazon.in/s?k=R+K+Ltd."]) assertSplitInEitherField(link, "", link);
 });
 
 test("what was typed in the other field is never overwritten", () => {

@@ -14,7 +14,7 @@ export const normalizeLink = (text: string) => trimText(text).replace(/^https:/i
 export const getHost = (link: string) => (HTTPS_LINK.exec(link)?.[1] ?? link).toLowerCase().replace(/^www\./, "");
 
 /** Leaves out the sentence's own punctuation, but keeps a bracket that the link opened. */
-function withoutPunctuation(found: string) {
+function stripTrailingPunctuation(found: string) {
   const link = UP_TO_PUNCTUATION.exec(found)?.[0] ?? "";
   const closesBracket = found[link.length] === ")" && link.lastIndexOf("(") > link.lastIndexOf(")");
   return closesBracket ? `${link})` : link;
@@ -24,7 +24,7 @@ function splitShareText(text: string) {
   const whole = normalizeLink(text);
   if (isHttpsLink(whole)) return { link: whole, words: "" };
   const found = LINK_IN_TEXT.exec(text);
-  const link = withoutPunctuation(normalizeLink(found?.[1] ?? ""));
+  const link = stripTrailingPunctuation(normalizeLink(found?.[1] ?? ""));
   if (!found || !isHttpsLink(link)) return null;
   const around = [text.slice(0, found.index), text.slice(found.index + found[0].length)];
   return { link, words: around.map(trimText).filter(Boolean).join(" ") };

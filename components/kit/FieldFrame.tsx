@@ -21,14 +21,14 @@ interface Props extends PropsWithChildren, LabelProps {
 
 /** The label above an input and the error below it. */
 export function FieldFrame({ label, hint, error, focusRequest, corner, onLabelPress, children }: Props) {
-  const frame = useRef<View>(null);
-  const reveal = use(ScrollIntoViewContext);
+  const frameRef = useRef<View>(null);
+  const scrollIntoView = use(ScrollIntoViewContext);
   const [message, help] = error?.split("\n") ?? [];
 
   useScreenReaderAnnouncement(error && `${label}: ${error}`);
   useEffect(() => {
-    if (focusRequest && frame.current) reveal?.(frame.current);
-  }, [focusRequest, reveal]);
+    if (focusRequest && frameRef.current) scrollIntoView?.(frameRef.current);
+  }, [focusRequest, scrollIntoView]);
 
   const problem = message && (
     <VStack role="alert">
@@ -41,7 +41,7 @@ export function FieldFrame({ label, hint, error, focusRequest, corner, onLabelPr
   const below = problem ?? (hint && <Txt as="fine">{hint}</Txt>);
 
   return (
-    <View ref={frame} collapsable={false} style={styles.frame}>
+    <View ref={frameRef} collapsable={false} style={styles.frame}>
       <Txt as="detail" aria-hidden suppressHighlighting onPress={onLabelPress}>
         {label}
       </Txt>

@@ -13,10 +13,10 @@ interface Props extends LabelProps, Binding<string>, Omit<TextInputProps, keyof 
 }
 
 export function TextField({ label, hint, value, onChange, error, focusRequest, limit, ...input }: Props) {
-  const box = useRef<TextInput>(null);
+  const inputRef = useRef<TextInput>(null);
   const readOnly = use(ReadOnlyContext);
   useEffect(() => {
-    if (focusRequest) box.current?.focus();
+    if (focusRequest) inputRef.current?.focus();
   }, [focusRequest]);
 
   const length = countCodePoints(value);
@@ -27,9 +27,9 @@ export function TextField({ label, hint, value, onChange, error, focusRequest, l
   );
 
   return (
-    <FieldFrame {...{ label, hint, error, focusRequest }} corner={count} onLabelPress={() => box.current?.focus()}>
+    <FieldFrame {...{ label, hint, error, focusRequest }} corner={count} onLabelPress={() => inputRef.current?.focus()}>
       <TextInput
-        ref={box}
+        ref={inputRef}
         aria-label={label}
         aria-invalid={Boolean(error)}
         readOnly={readOnly}

@@ -6,37 +6,37 @@ import { formatPaise, formatRupees } from "../money";
 import { actualAmountPaise, quantity, readPaise, readQuantity, unitEstimatePaise } from "./numbers";
 
 /** Each text gives this number, or this first error. */
-const countOutcomes = (read, schema) => (expected, texts) => {
+const createOutcomeAssertion = (read, schema) => (expected, texts) => {
   for (const text of texts) {
     const { data, error } = schema.safeParse(read(text));
     assert.deepEqual({ text, outcome: data ?? error.issues[0].message }, { text, outcome: expected });
   }
 };
-const amounts = countOutcomes(readPaise, unitEstimatePaise);
-const quantities = countOutcomes(readQuantity, quantity);
+const assertAmounts = createOutcomeAssertion(readPaise, unitEstimatePaise);
+const assertQuantities = createOutcomeAssertion(readQuantity, quantity);
 
 test("an amount is read with or without its currency and commas", () => {
-  amounts(119_950, ["1199.5", "1,199.50", "₹ 1,199.50", "Rs. 1199.50", "INR 1199.50", "rs1199.5", "1199.5000"]);
-  amounts(10_000_000, ["1,00,000", "100,000", "100000"]);
+  assertAmounts(119_950, ["1199.5", "1,199.50", "₹ 1,199.50", "Rs. 1199.50", "INR 1199.50", "rs1199.5", "1199.5000"]);
+  assertAmounts(10_000_000, ["1,00,000", "100,000", "100000"]);
 });
 
 test("an amount is read as it is written on an Indian bill", () => {
-  amounts(50_000, ["500/-", "500.", "500 /-", "500/=", "Rs.500.00/-", "₨ 500", "500 Rs.", "500₹", "500 rupees"]);
+  assertAmounts(50_000, ["500/-", "500.", "500 /-", "500/=", "Rs.500.00/-", "₨ 500", "500 Rs.", "500₹", "500 rupees"]);
 });
 
 test("a point straight after the currency is no decimal point", () => {
-  amounts(5_000, ["Rs.50", "₹.50", "INR.50"]);
-  amounts(500_000, ["₹.5000", "₹.5,000/-"]);
+  assertAmounts(5_000, ["Rs.50", "₹.50", "INR.50"]);
+  assertAmounts(500_000, ["₹.5000", "₹.5,000/-"]);
 });
 
 test("an amount is read through hidden marks, odd spaces and Indian digits", () => {
-  amounts(119_950, ["\u202d1,199.50\u202c", "₹\u200e1,199.50", "₹\u00a01,199.50\t\r\n", "१,१९९.५०", "௧௧௯௯.௫"]);
+  assertAmounts(119_950, ["\u202d1,199.50\u202c", "₹\u200e1,199.50", "₹\u00a01,199.50\t\r\n", "१,१९९.५०", "௧௧௯௯.௫"]);
 });
 
 test("paise are exact where floating point is not", () => {
-  amounts(1999, ["19.99"]);
-  amounts(115, ["1.15"]);
-  amounts(50, [".5", "0.50", "₹0.5"]);
+  assertAmounts(1999, ["19.99"]);
+  assertAmounts(115, ["1.15"]);
+  assertAmounts(50, [".5", "0.50", "₹0.5"]);
 });
 
 test("any amount that the app shows can be pasted back", () => {
@@ -48,28 +48,28 @@ test("any amount that the app shows can be pasted back", () => {
 
 test("an amount that would need a guess is refused with an example", () => {
   const example = "Enter an amount in rupees, like 1,199.50";
-  amounts(example, ["12,50", "1.199,50", "499-599", "5k", "1e3", "$20"]);
-  amounts(example, ["", ".", "₹", "/-", "1.2.3", "1 199", "1,0000", "0,500", "2 lakh", "2x250", "10²", "0x10"]);
-  amounts(example, ["Infinity", "20 USD", "₹499₹599", "₹1,199\n00", "(250)", "250-"]);
+  assertAmounts(example, ["12,50", "1.199,50", "499-599", "5k", "1e3", "$20"]);
+  assertAmounts(example, ["", ".", "₹", "/-", "1.2.3", "1 199", "1,0000", "0,500", "2 lakh", "2x250", "10²", "0x10"]);
+  assertAmounts(example, ["Infinity", "20 USD", "₹499₹599", "₹1,199\n00", "(250)", "250-"]);
 });
 
 test("an amount out of range is refused with its reason", () => {
-  amounts("Use at most two decimals", ["33.333", "1.500", "0.001", "1.00001"]);
-  amounts("The amount must be more than zero", ["0", "0.00", "-250", "-₹250", "₹ -250"]);
-  amounts("The most allowed is ₹1,00,00,000.00", ["1,00,00,000.01", "9".repeat(30)]);
-  amounts(1_000_000_000, ["1,00,00,000"]);
-  amounts(1, ["0.01"]);
+  assertAmounts("Use at most two decimals", ["33.333", "1.500", "0.001", "1.00001"]);
+  assertAmounts("The amount must be more than zero", ["0", "0.00", "-250", "-₹250", "₹ -250"]);
+  assertAmounts("The most allowed is ₹1,00,00,000.00", ["1,00,00,000.01", "9".repeat(30)]);
+  assertAmounts(1_000_000_000, ["1,00,00,000"]);
+  assertAmounts(1, ["0.01"]);
 });
 
 test("a quantity is read with spaces, leading zeros, commas or Indian digits", () => {
-  quantities(3, [" 3 ", "03", "३", "\u200e3\n"]);
-  quantities(1000, ["1,000"]);
-  quantities(1, ["1"]);
-  quantities(9999, ["9,999"]);
+  assertQuantities(3, [" 3 ", "03", "३", "\u200e3\n"]);
+  assertQuantities(1000, ["1,000"]);
+  assertQuantities(1, ["1"]);
+  assertQuantities(9999, ["9,999"]);
 });
 
 test("any other quantity is refused, naming the range", () => {
-  quantities("Use a whole number from 1 to 9,999", [
+  assertQuantities("Use a whole number from 1 to 9,999", [
     "0",
     "2.5",
     "10000",

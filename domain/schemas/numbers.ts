@@ -13,29 +13,29 @@ const CURRENCY = String.raw`(?:₹|₨|rupees?|rs|inr)\.?`;
 const BEFORE_AMOUNT = new RegExp(String.raw`^(-?)${CURRENCY}\s*`, "i");
 const AFTER_AMOUNT = new RegExp(String.raw`(?:\s*/[-=])?(?:\s*${CURRENCY})?$`, "i");
 
-const LONGEST_FIGURE = 100;
+const MAX_TEXT_LENGTH = 100;
 
-const wholeNumber = (digits: string) => Number(digits.replaceAll(",", ""));
+const parseDigits = (digits: string) => Number(digits.replaceAll(",", ""));
 
-const reader =
+const createNumberReader =
   (read: (text: string) => number) =>
   (typed: string): number | null => {
     const text = trimText(typed);
     if (text === "") return null;
-    return text.length > LONGEST_FIGURE ? NaN : read(normalizeDigits(removeHiddenMarks(text)));
+    return text.length > MAX_TEXT_LENGTH ? NaN : read(normalizeDigits(removeHiddenMarks(text)));
   };
 
 /** Null for nothing typed, and NaN, which the schemas below explain, for what is not a quantity. */
-export const readQuantity = reader((text) => (QUANTITY.test(text) ? wholeNumber(text) : NaN));
+export const readQuantity = createNumberReader((text) => (QUANTITY.test(text) ? parseDigits(text) : NaN));
 
 /** As `readQuantity`, for rupees. The point is moved in the text, because 1.15 × 100 is not 115 in floating point. */
-export const readPaise = reader((text) => {
+export const readPaise = createNumberReader((text) => {
   const figure = text.replace(BEFORE_AMOUNT, "$1").replace(AFTER_AMOUNT, "");
   const [, minus, whole = "", decimals = ""] = RUPEES.exec(figure) ?? [];
   if (whole + decimals === "") return NaN;
   // Three decimals are refused even as "1.500", which may mean fifteen hundred.
   const partOfAPaisa = /[1-9]/.test(decimals.slice(2)) || decimals.length === 3 ? 0.5 : 0;
-  const paise = wholeNumber(whole + decimals.padEnd(2, "0").slice(0, 2)) + partOfAPaisa;
+  const paise = parseDigits(whole + decimals.padEnd(2, "0").slice(0, 2)) + partOfAPaisa;
   return minus ? -paise : paise;
 });
 
@@ -43,12 +43,12 @@ const QUANTITY_RANGE = `Use a whole number from 1 to ${groupDigits(MAX_QUANTITY)
 
 export const quantity = z.int(QUANTITY_RANGE).min(1, QUANTITY_RANGE).max(MAX_QUANTITY, QUANTITY_RANGE);
 
-const paise = (most: number) =>
+const createPaiseSchema = (maxPaise: number) =>
   z
     .number("Enter an amount in rupees, like 1,199.50")
     .positive("The amount must be more than zero")
-    .max(most, `The most allowed is ${formatRupees(most)}`)
+    .max(maxPaise, `The most allowed is ${formatRupees(maxPaise)}`)
     .refine(Number.isInteger, "Use at most two decimals");
 
-export const unitEstimatePaise = paise(MAX_UNIT_PAISE);
-export const actualAmountPaise = paise(MAX_TOTAL_PAISE);
+export const unitEstimatePaise = createPaiseSchema(MAX_UNIT_PAISE);
+export const actualAmountPaise = createPaiseSchema(MAX_TOTAL_PAISE);

@@ -2,7 +2,7 @@ import assert from "node:assert/strict";
 import { test } from "node:test";
 import { commentText, day, email, id, link, noteText, orderId } from "./text";
 
-function refuses(schema, message, inputs) {
+function assertRefused(schema, message, inputs) {
   for (const input of inputs) {
     assert.deepEqual({ input, message: schema.safeParse(input).error?.issues[0].message }, { input, message });
   }
@@ -18,11 +18,11 @@ test("a link is taken with a capital H or a line break, and its path keeps its l
 test("a long link is kept whole, up to 2,048 characters", () => {
   const ofLength = (length) => "https://www.amazon.in/पेन/dp/B0?ref=".padEnd(length, "aB%2C&");
   for (const length of [900, 2048]) assert.equal(link.parse(ofLength(length)), ofLength(length));
-  refuses(link, "Use at most 2,048 characters", [ofLength(2049)]);
+  assertRefused(link, "Use at most 2,048 characters", [ofLength(2049)]);
 });
 
 test("only one full https link is a link", () => {
-  refuses(link, "Use a full link that begins with https://", [
+  assertRefused(link, "Use a full link that begins with https://", [
     "http://amzn.in/d/aB3",
     "www.amazon.in/dp/B0",
     "httpsfoo",
@@ -38,7 +38,7 @@ test("only one full https link is a link", () => {
 test("an order ID is 5 to 40 letters, numbers and dashes once it is tidied", () => {
   assert.equal(orderId.parse(" Order # \u200e408–1234567–1234567 "), "408-1234567-1234567");
   for (const text of ["od123", "A".repeat(40)]) assert.equal(orderId.parse(text), text);
-  refuses(orderId, "Use 5 to 40 letters, numbers and dashes, like 408-1234567-1234567", [
+  assertRefused(orderId, "Use 5 to 40 letters, numbers and dashes, like 408-1234567-1234567", [
     "1234",
     "A".repeat(41),
     "408/123",
@@ -64,8 +64,8 @@ test("an e-mail address is trimmed and lower-cased, also as mail programs copy i
 });
 
 test("anything but one e-mail address is refused", () => {
-  refuses(email, "Enter the work e-mail", ["", " ", null]);
-  refuses(email, "Enter an e-mail like name@company.com", [
+  assertRefused(email, "Enter the work e-mail", ["", " ", null]);
+  assertRefused(email, "Enter an e-mail like name@company.com", [
     "buyer",
     "buyer@example",
     "buyer @example.com",
@@ -76,7 +76,7 @@ test("anything but one e-mail address is refused", () => {
 });
 
 test("remarks under 5 characters are refused, with the minimum beneath", () => {
-  refuses(remarks, "Remarks required\nWrite at least 5 characters.", [
+  assertRefused(remarks, "Remarks required\nWrite at least 5 characters.", [
     undefined,
     null,
     "",
@@ -95,7 +95,7 @@ test("remarks are kept as typed", () => {
 
 test("text over its limit is refused, never cut", () => {
   for (const schema of [remarks, noteText(), commentText])
-    refuses(schema, "Use at most 500 characters", ["a".repeat(501), "👍".repeat(501)]);
+    assertRefused(schema, "Use at most 500 characters", ["a".repeat(501), "👍".repeat(501)]);
 });
 
 test("a note that nothing requires may be short or absent, and a comment may be short", () => {
@@ -104,21 +104,29 @@ test("a note that nothing requires may be short or absent, and a comment may be 
     ["OK", null, null],
   );
   assert.equal(commentText.parse("👍"), "👍");
-  refuses(commentText, "Write a comment", [" "]);
+  assertRefused(commentText, "Write a comment", [" "]);
 });
 
 test("what cannot be stored as text is refused", () => {
-  refuses(commentText, "Remove the broken character from this text", ["Fine \ud83d"]);
-  refuses(commentText, "Must be text", [5, true, ["text"], {}]);
+  assertRefused(commentText, "Remove the broken character from this text", ["Fine \ud83d"]);
+  assertRefused(commentText, "Must be text", [5, true, ["text"], {}]);
 });
 
 test("a date is a real day of this century", () => {
   assert.equal(day().parse("2028-02-29"), "2028-02-29");
-  refuses(day(), "Choose a date", ["", "2027-02-29", "2027-04-31", "07/01/2027", "2027-01-07T00:00Z", null]);
-  refuses(day(), "Choose a date from 2000 to 2099", ["0027-01-07", "2207-01-07"]);
+  assertRefused(day(), "Choose a date", ["", "2027-02-29", "2027-04-31", "07/01/2027", "2027-01-07T00:00Z", null]);
+  assertRefused(day(), "Choose a date from 2000 to 2099", ["0027-01-07", "2207-01-07"]);
 });
 
 test("an ID can name only one ordinary document", () => {
   assert.equal(id().parse("aZ0-_"), "aZ0-_");
-  refuses(id(), "An ID is 1 to 64 letters, digits, - and _", ["", "a/b", "..", "__name__", "a\n", "a".repeat(65), 7]);
+  assertRefused(id(), "An ID is 1 to 64 letters, digits, - and _", [
+    "",
+    "a/b",
+    "..",
+    "__name__",
+    "a\n",
+    "a".repeat(65),
+    7,
+  ]);
 });

@@ -11,7 +11,7 @@ interface Length {
   max: number;
 }
 
-const HALF_A_CHARACTER = /\p{Cs}/u;
+const LONE_SURROGATE = /\p{Cs}/u;
 
 /** Text that may be left out. Callables turn `undefined` into null, so both mean empty. */
 export const optionalText = ({ max }: Length) =>
@@ -24,11 +24,11 @@ export const optionalText = ({ max }: Length) =>
       error: `Use at most ${groupDigits(max)} characters`,
       abort: true,
     })
-    .refine((text) => !HALF_A_CHARACTER.test(text), "Remove the broken character from this text");
+    .refine((text) => !LONE_SURROGATE.test(text), "Remove the broken character from this text");
 
-export const requiredText = (length: Length, whenEmpty: string) =>
+export const requiredText = (length: Length, emptyMessage: string) =>
   optionalText(length)
-    .refine((text) => text !== "", { error: whenEmpty, abort: true })
+    .refine((text) => text !== "", { error: emptyMessage, abort: true })
     .refine((text) => countCodePoints(text) >= length.min, `Use at least ${length.min} characters`);
 
 export const textOrNull = (length: Length) => optionalText(length).transform((text) => text || null);

@@ -18,7 +18,7 @@ export interface FocusRequest {
   count: number;
 }
 
-const fieldOf = (issue: z.core.$ZodIssue) => issue.path.join(".");
+const getIssuePath = (issue: z.core.$ZodIssue) => issue.path.join(".");
 
 /** The dotted path of every leaf in `values`, in key order, which each form keeps equal to its order on screen. */
 function listFieldPaths(values: object, prefix = ""): string[] {
@@ -27,23 +27,23 @@ function listFieldPaths(values: object, prefix = ""): string[] {
   );
 }
 
-function errorsOf<Values>(schema: z.ZodType, values: Values): FormikErrors<Values> {
+function getFieldErrors<Values>(schema: z.ZodType, values: Values): FormikErrors<Values> {
   const issues = schema.safeParse(values).error?.issues ?? [];
   // From the right, so that each field ends up with its first issue.
-  return issues.reduceRight((errors, issue) => setIn(errors, fieldOf(issue), issue.message) as object, {});
+  return issues.reduceRight((errors, issue) => setIn(errors, getIssuePath(issue), issue.message) as object, {});
 }
 
 /** Formik with a zod schema. An error shows once its field has been left with something in it, or on submit. */
 export function useValidatedForm<Values extends object, Output>(initialValues: Values, schema: z.ZodType<Output>) {
   const formik = useFormik({
     initialValues,
-    validate: (values) => errorsOf(schema, values),
+    validate: (values) => getFieldErrors(schema, values),
     onSubmit: () => undefined,
   });
   const [focusRequest, setFocusRequest] = useState<FocusRequest>();
   const { values, errors, touched } = formik;
 
-  /** `tidy` rewrites the value when the input is left, never while it is typed. */
+  /** `normalize` rewrites the value when the input is left, never while it is typed. */
   function bind<Name extends keyof Values & string>(
     field: Name,
     normalize?: (value: Values[Name]) => Values[Name],
@@ -64,7 +64,7 @@ export function useValidatedForm<Values extends object, Output>(initialValues: V
   function checkAgainst<Checked>(rules: z.ZodType<Checked>): Checked | null {
     const { data, error } = rules.safeParse(values);
     if (!error) return data;
-    const fields = error.issues.map(fieldOf);
+    const fields = error.issues.map(getIssuePath);
     void formik.setTouched(fields.reduce((all, field) => setIn(all, field, true) as FormikTouched<Values>, touched));
     const topmostField = listFieldPaths(values).find((path) => fields.includes(path));
     setFocusRequest({ field: topmostField ?? "", count: (focusRequest?.count ?? 0) + 1 });
