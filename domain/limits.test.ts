@@ -36,7 +36,7 @@ test("every field refuses a huge text, with one short message", () => {
 });
 
 test("a huge text is neither an amount nor a quantity", () => {
-  forEachHugeText((text) => assert.deepEqual([readPaise(text), readQuantity(text)], [NaN, NaN]));
+  forEachHugeText((text) => assert.deepEqual([readPaise(text), readQuantity(text)], ["malformed", "malformed"]));
 });
 
 test("a huge paste is tidied without being cut", () => {

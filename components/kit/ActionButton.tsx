@@ -52,7 +52,8 @@ export function ActionButton({ label, onPress, variant = "plain", icon, small, f
         unavailable && styles.unavailable,
       ]}
     >
-      <HStack style={[styles.face, state.loading && styles.hidden]}>
+      {/* Android flattens a layout-only view, and can crash if `opacity` unflattens it while its screen closes. */}
+      <HStack collapsable={false} style={[styles.face, state.loading && styles.hidden]}>
         {icon && <Icon name={icon} size={16} color={ink} />}
         <Txt as={small ? "label" : "strong"} color={ink} centred>
           {label}

@@ -1,5 +1,6 @@
 import { use, useEffect, useRef, type PropsWithChildren, type ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
+import type { UserMessage } from "../../domain/refusals";
 import { useScreenReaderAnnouncement } from "../../lib/announce";
 import { corners, palette, sizes, space, textStyles } from "../../lib/tokens";
 import { HStack, VStack } from "./layout";
@@ -12,7 +13,7 @@ export interface LabelProps {
 }
 
 interface Props extends PropsWithChildren, LabelProps {
-  error?: string;
+  error?: UserMessage;
   focusRequest?: number;
   /** Sits at the right, below the input. */
   corner?: ReactNode;
@@ -23,9 +24,9 @@ interface Props extends PropsWithChildren, LabelProps {
 export function FieldFrame({ label, hint, error, focusRequest, corner, onLabelPress, children }: Props) {
   const frameRef = useRef<View>(null);
   const scrollIntoView = use(ScrollIntoViewContext);
-  const [message, help] = error?.split("\n") ?? [];
+  const { message, help } = error ?? {};
 
-  useScreenReaderAnnouncement(error && `${label}: ${error}`);
+  useScreenReaderAnnouncement(message && [`${label}: ${message}`, help].filter(Boolean).join(". "));
   useEffect(() => {
     if (focusRequest && frameRef.current) scrollIntoView?.(frameRef.current);
   }, [focusRequest, scrollIntoView]);

@@ -1,20 +1,43 @@
-import { use, useEffect, useRef } from "react";
-import { StyleSheet, TextInput, type TextInputProps } from "react-native";
+import { use, useEffect, useRef, type ReactNode } from "react";
+import { StyleSheet, TextInput, useWindowDimensions, type TextInputProps } from "react-native";
 import { groupDigits, countCodePoints } from "../../domain/text";
+import { autoHeightStyle, selectAllText } from "../../lib/device/textInput";
 import type { Binding } from "../../lib/forms/useValidatedForm";
 import { palette, space, textStyles } from "../../lib/tokens";
 import { FieldFrame, fieldStyles, type LabelProps } from "./FieldFrame";
 import { ReadOnlyContext } from "./Fieldset";
 import { Txt } from "./Txt";
 
-interface Props extends LabelProps, Binding<string>, Omit<TextInputProps, keyof Binding<string> | "maxLength"> {
+const LINE_HEIGHT = textStyles.body.lineHeight;
+
+export interface TextFieldProps
+  extends LabelProps, Binding<string>, Omit<TextInputProps, keyof Binding<string> | "maxLength"> {
   /** Shown as a count. It never cuts the text: too long a paste is the writer's to shorten. */
   limit?: number;
+  /** Shown in place of the count. */
+  corner?: ReactNode;
+  /** Starts one line high and wraps up to this many lines. Unlike in a `multiline` field, Return ends the editing. */
+  maxLines?: number;
+  /** Replaces `selectTextOnFocus`, which ignores a tap on iOS (facebook/react-native#41988). */
+  selectOnFocus?: boolean;
 }
 
-export function TextField({ label, hint, value, onChange, error, focusRequest, limit, ...input }: Props) {
+export function TextField({
+  label,
+  hint,
+  value,
+  onChange,
+  error,
+  focusRequest,
+  limit,
+  corner,
+  maxLines,
+  selectOnFocus,
+  ...input
+}: TextFieldProps) {
   const inputRef = useRef<TextInput>(null);
   const readOnly = use(ReadOnlyContext);
+  const { fontScale } = useWindowDimensions();
   useEffect(() => {
     if (focusRequest) inputRef.current?.focus();
   }, [focusRequest]);
@@ -27,7 +50,11 @@ export function TextField({ label, hint, value, onChange, error, focusRequest, l
   );
 
   return (
-    <FieldFrame {...{ label, hint, error, focusRequest }} corner={count} onLabelPress={() => inputRef.current?.focus()}>
+    <FieldFrame
+      {...{ label, hint, error, focusRequest }}
+      corner={corner ?? count}
+      onLabelPress={() => inputRef.current?.focus()}
+    >
       <TextInput
         ref={inputRef}
         aria-label={label}
@@ -36,13 +63,21 @@ export function TextField({ label, hint, value, onChange, error, focusRequest, l
         placeholderTextColor={palette.hint}
         // iOS scrolls a focused field above the keyboard only if the field does not scroll itself.
         scrollEnabled={input.multiline ? false : undefined}
+        {...(maxLines !== undefined && { multiline: true, submitBehavior: "blurAndSubmit" })}
+        onFocus={() => {
+          if (selectOnFocus && inputRef.current) selectAllText(inputRef.current, value);
+        }}
         {...input}
         value={value}
         onChangeText={onChange}
         style={[
           fieldStyles.box,
           fieldStyles.text,
-          input.multiline && styles.tall,
+          input.multiline && [styles.wrapping, styles.tall],
+          maxLines !== undefined && [
+            styles.wrapping,
+            { maxHeight: maxLines * LINE_HEIGHT * fontScale + 2 * (space.m + 1) },
+          ],
           Boolean(error) && fieldStyles.invalid,
         ]}
       />
@@ -51,5 +86,6 @@ export function TextField({ label, hint, value, onChange, error, focusRequest, l
 }
 
 const styles = StyleSheet.create({
-  tall: { minHeight: 92, paddingVertical: space.m, lineHeight: textStyles.body.lineHeight, textAlignVertical: "top" },
+  wrapping: { ...autoHeightStyle, paddingVertical: space.m, lineHeight: LINE_HEIGHT, textAlignVertical: "top" },
+  tall: { minHeight: 92 },
 });

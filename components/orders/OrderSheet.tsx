@@ -5,13 +5,13 @@ import type { PurchaseRequest } from "../../domain/model";
 import { formatRupees, isOverEstimate } from "../../domain/money";
 import { normalizeOrderId } from "../../domain/orderIds";
 import { OVER_ESTIMATE_HELP, refusals } from "../../domain/refusals";
-import { readPaise } from "../../domain/schemas/numbers";
 import { fieldLabels } from "../../domain/words/labels";
-import { normalizeAmountInput } from "../../lib/forms/amountText";
+import { parseAmountInput } from "../../lib/forms/amountText";
 import { orderForm, typeOrder } from "../../lib/forms/orderForm";
 import { useEditForm } from "../../lib/forms/useEditForm";
 import { useSheetDraft } from "../../lib/forms/useSheetDraft";
 import { useNow } from "../../lib/useNow";
+import { AmountField } from "../kit/AmountField";
 import { Callout } from "../kit/Callout";
 import { CommandSheet } from "../kit/CommandSheet";
 import { DateField } from "../kit/DateField";
@@ -29,7 +29,7 @@ function OrderEntries({ record, label, onClose }: SheetProps & { record: Purchas
   const form = useEditForm(typeOrder(record, today), orderForm(record, today));
   const draft = useSheetDraft(record.id, isClosed ? "correct_invoice" : action, form);
   const { values, bind } = form;
-  const over = isOverEstimate(readPaise(values.actualAmountPaise) ?? 0, record.estimatedTotalPaise);
+  const over = isOverEstimate(parseAmountInput(values.actualAmountPaise) ?? 0, record.estimatedTotalPaise);
 
   const details = (
     <>
@@ -51,11 +51,10 @@ function OrderEntries({ record, label, onClose }: SheetProps & { record: Purchas
         earliest={values.orderDate}
         {...bind("expectedDeliveryDate")}
       />
-      <TextField
-        label={`${fieldLabels.actualAmountPaise} (₹)`}
+      <AmountField
+        label={fieldLabels.actualAmountPaise}
         hint={`Including GST and delivery. The estimate is ${formatRupees(record.estimatedTotalPaise)}.`}
-        inputMode="decimal"
-        {...bind("actualAmountPaise", normalizeAmountInput)}
+        {...bind("actualAmountPaise")}
       />
       {over && <Callout icon="flag" message={OVER_ESTIMATE_HELP} />}
     </>

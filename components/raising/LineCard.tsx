@@ -1,4 +1,4 @@
-import type { FormikErrors, FormikTouched } from "formik";
+import type { FormikTouched } from "formik";
 import { memo } from "react";
 import { StyleSheet } from "react-native";
 import { lengths } from "../../domain/limits";
@@ -7,7 +7,7 @@ import { formatRupees } from "../../domain/money";
 import { fieldLabels } from "../../domain/words/labels";
 import { normalizeAmountInput } from "../../lib/forms/amountText";
 import { typedLinePaise, type TypedLine } from "../../lib/forms/requestForm";
-import type { FocusRequest } from "../../lib/forms/useValidatedForm";
+import type { FocusRequest, ValidatedForm } from "../../lib/forms/useValidatedForm";
 import type { LineActions } from "../../lib/forms/useLineEditing";
 import { space } from "../../lib/tokens";
 import { ActionButton } from "../kit/ActionButton";
@@ -26,7 +26,7 @@ interface Props {
   actions: LineActions;
   hasRoom: boolean;
   removable: boolean;
-  errors?: FormikErrors<TypedLine>;
+  errors: ValidatedForm<object>["errors"];
   touched?: FormikTouched<TypedLine>;
   focusRequest?: FocusRequest;
 }
@@ -47,7 +47,7 @@ export const LineCard = memo(function LineCard({ line, index, actions, hasRoom, 
   const entry = (field: Typed) => ({
     label: fieldLabels[field],
     value: line[field],
-    error: shown.touched?.[field] ? shown.errors?.[field] : undefined,
+    error: shown.touched?.[field] ? shown.errors[`lines.${index}.${field}`] : undefined,
     focusRequest: shown.focusRequest?.field.endsWith(field) ? shown.focusRequest.count : undefined,
     onChange(text: string) {
       const typed = { ...line, [field]: text };

@@ -1,6 +1,5 @@
-import type { FormikErrors } from "formik";
 import { MAX_LINES } from "../../domain/limits";
-import { blankLine, type TypedLine, type TypedRequest } from "../../lib/forms/requestForm";
+import { blankLine, type TypedRequest } from "../../lib/forms/requestForm";
 import type { ValidatedForm } from "../../lib/forms/useValidatedForm";
 import { useLineEditing } from "../../lib/forms/useLineEditing";
 import { ActionButton } from "../kit/ActionButton";
@@ -19,7 +18,7 @@ export function LineCards({ form }: { form: ValidatedForm<TypedRequest> }) {
       key={line.id}
       {...{ line, index, actions, hasRoom }}
       removable={lines.length > 1}
-      errors={formik.errors.lines?.[index] as FormikErrors<TypedLine> | undefined}
+      errors={form.errors}
       touched={formik.touched.lines?.[index]}
       focusRequest={focusRequest?.field.startsWith(`lines.${index}.`) ? focusRequest : undefined}
     />

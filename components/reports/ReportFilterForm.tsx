@@ -40,8 +40,8 @@ export function ReportFilterForm({ form, today }: { form: ValidatedForm<FilterVa
       </ChipGroup>
       {isCustomRange && (
         <>
-          <DateField label="From" {...form.bind("from")} error={form.formik.errors.from} />
-          <DateField label="To" earliest={values.from} {...form.bind("to")} error={form.formik.errors.to} />
+          <DateField label="From" {...form.bind("from")} error={form.errors.from} />
+          <DateField label="To" earliest={values.from} {...form.bind("to")} error={form.errors.to} />
         </>
       )}
       <DepartmentField

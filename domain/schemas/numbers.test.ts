@@ -68,6 +68,14 @@ test("a quantity is read with spaces, leading zeros, commas or Indian digits", (
   assertQuantities(9999, ["9,999"]);
 });
 
+test("a quantity is read with a counting unit, a multiplication sign or zero decimals", () => {
+  assertQuantities(3, ["3.00", "3.0", "3 pcs", "3pc", "3 nos", "3 Nos.", "3 units", "x3", "× 3", "3x", "Qty: 3"]);
+});
+
+test("an amount with too many decimals is not read as a number", () => {
+  assert.equal(readPaise("33.333"), "too-many-decimals");
+});
+
 test("any other quantity is refused, naming the range", () => {
   assertQuantities("Use a whole number from 1 to 9,999", [
     "0",
@@ -85,5 +93,6 @@ test("any other quantity is refused, naming the range", () => {
 });
 
 test("nothing typed is told from something unreadable, so that only the first can be saved in a draft", () => {
-  for (const read of [readPaise, readQuantity]) assert.deepEqual(["", " \u200b", "some"].map(read), [null, null, NaN]);
+  for (const read of [readPaise, readQuantity])
+    assert.deepEqual(["", " \u200b", "some"].map(read), [null, null, "malformed"]);
 });

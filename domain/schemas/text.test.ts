@@ -1,5 +1,6 @@
 import assert from "node:assert/strict";
 import { test } from "node:test";
+import { getIssueMessage } from "./issues";
 import { commentText, day, email, id, link, noteText, orderId } from "./text";
 
 function assertRefused(schema, message, inputs) {
@@ -75,8 +76,8 @@ test("anything but one e-mail address is refused", () => {
   ]);
 });
 
-test("remarks under 5 characters are refused, with the minimum beneath", () => {
-  assertRefused(remarks, "Remarks required\nWrite at least 5 characters.", [
+test("remarks under 5 characters are refused", () => {
+  assertRefused(remarks, "Remarks required", [
     undefined,
     null,
     "",
@@ -85,6 +86,12 @@ test("remarks under 5 characters are refused, with the minimum beneath", () => {
     "No",
     " No  \n",
     "👍👍👍",
+  ]);
+});
+
+test("refused remarks have the minimum as their help", () => {
+  assert.deepEqual(remarks.safeParse("No").error.issues.map(getIssueMessage), [
+    { message: "Remarks required", help: "Write at least 5 characters." },
   ]);
 });
 

@@ -5,6 +5,7 @@ import { normalizeOrderId } from "../orderIds";
 import { refusals } from "../refusals";
 import { groupDigits, countCodePoints, trimText, removeHiddenMarks } from "../text";
 import { isValidNote, type NoteRequirement } from "../workflow";
+import { toIssueOptions } from "./issues";
 
 interface Length {
   min: number;
@@ -33,10 +34,8 @@ export const requiredText = (length: Length, emptyMessage: string) =>
 
 export const textOrNull = (length: Length) => optionalText(length).transform((text) => text || null);
 
-export const missingNote = (need: NoteRequirement) => `${refusals[need].message}\n${refusals[need].help}`;
-
 export const noteText = (need?: NoteRequirement) =>
-  need ? textOrNull(lengths.note).refine(isValidNote, missingNote(need)) : textOrNull(lengths.note);
+  need ? textOrNull(lengths.note).refine(isValidNote, toIssueOptions(refusals[need])) : textOrNull(lengths.note);
 
 export const commentText = requiredText(lengths.comment, "Write a comment");
 

@@ -1,10 +1,15 @@
 import { formatPaise } from "../../domain/money";
 import { actualAmountPaise, readPaise } from "../../domain/schemas/numbers";
 
-export const formatAmountInput = (paise: number | null) => (paise === null ? "" : formatPaise(paise));
+/** The amount in a field's `text`, or null while it is empty or invalid. */
+export const parseAmountInput = (text: string) => actualAmountPaise.safeParse(readPaise(text)).data ?? null;
 
-/** Shows how a typed amount was understood. What was not understood stays as typed, beside its error. */
-export function normalizeAmountInput(typed: string): string {
-  const paise = actualAmountPaise.safeParse(readPaise(typed)).data;
-  return paise === undefined ? typed : formatAmountInput(paise);
+/** "1250" or "1199.50". It has no commas, because deleting a digit from "1,250" would leave an invalid amount. */
+export const formatAmountInput = (paise: number | null) =>
+  paise === null ? "" : formatPaise(paise).replace(/,|\.00$/g, "");
+
+/** Invalid text is returned unchanged, so that it stays beside its error. */
+export function normalizeAmountInput(text: string): string {
+  const paise = parseAmountInput(text);
+  return paise === null ? text : formatAmountInput(paise);
 }

@@ -2,9 +2,11 @@ import equal from "fast-deep-equal";
 import * as z from "zod";
 import type { Day, OrderDetails, PurchaseRequest } from "../../domain/model";
 import { isOverEstimate } from "../../domain/money";
+import { refusals } from "../../domain/refusals";
+import { toIssueOptions } from "../../domain/schemas/issues";
 import { readPaise } from "../../domain/schemas/numbers";
 import { orderDetails } from "../../domain/schemas/records";
-import { missingNote, noteText } from "../../domain/schemas/text";
+import { noteText } from "../../domain/schemas/text";
 import { isValidNote } from "../../domain/workflow";
 import { formatAmountInput } from "./amountText";
 
@@ -33,11 +35,11 @@ export function orderForm(request: PurchaseRequest, today: Day) {
       })
       .refine(({ note, ...order }) => differsFromStored(order), {
         path: ["note"],
-        error: "Nothing was changed\nChange a detail, or add a comment instead.",
+        ...toIssueOptions({ message: "Nothing was changed", help: "Change a detail, or add a comment instead." }),
       })
       .refine(({ actualAmountPaise, note }) => !needsNote(actualAmountPaise) || isValidNote(note), {
         path: ["note"],
-        error: missingNote("note-required"),
+        ...toIssueOptions(refusals["note-required"]),
       }),
   );
 }

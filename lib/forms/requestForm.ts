@@ -2,7 +2,7 @@ import { randomUUID } from "expo-crypto";
 import * as z from "zod";
 import type { Line } from "../../domain/model";
 import { getLineTotalPaise } from "../../domain/money";
-import { readPaise, readQuantity } from "../../domain/schemas/numbers";
+import { readPaise, readQuantity, toNumberOrNull } from "../../domain/schemas/numbers";
 import { requestComplete, requestDraft, type RequestFields } from "../../domain/schemas/records";
 import type { Intent } from "../commands/useCommand";
 import { formatAmountInput } from "./amountText";
@@ -38,7 +38,11 @@ const typeLine = (line: Line): TypedLine => ({
 });
 
 /** A number that is missing or refused counts as nothing, so a total is always a real amount. */
-export const typedLinePaise = (line: TypedLine) => getLineTotalPaise(readLine(line));
+export const typedLinePaise = (line: TypedLine) =>
+  getLineTotalPaise({
+    quantity: toNumberOrNull(readQuantity(line.quantity)),
+    unitEstimatePaise: toNumberOrNull(readPaise(line.unitEstimatePaise)),
+  });
 
 export const blankLine = (): TypedLine => ({
   id: randomUUID(),

@@ -1,14 +1,15 @@
-import { getIn, setIn, useFormik, type FormikErrors, type FormikTouched } from "formik";
-import { useState } from "react";
+import { setIn, useFormik, type FormikTouched } from "formik";
+import { useMemo, useState } from "react";
 import type * as z from "zod";
+import type { UserMessage } from "../../domain/refusals";
+import { getIssueMessage } from "../../domain/schemas/issues";
 
 /** What an input needs from its form. */
 export interface Binding<Value> {
   value: Value;
   onChange: (value: Value) => void;
   onBlur?: () => void;
-  /** A message, and perhaps a second line of help. */
-  error?: string;
+  error?: UserMessage;
   /** Changes each time that a refused submit finds this input to be the first with an error. */
   focusRequest?: number;
 }
@@ -27,21 +28,28 @@ function listFieldPaths(values: object, prefix = ""): string[] {
   );
 }
 
-function getFieldErrors<Values>(schema: z.ZodType, values: Values): FormikErrors<Values> {
-  const issues = schema.safeParse(values).error?.issues ?? [];
-  // From the right, so that each field ends up with its first issue.
-  return issues.reduceRight((errors, issue) => setIn(errors, getIssuePath(issue), issue.message) as object, {});
+/** The first error of each invalid field, by its dotted path. */
+type FieldErrors = Partial<Record<string, UserMessage>>;
+
+function getFieldErrors(schema: z.ZodType, values: object): FieldErrors {
+  const errors: FieldErrors = {};
+  for (const issue of schema.safeParse(values).error?.issues ?? [])
+    errors[getIssuePath(issue)] ??= getIssueMessage(issue);
+  return errors;
 }
 
 /** Formik with a zod schema. An error shows once its field has been left with something in it, or on submit. */
 export function useValidatedForm<Values extends object, Output>(initialValues: Values, schema: z.ZodType<Output>) {
   const formik = useFormik({
     initialValues,
-    validate: (values) => getFieldErrors(schema, values),
+    validateOnChange: false,
+    validateOnBlur: false,
     onSubmit: () => undefined,
   });
   const [focusRequest, setFocusRequest] = useState<FocusRequest>();
-  const { values, errors, touched } = formik;
+  const { values, touched } = formik;
+  // Formik's own `errors` hold only strings, and arrive one render after the values.
+  const errors = useMemo(() => getFieldErrors(schema, values), [schema, values]);
 
   /** `normalize` rewrites the value when the input is left, never while it is typed. */
   function bind<Name extends keyof Values & string>(
@@ -55,7 +63,7 @@ export function useValidatedForm<Values extends object, Output>(initialValues: V
         if (values[field] !== "") void formik.setFieldTouched(field);
         if (normalize) void formik.setFieldValue(field, normalize(values[field]));
       },
-      error: touched[field] ? (getIn(errors, field) as string | undefined) : undefined,
+      error: touched[field] ? errors[field] : undefined,
       focusRequest: focusRequest?.field === field ? focusRequest.count : undefined,
     };
   }
@@ -76,7 +84,7 @@ export function useValidatedForm<Values extends object, Output>(initialValues: V
     return checked === null ? null : next(checked);
   }
 
-  return { formik, values, focusRequest, bind, checkAgainst, whenValid };
+  return { formik, values, errors, focusRequest, bind, checkAgainst, whenValid };
 }
 
 export type ValidatedForm<Values extends object> = ReturnType<typeof useValidatedForm<Values, unknown>>;

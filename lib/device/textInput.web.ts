@@ -1,0 +1,5 @@
+export const autoHeightStyle = { fieldSizing: "content" };
+
+export function selectAllText(input: HTMLInputElement) {
+  input.select();
+}
