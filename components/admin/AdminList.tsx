@@ -6,6 +6,7 @@ import { administeredLabels } from "../../domain/words/labels";
 import { useList } from "../../lib/reading/hooks";
 import { space } from "../../lib/tokens";
 import { ActionButton } from "../kit/ActionButton";
+import { SheetHost } from "../kit/BottomSheet";
 import { EmptyState } from "../kit/EmptyState";
 import { VStack } from "../kit/layout";
 import { Page } from "../kit/Page";
@@ -67,7 +68,9 @@ export function AdminList<C extends AdministeredCollection>(props: Props<C>) {
           )
         }
       />
-      {editor && renderEditor({ item: refetchedItem ?? editor.item, onClose: () => setEditor(null) })}
+      {editor && (
+        <SheetHost>{renderEditor({ item: refetchedItem ?? editor.item, onClose: () => setEditor(null) })}</SheetHost>
+      )}
     </Page>
   );
 }

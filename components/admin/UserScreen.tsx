@@ -7,6 +7,7 @@ import { useOne } from "../../lib/reading/hooks";
 import { AwayCard } from "../approvals/AwayCard";
 import { RerouteOffer } from "../approvals/RerouteOffer";
 import { ActionButton } from "../kit/ActionButton";
+import { SheetHost } from "../kit/BottomSheet";
 import { HStack } from "../kit/layout";
 import { Loaded, Staleness } from "../kit/Loaded";
 import { Page } from "../kit/Page";
@@ -40,7 +41,11 @@ function UserDetails({ user }: { user: User }) {
       ) : (
         <RerouteOffer waiting={getApproverPendingLookups(user.id)} where={`with ${user.displayName}`} label="Reroute" />
       )}
-      {isEditing && <UserEditor item={user} onClose={() => setIsEditing(false)} />}
+      {isEditing && (
+        <SheetHost>
+          <UserEditor item={user} onClose={() => setIsEditing(false)} />
+        </SheetHost>
+      )}
     </>
   );
 }

@@ -10,6 +10,7 @@ import { useApprovalRoute } from "../../lib/reading/useApprovalRoute";
 import { useViewer } from "../../lib/session/viewer";
 import { useNow } from "../../lib/useNow";
 import { ActionButton } from "../kit/ActionButton";
+import { SheetHost } from "../kit/BottomSheet";
 import { CommandButton } from "../kit/CommandButton";
 import { CommandSheet } from "../kit/CommandSheet";
 import { DateField } from "../kit/DateField";
@@ -85,7 +86,11 @@ export function AwayCard({ hod }: { hod: User }) {
           />
         )}
       </HStack>
-      {setting && <AwayPanel hod={hod} today={today} onClose={() => setSetting(false)} />}
+      {setting && (
+        <SheetHost>
+          <AwayPanel hod={hod} today={today} onClose={() => setSetting(false)} />
+        </SheetHost>
+      )}
     </Card>
   );
 }

@@ -1,17 +1,8 @@
-import {
-  createContext,
-  use,
-  useEffect,
-  useId,
-  useImperativeHandle,
-  useRef,
-  type PropsWithChildren,
-  type ReactNode,
-  type Ref,
-} from "react";
+import { useEffect, useId, useImperativeHandle, useRef, type PropsWithChildren, type ReactNode, type Ref } from "react";
 import { Keyboard, KeyboardAvoidingView, Modal, Pressable, StyleSheet, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { useFooterPadding } from "../../lib/device/useFooterPadding";
+import { requiredContext } from "../../lib/requiredContext";
 import { palette, sizes, space } from "../../lib/tokens";
 import { useDoubleTapGuard } from "../../lib/useDoubleTapGuard";
 import { IconButton } from "./IconButton";
@@ -28,7 +19,7 @@ interface Host {
   closeRef: Ref<() => void>;
 }
 
-const HostContext = createContext<Host | null>(null);
+const [HostContext, useHost] = requiredContext<Host>("SheetHost");
 
 /**
  * One Modal for a sequence of bottom sheets. On iOS, replacing a Modal with another one can leave an invisible layer
@@ -51,7 +42,9 @@ export function SheetHost({ children }: PropsWithChildren) {
   );
 }
 
-function SheetPanel({ title, onClose, footer, children, titleId, closeRef }: Props & Host) {
+/** A sheet over the foot of the screen. It has no Modal of its own, so whoever opens it provides a `SheetHost`. */
+export function BottomSheet({ title, onClose, footer, children }: Props) {
+  const { titleId, closeRef } = useHost();
   const insets = useSafeAreaInsets();
   const footerPadding = useFooterPadding();
   const ignoresBackdropTaps = useDoubleTapGuard();
@@ -61,40 +54,27 @@ function SheetPanel({ title, onClose, footer, children, titleId, closeRef }: Pro
   useEffect(() => Keyboard.dismiss(), []);
 
   return (
-    <HostContext value={null}>
-      <KeyboardAvoidingView behavior="padding" style={[styles.backdrop, { paddingTop: insets.top + space.xl }]}>
-        <Pressable
-          aria-hidden
-          tabIndex={-1}
-          onPress={ignoresBackdropTaps ? undefined : onClose}
-          style={StyleSheet.absoluteFill}
-        />
-        <View onAccessibilityEscape={onClose} style={[styles.panel, { paddingBottom: footerPadding }]}>
-          <HStack style={styles.heading}>
-            <Txt id={titleId} as="heading" role="heading" aria-level={2} fill>
-              {title}
-            </Txt>
-            <IconButton icon="x" label="Close" onPress={onClose} />
-          </HStack>
-          <OfflineBanner />
-          <Scroller style={styles.content}>{children}</Scroller>
-          <VStack gap="s" style={styles.footer}>
-            {footer}
-          </VStack>
-        </View>
-      </KeyboardAvoidingView>
-    </HostContext>
-  );
-}
-
-/** A sheet over the foot of the screen, open for as long as it is mounted. */
-export function BottomSheet(props: Props) {
-  const host = use(HostContext);
-  if (host) return <SheetPanel {...props} {...host} />;
-  return (
-    <SheetHost>
-      <BottomSheet {...props} />
-    </SheetHost>
+    <KeyboardAvoidingView behavior="padding" style={[styles.backdrop, { paddingTop: insets.top + space.xl }]}>
+      <Pressable
+        aria-hidden
+        tabIndex={-1}
+        onPress={ignoresBackdropTaps ? undefined : onClose}
+        style={StyleSheet.absoluteFill}
+      />
+      <View onAccessibilityEscape={onClose} style={[styles.panel, { paddingBottom: footerPadding }]}>
+        <HStack style={styles.heading}>
+          <Txt id={titleId} as="heading" role="heading" aria-level={2} fill>
+            {title}
+          </Txt>
+          <IconButton icon="x" label="Close" onPress={onClose} />
+        </HStack>
+        <OfflineBanner />
+        <Scroller style={styles.content}>{children}</Scroller>
+        <VStack gap="s" style={styles.footer}>
+          {footer}
+        </VStack>
+      </View>
+    </KeyboardAvoidingView>
   );
 }
 

@@ -9,6 +9,7 @@ import { useListFilters } from "../../lib/listFilters";
 import { useList, useOne } from "../../lib/reading/hooks";
 import { useViewer } from "../../lib/session/viewer";
 import { ActionButton } from "../kit/ActionButton";
+import { SheetHost } from "../kit/BottomSheet";
 import { EmptyState } from "../kit/EmptyState";
 import { ChipGroup, ChoiceChip } from "../kit/ChoiceChip";
 import { HStack } from "../kit/layout";
@@ -92,7 +93,9 @@ export function RecordListScreen({ kind }: { kind: Kind }) {
         }
       />
       {isFilterOpen && (
-        <ListFiltersSheet kind={kind} filters={filters} onApply={setFilters} onClose={() => setIsFilterOpen(false)} />
+        <SheetHost>
+          <ListFiltersSheet kind={kind} filters={filters} onApply={setFilters} onClose={() => setIsFilterOpen(false)} />
+        </SheetHost>
       )}
     </TabPage>
   );

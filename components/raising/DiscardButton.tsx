@@ -1,6 +1,6 @@
 import { useState } from "react";
 import { ActionButton } from "../kit/ActionButton";
-import { BottomSheet } from "../kit/BottomSheet";
+import { BottomSheet, SheetHost } from "../kit/BottomSheet";
 import { Txt } from "../kit/Txt";
 
 export function DiscardButton({ onDiscard }: { onDiscard: () => void }) {
@@ -9,13 +9,15 @@ export function DiscardButton({ onDiscard }: { onDiscard: () => void }) {
     <>
       <ActionButton small variant="link" label="Discard" onPress={() => setAsking(true)} />
       {asking && (
-        <BottomSheet
-          title="Discard what you typed?"
-          onClose={() => setAsking(false)}
-          footer={<ActionButton variant="destructiveSolid" label="Discard" onPress={onDiscard} />}
-        >
-          <Txt>It is removed from this phone. Anything already saved or submitted stays.</Txt>
-        </BottomSheet>
+        <SheetHost>
+          <BottomSheet
+            title="Discard what you typed?"
+            onClose={() => setAsking(false)}
+            footer={<ActionButton variant="destructiveSolid" label="Discard" onPress={onDiscard} />}
+          >
+            <Txt>It is removed from this phone. Anything already saved or submitted stays.</Txt>
+          </BottomSheet>
+        </SheetHost>
       )}
     </>
   );

@@ -3,7 +3,7 @@ import { StyleSheet } from "react-native";
 import type { SendBack } from "../../domain/model";
 import { useKeyboardHeight } from "../../lib/device/useKeyboardHeight";
 import { space, tones } from "../../lib/tokens";
-import { BottomSheet } from "../kit/BottomSheet";
+import { BottomSheet, SheetHost } from "../kit/BottomSheet";
 import { Icon } from "../kit/Icon";
 import { HStack, VStack, surfaces } from "../kit/layout";
 import { Tappable } from "../kit/Tappable";
@@ -32,9 +32,11 @@ export function PinnedRemarks({ sentBack }: { sentBack: SendBack }) {
         </HStack>
       </Tappable>
       {isExpanded && (
-        <BottomSheet title={title} onClose={() => setIsExpanded(false)}>
-          <Txt selectable>{sentBack.remarks}</Txt>
-        </BottomSheet>
+        <SheetHost>
+          <BottomSheet title={title} onClose={() => setIsExpanded(false)}>
+            <Txt selectable>{sentBack.remarks}</Txt>
+          </BottomSheet>
+        </SheetHost>
       )}
     </VStack>
   );

@@ -4,6 +4,7 @@ import { StyleSheet, View } from "react-native";
 import { hasAnyRole, canViewReports } from "../../domain/access";
 import { useViewer } from "../../lib/session/viewer";
 import { corners, palette, space } from "../../lib/tokens";
+import { SheetHost } from "../kit/BottomSheet";
 import { Icon, type IconName } from "../kit/Icon";
 import { surfaces } from "../kit/layout";
 import { Tappable } from "../kit/Tappable";
@@ -48,7 +49,11 @@ export function BottomBar({ state, navigation, insets }: BottomTabBarProps) {
         {place("requests", "Requests", "shopping-bag")}
         {canViewReports(viewer) && place("reports", "Reports", "bar-chart-2")}
       </View>
-      {raising && <NewRecordSheet onClose={() => setRaising(false)} />}
+      {raising && (
+        <SheetHost>
+          <NewRecordSheet onClose={() => setRaising(false)} />
+        </SheetHost>
+      )}
     </View>
   );
 }
