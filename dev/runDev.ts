@@ -1,6 +1,7 @@
 import { existsSync, rmSync } from "node:fs";
 import { APP_PORT, serveApp } from "./runner/appServer";
 import { CommandError, runCommand } from "./runner/command";
+import { withPeriodicExport } from "./runner/periodicExport";
 import { requireFreePorts } from "./runner/prerequisites";
 import { unlessInterrupted } from "./runner/processes";
 import { withEmulators } from "./runner/withEmulators";
@@ -42,7 +43,7 @@ async function runWithKeptData(lan: boolean) {
         await unlessInterrupted(fillSampleCompany());
         filled = true;
       }
-      await serveTo(sampleLogins, lan);
+      await withPeriodicExport(DATA_DIR, () => serveTo(sampleLogins, lan));
     });
   } finally {
     // Half a company would pass for a whole one at the next start.

@@ -1,11 +1,19 @@
 import { createInterface } from "node:readline";
 import type { Readable } from "node:stream";
-import { CommandError } from "./command";
+import { CommandError, interrupt } from "./command";
 
 const READY = "All emulators ready";
 const FUNCTIONS_LOADED = "Loaded functions definitions from source";
-const NOTABLE = /^>|functions(\[.*\])?:|firestore:|has exited|follow this link|error|fail/i;
+const EMULATOR_EXIT = /(\w+) Emulator has exited (.*)/;
+const NOTABLE = /^>|functions(\[.*\])?:|firestore:|follow this link|error|fail/i;
 const ROUTINE = /Beginning execution|Finished "|verification passed|initialized|Stopping|SIGINT|override|Using node@/;
+
+function handleRuntimeLine(line: string) {
+  const [, emulatorName, cause] = EMULATOR_EXIT.exec(line) ?? [];
+  // The Firebase CLI keeps running when a signal kills one of its emulators.
+  if (emulatorName) interrupt(new CommandError(`The ${emulatorName} emulator stopped ${cause}. Start again.`));
+  else if (NOTABLE.test(line) && !ROUTINE.test(line)) console.log(line);
+}
 
 /**
  * Settles once the emulators are ready. Their start-up log is shown only if they fail; afterwards only
@@ -19,7 +27,7 @@ export function followOutput(streams: Readable[]): Promise<void> {
 
     function onLine(line: string) {
       if (ready) {
-        if (NOTABLE.test(line) && !ROUTINE.test(line)) console.log(line);
+        handleRuntimeLine(line);
       } else if (!line.includes(READY)) {
         startLog += `${line}\n`;
       } else if (startLog.includes(FUNCTIONS_LOADED)) {

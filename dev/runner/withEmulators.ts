@@ -1,12 +1,12 @@
 import { spawn } from "node:child_process";
-import { mkdirSync, writeFileSync } from "node:fs";
-import { tmpdir } from "node:os";
+import { writeFileSync } from "node:fs";
 import path from "node:path";
 import firebaseConfig from "../../firebase.json";
-import { LOOPBACK, ports, PROJECT_ID } from "../emulatorSettings";
+import { LOOPBACK, ports } from "../emulatorSettings";
 import "../pointAtEmulators";
 import { CommandError, interrupt, interrupted } from "./command";
 import { followOutput } from "./emulatorOutput";
+import { spawnFirebaseCli } from "./firebaseCli";
 import { requireFreePorts, requireTools } from "./prerequisites";
 import { asService, runScript } from "./processes";
 
@@ -18,18 +18,6 @@ interface EmulatorOptions {
   /** The root of the Firebase project to run; by default the repository. */
   projectDirectory?: string;
 }
-
-const cliEnv = {
-  // A burst of calls would otherwise start a 150 MB worker for each.
-  FUNCTIONS_EMULATOR_PARALLEL: "4",
-  // Lists the functions through a file instead of a random port.
-  FIREBASE_FUNCTIONS_DISCOVERY_OUTPUT_PATH: "true",
-  // In seconds. The default of 10 is too few on a busy machine.
-  FUNCTIONS_DISCOVERY_TIMEOUT: "60",
-  NO_UPDATE_NOTIFIER: "1",
-  // The CLI finds its emulators through a file here that is named by project ID, which all checkouts share.
-  TMPDIR: path.join(tmpdir(), `mohar-emulators-${ports.firestore}`),
-};
 
 /** The Firebase CLI takes hosts and ports only from a config file, which must lie in the project's root. */
 function writeLocalConfig({ lan, projectDirectory = "." }: EmulatorOptions): string {
@@ -43,13 +31,10 @@ function writeLocalConfig({ lan, projectDirectory = "." }: EmulatorOptions): str
 
 function startEmulators(options: EmulatorOptions) {
   const { dataDir } = options;
-  const args = ["emulators:start", "--only", Object.keys(ports).join(), "--project", PROJECT_ID];
-  args.push("--config", writeLocalConfig(options));
-  mkdirSync(cliEnv.TMPDIR, { recursive: true });
+  const args = ["emulators:start", "--only", Object.keys(ports).join(), "--config", writeLocalConfig(options)];
   if (dataDir) args.push("--import", dataDir, "--export-on-exit");
 
-  // Detached, so that ours is the only signal it gets: at a second one it quits without saving and leaves Java running.
-  const child = spawn("firebase", args, { detached: true, env: { ...process.env, ...cliEnv } });
+  const child = spawnFirebaseCli(args);
   const onCrash = () => interrupt(new CommandError("The emulators stopped unexpectedly: see firebase-debug.log."));
   child.once("exit", onCrash);
   const service = asService(child, () => child.off("exit", onCrash).kill("SIGINT"));
@@ -77,7 +62,7 @@ export async function withEmulators(options: EmulatorOptions, job: () => Promise
     interrupted.throwIfAborted();
     await job();
   } finally {
-    console.log(options.dataDir ? "Saving the data and stopping the emulators…" : "Stopping the emulators…");
+    console.log("Stopping the emulators…");
     await Promise.all([rebuilder.stop(), emulators.stop()]);
   }
 }
