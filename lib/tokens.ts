@@ -15,6 +15,8 @@ export const palette = {
   action: "#0B7A5C",
   danger: "#BE123C",
   onDark: "#FFFFFF",
+  actionOnDark: "#6EE7B7",
+  warning: "#D97706",
   backdrop: "rgba(28, 25, 23, 0.45)",
 } as const;
 

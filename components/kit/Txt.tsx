@@ -15,7 +15,7 @@ export function Txt({ as = "body", color, fill, centred, style, ...props }: Prop
       maxFontSizeMultiplier={2}
       {...props}
       style={[
-        { color: palette.ink, flexShrink: 1 },
+        { color: palette.ink, flexShrink: 1, minWidth: 0 },
         textStyles[as],
         color !== undefined && { color },
         fill && { flex: 1 },
