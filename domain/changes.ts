@@ -10,9 +10,14 @@ export interface FieldChange {
   to: Value;
   /** For a field that holds an ID: what people called the two at the time. */
   names?: { from: string | null; to: string | null };
+  /** For a field of a line: that line after the change. `itemUrl` is set only if it has no description. */
+  line?: Pick<Line, "id" | "description" | "itemUrl"> & { position: number };
 }
 
-/** A line added (no `from`), removed (no `to`) or altered. `position` is its index afterwards; before, if removed. */
+/**
+ * A line added (no `from`) or removed (no `to`). `position` is its index afterwards; before, if removed.
+ * The events of release 1.0.0 have both sides for an altered line: pass those to `getLineFieldChanges`.
+ */
 export interface LineChange {
   type: "line";
   position: number;
@@ -31,57 +36,68 @@ const NFA_FIELDS = [
   "costCentreId",
 ] as const;
 
+const LINE_FIELDS = ["description", "itemUrl", "quantity", "unitEstimatePaise"] as const;
+
 /** Where the values have a `thingName` beside `thingId`, the change keeps the names too. */
 export function getFieldChanges<T extends object>(
   before: Partial<T>,
   after: T,
   fields: readonly (keyof T & string)[],
 ): FieldChange[] {
-  const pair = <V>(key: string) => ({
+  const getValues = <V>(key: string) => ({
     from: (before as Record<string, V>)[key] ?? null,
     to: (after as Record<string, V>)[key] ?? null,
   });
   return fields.flatMap((field): FieldChange[] => {
-    const { from, to } = pair<Value>(field);
+    const { from, to } = getValues<Value>(field);
     if (equal(from, to)) return [];
     const nameKey = field.replace(/Id$/, "Name");
-    const named = nameKey !== field && nameKey in after;
-    return [{ type: "field", field, from, to, ...(named && { names: pair<string>(nameKey) }) }];
+    const hasNames = nameKey !== field && nameKey in after;
+    return [{ type: "field", field, from, to, ...(hasNames && { names: getValues<string>(nameKey) }) }];
   });
 }
 
-function lineChanges(before: Line[], after: Line[]): Change[] {
-  const twinIn = (lines: Line[], line: Line) => lines.find(({ id }) => id === line.id) ?? null;
-  const orderOfKept = (lines: Line[], others: Line[]) => ({
-    lineOrder: lines.filter((line) => twinIn(others, line)).map(({ id }) => id),
+/** One change for each field that differs between two versions of the line at index `position`. */
+export function getLineFieldChanges(before: Line, after: Line, position: number): FieldChange[] {
+  const { id, description, itemUrl } = after;
+  const line = { id, position, description, itemUrl: description === "" ? itemUrl : null };
+  return getFieldChanges(before, after, LINE_FIELDS).map((change) => ({ ...change, line }));
+}
+
+function getLineChanges(before: Line[], after: Line[]): Change[] {
+  const findSameLine = (lines: Line[], line: Line) => lines.find(({ id }) => id === line.id);
+  const getKeptOrder = (lines: Line[], otherLines: Line[]) => ({
+    lineOrder: lines.filter((line) => findSameLine(otherLines, line)).map(({ id }) => id),
   });
-  const removed = before.flatMap((from, position): LineChange[] =>
-    twinIn(after, from) ? [] : [{ type: "line", position, from, to: null }],
+  const removed = before.flatMap((from, position): Change[] =>
+    findSameLine(after, from) ? [] : [{ type: "line", position, from, to: null }],
   );
-  const addedOrAltered = after.flatMap((to, position): LineChange[] => {
-    const from = twinIn(before, to);
-    return equal(from, to) ? [] : [{ type: "line", position, from, to }];
+  const addedOrAltered = after.flatMap((to, position): Change[] => {
+    const from = findSameLine(before, to);
+    return from ? getLineFieldChanges(from, to, position) : [{ type: "line", position, from: null, to }];
   });
-  const reordered = getFieldChanges(orderOfKept(before, after), orderOfKept(after, before), ["lineOrder"]);
+  const reordered = getFieldChanges(getKeptOrder(before, after), getKeptOrder(after, before), ["lineOrder"]);
   return [...removed, ...reordered, ...addedOrAltered];
 }
 
+const isRequestContent = (content: Content) => "deliveryLocationId" in content;
+
 /** What the requester changed, in an order in which applying it to `before` gives `after`. */
 export function getContentChanges(before: Content, after: Content): Change[] {
-  if ("lines" in before && "lines" in after) {
-    return [
-      ...lineChanges(before.lines, after.lines),
-      ...getFieldChanges(before, after, ["deliveryLocationId", "estimatedTotalPaise"]),
-    ];
+  const lineChanges = getLineChanges(before.lines, after.lines);
+  const totalChanges = getFieldChanges<Content>(before, after, ["estimatedTotalPaise"]);
+  if (isRequestContent(before) && isRequestContent(after)) {
+    return [...lineChanges, ...getFieldChanges(before, after, ["deliveryLocationId"]), ...totalChanges];
   }
-  if ("lines" in before || "lines" in after) throw new Error("An NFA cannot be compared with a request");
-  return getFieldChanges(before, after, NFA_FIELDS);
+  if (isRequestContent(before) || isRequestContent(after)) throw new Error("An NFA cannot be compared with a request");
+  return [...getFieldChanges(before, after, NFA_FIELDS), ...lineChanges, ...totalChanges];
 }
 
 /** The part of a record that its requester writes. */
 export function getContent(record: Content): Content {
-  if ("lines" in record) {
-    const { lines, estimatedTotalPaise, deliveryLocationId, deliveryLocationName } = record;
+  const { lines, estimatedTotalPaise } = record;
+  if (isRequestContent(record)) {
+    const { deliveryLocationId, deliveryLocationName } = record;
     return { lines, estimatedTotalPaise, deliveryLocationId, deliveryLocationName };
   }
   const { title, justification, requirementDetails, budgetRef } = record;
@@ -95,5 +111,7 @@ export function getContent(record: Content): Content {
     departmentName,
     costCentreId,
     costCentreName,
+    lines,
+    estimatedTotalPaise,
   };
 }

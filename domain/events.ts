@@ -1,14 +1,12 @@
 import type { Change } from "./changes";
-import type { Instant, Kind, Role, Status } from "./model";
-import type { Action } from "./workflow";
+import type { Action, ActorRole, Instant, Kind, Line, Status } from "./model";
 
-export type ActorRole = Role | "system";
 export type AdminAction = "create" | "edit" | "deactivate" | "reactivate" | "set_away";
 
 interface EventBase {
   id: string;
   entityId: string;
-  /** Its place on the entity's timeline, from 1 and without gaps. */
+  /** Its position on the entity's timeline, from 1 and without gaps. */
   seq: number;
   /** The entity's version once the call was stored. */
   version: number;
@@ -33,6 +31,10 @@ interface EventBase {
 export interface RecordEvent extends EventBase {
   entityType: Kind;
   action: Action;
+  /** The order that an order or refund action concerns. Absent from the events of release 1.0.0. */
+  marketplaceOrderId?: string;
+  /** The lines that an approval left out. Absent if it left out none. */
+  declinedLines?: Line[];
 }
 
 export interface AdminEvent extends EventBase {

@@ -19,4 +19,10 @@ export const MAX_LINES = 50;
 export const MAX_QUANTITY = 9999;
 export const MAX_UNIT_PAISE = 1_000_000_000;
 export const MAX_TOTAL_PAISE = MAX_LINES * MAX_QUANTITY * MAX_UNIT_PAISE;
+/** Cancelled orders count, since they stay on the request. */
+export const MAX_ORDERS = 20;
+export const MAX_REFUNDS = 50;
+export const MAX_DAYS_ORDERED_BEFORE_APPROVAL = 30;
+export const MAX_NEW_RECORDS_PER_DAY = 500;
+export const MAX_COMMENTS = 500;
 export const MAX_REPORT_REQUESTS = 100_000;

@@ -5,6 +5,7 @@ export type Day = string;
 
 export const ROLES = ["requester", "hod", "buyer", "finance", "admin"] as const;
 export type Role = (typeof ROLES)[number];
+export type ActorRole = Role | "system";
 
 export const KINDS = ["nfa", "pr"] as const;
 export type Kind = (typeof KINDS)[number];
@@ -27,6 +28,41 @@ export const STATUSES = {
   ],
 } as const;
 export type Status = (typeof STATUSES)[Kind][number];
+
+/** What can happen to a record. Each has a row in `workflow.ts` and is stored as its event's `action`. */
+export type Action =
+  | "create"
+  | "edit"
+  | "submit"
+  | "cancel"
+  | "withdraw"
+  | "approve"
+  | "reject"
+  | "send_back"
+  | "undo_decision"
+  | "reroute"
+  | "comment"
+  | "void"
+  | "void_for_requester"
+  | "void_by_buyer"
+  | "assign"
+  | "take_over"
+  | "return"
+  | "record_order"
+  | "add_order"
+  | "correct_order"
+  | "cancel_order"
+  | "record_refund"
+  | "remove_refund"
+  | "ship"
+  | "send_out"
+  | "deliver"
+  | "deliver_directly"
+  | "undo_status"
+  | "confirm_delivery"
+  | "report_problem"
+  | "close"
+  | "close_overdue";
 
 interface Versioned {
   id: string;
@@ -91,28 +127,47 @@ interface Charged {
   costCentreName: string | null;
 }
 
-export interface NfaContent extends Charged {
+interface Itemised {
+  /** Optional on an NFA, where they are an expectation and never a cap. */
+  lines: Line[];
+  estimatedTotalPaise: number;
+}
+
+export interface NfaContent extends Charged, Itemised {
   title: string;
   justification: string;
   requirementDetails: string;
   budgetRef: string;
 }
 
-export interface RequestContent {
-  lines: Line[];
-  estimatedTotalPaise: number;
+export interface RequestContent extends Itemised {
   deliveryLocationId: string | null;
   deliveryLocationName: string | null;
 }
 
 export type Content = NfaContent | RequestContent;
 
-/** The latest send-back, with the content that it was about. It stays after resubmission. */
+/** An approver's send-back or a buyer's return, with the content that it was about. */
 export interface SendBack {
   byId: string;
   byName: string;
+  byRole: "hod" | "buyer";
   remarks: string;
   content: Content;
+  /** For a buyer's return, the lines that the approval had left out. */
+  declinedLineIds: string[];
+}
+
+/** The part of an event that its record carries, so that rules and rows need not read the timeline. */
+export interface EventSummary {
+  action: Action;
+  seq: number;
+  actorId: string;
+  actorName: string;
+  actorRole: ActorRole;
+  fromStatus: Status | null;
+  remarks: string | null;
+  at: Instant;
 }
 
 /** What NFAs and requests have in common. */
@@ -127,28 +182,48 @@ export interface Approvable extends Versioned {
   hodName: string | null;
   /** Everyone it was ever routed to; on an NFA, its requests' approvers too. */
   approverIds: string[];
-  /** The latest decision's remarks, until resubmission. */
+  /** The remarks of the latest decision or return, until resubmission or undo. */
   remarks: string | null;
+  /** Who made the standing decision. Resubmission, undo and return clear it and `decidedAt`. */
+  decidedById: string | null;
+  decidedAt: Instant | null;
+  /** The latest one. It stays after resubmission. */
   sentBack: SendBack | null;
+  /** The `sentBack` that an undo restores. Null unless the latest change is a send-back. */
+  previousSentBack: SendBack | null;
+  /** The latest event that is not a comment. */
+  lastChange: EventSummary;
+  /** Its text is in `remarks`. */
+  latestComment: EventSummary | null;
+  commentCount: number;
+  commenterIds: string[];
+  /**
+   * Those of its requester, approver and buyer who are deactivated or have lost that role. It serves screens and
+   * queries; the server authorises from the user's own document.
+   */
+  departedUserIds: string[];
   /** How many times it has been submitted. */
   round: number;
   everSubmitted: boolean;
-  /** Whether the requester has commented since last submitting. */
+  /** Whether the requester has commented since last submitting, and the approver has not replied. */
   requesterCommented: boolean;
   /** When the status or the approver last changed, or the buyer of a request that has no order yet. */
   movedAt: Instant;
   firstSubmittedAt: Instant | null;
   lastSubmittedAt: Instant | null;
+  /** Undo and return clear it. */
   approvedAt: Instant | null;
   searchTerms: string[];
 }
 
 export interface Nfa extends Approvable, NfaContent {
   kind: "nfa";
-  /** The sum of its requests' estimates, leaving out draft, rejected and cancelled ones. */
+  /** The sum of `getRequestedPaise` over its requests. */
   requestedPaise: number;
   /** How many requests were ever started on it. */
   requestCount: number;
+  /** How many of them are neither rejected nor cancelled. Drafts count. */
+  liveRequestCount: number;
 }
 
 export interface OrderDetails {
@@ -160,27 +235,81 @@ export interface OrderDetails {
   actualAmountPaise: number;
 }
 
-export interface OrderInfo extends OrderDetails {
+export interface Order extends OrderDetails {
+  /** The buyer who recorded it, whoever has taken the request over since. */
+  recordedById: string;
+  /** Null while the order stands. */
+  cancelledAt: Instant | null;
+}
+
+export interface Refund {
+  refundId: string;
+  /** Equal to the `marketplaceOrderId` of one of the request's standing orders. */
+  marketplaceOrderId: string;
+  amountPaise: number;
+  refundDate: Day;
+  note: string;
+}
+
+/** A request has one, however many orders it has. */
+export interface DeliveryProof {
   deliveredAt: Instant | null;
   deliveredMarkedByName: string | null;
-  /** The requester's ID, once they have confirmed. */
+  /** The ID of the requester, or of the HOD who confirmed for a departed requester. */
   deliveredConfirmedBy: string | null;
+  deliveredConfirmedByName: string | null;
   deliveredConfirmedAt: Instant | null;
 }
 
-export interface PurchaseRequest extends Approvable, RequestContent, Charged {
+export interface OrderInfo extends OrderDetails, DeliveryProof {}
+
+export interface Problem {
+  byId: string;
+  byName: string;
+  note: string;
+  at: Instant;
+}
+
+/** Computed by `derivedFields.ts` on every write, for rows and queries. */
+export interface DerivedRequestFields {
+  /** The total of the lines that are not declined. Null without an approval. */
+  approvedTotalPaise: number | null;
+  /** The standing orders less their refunds. Null without a standing order. */
+  paidPaise: number | null;
+  /** The last expected delivery date of the standing orders. Null without a standing order. */
+  dueDate: Day | null;
+  /** Whether it is delivered and confirmed. */
+  isReadyToClose: boolean;
+  hasProblem: boolean;
+  /** Whether it is delivered or closed, and a standing order above ₹0.00 has no invoice reference. */
+  isInvoiceMissing: boolean;
+}
+
+export interface PurchaseRequest extends Approvable, RequestContent, Charged, DerivedRequestFields {
   kind: "pr";
   nfaId: string;
-  // An approved NFA never changes, so a request carries what its approver needs of it.
+  // An NFA cannot change while it has a live request, so a request carries what its approver needs of it.
   nfaNumber: string;
   title: string;
   justification: string;
   budgetRef: string;
   deliveryAddress: string | null;
+  /** The lines that the standing approval left out. */
+  declinedLineIds: string[];
   buyerId: string | null;
   buyerName: string | null;
+  /** Every order in the sequence of recording, cancelled ones included. */
+  orders: Order[];
+  refunds: Refund[];
+  /** A copy of the first standing order, with the request's proof of delivery. Null if no order stands. */
   order: OrderInfo | null;
+  /** Set until the request is delivered again or its last order is cancelled. */
+  problem: Problem | null;
+  /** What undoing the delivery restores. Null before delivery. */
+  beforeDelivery: { status: Status; problem: Problem | null } | null;
   closedAt: Instant | null;
+  /** Adding a missing invoice reference does not set it. */
+  isCorrectedAfterClosing: boolean;
 }
 
 export type AnyRecord = Nfa | PurchaseRequest;

@@ -3,10 +3,16 @@ import { removeBlanks, removeHiddenMarks, normalizeDigits } from "./text";
 // "Order #", "Order ID -", "OrderNo." or a lone "#", but not the start of an ID such as "ORDER-12345".
 const LABEL = /^(?:order (?:id|no|number)\b|order(?:id|no|number)?[ #:.]|#)[ #:.-]*/i;
 const TYPESET_DASHES = /[\u2010-\u2015\u2212\ufe63\uff0d]/g;
+const ORDER_PAGE_LINK = /(?<!\S)https?:\/\/\S*?[?&]order_?id=([a-z0-9-]+)(?:[&#]\S*)?/gi;
+const ID_WITH_DIGIT = /^(?=.*\d)[a-z0-9-]{8,}$/i;
 
-/** An order ID as copied from a marketplace's page or mail: without its label, hidden marks and typeset dashes. */
+/**
+ * An order ID as copied from a marketplace's page or mail: without its label, hidden marks and typeset dashes. From
+ * the link of an order's page, it is the `orderID` parameter.
+ */
 export const normalizeOrderId = (text: string) =>
   normalizeDigits(removeHiddenMarks(text))
+    .replace(ORDER_PAGE_LINK, "$1")
     .split(/\s+/)
     .map(removeBlanks)
     .filter(Boolean)
@@ -16,5 +22,8 @@ export const normalizeOrderId = (text: string) =>
     .replace(/ ?- ?/g, "-")
     .replace(/[.,]$/, "");
 
-/** Order IDs are compared without regard to letter case. */
-export const getOrderIdKey = (orderId: string) => orderId.toUpperCase();
+export const hasSeveralOrderIds = (text: string) =>
+  text.split(/[\s,;/&+#]+/).filter((part) => ID_WITH_DIGIT.test(part)).length > 1;
+
+/** Order IDs are compared without letter case or dashes. */
+export const getOrderIdKey = (orderId: string) => orderId.toUpperCase().replaceAll("-", "");

@@ -1,4 +1,11 @@
-import { lengths } from "./limits";
+import {
+  lengths,
+  MAX_COMMENTS,
+  MAX_DAYS_ORDERED_BEFORE_APPROVAL,
+  MAX_NEW_RECORDS_PER_DAY,
+  MAX_ORDERS,
+  MAX_REFUNDS,
+} from "./limits";
 
 export interface UserMessage {
   message: string;
@@ -23,11 +30,43 @@ export const refusals = {
   "no-approver": { message: "No approver configured", help: "Ask your administrator to name one for this department." },
   "same-approver": { message: "It is already with the right approver" },
   "nfa-not-usable": { message: "A request needs an approved NFA of your own" },
+  "nfa-has-requests": {
+    message: "This NFA has a purchase request",
+    help: "Every request on it, drafts included, must first be cancelled or rejected.",
+  },
+  "undo-too-late": { message: "This decision can no longer be undone", help: "The record has changed since." },
+  "all-lines-declined": { message: "Keep at least one line", help: "To approve nothing, reject it or send it back." },
+  "too-many-records": {
+    message: `You have raised ${MAX_NEW_RECORDS_PER_DAY} records today`,
+    help: "That is the limit for one day. You can raise more tomorrow.",
+  },
+  "too-many-comments": {
+    message: `This record has ${MAX_COMMENTS} comments`,
+    help: "That is the limit for one record. Its other steps still work.",
+  },
   "department-inactive": { message: "This department is no longer in use" },
   "cost-centre-inactive": { message: "This cost centre is no longer in use" },
   "cost-centre-elsewhere": { message: "This cost centre belongs to another department" },
   "location-inactive": { message: "This delivery location is no longer in use", help: "Choose another one." },
-  "order-id-taken": { message: "Order ID already recorded", help: "Search for it to see which request has it." },
+  "order-id-taken": { message: "Order ID already recorded" },
+  "order-not-found": { message: "This request has no such order", help: "It may have been cancelled or corrected." },
+  "too-many-orders": { message: `A request holds at most ${MAX_ORDERS} orders`, help: "Cancelled orders count too." },
+  "order-date-in-future": { message: "The order date is in the future", help: "Choose today or an earlier day." },
+  "order-date-after-delivery": { message: "The order date is after the delivery" },
+  "order-date-after-refund": { message: "The order date is after a refund of this order" },
+  "order-date-too-early": {
+    message: `The order date is more than ${MAX_DAYS_ORDERED_BEFORE_APPROVAL} days before the approval`,
+  },
+  "order-has-refund": {
+    message: "An order with a refund cannot be cancelled",
+    help: "Remove the refund first, or record the rest as a refund too.",
+  },
+  "refunds-exceed-order": { message: "Refunds cannot be more than the order's amount" },
+  "refund-date-in-future": { message: "The refund date is in the future", help: "Choose today or an earlier day." },
+  "refund-date-before-order": { message: "The refund date is before the order date" },
+  "refund-id-taken": { message: "This refund is already recorded" },
+  "refund-not-found": { message: "This request has no such refund", help: "It may have been removed." },
+  "too-many-refunds": { message: `A request holds at most ${MAX_REFUNDS} refunds` },
   "order-closed": { message: "Only the invoice reference can change after closing" },
   "already-confirmed": { message: "Delivery is already confirmed" },
   "too-early-to-close": {
@@ -38,6 +77,7 @@ export const refusals = {
   "report-too-large": { message: "Too many requests for one report", help: "Choose a shorter date range." },
   "name-taken": { message: "A department with this name already exists" },
   "code-taken": { message: "A cost centre with this code already exists" },
+  "label-taken": { message: "A delivery location with this label already exists" },
   "email-taken": { message: "Someone already has this e-mail address" },
   "parent-cycle": { message: "A department cannot be under itself", help: "Choose a parent that is not below it." },
   "user-inactive": { message: "This person is deactivated", help: "Choose someone else, or reactivate them first." },

@@ -1,10 +1,12 @@
 import type { AuditEvent } from "./events";
-import type { CostCentre, DeliveryLocation, Department, Nfa, PurchaseRequest, User } from "./model";
+import type { CostCentre, Day, DeliveryLocation, Department, Nfa, PurchaseRequest, User } from "./model";
 
 /** Marks a unique value as used by the document `ownerId`. */
 interface Reservation {
   id: string;
   ownerId: string;
+  /** Documents that held an equal value before it had to be unique. Only a migration adds to it. */
+  otherOwnerIds?: string[];
 }
 
 export interface Documents {
@@ -16,6 +18,8 @@ export interface Documents {
   purchaseRequests: PurchaseRequest;
   auditEvents: AuditEvent;
   counters: { id: string; next: number };
+  /** By user ID: how many records the user created on `day`. */
+  dailyQuotas: { id: string; day: Day; recordCount: number };
   locks: { id: string; revision: number };
   orderIds: Reservation;
   userEmails: Reservation;
@@ -31,7 +35,8 @@ export const recordCollections = { nfa: "nfas", pr: "purchaseRequests" } as cons
 const isTime = (field: string) => field === "at" || field.endsWith("At");
 
 function mapTimes(field: string, value: unknown, convert: (time: never) => unknown): unknown {
-  if (value === null || Array.isArray(value)) return value;
+  if (value === null) return value;
+  if (Array.isArray(value)) return value.map((element) => mapTimes(field, element, convert));
   if (isTime(field)) return convert(value as never);
   if (typeof value !== "object") return value;
   return Object.fromEntries(Object.entries(value).map(([key, inner]) => [key, mapTimes(key, inner, convert)]));

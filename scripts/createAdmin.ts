@@ -14,7 +14,7 @@ async function createAdmin() {
 
   const app = initializeApp({ projectId });
   const auth = getAuth(app);
-  const context = { db: getFirestore(app), auth, now: Date.now() };
+  const context = { db: getFirestore(app), auth, getNow: Date.now, logger: console };
   const { email } = await makeAdmin(context, { email: values.email, displayName: values.name });
   console.log(`${email} is an admin of ${projectId}. They can set their password here:`);
   console.log(await auth.generatePasswordResetLink(email));

@@ -1,10 +1,10 @@
 import type { ComponentProps } from "react";
 import * as z from "zod";
 import { lengths } from "../../domain/limits";
-import type { AnyRecord } from "../../domain/model";
+import type { Action, AnyRecord } from "../../domain/model";
 import { commentText, noteText } from "../../domain/schemas/text";
 import { addReason, hasReason, removeReason } from "../../domain/words/reasons";
-import { workflow, type Action } from "../../domain/workflow";
+import { workflow } from "../../domain/workflow";
 import type { Intent } from "../../lib/commands/useCommand";
 import { useValidatedForm } from "../../lib/forms/useValidatedForm";
 import { useSheetDraft } from "../../lib/forms/useSheetDraft";

@@ -1,4 +1,4 @@
-import type { Action } from "../../domain/workflow";
+import type { Action } from "../../domain/model";
 import type { IconName } from "../kit/Icon";
 
 export const actionIcons: Record<Action, IconName> = {
@@ -20,6 +20,18 @@ export const actionIcons: Record<Action, IconName> = {
   deliver: "package",
   deliver_directly: "package",
   confirm_delivery: "check-circle",
+  withdraw: "corner-down-left",
+  undo_decision: "rotate-ccw",
+  void: "slash",
+  void_for_requester: "slash",
+  void_by_buyer: "slash",
+  return: "corner-up-left",
+  add_order: "shopping-cart",
+  cancel_order: "x-circle",
+  record_refund: "credit-card",
+  remove_refund: "minus-circle",
+  undo_status: "rotate-ccw",
+  report_problem: "alert-triangle",
   close: "archive",
   close_overdue: "archive",
 };

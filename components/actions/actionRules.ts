@@ -1,7 +1,7 @@
 import type { ComponentType } from "react";
-import type { AnyRecord, Instant, User } from "../../domain/model";
+import type { Action, AnyRecord, Instant, User } from "../../domain/model";
 import type { Route } from "../../domain/routing";
-import { canPerformAction, type Action } from "../../domain/workflow";
+import { canPerformAction } from "../../domain/workflow";
 import type { Intent } from "../../lib/commands/useCommand";
 import type { ActionButtonProps } from "../kit/ActionButton";
 import type { SheetProps } from "./NoteSheet";

@@ -1,6 +1,6 @@
-import type { AnyRecord } from "../../domain/model";
+import type { Action, AnyRecord } from "../../domain/model";
 import { describeStatus } from "../../domain/words/standing";
-import { canPerformAction, type Action } from "../../domain/workflow";
+import { canPerformAction } from "../../domain/workflow";
 import { useViewer } from "../../lib/session/viewer";
 import { useNow } from "../../lib/useNow";
 

@@ -18,7 +18,7 @@ async function onEmulators(work: (context: Context) => Promise<unknown>): Promis
   const app = initializeApp({ projectId: process.env.GCLOUD_PROJECT }, "sample");
   const db = getFirestore(app);
   try {
-    await work({ db, auth: getAuth(app), now: Date.now() });
+    await work({ db, auth: getAuth(app), getNow: Date.now, logger: { ...console, info: () => {} } });
   } finally {
     await db.terminate();
     await deleteApp(app);
@@ -30,7 +30,7 @@ export const addFirstAdmin = () => onEmulators(setUpAdmin);
 /** Fills an empty project by playing more than a year of work through the command handlers. */
 export const fillSampleCompany = () =>
   onEmulators(async (context) => {
-    const turns = timetable([...closedOrders, ...openOrders, ...approvals], context.now);
-    await setUpCompany({ ...context, now: Math.min(...turns.map(({ at }) => at)) - DAY_MS });
-    for (const turn of turns) await takeTurn(turn, { ...context, now: turn.at });
+    const turns = timetable([...closedOrders, ...openOrders, ...approvals], context.getNow());
+    await setUpCompany({ ...context, getNow: () => Math.min(...turns.map(({ at }) => at)) - DAY_MS });
+    for (const turn of turns) await takeTurn(turn, { ...context, getNow: () => turn.at });
   });

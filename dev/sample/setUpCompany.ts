@@ -16,10 +16,10 @@ export async function setUpAdmin(context: Context): Promise<string> {
 
 export async function setUpCompany(context: Context) {
   const adminId = await setUpAdmin(context);
-  let { now } = context;
+  let now = context.getNow();
   const save = <Name extends CommandName>(name: Name, input: Omit<CommandInput<Name>, "opId">) => {
     now += 60_000;
-    return handlers[name]({ ...context, now }, adminId, { ...input, opId: randomUUID() });
+    return handlers[name]({ ...context, getNow: () => now }, adminId, { ...input, opId: randomUUID() });
   };
 
   for (const [id, { name, head, members, parent }] of Object.entries(departments)) {

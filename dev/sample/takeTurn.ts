@@ -6,7 +6,7 @@ import { recordCollections } from "../../domain/stored";
 import { getBuyerId } from "../../domain/workflow";
 import type { Context } from "../../functions/src/context";
 import { handlers } from "../../functions/src/handlers";
-import { closeOverdue } from "../../functions/src/records/tracking";
+import { closeOverdue } from "../../functions/src/records/closeOverdue";
 import { Reader } from "../../functions/src/store/reader";
 import { costCentres } from "./company";
 import type { Turn } from "./timetable";
@@ -20,7 +20,15 @@ function fieldsOf({ story, request, nfaId }: Turn, quantities: number[] = []): N
   if (!request) {
     const [title, , costCentreId, budgetRef] = story.need;
     const { departmentId } = costCentres[costCentreId];
-    return { title, justification: story.why, requirementDetails: story.what, budgetRef, departmentId, costCentreId };
+    return {
+      title,
+      justification: story.why,
+      requirementDetails: story.what,
+      budgetRef,
+      departmentId,
+      costCentreId,
+      lines: [],
+    };
   }
   const lines = request.lines.map(([quantity, description, unitRupees], index) => ({
     id: `line-${index + 1}`,
@@ -43,7 +51,7 @@ export async function takeTurn(turn: Turn, context: Context): Promise<unknown> {
   const [, requester] = turn.story.need;
   const approver = record?.hodId;
   const buyer = record && getBuyerId(record);
-  const today = getDay(context.now);
+  const today = getDay(context.getNow());
 
   const call = (name: CommandName, callerId: string | null | undefined, input: object = {}) => {
     if (!callerId) throw new Error(`Nobody can call ${name} on ${id} yet`);

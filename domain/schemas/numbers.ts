@@ -56,12 +56,16 @@ export const quantity = z.int(QUANTITY_RANGE).min(1, QUANTITY_RANGE).max(MAX_QUA
 const AMOUNT_EXAMPLE = "Enter an amount in rupees, like 1,199.50";
 const TOO_MANY_DECIMALS = "Use at most two decimals";
 
-const createPaiseSchema = (maxPaise: number) =>
+const POSITIVE = z.positive("The amount must be more than zero");
+
+const createPaiseSchema = (minCheck: z.core.$ZodCheck<number>, maxPaise: number) =>
   z
     .number({ error: ({ input }) => (input === "too-many-decimals" ? TOO_MANY_DECIMALS : AMOUNT_EXAMPLE) })
-    .positive("The amount must be more than zero")
+    .check(minCheck)
     .max(maxPaise, `The most allowed is ${formatRupees(maxPaise)}`)
     .refine(Number.isInteger, TOO_MANY_DECIMALS);
 
-export const unitEstimatePaise = createPaiseSchema(MAX_UNIT_PAISE);
-export const actualAmountPaise = createPaiseSchema(MAX_TOTAL_PAISE);
+export const unitEstimatePaise = createPaiseSchema(POSITIVE, MAX_UNIT_PAISE);
+export const refundPaise = createPaiseSchema(POSITIVE, MAX_TOTAL_PAISE);
+/** Zero is for an order such as a free replacement. */
+export const actualAmountPaise = createPaiseSchema(z.nonnegative("The amount cannot be negative"), MAX_TOTAL_PAISE);

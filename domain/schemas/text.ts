@@ -1,7 +1,7 @@
 import * as z from "zod";
 import { lengths } from "../limits";
 import { isHttpsLink, normalizeLink } from "../links";
-import { normalizeOrderId } from "../orderIds";
+import { hasSeveralOrderIds, normalizeOrderId } from "../orderIds";
 import { refusals } from "../refusals";
 import { groupDigits, countCodePoints, trimText, removeHiddenMarks } from "../text";
 import { isValidNote, type NoteRequirement } from "../workflow";
@@ -74,5 +74,9 @@ const ORDER_ID = new RegExp(`^(?=.*[a-z0-9])[a-z0-9-]{${min},${max}}$`, "i");
 
 export const orderId = z
   .string("Enter the order ID")
-  .transform((text) => (text.length > lengths.name.max ? text : normalizeOrderId(text)))
+  .transform((text) => (text.length > lengths.link.max ? "" : normalizeOrderId(text)))
+  .refine((text) => !hasSeveralOrderIds(text), {
+    error: "Enter one order ID. Record the next with Add another order",
+    abort: true,
+  })
   .refine((text) => ORDER_ID.test(text), `Use ${min} to ${max} letters, numbers and dashes, like 408-1234567-1234567`);

@@ -1,5 +1,5 @@
 import type { RecordEvent } from "../events";
-import type { Action } from "../workflow";
+import type { Action } from "../model";
 import { statusLabels } from "./labels";
 
 const deeds: Record<Action, string> = {
@@ -21,6 +21,18 @@ const deeds: Record<Action, string> = {
   deliver: "marked it delivered",
   deliver_directly: "marked it delivered",
   confirm_delivery: "confirmed delivery",
+  withdraw: "withdrew it",
+  undo_decision: "undid the decision",
+  void: "cancelled it as no longer needed",
+  void_for_requester: "cancelled it, as its requester has left",
+  void_by_buyer: "cancelled it, as it cannot be bought",
+  return: "returned it to the requester",
+  add_order: "added another order",
+  cancel_order: "marked an order cancelled",
+  record_refund: "recorded a refund",
+  remove_refund: "removed a refund",
+  undo_status: "undid the last step",
+  report_problem: "reported a problem",
   close: "closed it",
   close_overdue: "closed it after 7 days",
 };

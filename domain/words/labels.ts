@@ -1,5 +1,4 @@
-import type { ActorRole } from "../events";
-import type { CostCentre, Kind, Role, Status } from "../model";
+import type { ActorRole, CostCentre, Kind, Role, Status } from "../model";
 
 export const statusLabels: Record<Status, string> = {
   draft: "Draft",
@@ -59,6 +58,9 @@ export const fieldLabels = {
   expectedDeliveryDate: "Expected delivery date",
   invoiceRef: "Invoice reference",
   actualAmountPaise: "Actual amount paid",
+  approvedTotalPaise: "Approved total",
+  refundPaise: "Refund amount",
+  refundDate: "Refund date",
   email: "Work e-mail",
   displayName: "Name",
   roles: "Roles",

@@ -1,6 +1,7 @@
 import type * as z from "zod";
 import { hasAccess, hasAnyRole } from "../../domain/access";
 import type { User } from "../../domain/model";
+import type { FieldRefusals } from "../../domain/orderRules";
 import { Refusal } from "../../domain/refusals";
 import type { Reader } from "./store/reader";
 
@@ -9,6 +10,11 @@ export function checkInput<Schema extends z.ZodType>(schema: Schema, data: unkno
   if (result.success) return result.data;
   const [first] = result.error.issues;
   throw new Refusal("invalid", [first?.path.join("."), first?.message].filter(Boolean).join(": "));
+}
+
+export function checkFieldRefusals(refusals: FieldRefusals<string>) {
+  const refusal = Object.values(refusals).find((candidate) => candidate !== null);
+  if (refusal) throw refusal;
 }
 
 /** A token outlives a loss of access by up to an hour, so every call reads the user's document. */

@@ -1,7 +1,10 @@
-import { createHash, randomUUID } from "node:crypto";
+import { randomUUID } from "node:crypto";
+import type { AuditEvent } from "../../domain/events";
+import type { AnyRecord } from "../../domain/model";
 import { Refusal } from "../../domain/refusals";
 import { commands, type Command, type CommandName, type Receipt } from "../../domain/schemas/commands";
 import { SYSTEM } from "../../domain/workflow";
+import { getCallIdentity, getEventId, type CallIdentity } from "./callIdentity";
 import { checkCaller, checkInput } from "./checks";
 import type { Context, Handler } from "./context";
 import type { Store } from "./store/store";
@@ -10,13 +13,24 @@ import { createCommandContext, type CommandContext } from "./work";
 
 export interface CommandDefinition<Input> {
   /** Starts the reads that `change` will make, so that they share the first round trip. */
-  prefetch?: (input: Input, store: Store, context: Context) => Promise<unknown>[];
-  change: (input: Input, work: CommandContext) => Promise<Receipt>;
+  prefetch?: (input: Input, store: Store, context: Context & { callerId: string }) => Promise<unknown>[];
+  /** Runs again on fresh reads after a conflicting commit, so it must write only through the store. */
+  change: (input: Input, context: CommandContext) => Promise<Receipt>;
+  /** For a command on an NFA or a request: what `returnRecord` returns. */
+  readRecord?: (input: Input, store: Store) => Promise<AnyRecord | null>;
   /** What lies outside Firestore. It runs on a repeated call too, so a retry finishes what a failure left. */
   afterCommit?: (input: Input, receipt: Receipt, context: Context) => Promise<void>;
 }
 
-const hashOf = (...parts: unknown[]) => createHash("sha256").update(JSON.stringify(parts)).digest("hex").slice(0, 32);
+/** The result of the call that stored `firstEvent`. A call on a record stores at most two events. */
+async function readStoredResult(firstEvent: AuditEvent, call: CallIdentity, store: Store) {
+  if (firstEvent.callHash !== call.callHash) throw new Refusal("op-reused");
+  const secondEvent = await store.get("auditEvents", getEventId(call, 1));
+  return {
+    receipt: { id: firstEvent.entityId, version: firstEvent.version },
+    events: secondEvent ? [firstEvent, secondEvent] : [firstEvent],
+  };
+}
 
 /** The one write path: checks the input and the caller, answers a repeat, and commits the change with its events. */
 export function command<Name extends CommandName>(
@@ -25,32 +39,31 @@ export function command<Name extends CommandName>(
 ): Handler<Receipt> {
   return async (context, callerId, data) => {
     const input = checkInput(commands[name], data) as Command<Name>;
-    const call = {
-      eventId: hashOf(callerId, input.id, input.opId),
-      opId: input.opId,
-      // Without the version, which the first attempt has raised by the time a live screen retries.
-      callHash: hashOf(name, { ...input, version: null }),
-    };
+    const call = getCallIdentity(name, callerId, input);
 
-    const receipt = await transact(context.db, async (store) => {
-      const [actor, earlier] = await Promise.all([
+    const result = await transact(context, async (store) => {
+      const [actor, storedEvent] = await Promise.all([
         checkCaller(store, callerId),
-        store.get("auditEvents", call.eventId),
-        ...(definition.prefetch?.(input, store, context) ?? []),
+        store.get("auditEvents", call.firstEventId),
+        ...(definition.prefetch?.(input, store, { ...context, callerId }) ?? []),
       ]);
-      if (!earlier) return definition.change(input, createCommandContext(context, store, actor, call));
-      if (earlier.callHash !== call.callHash) throw new Refusal("op-reused");
-      return { id: earlier.entityId, version: earlier.version };
+      const commandContext = createCommandContext(context, store, actor, call);
+      const { receipt, events } = storedEvent
+        ? await readStoredResult(storedEvent, call, store)
+        : { receipt: await definition.change(input, commandContext), events: commandContext.events };
+
+      const record = input.returnRecord && (await definition.readRecord?.(input, store));
+      return record ? { ...receipt, record, events } : receipt;
     });
 
-    await definition.afterCommit?.(input, receipt, context);
-    return receipt;
+    await definition.afterCommit?.(input, result, context);
+    return result;
   };
 }
 
 /** A change that no user asked for: the schedule's, or an operator's. */
-export function runAsSystem<T>(context: Context, change: (work: CommandContext<typeof SYSTEM>) => Promise<T>) {
+export function runAsSystem<T>(context: Context, change: (context: CommandContext<typeof SYSTEM>) => Promise<T>) {
   const opId = randomUUID();
-  const call = { eventId: opId, opId, callHash: "" };
-  return transact(context.db, (store) => change(createCommandContext(context, store, SYSTEM, call)));
+  const call = { firstEventId: opId, opId, callHash: "" };
+  return transact(context, (store) => change(createCommandContext(context, store, SYSTEM, call)));
 }

@@ -2,12 +2,14 @@ import type { Auth } from "firebase-admin/auth";
 import type { Firestore } from "firebase-admin/firestore";
 import type { Instant } from "../../domain/model";
 
-/** All that a handler knows of the world. One `now` serves the whole call. */
+/** A handler's dependencies. */
 export interface Context {
   db: Firestore;
   auth: Auth;
-  now: Instant;
+  getNow: () => Instant;
+  /** Entries hold IDs and counts, never text that a user wrote. */
+  logger: Pick<Console, "info" | "warn" | "error">;
 }
 
 /** `data` is whatever the caller sent. */
-export type Handler<Answer> = (context: Context, callerId: string, data: unknown) => Promise<Answer>;
+export type Handler<Result> = (context: Context, callerId: string, data: unknown) => Promise<Result>;

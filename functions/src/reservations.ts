@@ -23,6 +23,16 @@ export async function findOwnerId(store: Store, collection: ReservationCollectio
   return reservation?.ownerId ?? null;
 }
 
+/** The reservation stays for as long as any of its owners holds the value. */
+async function releaseReservation(store: Store, collection: ReservationCollection, id: string, formerOwnerId: string) {
+  const reservation = await store.get(collection, id);
+  if (!reservation) return;
+  const ownerIds = [reservation.ownerId, ...(reservation.otherOwnerIds ?? [])];
+  const [ownerId, ...otherOwnerIds] = ownerIds.filter((candidateId) => candidateId !== formerOwnerId);
+  if (ownerId === undefined) store.remove(collection, id);
+  else await store.put(collection, { id, ownerId, otherOwnerIds });
+}
+
 /** Reserves `value` for the document `ownerId` and releases its `previousValue`. Refuses a value that is taken. */
 export async function reserveValue(
   store: Store,
@@ -36,5 +46,5 @@ export async function reserveValue(
   if (await store.get(collection, id)) throw new Refusal(reason);
 
   store.add(collection, { id, ownerId });
-  if (previousId !== null) store.remove(collection, previousId);
+  if (previousId !== null) await releaseReservation(store, collection, previousId, ownerId);
 }

@@ -1,48 +1,45 @@
 import type { AdminEvent, AuditEvent, RecordEvent } from "../../domain/events";
-import type { User } from "../../domain/model";
+import type { Instant, User } from "../../domain/model";
 import { roleLabels } from "../../domain/words/labels";
 import { SYSTEM } from "../../domain/workflow";
+import { getEventId, type CallIdentity } from "./callIdentity";
 import type { Context } from "./context";
 import type { Store } from "./store/store";
 
-type Stamp = "id" | "opId" | "callHash" | "actorId" | "actorName" | "at";
+type CallField = "id" | "opId" | "callHash" | "actorId" | "actorName";
 
 export type Actor = User | typeof SYSTEM;
 
-interface Call {
-  /** The ID of the call's first event, by which a repeat of the call finds it. */
-  eventId: string;
-  opId: string;
-  callHash: string;
-}
-
-/** A change under way: who makes it, when, and where its documents and events go. */
-export interface CommandContext<Who extends Actor = User> extends Omit<Context, "db"> {
+/** One attempt at a change: who makes it, when, and where its documents and events go. */
+export interface CommandContext<A extends Actor = User> extends Pick<Context, "auth"> {
   store: Store;
-  actor: Who;
-  log: (event: Omit<RecordEvent, Stamp> | Omit<AdminEvent, Stamp>) => void;
+  actor: A;
+  /** Read once for each attempt. */
+  now: Instant;
+  /** Adds an audit event to the commit. */
+  log: (event: Omit<RecordEvent, CallField> | Omit<AdminEvent, CallField | "at">) => void;
+  /** The events logged so far. */
+  events: readonly AuditEvent[];
 }
 
-export const getActorId = (actor: Actor) => (actor === SYSTEM ? SYSTEM : actor.id);
+export const getActorFields = (actor: Actor) =>
+  actor === SYSTEM
+    ? { actorId: SYSTEM, actorName: roleLabels.system }
+    : { actorId: actor.id, actorName: actor.displayName };
 
-export function createCommandContext<Who extends Actor>(
-  { auth, now }: Context,
+export function createCommandContext<A extends Actor>(
+  { auth, getNow }: Context,
   store: Store,
-  actor: Who,
-  call: Call,
-): CommandContext<Who> {
-  const { eventId, ...identity } = call;
-  const stamp = {
-    ...identity,
-    actorId: getActorId(actor),
-    actorName: actor === SYSTEM ? roleLabels.system : actor.displayName,
-    at: now,
+  actor: A,
+  call: CallIdentity,
+): CommandContext<A> {
+  const now = getNow();
+  const callFields = { opId: call.opId, callHash: call.callHash, ...getActorFields(actor) };
+  const events: AuditEvent[] = [];
+  const log: CommandContext["log"] = (fields) => {
+    const event: AuditEvent = { at: now, ...fields, ...callFields, id: getEventId(call, events.length) };
+    events.push(event);
+    store.add("auditEvents", event);
   };
-  let logged = 0;
-  const log: CommandContext["log"] = (event) => {
-    logged += 1;
-    const id = logged === 1 ? eventId : `${eventId}.${logged}`;
-    store.add("auditEvents", { ...event, ...stamp, id } satisfies AuditEvent);
-  };
-  return { auth, now, store, actor, log };
+  return { auth, store, actor, now, log, events };
 }

@@ -10,6 +10,7 @@ const typed = z.object({
   budgetRef: z.string(),
   departmentId: z.string().nullable(),
   costCentreId: z.string().nullable(),
+  lines: nfaDraft.shape.lines,
 });
 
 export const blankNfa = (departmentId: string | null): NfaFields => ({
@@ -19,6 +20,7 @@ export const blankNfa = (departmentId: string | null): NfaFields => ({
   budgetRef: "",
   departmentId,
   costCentreId: null,
+  lines: [],
 });
 
 export const nfaForm: FormRules<"nfa", NfaFields, NfaFields> = {

@@ -1,7 +1,7 @@
 import assert from "node:assert/strict";
 import { afterEach, beforeEach, test } from "node:test";
 import { toStored } from "../../domain/stored";
-import { closeOverdue } from "../../functions/src/records/tracking";
+import { closeOverdue } from "../../functions/src/records/closeOverdue";
 import { assertHas } from "../support/assertHas";
 import { newId, ownBackend } from "../support/backend";
 import { makeCompany, type Company } from "../support/company";

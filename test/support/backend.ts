@@ -17,6 +17,8 @@ export const PASSWORD = "Test-only 2027";
 
 export const newId = () => randomUUID();
 
+const errorLogger = { info() {}, warn() {}, error: console.error };
+
 const origin = (emulator: keyof typeof ports) => `http://${LOOPBACK}:${ports[emulator]}`;
 
 async function post(url: string, body: unknown, token?: string | null) {
@@ -52,7 +54,8 @@ export function connect(projectId = PROJECT_ID) {
   const app = initializeApp({ projectId }, projectId);
   const db = getFirestore(app);
   const auth = getAuth(app);
-  const context = (now = Date.now()): Context => ({ db, auth, now });
+  /** Its clock stands still at `now`, if given. */
+  const context = (now?: number): Context => ({ db, auth, getNow: () => now ?? Date.now(), logger: errorLogger });
 
   return {
     projectId,

@@ -51,6 +51,7 @@ export function recordSteps(backend: Backend, { requester, buyer, department, co
     budgetRef: "OPEX/26-27/014",
     departmentId: department.id,
     costCentreId: costCentre.id,
+    lines: [],
     ...changed,
   });
 

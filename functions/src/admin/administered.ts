@@ -1,7 +1,7 @@
 import type { FieldChange } from "../../../domain/changes";
-import type { ActorRole, AdminAction } from "../../../domain/events";
+import type { AdminAction } from "../../../domain/events";
 import type { AdministeredCollection } from "../../../domain/lookups/administered";
-import type { Administered } from "../../../domain/model";
+import type { ActorRole, Administered } from "../../../domain/model";
 import type { Receipt } from "../../../domain/schemas/commands";
 import type { Documents } from "../../../domain/stored";
 import { foldText } from "../../../domain/text";

@@ -1,5 +1,5 @@
 import type * as z from "zod";
-import type { Approvable, Kind, RecordByKind } from "../../../domain/model";
+import type { Approvable, Kind, Nfa, RecordByKind } from "../../../domain/model";
 import { totalPaise } from "../../../domain/money";
 import { Refusal } from "../../../domain/refusals";
 import { nfaComplete, requestComplete, type NfaFields, type RequestFields } from "../../../domain/schemas/records";
@@ -12,14 +12,14 @@ import { prefetchDepartmentAndHod, prefetchReferences } from "./prefetch";
 /** All that differs between writing an NFA and writing a request. */
 export interface ContentRules<K extends Kind, Fields> {
   kind: K;
-  complete: z.ZodType<Fields>;
+  completeSchema: z.ZodType<Fields>;
   prefetch: (fields: Fields, store: Store) => Promise<unknown>[];
-  start: (draft: Approvable, fields: Fields, work: CommandContext) => Promise<RecordByKind<K>>;
-  /** The record with these fields, and with today's names for what they refer to. */
-  rewrite: (record: RecordByKind<K>, fields: Fields, store: Store) => Promise<RecordByKind<K>>;
+  createRecord: (common: Approvable, fields: Fields, context: CommandContext) => Promise<RecordByKind<K>>;
+  /** Returns the record with these fields, and with today's names for what they refer to. */
+  applyFields: (record: RecordByKind<K>, fields: Fields, store: Store) => Promise<RecordByKind<K>>;
 }
 
-async function chargedTo(
+async function readChargeFields(
   { departmentId, costCentreId }: Pick<NfaFields, "departmentId" | "costCentreId">,
   store: Store,
 ) {
@@ -35,31 +35,37 @@ async function chargedTo(
   };
 }
 
-async function nfaContent(fields: NfaFields, store: Store) {
-  const charged = await chargedTo(fields, store);
+async function buildNfaContent(fields: NfaFields, stored: Nfa | null, store: Store) {
+  const chargeFields = await readChargeFields(fields, store);
   const costCentre = await store.get("costCentres", fields.costCentreId);
-  if (costCentre && costCentre.departmentId !== fields.departmentId) throw new Refusal("cost-centre-elsewhere");
-  return { ...fields, ...charged };
+  // A submitted NFA stays under its department when its cost centre moves to another.
+  const keepsSubmittedCharge =
+    stored?.everSubmitted && stored.departmentId === fields.departmentId && stored.costCentreId === fields.costCentreId;
+  if (costCentre && costCentre.departmentId !== fields.departmentId && !keepsSubmittedCharge) {
+    throw new Refusal("cost-centre-elsewhere");
+  }
+  return { ...fields, ...chargeFields, estimatedTotalPaise: totalPaise(fields.lines) };
 }
 
 export const nfaRules: ContentRules<"nfa", NfaFields> = {
   kind: "nfa",
-  complete: nfaComplete,
+  completeSchema: nfaComplete,
   prefetch: (fields, store) => [
     prefetchDepartmentAndHod(fields.departmentId, store),
     store.get("costCentres", fields.costCentreId),
   ],
-  start: async (draft, fields, { store }) => ({
-    ...draft,
-    ...(await nfaContent(fields, store)),
+  createRecord: async (common, fields, { store }) => ({
+    ...common,
+    ...(await buildNfaContent(fields, null, store)),
     kind: "nfa",
     requestedPaise: 0,
     requestCount: 0,
+    liveRequestCount: 0,
   }),
-  rewrite: async (nfa, fields, store) => ({ ...nfa, ...(await nfaContent(fields, store)) }),
+  applyFields: async (nfa, fields, store) => ({ ...nfa, ...(await buildNfaContent(fields, nfa, store)) }),
 };
 
-async function requestContent(fields: RequestFields, store: Store) {
+async function buildRequestContent(fields: RequestFields, store: Store) {
   const location = await store.referred("deliveryLocations", fields.deliveryLocationId);
   return {
     ...fields,
@@ -71,32 +77,47 @@ async function requestContent(fields: RequestFields, store: Store) {
 
 export const requestRules: ContentRules<"pr", RequestFields> = {
   kind: "pr",
-  complete: requestComplete,
+  completeSchema: requestComplete,
   prefetch: (fields, store) => [
     prefetchReferences("nfa", fields.nfaId, store),
     store.get("deliveryLocations", fields.deliveryLocationId),
   ],
-  start: async (draft, fields, { store, actor }) => {
+  async createRecord(common, fields, { store, actor }) {
     const nfa = await store.get("nfas", fields.nfaId);
     if (!nfa || !canCreateRequest(actor, nfa)) throw new Refusal("nfa-not-usable");
     return {
-      ...draft,
-      ...(await chargedTo(nfa, store)),
-      ...(await requestContent(fields, store)),
+      ...common,
+      ...(await readChargeFields(nfa, store)),
+      ...(await buildRequestContent(fields, store)),
       kind: "pr",
       nfaNumber: nfa.number,
       title: nfa.title,
       justification: nfa.justification,
       budgetRef: nfa.budgetRef,
+      declinedLineIds: [],
       buyerId: null,
       buyerName: null,
+      orders: [],
+      refunds: [],
       order: null,
+      problem: null,
+      beforeDelivery: null,
       closedAt: null,
+      isCorrectedAfterClosing: false,
+      approvedTotalPaise: null,
+      paidPaise: null,
+      dueDate: null,
+      isReadyToClose: false,
+      hasProblem: false,
+      isInvoiceMissing: false,
     };
   },
-  rewrite: async (request, fields, store) => {
+  async applyFields(request, fields, store) {
     if (fields.nfaId !== request.nfaId) throw new Refusal("invalid", "A request cannot move to another NFA");
-    const [charged, content] = await Promise.all([chargedTo(request, store), requestContent(fields, store)]);
-    return { ...request, ...charged, ...content };
+    const [chargeFields, content] = await Promise.all([
+      readChargeFields(request, store),
+      buildRequestContent(fields, store),
+    ]);
+    return { ...request, ...chargeFields, ...content };
   },
 };

@@ -1,42 +1,63 @@
 import { getContentChanges } from "../../../domain/changes";
-import type { AnyRecord, Approvable, Kind, RecordByKind } from "../../../domain/model";
+import type { AnyRecord, Approvable, EventSummary, Kind, RecordByKind } from "../../../domain/model";
 import { Refusal } from "../../../domain/refusals";
+import type { Receipt } from "../../../domain/schemas/commands";
 import { checkInput } from "../checks";
 import type { Store } from "../store/store";
-import type { CommandContext } from "../work";
-import type { ContentRules } from "./contents";
-import type { Move } from "./moves";
+import { getActorFields, type CommandContext } from "../work";
+import { nfaRules, requestRules, type ContentRules } from "./contents";
+import { NO_DECISION } from "./deciding";
+import { allocateNumber, consumeDailyQuota, counterId } from "./numbers";
 import { prefetchReferences } from "./prefetch";
-import type { RecordChange } from "./recordCommand";
-import { routed } from "./routing";
+import { defineRecordCommand, type RecordCommandDefinition } from "./recordCommand";
+import { assignApprover } from "./routing";
+import { authoriseAction, createTransition, getUnchangedReceipt, saveAction, saveTransitions } from "./transitions";
 
-const blankDraft = (id: string, { actor, now }: CommandContext): Approvable => ({
-  id,
-  number: "",
-  status: "draft",
-  version: 0,
-  lastSeq: 0,
-  requesterId: actor.id,
-  requesterName: actor.displayName,
-  requesterDepartmentId: actor.departmentId,
-  hodId: null,
-  hodName: null,
-  approverIds: [],
+const getCreationSummary = ({ actor, now }: CommandContext): EventSummary => ({
+  ...getActorFields(actor),
+  action: "create",
+  seq: 1,
+  actorRole: "requester",
+  fromStatus: null,
   remarks: null,
-  sentBack: null,
-  round: 0,
-  everSubmitted: false,
-  requesterCommented: false,
-  searchTerms: [],
-  createdAt: now,
-  updatedAt: now,
-  movedAt: now,
-  firstSubmittedAt: null,
-  lastSubmittedAt: null,
-  approvedAt: null,
+  at: now,
 });
 
-async function checkStillInUse(record: AnyRecord, store: Store) {
+async function createCommonFields(kind: Kind, id: string, context: CommandContext): Promise<Approvable> {
+  const { actor, now } = context;
+  return {
+    id,
+    number: await allocateNumber(kind, context),
+    status: "draft",
+    version: 0,
+    lastSeq: 0,
+    lastChange: getCreationSummary(context),
+    requesterId: actor.id,
+    requesterName: actor.displayName,
+    requesterDepartmentId: actor.departmentId,
+    hodId: null,
+    hodName: null,
+    approverIds: [],
+    departedUserIds: [],
+    ...NO_DECISION,
+    sentBack: null,
+    previousSentBack: null,
+    round: 0,
+    everSubmitted: false,
+    latestComment: null,
+    commentCount: 0,
+    commenterIds: [],
+    requesterCommented: false,
+    searchTerms: [],
+    createdAt: now,
+    updatedAt: now,
+    movedAt: now,
+    firstSubmittedAt: null,
+    lastSubmittedAt: null,
+  };
+}
+
+async function checkMasterDataActive(record: AnyRecord, store: Store) {
   const [department, costCentre, location] = await Promise.all([
     store.get("departments", record.departmentId),
     store.get("costCentres", record.costCentreId),
@@ -44,72 +65,89 @@ async function checkStillInUse(record: AnyRecord, store: Store) {
   ]);
   if (!department?.active) throw new Refusal("department-inactive");
   if (!costCentre?.active) throw new Refusal("cost-centre-inactive");
-  if (costCentre.departmentId !== department.id) throw new Refusal("cost-centre-elsewhere");
   if (location && !location.active) throw new Refusal("location-inactive");
 }
 
-const edit = <K extends Kind, F>(
-  rules: ContentRules<K, F>,
-  fields: F,
-  { store }: CommandContext,
-): Move<RecordByKind<K>> => ({
-  action: "edit",
-  effect: async (before) => {
-    const record = await rules.rewrite(before, fields, store);
-    return { record, changes: getContentChanges(before, record) };
-  },
-});
+/** The definitions of create, edit and submit, for the kind of record that `rules` describes. */
+function createDraftCommands<K extends Kind, Fields>(rules: ContentRules<K, Fields>) {
+  type Definition<F> = RecordCommandDefinition<Receipt & { fields: F }, K>;
+  const { kind } = rules;
 
-const submit = <K extends Kind, F>(rules: ContentRules<K, F>, work: CommandContext): Move<RecordByKind<K>> => ({
-  action: "submit",
-  effect: async (draft) => {
-    const { store, actor, now } = work;
-    const complete = await rules.rewrite(draft, checkInput(rules.complete, draft), store);
-    await checkStillInUse(complete, store);
-    return {
-      record: {
-        ...(await routed(complete, work)),
+  const prefetch: Definition<Fields | null>["prefetch"] = ({ id, version, fields }, store, { getNow, callerId }) => [
+    ...(fields ? rules.prefetch(fields, store) : [prefetchReferences(kind, id, store)]),
+    ...(version === 0 ? [store.get("counters", counterId(kind, getNow())), store.get("dailyQuotas", callerId)] : []),
+  ];
+
+  const createDraft: Definition<Fields | null>["createDraft"] = async ({ id, fields }, context) => {
+    if (!fields) throw new Refusal("invalid", "fields: A new record needs its fields");
+    await consumeDailyQuota(context);
+    return rules.createRecord(await createCommonFields(kind, id, context), fields, context);
+  };
+
+  /** Returns null if `fields` equal the record's content. */
+  async function createEditTransition(fields: Fields, record: RecordByKind<K>, context: CommandContext) {
+    const action = authoriseAction(context, "edit", record);
+    const edited = await rules.applyFields(record, fields, context.store);
+    const changes = getContentChanges(record, edited);
+    return changes.length === 0 ? null : createTransition(action, edited, { changes });
+  }
+
+  const create: Definition<Fields> = {
+    kind,
+    prefetch,
+    createDraft,
+    run(_input, draft, context) {
+      if (draft.version > 0) throw new Refusal("invalid", "version: Something new has version 0");
+      const action = authoriseAction(context, "create", draft);
+      return saveAction(context, { ...action, summary: getCreationSummary(context) }, draft);
+    },
+  };
+
+  const edit: Definition<Fields> = {
+    kind,
+    prefetch,
+    async run({ fields }, record, context) {
+      const transition = await createEditTransition(fields, record, context);
+      return transition ? saveTransitions(context, [transition]) : getUnchangedReceipt(record);
+    },
+  };
+
+  const submit: Definition<Fields | null> = {
+    kind,
+    prefetch,
+    createDraft,
+    async run({ fields }, record, context) {
+      const { store, actor, now } = context;
+      const editTransition = fields ? await createEditTransition(fields, record, context) : null;
+      const draft = editTransition?.after ?? record;
+
+      const action = authoriseAction(context, "submit", draft);
+      const complete = await rules.applyFields(draft, checkInput(rules.completeSchema, draft), store);
+      await checkMasterDataActive(complete, store);
+      const submitTransition = createTransition(action, {
+        ...(await assignApprover(complete, context)),
+        ...NO_DECISION,
         requesterName: actor.displayName,
         requesterDepartmentId: actor.departmentId,
-        remarks: null,
         round: draft.round + 1,
         everSubmitted: true,
         requesterCommented: false,
         firstSubmittedAt: draft.firstSubmittedAt ?? now,
         lastSubmittedAt: now,
-      },
-    };
-  },
-});
-
-/** The requester's four commands, for either kind of record. */
-export function raising<K extends Kind, F>(rules: ContentRules<K, F>) {
-  type Change<Fields> = RecordChange<{ id: string; fields: Fields }, K>;
-  const { kind } = rules;
-  const prefetch: Change<F | null>["prefetch"] = ({ id, fields }, store) =>
-    fields ? rules.prefetch(fields, store) : [prefetchReferences(kind, id, store)];
-  const start: Change<F | null>["start"] = ({ id, fields }, work) => {
-    if (!fields) throw new Refusal("invalid", "fields: A new record needs its fields");
-    return rules.start(blankDraft(id, work), fields, work);
-  };
-
-  const create: Change<F> = {
-    kind,
-    prefetch,
-    start,
-    moves: (_input, _work, record) => {
-      if (record.version > 0) throw new Refusal("invalid", "version: Something new has version 0");
-      return [{ action: "create" }];
+      });
+      return saveTransitions(context, editTransition ? [editTransition, submitTransition] : [submitTransition]);
     },
   };
-  const save: Change<F> = { kind, prefetch, moves: ({ fields }, work) => [edit(rules, fields, work)] };
-  const send: Change<F | null> = {
-    kind,
-    prefetch,
-    start,
-    moves: ({ fields }, work) => [...(fields ? [edit(rules, fields, work)] : []), submit(rules, work)],
-  };
-  const cancel: RecordChange<unknown, K> = { kind, moves: () => [{ action: "cancel" }] };
 
-  return { create, edit: save, submit: send, cancel };
+  return { create, edit, submit };
 }
+
+const nfaCommands = createDraftCommands(nfaRules);
+export const createNfa = defineRecordCommand("createNfa", nfaCommands.create);
+export const editNfa = defineRecordCommand("editNfa", nfaCommands.edit);
+export const submitNfa = defineRecordCommand("submitNfa", nfaCommands.submit);
+
+const requestCommands = createDraftCommands(requestRules);
+export const createRequest = defineRecordCommand("createRequest", requestCommands.create);
+export const editRequest = defineRecordCommand("editRequest", requestCommands.edit);
+export const submitRequest = defineRecordCommand("submitRequest", requestCommands.submit);

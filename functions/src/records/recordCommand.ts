@@ -1,49 +1,47 @@
 import { canReadRecord } from "../../../domain/access";
-import type { Kind, RecordByKind } from "../../../domain/model";
+import type { AnyRecord, Kind, RecordByKind } from "../../../domain/model";
 import { Refusal } from "../../../domain/refusals";
-import type { Command, CommandName } from "../../../domain/schemas/commands";
+import type { Command, CommandName, Receipt } from "../../../domain/schemas/commands";
 import { recordCollections } from "../../../domain/stored";
 import { checkVersion } from "../checks";
-import { command } from "../command";
+import { command, type CommandDefinition } from "../command";
 import type { Store } from "../store/store";
-import type { CommandContext } from "../work";
-import { makeMoves, type Move } from "./moves";
-import { counterId } from "./numbers";
+import type { Actor, CommandContext } from "../work";
 
-export interface RecordChange<Input, K extends Kind> {
+export interface RecordCommandDefinition<Input, K extends Kind> extends Pick<CommandDefinition<Input>, "prefetch"> {
   kind: K | ((input: Input) => K);
-  moves: (
-    input: Input,
-    work: CommandContext,
-    record: RecordByKind<K>,
-  ) => Move<RecordByKind<K>> | Move<RecordByKind<K>>[];
-  /** For the commands that can create: the draft to start from, at version 0. */
-  start?: (input: Input, work: CommandContext) => Promise<RecordByKind<K>>;
-  prefetch?: (input: Input, store: Store) => Promise<unknown>[];
+  ignoresVersion?: true;
+  /** For the commands that can create: the record to pass to `run`, at version 0, when none is stored. */
+  createDraft?: (input: Input, context: CommandContext) => Promise<RecordByKind<K>>;
+  run: (input: Input, record: RecordByKind<K>, context: CommandContext) => Promise<Receipt>;
 }
 
-/** A command on one NFA or request, which the caller must be able to read and must have seen as it now is. */
-export function recordCommand<Name extends CommandName, K extends Kind>(
+/** Clocks differ between instances, and an event must never be older than the one before it. */
+export const clampTime = <A extends Actor>(context: CommandContext<A>, record: AnyRecord): CommandContext<A> => ({
+  ...context,
+  now: Math.max(context.now, record.lastChange.at, record.latestComment?.at ?? 0),
+});
+
+/** A command on one NFA or request, which the caller must be able to read and must have seen at its present version. */
+export function defineRecordCommand<Name extends CommandName, K extends Kind>(
   name: Name,
-  change: RecordChange<Command<Name>, K>,
+  { kind, ignoresVersion, prefetch, createDraft, run }: RecordCommandDefinition<Command<Name>, K>,
 ) {
-  const kindOf = (input: Command<Name>): Kind => (typeof change.kind === "function" ? change.kind(input) : change.kind);
-  const read = (input: Command<Name>, store: Store) =>
-    store.get(recordCollections[kindOf(input)], input.id) as Promise<RecordByKind<K> | null>;
+  function readRecord(input: Command<Name>, store: Store) {
+    const recordKind: Kind = typeof kind === "function" ? kind(input) : kind;
+    return store.get(recordCollections[recordKind], input.id) as Promise<RecordByKind<K> | null>;
+  }
 
   return command(name, {
-    prefetch: (input, store, { now }) => [
-      read(input, store),
-      store.get("counters", change.start && input.version === 0 ? counterId(kindOf(input), now) : null),
-      ...(change.prefetch?.(input, store) ?? []),
-    ],
-    change: async (input, work) => {
-      const stored = await read(input, work.store);
-      if (stored && !canReadRecord(work.actor, stored)) throw new Refusal("not-found");
-      if (name !== "addComment") checkVersion(stored, input.version);
-      const record = stored ?? (await change.start?.(input, work));
+    readRecord,
+    prefetch: (input, store, context) => [readRecord(input, store), ...(prefetch?.(input, store, context) ?? [])],
+    async change(input, context) {
+      const stored = await readRecord(input, context.store);
+      if (stored && !canReadRecord(context.actor, stored)) throw new Refusal("not-found");
+      if (!ignoresVersion) checkVersion(stored, input.version);
+      const record = stored ?? (await createDraft?.(input, context));
       if (!record) throw new Refusal("not-found");
-      return makeMoves(record, [change.moves(input, work, record)].flat(), work);
+      return run(input, record, clampTime(context, record));
     },
   });
 }

@@ -8,31 +8,33 @@ import { checkCaller, checkInput } from "../checks";
 import type { Handler } from "../context";
 import { Reader } from "../store/reader";
 import type { CommandContext } from "../work";
-import type { Move } from "./moves";
+import { defineRecordCommand } from "./recordCommand";
+import { authoriseAction, saveAction } from "./transitions";
 
 /** The record, addressed to whoever decides it now. */
-export async function routed<R extends AnyRecord>(record: R, { store, now }: CommandContext): Promise<R> {
+export async function assignApprover<R extends AnyRecord>(record: R, { store, now }: CommandContext): Promise<R> {
   const route = await findApprovalRoute(record, store, getDay(now));
   if (!route) throw new Refusal("no-approver");
   const { id, name } = route.approver;
   return { ...record, hodId: id, hodName: name, approverIds: [...new Set([...record.approverIds, id])] };
 }
 
-export const reroute = (_input: unknown, work: CommandContext): Move => ({
-  action: "reroute",
-  effect: async (before) => {
-    const record = await routed(before, work);
-    if (record.hodId === before.hodId) throw new Refusal("same-approver");
-    return { record, changes: getFieldChanges(before, record, ["hodId"]) };
+export const rerouteApproval = defineRecordCommand("rerouteApproval", {
+  kind: ({ entityType }) => entityType,
+  async run(_input, record, context) {
+    const action = authoriseAction(context, "reroute", record);
+    const rerouted = await assignApprover(record, context);
+    if (rerouted.hodId === record.hodId) throw new Refusal("same-approver");
+    return saveAction(context, action, rerouted, { changes: getFieldChanges(record, rerouted, ["hodId"]) });
   },
 });
 
-export const previewApprover: Handler<Route> = async ({ db, now }, callerId, data) => {
+export const previewApprover: Handler<Route> = async ({ db, getNow }, callerId, data) => {
   const { departmentId, requesterId } = checkInput(approverQuestion, data);
   const reader = new Reader(db);
   const [, route] = await Promise.all([
     checkCaller(reader, callerId),
-    findApprovalRoute({ departmentId, requesterId: requesterId ?? callerId }, reader, getDay(now)),
+    findApprovalRoute({ departmentId, requesterId: requesterId ?? callerId }, reader, getDay(getNow())),
   ]);
   if (!route) throw new Refusal("no-approver");
   return route;

@@ -1,64 +1,77 @@
-import { getOverdueDeliveriesLookup } from "../../../domain/lookups/records";
-import type { OrderInfo, PurchaseRequest } from "../../../domain/model";
+import type { DeliveryProof, PurchaseRequest } from "../../../domain/model";
+import { NOT_DELIVERED } from "../../../domain/orders";
 import { Refusal } from "../../../domain/refusals";
-import type { Command } from "../../../domain/schemas/commands";
-import { canPerformAction, TRACKING_ACTIONS, workflow } from "../../../domain/workflow";
-import { runAsSystem } from "../command";
-import type { Context } from "../context";
-import { pagesOf, toQuery } from "../store/queries";
+import { TRACKING_ACTIONS, workflow } from "../../../domain/workflow";
 import type { CommandContext } from "../work";
-import { makeMoves, type Move } from "./moves";
+import { NO_BUYER } from "./assigning";
+import { applyRequesterStatus } from "./departures";
+import { defineRecordCommand } from "./recordCommand";
+import { authoriseAction, saveAction } from "./transitions";
 
-const CLOSING_PAGE = 50;
-
-const withOrder = (request: PurchaseRequest, more: Partial<OrderInfo>) => ({
-  record: { ...request, order: request.order && { ...request.order, ...more } },
+const applyDeliveryProof = (request: PurchaseRequest, proof: Partial<DeliveryProof>): PurchaseRequest => ({
+  ...request,
+  order: request.order && { ...request.order, ...proof },
 });
 
-export function updateStatus(
-  { status, note }: Command<"updateStatus">,
-  { actor, now }: CommandContext,
-  request: PurchaseRequest,
-): Move<PurchaseRequest> {
-  const action = TRACKING_ACTIONS.find(
-    (each) => workflow[each].to === status && workflow[each].from.includes(request.status),
-  );
-  if (!action) throw new Refusal("wrong-status");
-  return {
-    action,
-    note,
-    effect: () =>
-      status === "delivered"
-        ? withOrder(request, { deliveredAt: now, deliveredMarkedByName: actor.displayName })
-        : { record: { ...request, closedAt: status === "closed" ? now : null } },
-  };
-}
-
-export const confirmDelivery = (
-  { note }: Command<"confirmDelivery">,
-  { actor, now }: CommandContext,
-): Move<PurchaseRequest> => ({
-  action: "confirm_delivery",
-  note,
-  effect: (request) => withOrder(request, { deliveredConfirmedBy: actor.id, deliveredConfirmedAt: now }),
+const markDelivered = (request: PurchaseRequest, { actor, now }: CommandContext): PurchaseRequest => ({
+  ...applyDeliveryProof(request, { deliveredAt: now, deliveredMarkedByName: actor.displayName }),
+  beforeDelivery: { status: request.status, problem: request.problem },
+  problem: null,
 });
 
-/** Checks again in its own commit: the schedule may fire twice, and the requester may just have confirmed. */
-const closeIfOverdue = (context: Context, id: string) =>
-  runAsSystem(context, async (work) => {
-    const request = await work.store.get("purchaseRequests", id);
-    if (!request || !canPerformAction(work.actor, "close_overdue", request, work.now)) return false;
-    const effect = () => ({ record: { ...request, closedAt: work.now } });
-    await makeMoves<PurchaseRequest>(request, [{ action: "close_overdue", effect }], work);
-    return true;
-  });
+const clearDelivery = (request: PurchaseRequest): PurchaseRequest => ({
+  ...applyDeliveryProof(request, NOT_DELIVERED),
+  beforeDelivery: null,
+});
 
-/** Closes every request that has been delivered and unconfirmed for 7 days, and says how many. */
-export async function closeOverdue(context: Context): Promise<number> {
-  const lookup = getOverdueDeliveriesLookup(context.now);
-  let closed = 0;
-  for await (const page of pagesOf(toQuery(context.db, lookup).select(lookup.orderBy[0]), CLOSING_PAGE)) {
-    closed += (await Promise.all(page.map(({ id }) => closeIfOverdue(context, id)))).filter(Boolean).length;
-  }
-  return closed;
-}
+export const updateStatus = defineRecordCommand("updateStatus", {
+  kind: "pr",
+  run({ status, note }, request, context) {
+    const name = TRACKING_ACTIONS.find(
+      (candidate) => workflow[candidate].to === status && workflow[candidate].from.includes(request.status),
+    );
+    if (!name) throw new Refusal("wrong-status");
+    const action = authoriseAction(context, name, request, note);
+
+    if (status === "delivered") return saveAction(context, action, markDelivered(request, context));
+    if (status === "closed") return saveAction(context, action, { ...request, closedAt: context.now });
+    return saveAction(context, action, request);
+  },
+});
+
+export const undoStatus = defineRecordCommand("undoStatus", {
+  kind: "pr",
+  run({ note }, request, context) {
+    const action = authoriseAction(context, "undo_status", request, note);
+    const { status, beforeDelivery } = request;
+
+    if (status === "with_buyer") return saveAction(context, action, { ...request, ...NO_BUYER });
+    if (beforeDelivery)
+      return saveAction(context, action, { ...clearDelivery(request), problem: beforeDelivery.problem });
+    return saveAction(context, action, request);
+  },
+});
+
+export const confirmDelivery = defineRecordCommand("confirmDelivery", {
+  kind: "pr",
+  async run({ note }, request, context) {
+    const { store, actor, now } = context;
+    const action = authoriseAction(context, "confirm_delivery", await applyRequesterStatus(request, store), note);
+    const confirmed = applyDeliveryProof(request, {
+      deliveredConfirmedBy: actor.id,
+      deliveredConfirmedByName: actor.displayName,
+      deliveredConfirmedAt: now,
+    });
+    return saveAction(context, action, confirmed);
+  },
+});
+
+export const reportProblem = defineRecordCommand("reportProblem", {
+  kind: "pr",
+  async run({ note }, request, context) {
+    const { store, actor, now } = context;
+    const action = authoriseAction(context, "report_problem", await applyRequesterStatus(request, store), note);
+    const problem = { byId: actor.id, byName: actor.displayName, note: note ?? "", at: now };
+    return saveAction(context, action, { ...clearDelivery(request), problem });
+  },
+});

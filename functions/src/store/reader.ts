@@ -6,27 +6,29 @@ import type { Directory } from "../../../domain/routing";
 import { fromStored, type Collection, type Documents } from "../../../domain/stored";
 import { toQuery } from "./queries";
 
-interface Seen {
+interface Snapshot {
   document: object;
   updateTime: Timestamp;
 }
 
-function seenIn(snapshot: DocumentSnapshot): Seen | null {
+function toSnapshot(snapshot: DocumentSnapshot): Snapshot | null {
   const data = snapshot.data();
   return data && snapshot.updateTime ? { document: fromStored(data), updateTime: snapshot.updateTime } : null;
 }
 
 /** Reads each document once. Reads that are asked for together travel in one round trip. */
 export class Reader implements Directory {
-  protected readonly seen: DataLoader<string, Seen | null>;
+  protected readonly snapshots: DataLoader<string, Snapshot | null>;
 
   constructor(protected readonly db: Firestore) {
-    this.seen = new DataLoader(async (paths) => (await db.getAll(...paths.map((path) => db.doc(path)))).map(seenIn));
+    this.snapshots = new DataLoader(async (paths) =>
+      (await db.getAll(...paths.map((path) => db.doc(path)))).map(toSnapshot),
+    );
   }
 
   async get<C extends Collection>(collection: C, id: string | null | undefined): Promise<Documents[C] | null> {
-    const seen = id ? await this.seen.load(`${collection}/${id}`) : null;
-    return seen && (seen.document as Documents[C]);
+    const snapshot = id ? await this.snapshots.load(`${collection}/${id}`) : null;
+    return snapshot && (snapshot.document as Documents[C]);
   }
 
   async find<T>(lookup: Lookup<T>, limit: number): Promise<T[]> {

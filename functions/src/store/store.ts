@@ -1,53 +1,83 @@
-import type { Firestore, Transaction } from "firebase-admin/firestore";
+import equal from "fast-deep-equal";
+import type { Transaction } from "firebase-admin/firestore";
 import { toStored, type Collection, type Documents } from "../../../domain/stored";
 import { Reader } from "./reader";
 
+type Write = (transaction: Transaction) => unknown;
+
 /**
- * One attempt at one atomic change. Nothing is written until the attempt ends. Reads take no locks, which would
- * deadlock on a contended counter; instead each write has a precondition that its document is unchanged.
+ * One attempt at one atomic change. Nothing is written until the attempt ends.
+ *
+ * Reads take no locks, which would deadlock on a contended counter, so a document that is only read can change before
+ * the commit. A document that guards an invariant must therefore be written with a precondition: by `add`, by `put`,
+ * or by `merge` with `ifUnchanged`.
  */
 export class Store extends Reader {
-  private readonly writes: (() => unknown)[] = [];
+  /** The paths of the documents that are written with a precondition. */
+  readonly guardedPaths = new Set<string>();
+  /** By path. A later write to a document replaces an earlier one; `document` is null for a deletion. */
+  private readonly documentWrites = new Map<string, { document: object | null; write: Write }>();
+  private readonly transformWrites: Write[] = [];
 
-  constructor(
-    db: Firestore,
-    private readonly transaction: Transaction,
-  ) {
-    super(db);
+  /** Sees this attempt's own writes, except those of `merge` and `upsert`, which Firestore evaluates. */
+  override async get<C extends Collection>(collection: C, id: string | null | undefined) {
+    const written = id ? this.documentWrites.get(`${collection}/${id}`) : undefined;
+    return written ? (written.document as Documents[C] | null) : super.get(collection, id);
   }
 
   /** Adds a document; the commit fails if it exists by then. */
   add<C extends Collection>(collection: C, document: Documents[C]) {
-    this.writes.push(() => this.transaction.create(this.db.doc(`${collection}/${document.id}`), toStored(document)));
+    const path = `${collection}/${document.id}`;
+    const write: Write = (transaction) => transaction.create(this.db.doc(path), toStored(document));
+    this.documentWrites.set(path, { document, write });
+    this.guardedPaths.add(path);
   }
 
   /** Stores the fields that differ from what was read; the commit fails if someone else wrote in between. */
   async put<C extends Collection>(collection: C, document: Documents[C]) {
     const path = `${collection}/${document.id}`;
-    const seen = await this.seen.load(path);
-    if (!seen) return this.add(collection, document);
-    const before = new Map(Object.entries(seen.document));
-    const changed = Object.fromEntries(
-      Object.entries(document).filter(([field, value]) => value !== before.get(field)),
-    );
-    this.writes.push(() =>
-      this.transaction.update(this.db.doc(path), toStored(changed), { lastUpdateTime: seen.updateTime }),
-    );
+    const snapshot = await this.snapshots.load(path);
+    if (!snapshot) return this.add(collection, document);
+
+    const storedValues = new Map(Object.entries(snapshot.document));
+    const changedEntries = Object.entries(document).filter(([field, value]) => !equal(value, storedValues.get(field)));
+    // Firestore rejects an empty update, so `id` is always in it.
+    const fields = toStored({ id: document.id, ...Object.fromEntries(changedEntries) });
+    const precondition = { lastUpdateTime: snapshot.updateTime };
+    const write: Write = (transaction) => transaction.update(this.db.doc(path), fields, precondition);
+    this.documentWrites.set(path, { document, write });
+    this.guardedPaths.add(path);
   }
 
-  /** For increments and unions, which need no read. With `asRead`, the commit fails as it does for `put`. */
-  async merge(collection: Collection, id: string, transforms: object, { asRead }: { asRead: boolean }) {
-    const path = `${collection}/${id}`;
-    const seen = asRead ? await this.seen.load(path) : null;
-    const precondition = seen ? { lastUpdateTime: seen.updateTime } : { exists: true };
-    this.writes.push(() => this.transaction.update(this.db.doc(path), transforms, precondition));
+  /** Creates or replaces a document, with no read and no precondition. */
+  set<C extends Collection>(collection: C, document: Documents[C]) {
+    const path = `${collection}/${document.id}`;
+    const write: Write = (transaction) => transaction.set(this.db.doc(path), toStored(document));
+    this.documentWrites.set(path, { document, write });
   }
 
   remove(collection: Collection, id: string) {
-    this.writes.push(() => this.transaction.delete(this.db.doc(`${collection}/${id}`)));
+    const path = `${collection}/${id}`;
+    this.documentWrites.set(path, { document: null, write: (transaction) => transaction.delete(this.db.doc(path)) });
   }
 
-  flush() {
-    for (const write of this.writes) write();
+  /** Applies increments and unions to an existing document. With `ifUnchanged`, the commit fails as for `put`. */
+  async merge(collection: Collection, id: string, transforms: object, { ifUnchanged }: { ifUnchanged: boolean }) {
+    const path = `${collection}/${id}`;
+    const snapshot = ifUnchanged ? await this.snapshots.load(path) : null;
+    const precondition = snapshot ? { lastUpdateTime: snapshot.updateTime } : { exists: true };
+    this.transformWrites.push((transaction) => transaction.update(this.db.doc(path), transforms, precondition));
+    if (snapshot) this.guardedPaths.add(path);
+  }
+
+  /** Merges `fields`, which may hold increments, into a document that need not exist. It has no precondition. */
+  upsert(collection: Collection, id: string, fields: object) {
+    const reference = this.db.doc(`${collection}/${id}`);
+    this.transformWrites.push((transaction) => transaction.set(reference, fields, { merge: true }));
+  }
+
+  flush(transaction: Transaction) {
+    for (const { write } of this.documentWrites.values()) write(transaction);
+    for (const write of this.transformWrites) write(transaction);
   }
 }

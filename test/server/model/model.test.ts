@@ -6,7 +6,7 @@ import type { AnyRecord } from "../../../domain/model";
 import { Refusal } from "../../../domain/refusals";
 import type { Receipt } from "../../../domain/schemas/commands";
 import { workflow } from "../../../domain/workflow";
-import { closeOverdue } from "../../../functions/src/records/tracking";
+import { closeOverdue } from "../../../functions/src/records/closeOverdue";
 import { ownBackend } from "../../support/backend";
 import { makeCompany } from "../../support/company";
 import { checkInvariants } from "./invariants";

@@ -1,0 +1,46 @@
+import type { AnyRecord, DerivedRequestFields, OrderInfo, PurchaseRequest } from "./model";
+import { totalPaise } from "./money";
+import { getOrderedPaise, getStandingOrders, NOT_DELIVERED, sumRefunds } from "./orders";
+import { recordTerms } from "./search";
+import { isCountedOnNfa, isDeliveryConfirmed } from "./workflow";
+
+/** The lines that the approver did not leave out: all of them, before an approval. */
+export const getApprovedLines = ({ lines, declinedLineIds }: Pick<PurchaseRequest, "lines" | "declinedLineIds">) =>
+  lines.filter((line) => !declinedLineIds.includes(line.id));
+
+/** What `request` adds to its NFA's `requestedPaise`. */
+export const getRequestedPaise = (request: PurchaseRequest) =>
+  isCountedOnNfa(request.status) ? (request.approvedTotalPaise ?? request.estimatedTotalPaise) : 0;
+
+function getOrderInfo(request: PurchaseRequest): OrderInfo | null {
+  const [firstOrder] = getStandingOrders(request);
+  if (!firstOrder) return null;
+  const { marketplaceOrderId, orderDate, sellerName, expectedDeliveryDate, invoiceRef, actualAmountPaise } = firstOrder;
+  const details = { marketplaceOrderId, orderDate, sellerName, expectedDeliveryDate, invoiceRef, actualAmountPaise };
+  return { ...NOT_DELIVERED, ...request.order, ...details };
+}
+
+function getDerivedRequestFields(request: PurchaseRequest): DerivedRequestFields {
+  const { status } = request;
+  const orders = getStandingOrders(request);
+  const expectedDates = orders.map((order) => order.expectedDeliveryDate).sort();
+  const isDelivered = status === "delivered" || status === "closed";
+  return {
+    approvedTotalPaise: request.approvedAt === null ? null : totalPaise(getApprovedLines(request)),
+    paidPaise: orders.length === 0 ? null : getOrderedPaise(request) - sumRefunds(request.refunds),
+    dueDate: expectedDates.at(-1) ?? null,
+    isReadyToClose: status === "delivered" && isDeliveryConfirmed(request),
+    hasProblem: request.problem !== null,
+    isInvoiceMissing: isDelivered && orders.some((order) => order.actualAmountPaise > 0 && order.invoiceRef === null),
+  };
+}
+
+/** Recomputes every field that follows from the record's other fields. Each write and the migration call it. */
+export function applyDerivedFields<R extends AnyRecord>(record: R): R {
+  return {
+    ...record,
+    ...(record.kind === "pr" && { ...getDerivedRequestFields(record), order: getOrderInfo(record) }),
+    previousSentBack: record.lastChange.action === "send_back" ? record.previousSentBack : null,
+    searchTerms: recordTerms(record),
+  };
+}
