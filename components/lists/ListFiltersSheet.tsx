@@ -4,12 +4,15 @@ import { STATUSES, type Kind } from "../../domain/model";
 import { day, dayRangeCheck, id } from "../../domain/schemas/text";
 import { statusLabels } from "../../domain/words/labels";
 import { useValidatedForm } from "../../lib/forms/useValidatedForm";
+import { useViewer } from "../../lib/session/viewer";
 import { ActionButton } from "../kit/ActionButton";
 import { BottomSheet } from "../kit/BottomSheet";
 import { ChipGroup, ChoiceChip } from "../kit/ChoiceChip";
 import { DateField } from "../kit/DateField";
 import { DepartmentField } from "../kit/DepartmentField";
 import { FieldFrame } from "../kit/FieldFrame";
+
+const UNSUBMITTED_HINT = "Any leaves out what other people never submitted. Choose Draft or Cancelled to see those.";
 
 const mapNullToUndefined = <T extends z.ZodType>(schema: T) =>
   schema.nullable().transform((value) => value ?? undefined);
@@ -28,6 +31,7 @@ interface Props {
 export function ListFiltersSheet({ kind, filters, onApply, onClose }: Props) {
   const { status, departmentId = null, from = null, to = null, mine } = filters;
   const form = useValidatedForm({ status, departmentId, from, to }, filtersSchema);
+  const includesOthers = useViewer().roles.some((role) => role !== "requester") && !mine;
   const statusField = form.bind("status");
 
   const applyFilters = () =>
@@ -42,7 +46,7 @@ export function ListFiltersSheet({ kind, filters, onApply, onClose }: Props) {
       onClose={onClose}
       footer={<ActionButton variant="primary" label="Apply filters" onPress={applyFilters} />}
     >
-      <FieldFrame label="Status">
+      <FieldFrame label="Status" hint={includesOthers ? UNSUBMITTED_HINT : undefined}>
         <ChipGroup label="Status">
           {[undefined, ...STATUSES[kind]].map((option) => (
             <ChoiceChip

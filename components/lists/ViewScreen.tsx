@@ -6,17 +6,19 @@ import { EmptyState } from "../kit/EmptyState";
 import { Page } from "../kit/Page";
 import { PagedList } from "../kit/PagedList";
 import { RoleGate, UnknownPage } from "../shell/Unavailable";
+import { OrderFilterChips } from "./OrderFilterChips";
 import { RecordRow } from "./RecordRow";
 import { viewDefinitions } from "./viewDefinitions";
 
 function ViewList({ name }: { name: ViewName }) {
-  const { title, icon, emptyHelp } = viewDefinitions[name];
+  const { title, icon, emptyHelp, rowContext } = viewDefinitions[name];
   return (
     <Page title={title}>
       <PagedList
         list={useList(useView(name))}
         what="this list"
-        row={(record) => <RecordRow record={record} inQueue={name === "pending"} />}
+        header={rowContext === "order" && <OrderFilterChips selectedView={name} />}
+        row={(record) => <RecordRow record={record} context={rowContext} />}
         empty={<EmptyState icon={icon} message="Nothing here yet" help={emptyHelp} />}
       />
     </Page>

@@ -1,20 +1,25 @@
 import type { ViewName } from "../../domain/lookups/records";
 import type { Role } from "../../domain/model";
+import type { RowContext } from "../../lib/lists/rowContent";
 import type { IconName } from "../kit/Icon";
 
 interface ViewDefinition {
   title: string;
   icon: IconName;
   role: Role;
+  rowContext?: RowContext;
   /** The second line of the empty state. */
   emptyHelp: string;
 }
+
+const OPEN_ORDERS = { title: "Open orders", icon: "truck", role: "buyer", rowContext: "order" } as const;
 
 export const viewDefinitions: Record<ViewName, ViewDefinition> = {
   pending: {
     title: "Pending my approval",
     icon: "inbox",
     role: "hod",
+    rowContext: "queue",
     emptyHelp: "NFAs and requests appear here as soon as they are submitted to you.",
   },
   "my-nfas": {
@@ -33,44 +38,52 @@ export const viewDefinitions: Record<ViewName, ViewDefinition> = {
     title: "My drafts",
     icon: "edit-2",
     role: "requester",
+    rowContext: "one-status",
     emptyHelp: "What you save as a draft stays here until you submit or cancel it.",
   },
   "sent-back": {
     title: "Sent back to me",
     icon: "corner-up-left",
     role: "requester",
+    rowContext: "one-status",
     emptyHelp: "Whatever an approver asks you to correct appears here.",
   },
   "approved-nfas": {
     title: "My approved NFAs",
     icon: "check-circle",
     role: "requester",
+    rowContext: "one-status",
     emptyHelp: "A purchase request needs an approved NFA first.",
   },
   "unused-nfas": {
     title: "Ready for a request",
     icon: "check-circle",
     role: "requester",
+    rowContext: "one-status",
     emptyHelp: "Your approved NFAs stay here until they have a request.",
   },
   "to-confirm": {
     title: "Deliveries to confirm",
     icon: "package",
     role: "requester",
+    rowContext: "one-status",
     emptyHelp: "Your orders appear here once they are marked delivered.",
   },
   "ready-to-order": {
     title: "Ready to order",
     icon: "shopping-cart",
     role: "buyer",
+    rowContext: "ready",
     emptyHelp: "Requests appear here once they are approved.",
   },
-  "open-orders": {
-    title: "Open orders",
-    icon: "truck",
-    role: "buyer",
-    emptyHelp: "Requests stay here from assignment until closing.",
+  "open-orders": { ...OPEN_ORDERS, emptyHelp: "Requests stay here from assignment until closing." },
+  "problem-orders": {
+    ...OPEN_ORDERS,
+    emptyHelp: "An order appears here when a problem with its delivery is reported.",
   },
+  "late-orders": { ...OPEN_ORDERS, emptyHelp: "An order appears here the day after it was due." },
+  "orders-to-close": { ...OPEN_ORDERS, emptyHelp: "An order appears here once its delivery is confirmed." },
+  "my-orders": { ...OPEN_ORDERS, emptyHelp: "Assign yourself a request from Ready to order." },
   "all-open": {
     title: "All open",
     icon: "layers",
@@ -81,6 +94,7 @@ export const viewDefinitions: Record<ViewName, ViewDefinition> = {
     title: "Closed this month",
     icon: "archive",
     role: "finance",
+    rowContext: "closed",
     emptyHelp: "Requests appear here as they are closed.",
   },
 };

@@ -3,7 +3,7 @@ import { getDayStart, getMonthStart } from "../days";
 import { KINDS, type AnyRecord, type Day, type Instant, type Kind, type Status } from "../model";
 import type { Search } from "../search";
 import { recordCollections } from "../stored";
-import { CLOSE_AFTER_MS, OPEN_ORDER, OPEN_REQUEST } from "../workflow";
+import { CLOSE_AFTER_MS, IN_TRANSIT, OPEN_ORDER, OPEN_REQUEST } from "../workflow";
 import { getDayRangeConditions, given, is, type Condition, type Lookup } from "./lookup";
 
 export type RecordLookups = Lookup<AnyRecord>[];
@@ -90,6 +90,13 @@ export const getOverdueDeliveriesLookup = (now: Instant): Lookup<AnyRecord> => (
 const getOwnLookups = (kinds: readonly Kind[], viewer: Person, ...conditions: Condition[]) =>
   createLookups(kinds, [[is("requesterId", viewer.id), ...conditions]]);
 
+/** Requests without an order have no `dueDate`, and so come first. */
+const getOpenOrderLookups = (...conditions: Condition[]) => createLookups(["pr"], [conditions], ["dueDate", "asc"]);
+
+/** The requests that a buyer worked on last. */
+export const getBuyerRequestLookups = (buyerId: string) =>
+  createLookups(["pr"], [[is("buyerId", buyerId)]], ["movedAt", "desc"]);
+
 /** What Home counts. A card and the list that it opens run the same lookups, so they cannot disagree. */
 export const views = {
   pending: (viewer) => getApproverPendingLookups(viewer.id),
@@ -99,8 +106,12 @@ export const views = {
   "sent-back": (viewer) => getOwnLookups(KINDS, viewer, is("status", "sent_back")),
   "approved-nfas": (viewer) => getOwnLookups(["nfa"], viewer, is("status", "approved")),
   "unused-nfas": (viewer) => getOwnLookups(["nfa"], viewer, is("status", "approved"), is("requestCount", 0)),
-  "ready-to-order": () => createLookups(["pr"], [[is("status", "hod_approved")]]),
-  "open-orders": () => createLookups(["pr"], [[["status", "in", OPEN_ORDER]]]),
+  "ready-to-order": () => createLookups(["pr"], [[is("status", "hod_approved")]], ["approvedAt", "asc"]),
+  "open-orders": () => getOpenOrderLookups(["status", "in", OPEN_ORDER]),
+  "problem-orders": () => getOpenOrderLookups(is("hasProblem", true)),
+  "late-orders": (_, today) => getOpenOrderLookups(["status", "in", IN_TRANSIT], ["dueDate", "<", today]),
+  "orders-to-close": () => getOpenOrderLookups(is("isReadyToClose", true)),
+  "my-orders": (viewer) => getOpenOrderLookups(is("buyerId", viewer.id), ["status", "in", OPEN_ORDER]),
   "to-confirm": (viewer) => getOwnLookups(["pr"], viewer, ...UNCONFIRMED),
   "all-open": () => createLookups(["pr"], [[["status", "in", OPEN_REQUEST]]]),
   "closed-this-month": (_, today) =>
