@@ -1,8 +1,9 @@
-import type { AnyRecord, DerivedRequestFields, OrderInfo, PurchaseRequest } from "./model";
+import { getDay } from "./days";
+import type { AnyRecord, Day, DerivedRequestFields, OrderInfo, PurchaseRequest } from "./model";
 import { totalPaise } from "./money";
 import { getOrderedPaise, getStandingOrders, NOT_DELIVERED, sumRefunds } from "./orders";
 import { recordTerms } from "./search";
-import { isCountedOnNfa, isDeliveryConfirmed } from "./workflow";
+import { CLOSE_AFTER_MS, isCountedOnNfa, isDeliveryConfirmed } from "./workflow";
 
 /** The lines that the approver did not leave out: all of them, before an approval. */
 export const getApprovedLines = ({ lines, declinedLineIds }: Pick<PurchaseRequest, "lines" | "declinedLineIds">) =>
@@ -20,15 +21,21 @@ function getOrderInfo(request: PurchaseRequest): OrderInfo | null {
   return { ...NOT_DELIVERED, ...request.order, ...details };
 }
 
+function getDueDate(request: PurchaseRequest): Day | null {
+  const deliveredAt = request.order?.deliveredAt;
+  if (deliveredAt) return getDay(isDeliveryConfirmed(request) ? deliveredAt : deliveredAt + CLOSE_AFTER_MS);
+  const expectedDates = getStandingOrders(request).map((order) => order.expectedDeliveryDate);
+  return expectedDates.sort().at(-1) ?? null;
+}
+
 function getDerivedRequestFields(request: PurchaseRequest): DerivedRequestFields {
   const { status } = request;
   const orders = getStandingOrders(request);
-  const expectedDates = orders.map((order) => order.expectedDeliveryDate).sort();
   const isDelivered = status === "delivered" || status === "closed";
   return {
     approvedTotalPaise: request.approvedAt === null ? null : totalPaise(getApprovedLines(request)),
     paidPaise: orders.length === 0 ? null : getOrderedPaise(request) - sumRefunds(request.refunds),
-    dueDate: expectedDates.at(-1) ?? null,
+    dueDate: getDueDate(request),
     isReadyToClose: status === "delivered" && isDeliveryConfirmed(request),
     hasProblem: request.problem !== null,
     isInvoiceMissing: isDelivered && orders.some((order) => order.actualAmountPaise > 0 && order.invoiceRef === null),

@@ -276,7 +276,10 @@ export interface DerivedRequestFields {
   approvedTotalPaise: number | null;
   /** The standing orders less their refunds. Null without a standing order. */
   paidPaise: number | null;
-  /** The last expected delivery date of the standing orders. Null without a standing order. */
+  /**
+   * The day on which the next step is due: in transit, the last expected delivery; once delivered, the automatic
+   * closing; once confirmed, the day of delivery. Null without a standing order.
+   */
   dueDate: Day | null;
   /** Whether it is delivered and confirmed. */
   isReadyToClose: boolean;

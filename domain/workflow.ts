@@ -10,7 +10,7 @@ export const CLOSE_AFTER_MS = 7 * DAY_MS;
 
 const EDITABLE = ["draft", "sent_back"] as const;
 const APPROVED = ["approved", "hod_approved"] as const;
-const IN_TRANSIT = ["placed", "shipped", "out_for_delivery"] as const;
+export const IN_TRANSIT = ["placed", "shipped", "out_for_delivery"] as const;
 const ORDERED = [...IN_TRANSIT, "delivered", "closed"] as const;
 export const OPEN_ORDER = ["with_buyer", ...IN_TRANSIT, "delivered"] as const;
 export const OPEN_REQUEST = ["submitted", "sent_back", "hod_approved", ...OPEN_ORDER] as const;

@@ -17,6 +17,7 @@ import { PagedList } from "../kit/PagedList";
 import { Scroller } from "../kit/Scroller";
 import { SearchField } from "../kit/SearchField";
 import { RecordRow } from "../lists/RecordRow";
+import { BuyerCards } from "./BuyerCards";
 import { CountCards, HomeStaleness } from "./CountCards";
 import { NextSteps } from "./NextSteps";
 import { OversightCard } from "./OversightCard";
@@ -74,7 +75,7 @@ export function HomeScreen() {
         <Scroller refreshable>
           <HomeStaleness />
           {hasAnyRole(viewer, "hod") && <PendingCard />}
-          {hasAnyRole(viewer, "buyer") && <CountCards caption="Buying" views={["ready-to-order", "open-orders"]} />}
+          {hasAnyRole(viewer, "buyer") && <BuyerCards />}
           {hasAnyRole(viewer, "finance") && (
             <CountCards caption="Across the company" views={["all-open", "closed-this-month"]} />
           )}

@@ -28,7 +28,7 @@ function RequestsOn({ nfa }: { nfa: Nfa }) {
           {nfa.requestCount > 0 && <Txt as="fine">Draft, rejected and cancelled ones do not count.</Txt>}
         </VStack>
         {list.data?.map((request) => (
-          <RecordRow key={request.id} record={request} />
+          <RecordRow key={request.id} record={request} context="nfa" />
         ))}
         {!list.data && nfa.requestCount > 0 && <NotLoaded query={list} what="its requests" />}
       </RowsCard>
