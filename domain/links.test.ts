@@ -80,3 +80,29 @@ test("a second link pasted after the first is not dropped", () => {
 
   assert.deepEqual(sortShareText(line), line);
 });
+
+test("a marketplace's own phrases are no part of the description", () => {
+  for (const text of [
+    `Limited-time deal: Wireless mouse ${LINK}`,
+    `Deal of the day: Wireless mouse ${LINK}`,
+    `Check this out on Amazon\nWireless mouse\n${LINK}`,
+    `Take a look at this Wireless mouse on Flipkart\n${LINK}`,
+  ]) {
+    assertSplitInEitherField(text, "Wireless mouse");
+  }
+});
+
+test("a link pasted alone is described by the product name in its path", () => {
+  for (const link of [
+    "https://www.amazon.in/Acme-M20-Wireless-Mouse/dp/B0EXAMPLE1/ref=sr_1_3?k=mouse",
+    "https://www.amazon.in/-/hi/Acme%20M20-Wireless-Mouse/dp/B0EXAMPLE1",
+    "https://dl.flipkart.com/dl/Acme-M20-Wireless-Mouse/p/itm0123456789abc?pid=ACCEXAMPLE012345",
+  ]) {
+    assertSplitInEitherField(link, "Acme M20 Wireless Mouse", link);
+  }
+});
+
+test("a path with a broken escape gives no description", () => {
+  const link = "https://www.amazon.in/100%-Cotton/dp/B0EXAMPLE1";
+  assertSplitInEitherField(link, "", link);
+});

@@ -20,7 +20,8 @@ function stripTrailingPunctuation(found: string) {
   return closesBracket ? `${link})` : link;
 }
 
-function splitShareText(text: string) {
+/** The first link in `text`, and the words around it. */
+export function splitShareText(text: string) {
   const whole = normalizeLink(text);
   if (isHttpsLink(whole)) return { link: whole, words: "" };
   const found = LINK_IN_TEXT.exec(text);
@@ -30,9 +31,43 @@ function splitShareText(text: string) {
   return { link, words: around.map(trimText).filter(Boolean).join(" ") };
 }
 
+// What marketplace apps put around a product's name when it is shared.
+const MARKETPLACE = String.raw`(?:amazon(?:\.in|\.com)?|flipkart|meesho|myntra)`;
+const SHARE_SENTENCE = new RegExp(
+  String.raw`^(?:hey[,!]? )?(?:take a look at|check out) this (?:(?:product|item) |(.*) )?on ${MARKETPLACE}[.!:]?$`,
+  "i",
+);
+const SHARE_PREFIX = new RegExp(
+  String.raw`^(?:check this out(?: on ${MARKETPLACE})?[.!:]?|(?:limited[- ]time )?deal(?: of the day)?:|(?:learn more|link):) ?`,
+  "i",
+);
+
+export const removeSharePhrases = (words: string) => words.replace(SHARE_SENTENCE, "$1").replace(SHARE_PREFIX, "");
+
+// The path segment before Amazon's "/dp/" or Flipkart's "/p/itm".
+const PRODUCT_SLUG = /^https:\/\/[^/?#]+(?:\/dl|\/-\/\w\w)?\/([^/?#]{4,300})\/(?:dp\/|p\/itm)/i;
+
+/** The product's name as the path of `link` spells it, or "" if the path has none. */
+export function getNameFromLink(link: string): string {
+  const slug = PRODUCT_SLUG.exec(link)?.[1] ?? "";
+  try {
+    return trimText(decodeURIComponent(slug).replace(/-+/g, " "));
+  } catch {
+    return "";
+  }
+}
+
 interface Described {
   description: string;
   itemUrl: string;
+}
+
+/** The product that a marketplace's share text names, in its words or else in its link. Null unless it has one link. */
+export function parseShareText(text: string): Described | null {
+  const parts = splitShareText(text);
+  if (!parts || LINK_IN_TEXT.test(parts.words)) return null;
+  const name = removeSharePhrases(parts.words.replace(/\s+/g, " "));
+  return { description: name || getNameFromLink(parts.link), itemUrl: parts.link };
 }
 
 /**
@@ -40,10 +75,8 @@ interface Described {
  * What the other field already holds is never overwritten.
  */
 export function sortShareText({ description, itemUrl }: Described): Described {
-  const inLink = splitShareText(itemUrl);
-  // With two links there is no telling which is meant, so the text stays for validation to reject.
-  if (inLink && LINK_IN_TEXT.test(inLink.words)) return { description, itemUrl };
-  if (inLink) return { description: trimText(description) ? description : inLink.words, itemUrl: inLink.link };
-  const inDescription = trimText(itemUrl) ? null : splitShareText(description);
-  return inDescription ? { description: inDescription.words, itemUrl: inDescription.link } : { description, itemUrl };
+  const inLink = parseShareText(itemUrl);
+  if (inLink) return trimText(description) ? { description, itemUrl: inLink.itemUrl } : inLink;
+  const inDescription = trimText(itemUrl) ? null : parseShareText(description);
+  return inDescription ?? { description, itemUrl };
 }
