@@ -1,13 +1,20 @@
 import { getDay } from "./days";
-import type { AnyRecord, Day, DerivedRequestFields, OrderInfo, PurchaseRequest } from "./model";
+import { getItemKeys } from "./items";
+import type { AnyRecord, Day, DerivedRequestFields, Line, OrderInfo, PurchaseRequest } from "./model";
 import { totalPaise } from "./money";
 import { getOrderedPaise, getStandingOrders, NOT_DELIVERED, sumRefunds } from "./orders";
 import { recordTerms } from "./search";
-import { CLOSE_AFTER_MS, isCountedOnNfa, isDeliveryConfirmed } from "./workflow";
+import { CLOSE_AFTER_MS, isCountedOnNfa, isDeliveryConfirmed, isLive } from "./workflow";
 
 /** The lines that the approver did not leave out: all of them, before an approval. */
 export const getApprovedLines = ({ lines, declinedLineIds }: Pick<PurchaseRequest, "lines" | "declinedLineIds">) =>
   lines.filter((line) => !declinedLineIds.includes(line.id));
+
+/** The lines that `record` still asks for: none once it is rejected or cancelled, and never a declined one. */
+export function getHeldLines(record: AnyRecord): Line[] {
+  if (!isLive(record.status)) return [];
+  return record.kind === "pr" ? getApprovedLines(record) : record.lines;
+}
 
 /** What `request` adds to its NFA's `requestedPaise`. */
 export const getRequestedPaise = (request: PurchaseRequest) =>
@@ -48,6 +55,7 @@ export function applyDerivedFields<R extends AnyRecord>(record: R): R {
     ...record,
     ...(record.kind === "pr" && { ...getDerivedRequestFields(record), order: getOrderInfo(record) }),
     previousSentBack: record.lastChange.action === "send_back" ? record.previousSentBack : null,
+    itemKeys: getItemKeys(getHeldLines(record)),
     searchTerms: recordTerms(record),
   };
 }

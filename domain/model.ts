@@ -213,6 +213,8 @@ export interface Approvable extends Versioned {
   lastSubmittedAt: Instant | null;
   /** Undo and return clear it. */
   approvedAt: Instant | null;
+  /** The keys of its held lines, by which a query finds the same item on other records: see `items.ts`. */
+  itemKeys: string[];
   searchTerms: string[];
 }
 

@@ -4,7 +4,7 @@ import type { Collection } from "../stored";
 
 export type Condition = readonly [
   field: string,
-  op: "==" | "!=" | "in" | "array-contains" | ">=" | "<=" | "<",
+  op: "==" | "!=" | "in" | "array-contains" | "array-contains-any" | ">=" | "<=" | "<",
   value: unknown,
 ];
 

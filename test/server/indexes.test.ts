@@ -29,7 +29,7 @@ function getRequiredIndexes({ collection, anyOf, orderBy: [sortField, direction]
   return anyOf.flatMap((branch) => {
     const equalityFields = branch
       .filter((condition) => !isRange(condition))
-      .map(([name, op]) => (op === "array-contains" ? `${name}[]` : name));
+      .map(([name, op]) => (op.startsWith("array-contains") ? `${name}[]` : name));
     const rangeFields = branch.filter(isRange).map(([name]) => name);
     const orderedFields = Array.from(new Set([sortField, ...rangeFields]), (name) => `${name} ${direction}ending`);
     const fieldCount = equalityFields.length + orderedFields.length;
@@ -78,7 +78,10 @@ test("a lookup's first range is on its sort field, so the index scan is bounded"
 
 test("no lookup passes Firestore's limits of 30 branches and 100 parts", () => {
   const widthOf = (branch: Condition[]) =>
-    branch.reduce((width, [, op, value]) => width * (op === "in" ? (value as unknown[]).length : 1), 1);
+    branch.reduce(
+      (width, [, op, value]) => width * (op === "in" || op === "array-contains-any" ? (value as unknown[]).length : 1),
+      1,
+    );
   const SORT_ORDERS = 2;
 
   for (const lookup of lookups) {

@@ -48,6 +48,7 @@ async function createCommonFields(kind: Kind, id: string, context: CommandContex
     commentCount: 0,
     commenterIds: [],
     requesterCommented: false,
+    itemKeys: [],
     searchTerms: [],
     createdAt: now,
     updatedAt: now,
