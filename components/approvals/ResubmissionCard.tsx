@@ -1,24 +1,33 @@
 import { getContentChanges } from "../../domain/changes";
 import type { AnyRecord, SendBack } from "../../domain/model";
+import { getLineName } from "../../domain/words/changes";
 import { useViewer } from "../../lib/session/viewer";
 import { palette } from "../../lib/tokens";
-import { Card, VStack } from "../kit/layout";
-import { Txt } from "../kit/Txt";
 import { ChangeList } from "../kit/ChangeList";
+import { Card, VStack } from "../kit/layout";
+import { LinkedText } from "../kit/LinkedText";
+import { Txt } from "../kit/Txt";
 
-/** What was asked for, and what differs from the version that was sent back. */
+/** The remarks of a send-back or a buyer's return, and what differs from the version that they were about. */
 export function ResubmissionCard({ record, sentBack }: { record: AnyRecord; sentBack: SendBack }) {
   const sender = useViewer().id === sentBack.byId ? "you" : sentBack.byName;
+  const isReturn = sentBack.byRole === "buyer";
   const changes = getContentChanges(sentBack.content, record);
+  const previouslyDeclinedLines = record.lines.filter(({ id }) => sentBack.declinedLineIds.includes(id));
+
   return (
     <Card gap="s" style={{ backgroundColor: palette.marked, borderColor: palette.markedEdge }}>
       <VStack gap="xs">
         <Txt as="strong">
-          {changes.length > 0 ? "Changed" : "Nothing changed"} since {sender} sent it back
+          {changes.length > 0 ? "Changed" : "Nothing changed"} since{" "}
+          {isReturn ? "it was approved" : `${sender} sent it back`}
         </Txt>
-        <Txt as="detail">“{sentBack.remarks}”</Txt>
+        <LinkedText as="detail">{`${isReturn ? `Returned by ${sender}, the buyer: ` : ""}“${sentBack.remarks}”`}</LinkedText>
       </VStack>
-      {changes.length > 0 && <ChangeList changes={changes} />}
+      {changes.length > 0 && <ChangeList changes={changes} lines={record.lines} />}
+      {previouslyDeclinedLines.length > 0 && (
+        <Txt as="label">Left out then, and asked for again: {previouslyDeclinedLines.map(getLineName).join("; ")}</Txt>
+      )}
     </Card>
   );
 }

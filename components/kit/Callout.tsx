@@ -5,6 +5,7 @@ import { useScreenReaderAnnouncement } from "../../lib/announce";
 import { space, tones, type Tone } from "../../lib/tokens";
 import { Icon, type IconName } from "./Icon";
 import { HStack, VStack } from "./layout";
+import { LinkedText } from "./LinkedText";
 import { Txt } from "./Txt";
 
 type Props = PropsWithChildren<UserMessage & { tone?: Tone; icon?: IconName; role?: "alert" }>;
@@ -22,9 +23,9 @@ export function Callout({ message, help, tone = "waiting", icon = "info", role, 
           {message}
         </Txt>
         {help ? (
-          <Txt as="detail" color={ink}>
+          <LinkedText as="detail" color={ink}>
             {help}
-          </Txt>
+          </LinkedText>
         ) : null}
         {children ? (
           <HStack wrap style={styles.answers}>

@@ -1,26 +1,24 @@
-import { useState } from "react";
-import { StyleSheet } from "react-native";
+import { useMemo, useState } from "react";
+import { StyleSheet, Text } from "react-native";
 import type { Change } from "../../domain/changes";
-import { describeChanges, type ChangeWords } from "../../domain/words/changes";
+import type { Line } from "../../domain/model";
+import { describeChanges, type ChangeDescription } from "../../domain/words/changes";
+import type { TextSegment } from "../../domain/words/textDiff";
+import { palette, textStyles, tones } from "../../lib/tokens";
 import { ActionButton } from "./ActionButton";
 import { HStack, VStack } from "./layout";
 import { Txt } from "./Txt";
 
-function ChangeLine({ label, from, to }: ChangeWords) {
+function ValueChangeRow({ label, from, to }: ChangeDescription) {
+  const accessibilityLabel = `${label}: from ${from ?? "nothing"} to ${to ?? "nothing"}`;
   return (
-    <HStack
-      wrap
-      spaceBetween
-      accessible
-      role="listitem"
-      aria-label={`${label}: from ${from ?? "nothing"} to ${to ?? "nothing"}`}
-    >
+    <HStack wrap spaceBetween accessible role="listitem" aria-label={accessibilityLabel}>
       <Txt as="detail" style={styles.label}>
         {label}
       </Txt>
       <Txt as="label">
         {from !== null && (
-          <Txt as="detail" style={styles.struck}>
+          <Txt as="detail" style={styles.oldValue}>
             {from}
           </Txt>
         )}
@@ -31,23 +29,56 @@ function ChangeLine({ label, from, to }: ChangeWords) {
   );
 }
 
-/** Old and new values. With `most`, the rest wait behind a button. */
-export function ChangeList({ changes, most = Infinity }: { changes: Change[]; most?: number }) {
-  const [shown, setShown] = useState(most);
-  const all = describeChanges(changes);
+function TextChangeRow({ label, segments }: { label: string; segments: TextSegment[] }) {
+  const spokenText = segments.map(({ type, text }) => (type === "unchanged" ? text : `(${type}: ${text})`)).join("");
+  return (
+    <VStack accessible role="listitem" aria-label={`${label}: ${spokenText}`}>
+      <Txt as="detail">{label}</Txt>
+      <Txt as="detail" color={palette.ink}>
+        {segments.map(({ type, text }, index) =>
+          type === "unchanged" ? (
+            text
+          ) : (
+            <Text key={index} testID={`${type}-text`} style={styles[type]}>
+              {text}
+            </Text>
+          ),
+        )}
+      </Txt>
+    </VStack>
+  );
+}
+
+interface Props {
+  changes: Change[];
+  /** The record's lines, so that lines with similar names get distinct labels. */
+  lines?: Line[];
+  /** How many changes show before "Show all" is tapped. */
+  initialCount?: number;
+}
+
+export function ChangeList({ changes, lines, initialCount = Infinity }: Props) {
+  const [visibleCount, setVisibleCount] = useState(initialCount);
+  const descriptions = useMemo(() => describeChanges(changes, lines), [changes, lines]);
   return (
     <>
       <VStack gap="xs" role="list">
-        {all.slice(0, shown).map((words, index) => (
-          <ChangeLine key={index} {...words} />
-        ))}
+        {descriptions
+          .slice(0, visibleCount)
+          .map(({ segments, ...description }, index) =>
+            segments ? (
+              <TextChangeRow key={index} label={description.label} segments={segments} />
+            ) : (
+              <ValueChangeRow key={index} {...description} />
+            ),
+          )}
       </VStack>
-      {all.length > shown && (
+      {descriptions.length > visibleCount && (
         <ActionButton
           small
           variant="link"
-          label={`Show all ${all.length} changes`}
-          onPress={() => setShown(Infinity)}
+          label={`Show all ${descriptions.length} changes`}
+          onPress={() => setVisibleCount(Infinity)}
         />
       )}
     </>
@@ -57,5 +88,7 @@ export function ChangeList({ changes, most = Infinity }: { changes: Change[]; mo
 const styles = StyleSheet.create({
   // A long label wraps beside short values instead of pushing them to the next line.
   label: { flexGrow: 1, flexBasis: "25%" },
-  struck: { textDecorationLine: "line-through" },
+  oldValue: { textDecorationLine: "line-through" },
+  removed: { color: tones.bad.ink, backgroundColor: tones.bad.background, textDecorationLine: "line-through" },
+  added: { color: tones.good.ink, backgroundColor: tones.good.background, fontFamily: textStyles.label.fontFamily },
 });

@@ -2,13 +2,14 @@ import { Children, type PropsWithChildren } from "react";
 import { formatRupees } from "../../domain/money";
 import { palette } from "../../lib/tokens";
 import { HStack, VStack, surfaces } from "./layout";
+import { LinkedText } from "./LinkedText";
 import { Txt } from "./Txt";
 
 export function Fact({ label, value }: { label: string; value: string | null }) {
   return (
     <VStack>
       <Txt as="detail">{label}</Txt>
-      {value ? <Txt selectable>{value}</Txt> : <Txt color={palette.hint}>Not given</Txt>}
+      {value ? <LinkedText selectable>{value}</LinkedText> : <Txt color={palette.hint}>Not given</Txt>}
     </VStack>
   );
 }

@@ -1,23 +1,26 @@
 import type { PropsWithChildren } from "react";
-import type { RecordEvent } from "../../domain/events";
+import { hasAnyRole } from "../../domain/access";
+import type { AnyRecord } from "../../domain/model";
 import { useViewer } from "../../lib/session/viewer";
 import { Callout } from "../kit/Callout";
 
-/** The newest comment, unless the status has changed since. `children` is the button that replies to it. */
-export function LatestComment({ events, children }: PropsWithChildren<{ events: RecordEvent[] }>) {
+/**
+ * The newest comment, unless the record has moved since. A buyer sees it until the order is placed, however old it is.
+ * `children` is the button that replies to it.
+ */
+export function LatestComment({ record, children }: PropsWithChildren<{ record: AnyRecord }>) {
   const viewer = useViewer();
-  const event = events
-    .filter(({ action, fromStatus, toStatus }) => action === "comment" || fromStatus !== toStatus)
-    .at(-1);
-  if (event?.action !== "comment") return null;
+  const { latestComment: comment, status } = record;
+  const isAboutToOrder = hasAnyRole(viewer, "buyer") && (status === "hod_approved" || status === "with_buyer");
+  if (!comment || (comment.at < record.movedAt && !isAboutToOrder)) return null;
 
-  const isOwnComment = event.actorId === viewer.id;
+  const isOwnComment = comment.actorId === viewer.id;
   return (
     <Callout
       tone={isOwnComment ? "quiet" : "moving"}
       icon="message-circle"
-      message={isOwnComment ? "Your comment" : `Comment from ${event.actorName}`}
-      help={event.remarks ?? undefined}
+      message={isOwnComment ? "Your comment" : `Comment from ${comment.actorName}`}
+      help={comment.remarks ?? undefined}
     >
       {!isOwnComment && children}
     </Callout>

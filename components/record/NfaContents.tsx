@@ -9,12 +9,13 @@ import { Caption, Card, VStack, RowsCard } from "../kit/layout";
 import { LoadMoreButton, NotLoaded } from "../kit/Loaded";
 import { Txt } from "../kit/Txt";
 import { RecordRow } from "../lists/RecordRow";
+import { LinesCard } from "./LinesCard";
 
-const REQUESTS_AT_FIRST = 10;
+const REQUEST_PAGE_SIZE = 10;
 
-function RequestsOn({ nfa }: { nfa: Nfa }) {
+function NfaRequests({ nfa }: { nfa: Nfa }) {
   const viewer = useViewer();
-  const list = useList(nfa.requestCount > 0 ? getNfaRequestLookups(nfa.id, viewer) : [], REQUESTS_AT_FIRST);
+  const list = useList(nfa.requestCount > 0 ? getNfaRequestLookups(nfa.id, viewer) : [], REQUEST_PAGE_SIZE);
   return (
     <>
       <Caption>Purchase requests</Caption>
@@ -23,7 +24,7 @@ function RequestsOn({ nfa }: { nfa: Nfa }) {
           {nfa.requestedPaise > 0 ? (
             <AmountLine strong label="Requested in all" paise={nfa.requestedPaise} />
           ) : (
-            <Txt>No requests yet</Txt>
+            <Txt>{nfa.requestCount > 0 ? "Nothing is requested now" : "No requests yet"}</Txt>
           )}
           {nfa.requestCount > 0 && <Txt as="fine">Draft, rejected and cancelled ones do not count.</Txt>}
         </VStack>
@@ -38,15 +39,24 @@ function RequestsOn({ nfa }: { nfa: Nfa }) {
 }
 
 export function NfaContents({ nfa }: { nfa: Nfa }) {
+  const hasItems = nfa.lines.length > 0;
   return (
     <>
       <Card gap="m">
         <Fact label={fieldLabels.justification} value={nfa.justification} />
-        <Fact label={fieldLabels.requirementDetails} value={nfa.requirementDetails} />
+        {(nfa.requirementDetails !== "" || !hasItems) && (
+          <Fact label={fieldLabels.requirementDetails} value={nfa.requirementDetails} />
+        )}
         <Fact label={fieldLabels.budgetRef} value={nfa.budgetRef} />
         <Fact label={fieldLabels.costCentreId} value={nfa.costCentreName} />
       </Card>
-      {nfa.status === "approved" && <RequestsOn nfa={nfa} />}
+      {hasItems && (
+        <>
+          <Caption>Items</Caption>
+          <LinesCard record={nfa} />
+        </>
+      )}
+      {(nfa.status === "approved" || nfa.requestCount > 0) && <NfaRequests nfa={nfa} />}
     </>
   );
 }

@@ -1,38 +1,37 @@
+import { getCurrentAmount } from "../../domain/amounts";
 import type { AnyRecord } from "../../domain/model";
-import { formatRupees } from "../../domain/money";
 import { joinWithDots } from "../../domain/text";
+import { describeCurrentAmount } from "../../domain/words/amounts";
+import { Avatar } from "../kit/Avatar";
 import { StatusBadge } from "../kit/Badge";
 import { HeadlineAmount } from "../kit/HeadlineAmount";
 import { HStack, VStack } from "../kit/layout";
 import { Txt } from "../kit/Txt";
 
 export function RecordHeading({ record }: { record: AnyRecord }) {
-  const status = <StatusBadge status={record.status} />;
-  if (record.kind === "nfa") {
-    return (
-      <VStack gap="xs" testID="record-heading">
-        <Txt as="heading">{record.title}</Txt>
-        <HStack align="flex-start">
-          <Txt as="detail" fill>
-            {joinWithDots(record.requesterName, record.departmentName)}
-          </Txt>
-          {status}
-        </HStack>
-      </VStack>
-    );
-  }
+  const amount = getCurrentAmount(record);
+  const amountCaption = describeCurrentAmount(record);
+  const statusBadge = <StatusBadge status={record.status} />;
 
   return (
-    <VStack testID="record-heading">
-      <HStack wrap spaceBetween>
-        <HeadlineAmount paise={record.estimatedTotalPaise} />
-        {status}
+    <VStack gap="xs" testID="record-heading">
+      <VStack>
+        {amount && (
+          <HStack wrap spaceBetween>
+            <HeadlineAmount paise={amount.paise} />
+            {statusBadge}
+          </HStack>
+        )}
+        {amountCaption !== null && <Txt as="detail">{amountCaption}</Txt>}
+        <Txt as={amount ? "lead" : "heading"}>{record.title}</Txt>
+      </VStack>
+      <HStack>
+        <Avatar name={record.requesterName} />
+        <Txt as="detail" fill>
+          {joinWithDots(record.requesterName, record.kind === "nfa" ? record.departmentName : record.costCentreName)}
+        </Txt>
+        {!amount && statusBadge}
       </HStack>
-      {record.order && (
-        <Txt as="detail">Estimated. The amount paid is {formatRupees(record.order.actualAmountPaise)}.</Txt>
-      )}
-      <Txt as="lead">{record.title}</Txt>
-      <Txt as="detail">{joinWithDots(record.requesterName, record.costCentreName, record.deliveryLocationName)}</Txt>
     </VStack>
   );
 }

@@ -1,34 +1,53 @@
 import { useState } from "react";
 import { getContentChanges } from "../../domain/changes";
 import type { AnyRecord } from "../../domain/model";
+import { kindNouns } from "../../domain/words/labels";
+import { describeDepartures } from "../../domain/words/standing";
+import { useScreenReaderAnnouncement } from "../../lib/announce";
 import { useViewer } from "../../lib/session/viewer";
 import { ResubmissionCard } from "../approvals/ResubmissionCard";
 import { statusTones } from "../kit/Badge";
 import { Callout } from "../kit/Callout";
 
+/** The remarks that explain the record's present status, and their author. */
+function getStatusRemarks({ status, lastChange, sentBack, hodName, remarks }: AnyRecord) {
+  if (status === "cancelled") return { authorName: lastChange.actorName, text: lastChange.remarks };
+  return { authorName: status === "sent_back" ? sentBack?.byName : hodName, text: remarks };
+}
+
 function RemarksCallout({ record }: { record: AnyRecord }) {
-  const tone = record.approvedAt === null ? statusTones[record.status] : "good";
+  const { authorName, text } = getStatusRemarks(record);
+  const isApproved = record.approvedAt !== null && record.status !== "cancelled";
+  const tone = isApproved ? "good" : statusTones[record.status];
   return (
-    record.remarks !== null && (
-      <Callout tone={tone} icon="message-square" message={`Remarks from ${record.hodName}`} help={record.remarks} />
-    )
+    text !== null && <Callout tone={tone} icon="message-square" message={`Remarks from ${authorName}`} help={text} />
   );
+}
+
+function WithdrawalAlert({ record }: { record: AnyRecord }) {
+  const { action, remarks } = record.lastChange;
+  const message = `${record.requesterName} withdrew this ${kindNouns[record.kind]}`;
+  useScreenReaderAnnouncement(message);
+  const reason = action === "withdraw" && remarks !== null ? `“${remarks}” ` : "";
+  return <Callout role="alert" icon="rotate-ccw" message={message} help={`${reason}It needs no decision now.`} />;
 }
 
 interface Props {
   record: AnyRecord;
-  deciding: boolean;
+  isDeciding: boolean;
 }
 
 /** What the reader should know before reading the record itself. */
-export function RecordNotices({ record, deciding }: Props) {
-  const own = useViewer().id === record.requesterId;
-  const [asOpened] = useState(record);
-  const changedOnScreen = !own && getContentChanges(asOpened, record).length > 0;
+export function RecordNotices({ record, isDeciding }: Props) {
+  const viewer = useViewer();
+  const isOwnRecord = viewer.id === record.requesterId;
+  const [initialRecord] = useState(record);
+  const hasChangedOnScreen = !isOwnRecord && getContentChanges(initialRecord, record).length > 0;
 
   return (
     <>
-      {changedOnScreen && (
+      {record.status === "draft" && record.approverIds.includes(viewer.id) && <WithdrawalAlert record={record} />}
+      {hasChangedOnScreen && (
         <Callout
           role="alert"
           icon="refresh-cw"
@@ -36,11 +55,14 @@ export function RecordNotices({ record, deciding }: Props) {
           help="You are now looking at the new version."
         />
       )}
+      {describeDepartures(record).map((departure) => (
+        <Callout key={departure.help} icon="user-x" {...departure} />
+      ))}
       <RemarksCallout record={record} />
-      {record.status === "submitted" && record.sentBack && !own && (
+      {record.status === "submitted" && record.sentBack && !isOwnRecord && (
         <ResubmissionCard record={record} sentBack={record.sentBack} />
       )}
-      {deciding && record.requesterDepartmentId !== record.departmentId && (
+      {isDeciding && record.requesterDepartmentId !== record.departmentId && (
         <Callout
           tone="quiet"
           message={`${record.requesterName} is not in ${record.departmentName}, which would pay for this`}

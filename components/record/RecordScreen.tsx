@@ -27,21 +27,26 @@ import { RequestContents } from "./RequestContents";
 import { StandingCard } from "./StandingCard";
 import { Timeline } from "./Timeline";
 
-interface InQueue {
+interface QueueProps {
   trailing?: ReactNode;
   onDecided?: (record: AnyRecord) => void;
 }
 
 /** A present HOD who looks at their own department's record need not ask the server who should have it. */
-const mayBeMisplaced = (record: AnyRecord, viewer: User) =>
+const needsRouteCheck = (record: AnyRecord, viewer: User) =>
   record.status === "submitted" &&
   !(record.hodId === viewer.id && isDepartmentHead(viewer, record.departmentId) && !viewer.awayUntil);
 
-function OpenRecord({ record, staleness, trailing, onDecided }: InQueue & { record: AnyRecord; staleness: ReactNode }) {
+function OpenRecord({
+  record,
+  staleness,
+  trailing,
+  onDecided,
+}: QueueProps & { record: AnyRecord; staleness: ReactNode }) {
   const viewer = useViewer();
   const now = useNow();
   const timeline = useTimeline(record);
-  const route = useApprovalRoute(mayBeMisplaced(record, viewer) ? record.departmentId : null, record.requesterId).data;
+  const route = useApprovalRoute(needsRouteCheck(record, viewer) ? record.departmentId : null, record.requesterId).data;
   const context = { record, viewer, now, route };
 
   function renderButtons(rules: ActionRule[]) {
@@ -57,7 +62,7 @@ function OpenRecord({ record, staleness, trailing, onDecided }: InQueue & { reco
   );
 
   // An approver wants first what is asked for; everyone else, where it has got to.
-  const deciding = canPerformAction(viewer, "approve", record, now);
+  const isDeciding = canPerformAction(viewer, "approve", record, now);
   const standing = (
     <StandingCard record={record} route={route}>
       {renderButtons(standingRules)}
@@ -70,19 +75,19 @@ function OpenRecord({ record, staleness, trailing, onDecided }: InQueue & { reco
         <Scroller refreshable>
           {staleness}
           <RecordHeading record={record} />
-          <RecordNotices record={record} deciding={deciding} />
           {canPerformAction(viewer, "comment", record, now) && (
-            <LatestComment events={timeline.data ?? []}>{renderButtons(replyRules)}</LatestComment>
+            <LatestComment record={record}>{renderButtons(replyRules)}</LatestComment>
           )}
-          {!deciding && standing}
+          <RecordNotices record={record} isDeciding={isDeciding} />
+          {!isDeciding && standing}
           {record.kind === "pr" && record.order && (
             <OrderCard request={record} order={record.order}>
               {renderButtons(orderCardRules)}
             </OrderCard>
           )}
           {record.kind === "nfa" ? <NfaContents nfa={record} /> : <RequestContents request={record} />}
-          {deciding && standing}
-          <Timeline timeline={timeline} />
+          {isDeciding && standing}
+          <Timeline timeline={timeline} lines={record.lines} />
           {renderButtons(timelineRules)}
         </Scroller>
       </Page>
@@ -90,7 +95,7 @@ function OpenRecord({ record, staleness, trailing, onDecided }: InQueue & { reco
   );
 }
 
-export function RecordScreen({ kind, id, ...queue }: RecordRef & InQueue) {
+export function RecordScreen({ kind, id, ...queue }: RecordRef & QueueProps) {
   const query = useRecord(kind, id);
   if (query.data) return <OpenRecord record={query.data} staleness={<Staleness query={query} />} {...queue} />;
   return (

@@ -1,29 +1,48 @@
 import type { PropsWithChildren } from "react";
 import { StyleSheet, View } from "react-native";
-import { formatNearDay } from "../../domain/days";
-import type { AnyRecord } from "../../domain/model";
+import { formatMoment, formatNearDay } from "../../domain/days";
+import { getApprovedLines } from "../../domain/derivedFields";
+import type { AnyRecord, Instant } from "../../domain/model";
 import type { Route } from "../../domain/routing";
+import { joinWithDots } from "../../domain/text";
 import { MILESTONES, milestonesReached, describeStatus } from "../../domain/words/standing";
 import { useViewer } from "../../lib/session/viewer";
 import { palette, space, tones } from "../../lib/tokens";
 import { useNow } from "../../lib/useNow";
 import { Callout } from "../kit/Callout";
-import { HStack, Card, VStack } from "../kit/layout";
+import { HStack, Card, Divider, VStack } from "../kit/layout";
 import { Txt } from "../kit/Txt";
+import { Seal } from "./Seal";
 
-function Progress({ reached }: { reached: number }) {
-  const label = `Progress: ${reached} of ${MILESTONES.length} steps, ${MILESTONES[reached - 1] ?? "not submitted"}`;
+function Approval({ record, now }: { record: AnyRecord; now: Instant }) {
+  if (record.approvedAt === null || record.status === "cancelled") return null;
+  const approvedShare =
+    record.kind === "pr" &&
+    record.declinedLineIds.length > 0 &&
+    `${getApprovedLines(record).length} of ${record.lines.length} lines`;
   return (
-    <HStack accessible role="img" aria-label={label} gap="xs" align="flex-start">
+    <>
+      <HStack gap="m">
+        <Seal size={40} />
+        <VStack fill>
+          <Txt as="strong">Approved by {record.hodName}</Txt>
+          <Txt as="detail">{joinWithDots(formatMoment(record.approvedAt, now), approvedShare)}</Txt>
+        </VStack>
+      </HStack>
+      <Divider />
+    </>
+  );
+}
+
+function Progress({ reachedCount }: { reachedCount: number }) {
+  const lastMilestone = MILESTONES[reachedCount - 1] ?? "not submitted";
+  const label = `Progress: ${reachedCount} of ${MILESTONES.length} steps, ${lastMilestone}`;
+  return (
+    <HStack accessible role="img" aria-label={label} wrap gap="xs">
       {MILESTONES.map((milestone, index) => (
         <VStack key={milestone} gap="xs" style={styles.milestone}>
-          <View style={[styles.bar, index < reached && styles.reached]} />
-          <Txt
-            as="fine"
-            color={index < reached ? palette.ink : undefined}
-            numberOfLines={1}
-            maxFontSizeMultiplier={1.1}
-          >
+          <View style={[styles.bar, index < reachedCount && styles.reached]} />
+          <Txt as="fine" color={index < reachedCount ? palette.ink : undefined}>
             {milestone}
           </Txt>
         </VStack>
@@ -32,24 +51,24 @@ function Progress({ reached }: { reached: number }) {
   );
 }
 
-export function StandingCard({
-  record,
-  route,
-  children,
-}: PropsWithChildren<{ record: AnyRecord; route?: Route | null }>) {
+type Props = PropsWithChildren<{ record: AnyRecord; route?: Route | null }>;
+
+/** The record's approval and progress, who has it, and what happens next. */
+export function StandingCard({ record, route, children }: Props) {
   const viewer = useViewer();
   const now = useNow();
-  const reached = record.kind === "pr" ? milestonesReached[record.status] : null;
-  const holder = [route?.approver, route?.standsInFor].find((person) => person?.id === record.hodId);
+  const reachedCount = record.kind === "pr" ? milestonesReached[record.status] : null;
+  const approver = [route?.approver, route?.standsInFor].find((person) => person?.id === record.hodId);
 
   return (
     <Card gap="m">
-      {reached !== null && <Progress reached={reached} />}
+      <Approval record={record} now={now} />
+      {reachedCount !== null && <Progress reachedCount={reachedCount} />}
       <Txt>{describeStatus(record, viewer.id, now)}</Txt>
-      {holder?.awayUntil && (
+      {approver?.awayUntil && (
         <Txt as="label" color={tones.waiting.ink}>
-          {holder.id === viewer.id ? "You are" : `${holder.name} is`} away through{" "}
-          {formatNearDay(holder.awayUntil, now)}.
+          {approver.id === viewer.id ? "You are" : `${approver.name} is`} away through{" "}
+          {formatNearDay(approver.awayUntil, now)}.
         </Txt>
       )}
       {route === null && (
@@ -66,7 +85,7 @@ export function StandingCard({
 }
 
 const styles = StyleSheet.create({
-  milestone: { flexGrow: 1, flexShrink: 1 },
+  milestone: { flexGrow: 1 },
   bar: { height: space.xs, borderRadius: 2, backgroundColor: palette.edge },
   reached: { backgroundColor: palette.action },
 });

@@ -1,40 +1,65 @@
 import { StyleSheet, View } from "react-native";
 import { formatMoment } from "../../domain/days";
 import type { RecordEvent } from "../../domain/events";
-import type { Instant } from "../../domain/model";
+import type { Instant, Line } from "../../domain/model";
 import { joinWithDots } from "../../domain/text";
+import { getLineName } from "../../domain/words/changes";
 import { describeEvent, describeStatusChange } from "../../domain/words/events";
 import { roleLabels } from "../../domain/words/labels";
 import type { QueryResult } from "../../lib/reading/hooks";
 import { corners, palette, space } from "../../lib/tokens";
 import { useNow } from "../../lib/useNow";
+import { actionIcons } from "../actions/actionIcons";
+import { Avatar } from "../kit/Avatar";
+import { ChangeList } from "../kit/ChangeList";
 import { IconCircle } from "../kit/IconCircle";
 import { HStack, Caption, Card, VStack } from "../kit/layout";
+import { LinkedText } from "../kit/LinkedText";
 import { Loaded } from "../kit/Loaded";
 import { Txt } from "../kit/Txt";
-import { actionIcons } from "../actions/actionIcons";
-import { ChangeList } from "../kit/ChangeList";
+import { Seal } from "./Seal";
 
-function TimelineEntry({ event, last, now }: { event: RecordEvent; last: boolean; now: Instant }) {
+const MARKER_SIZE = 28;
+
+function EventMarker({ event }: { event: RecordEvent }) {
+  if (event.action === "approve") return <Seal size={MARKER_SIZE} />;
+  if (event.action === "comment") return <Avatar name={event.actorName} size={MARKER_SIZE} />;
+  const tone = event.action === "report_problem" ? "bad" : "quiet";
+  return <IconCircle icon={actionIcons[event.action]} tone={tone} size={MARKER_SIZE} />;
+}
+
+interface EntryProps {
+  event: RecordEvent;
+  lines: Line[];
+  isLast: boolean;
+  now: Instant;
+}
+
+function TimelineEntry({ event, lines, isLast, now }: EntryProps) {
   return (
     <HStack role="listitem" testID="timeline-event" gap="m" align="stretch">
       <View style={styles.rail}>
-        <IconCircle icon={actionIcons[event.action]} size={28} />
-        {!last && <View style={styles.thread} />}
+        <EventMarker event={event} />
+        {!isLast && <View style={styles.thread} />}
       </View>
-      <VStack fill style={!last && styles.spaced}>
+      <VStack fill style={!isLast && styles.spaced}>
         <Txt as="strong">{describeEvent(event)}</Txt>
         <Txt as="fine">
           {joinWithDots(roleLabels[event.actorRole], describeStatusChange(event), formatMoment(event.at, now))}
         </Txt>
         {event.remarks !== null && (
-          <Txt as="detail" color={palette.ink} selectable style={[styles.inset, styles.remarks]}>
+          <LinkedText as="detail" color={palette.ink} selectable style={[styles.inset, styles.remarks]}>
             {event.remarks}
-          </Txt>
+          </LinkedText>
         )}
         {event.changes.length > 0 && (
           <View style={styles.inset}>
-            <ChangeList changes={event.changes} most={6} />
+            {event.declinedLines?.map((line) => (
+              <Txt key={line.id} as="detail">
+                Left out: {getLineName(line)}
+              </Txt>
+            ))}
+            <ChangeList changes={event.changes} lines={lines} initialCount={6} />
           </View>
         )}
       </VStack>
@@ -42,7 +67,7 @@ function TimelineEntry({ event, last, now }: { event: RecordEvent; last: boolean
   );
 }
 
-export function Timeline({ timeline }: { timeline: QueryResult<RecordEvent[]> }) {
+export function Timeline({ timeline, lines }: { timeline: QueryResult<RecordEvent[]>; lines: Line[] }) {
   const now = useNow();
   return (
     <>
@@ -52,7 +77,7 @@ export function Timeline({ timeline }: { timeline: QueryResult<RecordEvent[]> })
           {(events) => (
             <View role="list" aria-label="Timeline">
               {events.map((event) => (
-                <TimelineEntry key={event.id} event={event} last={event === events.at(-1)} now={now} />
+                <TimelineEntry key={event.id} event={event} lines={lines} isLast={event === events.at(-1)} now={now} />
               ))}
             </View>
           )}

@@ -37,3 +37,22 @@ test("a rerouting names the new approver", () => {
     "Meera Iyer rerouted it to Vikram Menon",
   );
 });
+
+test("an undo names the decision that it undid", () => {
+  assert.deepEqual(
+    ["hod_approved", "sent_back"].map((status) => sentence("undo_decision", status)),
+    ["Asha Rao undid the approval", "Asha Rao undid the send-back"],
+  );
+});
+
+test("a partial approval says how many lines it left out", () => {
+  const event = { actorName: "Meera", action: "approve", changes: [], declinedLines: [{}, {}] };
+
+  assert.equal(describeEvent(event), "Meera approved it, leaving out 2 lines");
+});
+
+test("a refund names its order", () => {
+  const event = { actorName: "Imran", action: "record_refund", changes: [], marketplaceOrderId: "OD-12345" };
+
+  assert.equal(describeEvent(event), "Imran recorded a refund on OD-12345");
+});

@@ -1,8 +1,9 @@
 import type { RecordEvent } from "../events";
 import type { Action } from "../model";
+import { formatCount } from "../text";
 import { statusLabels } from "./labels";
 
-const deeds: Record<Action, string> = {
+const actionPhrases: Record<Action, string> = {
   create: "saved a draft",
   edit: "edited it",
   submit: "submitted it",
@@ -34,16 +35,30 @@ const deeds: Record<Action, string> = {
   undo_status: "undid the last step",
   report_problem: "reported a problem",
   close: "closed it",
-  close_overdue: "closed it after 7 days",
+  close_overdue: "closed it after 7 days, unconfirmed",
 };
 
-/** "Asha Rao sent it back" */
-export function describeEvent(event: RecordEvent): string {
-  const { actorName, action, fromStatus } = event;
-  if (action === "submit" && fromStatus === "sent_back") return `${actorName} resubmitted it`;
-  const approverChange = action === "reroute" ? event.changes.find((change) => change.type === "field") : undefined;
-  return `${actorName} ${deeds[action]}${approverChange?.names ? ` to ${approverChange.names.to}` : ""}`;
+/** For the actions on one of several orders, whose events name that order. */
+const orderPhrases: Partial<Record<Action, (orderId: string) => string>> = {
+  add_order: (orderId) => `added another order, ${orderId}`,
+  correct_order: (orderId) => `corrected the order ${orderId}`,
+  cancel_order: (orderId) => `marked an order cancelled, ${orderId}`,
+  record_refund: (orderId) => `recorded a refund on ${orderId}`,
+  remove_refund: (orderId) => `removed a refund from ${orderId}`,
+};
+
+function getEventPhrase({ action, fromStatus, changes, marketplaceOrderId, declinedLines }: RecordEvent): string {
+  const phrase = actionPhrases[action];
+  if (action === "submit" && fromStatus === "sent_back") return "resubmitted it";
+  if (action === "undo_decision") return `undid the ${fromStatus === "sent_back" ? "send-back" : "approval"}`;
+  if (declinedLines) return `${phrase}, leaving out ${formatCount(declinedLines.length, "line")}`;
+  if (marketplaceOrderId) return orderPhrases[action]?.(marketplaceOrderId) ?? phrase;
+  const approverChange = action === "reroute" ? changes.find((change) => change.type === "field") : undefined;
+  return approverChange?.names ? `${phrase} to ${approverChange.names.to}` : phrase;
 }
+
+/** "Asha Rao sent it back" */
+export const describeEvent = (event: RecordEvent) => `${event.actorName} ${getEventPhrase(event)}`;
 
 /** "Submitted to Sent back", or null where the status stayed. */
 export const describeStatusChange = ({ fromStatus, toStatus }: RecordEvent) =>

@@ -1,10 +1,13 @@
 import { getDay, formatNearDay, formatRelativeDay } from "../days";
-import type { AnyRecord, Instant, Status } from "../model";
-import { CLOSE_AFTER_MS } from "../workflow";
+import { getDaysLate } from "../deliveries";
+import type { AnyRecord, Instant, PurchaseRequest, Status } from "../model";
+import type { UserMessage } from "../refusals";
+import { formatCount } from "../text";
+import { CLOSE_AFTER_MS, getBuyerId, hasRequesterDeparted, isDeliveryConfirmed, isLive } from "../workflow";
 
 export const MILESTONES = ["Submitted", "Approved", "Placed", "Delivered", "Closed"] as const;
 
-/** How many milestones a request has reached; null for one that has left the road. */
+/** How many of `MILESTONES` a request has reached. Null for a request that ended early. */
 export const milestonesReached: Record<Status, number | null> = {
   draft: 0,
   sent_back: 0,
@@ -21,51 +24,102 @@ export const milestonesReached: Record<Status, number | null> = {
   cancelled: null,
 };
 
+/** "today", "yesterday" or "on 4 Jan" */
+const formatDayPhrase = (at: Instant, now: Instant) => formatRelativeDay(at, now).replace(/^\d/, "on $&");
+
+function describeDueDate(request: PurchaseRequest, now: Instant): string {
+  if (request.problem) return "The reported problem stays open until it is delivered again.";
+  const dueDate = formatNearDay(request.dueDate ?? getDay(now), now);
+  const daysLate = getDaysLate(request, getDay(now));
+  return daysLate > 0
+    ? `Delivery was expected by ${dueDate}, and is ${formatCount(daysLate, "day")} late.`
+    : `Delivery is expected by ${dueDate}.`;
+}
+
 /** Who has the record, since when, and what happens next. */
 export function describeStatus(record: AnyRecord, viewerId: string, now: Instant): string {
-  const called = (id: string | null, name: string | null) => (id === viewerId ? "you" : (name ?? "nobody"));
+  const formatName = (id?: string | null, name?: string | null) => (id === viewerId ? "you" : (name ?? "nobody"));
+  const { lastChange, sentBack } = record;
   const request = record.kind === "pr" ? record : null;
-  const order = request?.order;
-  const requester = called(record.requesterId, record.requesterName);
-  const approver = called(record.hodId, record.hodName);
-  const buyer = called(request?.buyerId ?? null, request?.buyerName ?? null);
+  const requester = formatName(record.requesterId, record.requesterName);
+  const approver = formatName(record.hodId, record.hodName);
+  const buyer = formatName(request?.buyerId, request?.buyerName);
+  const isRequesterDeparted = hasRequesterDeparted(record);
 
-  const on = (at: Instant) => formatRelativeDay(at, now).replace(/^\d/, "on $&");
+  const day = formatDayPhrase(record.movedAt, now);
   const since = `since ${formatRelativeDay(record.movedAt, now)}`;
-  const due = order?.expectedDeliveryDate;
-  const expected = due ? `Delivery ${due < getDay(now) ? "was" : "is"} expected by ${formatNearDay(due, now)}.` : "";
+  const tracking = request && `${since}, tracked by ${buyer}. ${describeDueDate(request, now)}`;
 
   switch (record.status) {
-    case "draft":
-      return `With ${requester} ${since}. It goes to the approver once submitted.`;
+    case "draft": {
+      const origin = record.everSubmitted ? `Withdrawn by ${requester} ${day}.` : `With ${requester} ${since}.`;
+      return `${origin} ${isRequesterDeparted ? "Nobody else can submit it." : "It goes to the approver once submitted."}`;
+    }
     case "submitted":
       return `With ${approver} ${since}. Once approved, ${request ? "it goes to the buying team" : "a purchase request can be raised"}.`;
-    case "sent_back":
-      return `Back with ${requester} ${since}, to correct and resubmit.`;
+    case "sent_back": {
+      const verb = sentBack?.byRole === "buyer" ? "Returned" : "Sent back";
+      const origin = `${verb} by ${formatName(sentBack?.byId, sentBack?.byName)} ${day}.`;
+      if (isRequesterDeparted) return `${origin} Nobody else can resubmit it.`;
+      return `${origin} It is with ${requester} to correct and resubmit${verb === "Returned" ? " for a new approval" : ""}.`;
+    }
     case "approved":
-      return `Approved by ${approver} ${on(record.movedAt)}. Now ${requester} can raise purchase requests on it.`;
+      return isRequesterDeparted
+        ? "Approved, but no more requests can be raised on it."
+        : `Approved, so ${requester} can raise purchase requests on it.`;
     case "rejected":
-      return `Rejected by ${approver} ${on(record.movedAt)}. This is final.`;
+      return `Rejected by ${approver} ${day}. This is final.`;
     case "cancelled":
-      return `Cancelled by ${requester} ${on(record.movedAt)}. It stays on record for audit.`;
+      return `Cancelled by ${formatName(lastChange.actorId, lastChange.actorName)} ${day}. It stays on record for audit.`;
     case "hod_approved":
       return `With the buying team ${since}. A buyer places the order next.`;
     case "with_buyer":
-      return `With ${buyer} ${since}. The order is placed next.`;
+      return request?.orders.length
+        ? `With ${buyer} ${since}. The last order was cancelled, so nothing is on order.`
+        : `With ${buyer} ${since}. The order is placed next.`;
     case "placed":
-      return `On order ${since}, tracked by ${buyer}. ${expected}`;
+      return request?.problem
+        ? `A problem was reported by ${formatName(request.problem.byId, request.problem.byName)} ${formatDayPhrase(request.problem.at, now)}. It is with ${buyer} to put right.`
+        : `On order ${tracking}`;
     case "shipped":
-      return `On its way ${since}, tracked by ${buyer}. ${expected}`;
+      return `On its way ${tracking}`;
     case "out_for_delivery":
-      return `Out for delivery ${since}, tracked by ${buyer}. ${expected}`;
+      return `Out for delivery ${tracking}`;
     case "delivered": {
-      const deliveredAt = order?.deliveredAt ?? record.movedAt;
-      const closesOn = formatNearDay(getDay(deliveredAt + CLOSE_AFTER_MS), now);
-      return order?.deliveredConfirmedBy
-        ? `Delivered ${on(deliveredAt)} and confirmed. It is with ${buyer} to close.`
-        : `Delivered ${on(deliveredAt)}. It is with ${requester} to confirm, or closes by itself on ${closesOn}.`;
+      const deliveredAt = request?.order?.deliveredAt ?? record.movedAt;
+      const delivery = `Delivered ${formatDayPhrase(deliveredAt, now)}`;
+      if (isDeliveryConfirmed(record)) return `${delivery} and confirmed. It is with ${buyer} to close.`;
+      const closingDay = formatNearDay(getDay(deliveredAt + CLOSE_AFTER_MS), now);
+      const confirmer = isRequesterDeparted ? "the department's HOD" : requester;
+      return `${delivery}. It is with ${confirmer} to confirm, or closes by itself on ${closingDay}.`;
     }
     case "closed":
-      return `Closed ${on(record.movedAt)}. Nothing more is needed.`;
+      return isDeliveryConfirmed(record)
+        ? `Closed ${day}. Nothing more is needed.`
+        : `Closed ${day}. Nobody confirmed that it arrived.`;
   }
+}
+
+function describeRequesterFallback(record: AnyRecord): string {
+  if (record.status === "submitted") return "Nobody could correct it if it were sent back.";
+  if (getBuyerId(record) !== null) return "The department's HOD confirms its delivery.";
+  return `${record.departmentId === null ? "An administrator" : "The department's HOD"} can cancel it.`;
+}
+
+/** One message for each departed person whose step the record would wait for, with what can be done instead. */
+export function describeDepartures(record: AnyRecord): UserMessage[] {
+  const { status } = record;
+  if (!isLive(status) || status === "closed") return [];
+  const holders = [
+    { id: record.requesterId, name: record.requesterName, help: describeRequesterFallback(record) },
+    ...(status === "submitted"
+      ? [{ id: record.hodId, name: record.hodName, help: "The department's HOD or an administrator can reroute it." }]
+      : []),
+    ...(record.kind === "pr"
+      ? [{ id: record.buyerId, name: record.buyerName, help: "Another buyer can take it over." }]
+      : []),
+  ];
+  return holders
+    .filter(({ id }) => id !== null && record.departedUserIds.includes(id))
+    .map(({ name, help }) => ({ message: `${name} has left or changed role`, help }));
 }

@@ -1,0 +1,88 @@
+import { router } from "expo-router";
+import { StyleSheet, View } from "react-native";
+import type { Nfa, PurchaseRequest } from "../../domain/model";
+import { formatRupees } from "../../domain/money";
+import { joinWithDots } from "../../domain/text";
+import { isCountedOnNfa } from "../../domain/workflow";
+import { paths } from "../../lib/paths";
+import { useOne } from "../../lib/reading/hooks";
+import { corners, palette, space } from "../../lib/tokens";
+import { Icon } from "../kit/Icon";
+import { Card, Divider, HStack, VStack } from "../kit/layout";
+import { LinkedText } from "../kit/LinkedText";
+import { Tappable } from "../kit/Tappable";
+import { Txt } from "../kit/Txt";
+
+/** Green up to the expected cost, and orange beyond it. */
+function CostMeter({ nfa: { estimatedTotalPaise: expectedPaise, requestedPaise } }: { nfa: Nfa }) {
+  const formatWidth = (paise: number) => `${(100 * paise) / Math.max(expectedPaise, requestedPaise)}%` as const;
+  return (
+    <View style={styles.meter}>
+      <View style={{ width: formatWidth(Math.min(requestedPaise, expectedPaise)), backgroundColor: palette.action }} />
+      <View
+        style={{ width: formatWidth(Math.max(0, requestedPaise - expectedPaise)), backgroundColor: palette.warning }}
+      />
+    </View>
+  );
+}
+
+/** Its height is the same before `nfa` has loaded, so that nothing below it moves. */
+function NfaAmounts({ nfa, request }: { nfa: Nfa | null | undefined; request: PurchaseRequest }) {
+  const hasItems = Boolean(nfa?.lines.length);
+  return (
+    <VStack gap="xs" testID="nfa-amounts">
+      <View style={styles.meterSlot}>{nfa && hasItems ? <CostMeter nfa={nfa} /> : <Divider />}</View>
+      <HStack spaceBetween align="flex-end">
+        <VStack style={styles.requested}>
+          <Txt as="detail">Requested, {isCountedOnNfa(request.status) ? "with" : "without"} this one</Txt>
+          <Txt as="amount">{nfa ? formatRupees(nfa.requestedPaise) : "…"}</Txt>
+        </VStack>
+        {nfa && hasItems && (
+          <VStack fill style={styles.expected}>
+            <Txt as="detail">Expected</Txt>
+            <Txt as="amount">{formatRupees(nfa.estimatedTotalPaise)}</Txt>
+          </VStack>
+        )}
+      </HStack>
+    </VStack>
+  );
+}
+
+/** The NFA behind `request`. */
+export function NfaCard({ request }: { request: PurchaseRequest }) {
+  const nfa = useOne("nfas", request.nfaId).data;
+  const openNfa = () => router.navigate(paths.record({ kind: "nfa", id: request.nfaId }));
+  return (
+    <Card gap="xs">
+      <Tappable onPress={openNfa} style={styles.header}>
+        <HStack>
+          <Txt as="strong" fill>
+            {request.nfaNumber}
+          </Txt>
+          <Icon name="chevron-right" />
+        </HStack>
+      </Tappable>
+      <LinkedText as="detail" numberOfLines={6}>
+        {request.justification}
+      </LinkedText>
+      <Txt as="detail">{joinWithDots(`Budget ${request.budgetRef}`, request.departmentName)}</Txt>
+      <NfaAmounts nfa={nfa} request={request} />
+    </Card>
+  );
+}
+
+const METER_HEIGHT = 6;
+
+const styles = StyleSheet.create({
+  header: { marginTop: -space.m, marginBottom: -space.s },
+  meterSlot: { height: METER_HEIGHT, marginTop: space.xs, justifyContent: "center" },
+  meter: {
+    height: METER_HEIGHT,
+    flexDirection: "row",
+    borderRadius: corners.round,
+    overflow: "hidden",
+    backgroundColor: palette.inset,
+  },
+  requested: { width: "55%" },
+  expected: { alignItems: "flex-end" },
+});
