@@ -11,13 +11,13 @@ import { RecordRow } from "./RecordRow";
 import { viewDefinitions } from "./viewDefinitions";
 
 function ViewList({ name }: { name: ViewName }) {
-  const { title, icon, emptyHelp, rowContext } = viewDefinitions[name];
+  const { title, icon, emptyHelp, rowContext, hasOrderFilters } = viewDefinitions[name];
   return (
     <Page title={title}>
       <PagedList
         list={useList(useView(name))}
         what="this list"
-        header={rowContext === "order" && <OrderFilterChips selectedView={name} />}
+        header={hasOrderFilters && <OrderFilterChips selectedView={name} />}
         row={(record) => <RecordRow record={record} context={rowContext} />}
         empty={<EmptyState icon={icon} message="Nothing here yet" help={emptyHelp} />}
       />

@@ -8,11 +8,18 @@ interface ViewDefinition {
   icon: IconName;
   role: Role;
   rowContext?: RowContext;
+  hasOrderFilters?: boolean;
   /** The second line of the empty state. */
   emptyHelp: string;
 }
 
-const OPEN_ORDERS = { title: "Open orders", icon: "truck", role: "buyer", rowContext: "order" } as const;
+const OPEN_ORDERS = {
+  title: "Open orders",
+  icon: "truck",
+  role: "buyer",
+  rowContext: "order",
+  hasOrderFilters: true,
+} as const;
 
 export const viewDefinitions: Record<ViewName, ViewDefinition> = {
   pending: {
@@ -83,7 +90,7 @@ export const viewDefinitions: Record<ViewName, ViewDefinition> = {
   },
   "late-orders": { ...OPEN_ORDERS, emptyHelp: "An order appears here the day after it was due." },
   "orders-to-close": { ...OPEN_ORDERS, emptyHelp: "An order appears here once its delivery is confirmed." },
-  "my-orders": { ...OPEN_ORDERS, emptyHelp: "Assign yourself a request from Ready to order." },
+  "my-orders": { ...OPEN_ORDERS, rowContext: "own-order", emptyHelp: "Assign yourself a request from Ready to order." },
   "all-open": {
     title: "All open",
     icon: "layers",

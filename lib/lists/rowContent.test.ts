@@ -137,3 +137,7 @@ test("an open order's row names its standing orders", () => {
   const orders = [createOrder("OD-CANCELLED", NOW), createOrder("OD-11111"), createOrder("OD-22222")];
   assert.equal(getRow(createPlacedRequest({ orders }), "order").summary, "OD-11111 and 1 more");
 });
+
+test("the buyer's own orders name the requester instead of repeating the buyer", () => {
+  assert.equal(getRow(createPlacedRequest({ buyerId: "viewer" }), "own-order").reference, "PR-2027-00007 · Ravi");
+});

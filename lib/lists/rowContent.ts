@@ -12,7 +12,7 @@ import type { Tone } from "../tokens";
 const LONG_WAIT_MS = 3 * DAY_MS;
 
 /** The kind of list that holds a row. The row shows that list's sort date, and omits what its title already says. */
-export type RowContext = "default" | "one-status" | "nfa" | "queue" | "ready" | "order" | "closed";
+export type RowContext = "default" | "one-status" | "nfa" | "queue" | "ready" | "order" | "own-order" | "closed";
 
 /** Plain text without a `tone`, and a badge with one. Only what needs attention has a tone other than `quiet`. */
 export interface RowTag {
@@ -132,6 +132,8 @@ export function getRowContent(context: RowContext, input: RowInput): RowContent 
     }
     case "order":
       return getOrderContent({ ...input, record });
+    case "own-order":
+      return { ...getOrderContent({ ...input, record }), reference: content.reference };
     case "closed":
       return { ...content, tag: null, date: formatLabelledDay("Closed", record.closedAt, now) };
   }

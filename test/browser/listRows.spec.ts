@@ -9,7 +9,7 @@ test("two requests on one NFA differ by their items", async ({ company, openAs }
 
   const page = await openAs(company.requester, "/requests");
 
-  await expect(getRecordRows(page)).toHaveText([/^Gel pens₹125.00/, /^USB keyboard and 1 more₹1,949.50/]);
+  await expect(getRecordRows(page)).toHaveText([/₹125.00Gel pens/, /₹1,949.50USB keyboard and 1 more/]);
 });
 
 test("the approval queue shows the wait and does not repeat the status", async ({ company, openAs }) => {

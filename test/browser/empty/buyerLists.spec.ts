@@ -48,7 +48,7 @@ test("Late on Home opens the late orders that it counts", async ({ company, open
   const lateRequest = await company.requestIn("placed", { now: Date.now() - 7 * DAY_MS });
   const page = await openAs(company.buyer);
 
-  await page.getByRole("radio", { name: "Late 1" }).click();
+  await page.getByRole("checkbox", { name: "Late 1" }).click();
 
   await expect(getRecordRows(page)).toHaveText([new RegExp(`days late${lateRequest.number}`)]);
 });
@@ -57,7 +57,7 @@ test("a filter of Open orders replaces the list in place", async ({ company, ope
   await company.act("assignBuyer", company.otherBuyer, await company.requestIn("hod_approved"));
   const page = await openAs(company.buyer, "/list/open-orders");
 
-  await page.getByRole("radio", { name: "Mine 0" }).click();
+  await page.getByRole("checkbox", { name: "Mine 0" }).click();
 
   await expect(getScreen(page)).toContainText("Nothing here yet");
 });
