@@ -10,13 +10,19 @@ function applyToLines(lines, { position, from, to }) {
     lines.find(({ id }) => id === from.id),
     from,
   );
-  return to ? lines.with(position, to) : lines.filter(({ id }) => id !== from.id);
+  assert.equal(to, null);
+  return lines.filter(({ id }) => id !== from.id);
 }
 
 function apply(content, change) {
   assert.notDeepEqual(change.from, change.to);
   if (change.type === "line") return { ...content, lines: applyToLines(content.lines, change) };
   const { field, from, to, names } = change;
+  if (change.line) {
+    const storedLine = content.lines[change.line.position];
+    assert.deepEqual([storedLine.id, storedLine[field]], [change.line.id, from]);
+    return { ...content, lines: content.lines.with(change.line.position, { ...storedLine, [field]: to }) };
+  }
   if (field === "lineOrder") return { ...content, lines: to.map((id) => content.lines.find((line) => line.id === id)) };
   assert.equal(content[field], from);
   return { ...content, [field]: to, ...(names && { [field.replace(/Id$/, "Name")]: names.to }) };
@@ -48,7 +54,8 @@ const lines = fc.record({
   quantity: fc.constantFrom(null, 3),
   unitEstimatePaise: fc.constantFrom(100, 119_950),
 });
-const requests = fc.tuple(fc.uniqueArray(lines, { selector: ({ id }) => id }), ids).map((parts) => request(...parts));
+const lineLists = fc.uniqueArray(lines, { selector: ({ id }) => id });
+const requests = fc.tuple(lineLists, ids).map((parts) => request(...parts));
 const nfas = fc
   .record({
     title: texts,
@@ -57,8 +64,14 @@ const nfas = fc
     budgetRef: texts,
     departmentId: ids,
     costCentreId: ids,
+    lines: lineLists,
   })
-  .map((nfa) => ({ ...nfa, departmentName: nameOf(nfa.departmentId), costCentreName: nameOf(nfa.costCentreId) }));
+  .map((nfa) => ({
+    ...nfa,
+    estimatedTotalPaise: totalPaise(nfa.lines),
+    departmentName: nameOf(nfa.departmentId),
+    costCentreName: nameOf(nfa.costCentreId),
+  }));
 
 for (const [kind, contents] of Object.entries({ NFA: nfas, request: requests })) {
   test(`applying the reported changes to the old ${kind} gives the new one`, () => {
@@ -85,4 +98,16 @@ test("removing or adding a line does not report the lines that it shifts", () =>
 
 test("a location that an admin renamed is not the requester's change", () => {
   assert.deepEqual(getContentChanges(request([]), { ...request([]), deliveryLocationName: "Chakan plant" }), []);
+});
+
+test("a changed quantity is reported as that field, without the line's link or estimate", () => {
+  const mouse = line("a", { itemUrl: "https://amzn.in/d/aB3" });
+  const [change] = getContentChanges(request([mouse]), request([{ ...mouse, quantity: 2 }]));
+  assert.deepEqual(change, {
+    type: "field",
+    field: "quantity",
+    from: 1,
+    to: 2,
+    line: { id: "a", position: 0, description: "Mouse", itemUrl: null },
+  });
 });

@@ -4,7 +4,8 @@ import { removeBlanks, removeHiddenMarks, normalizeDigits } from "./text";
 const LABEL = /^(?:order (?:id|no|number)\b|order(?:id|no|number)?[ #:.]|#)[ #:.-]*/i;
 const TYPESET_DASHES = /[\u2010-\u2015\u2212\ufe63\uff0d]/g;
 const ORDER_PAGE_LINK = /(?<!\S)https?:\/\/\S*?[?&]order_?id=([a-z0-9-]+)(?:[&#]\S*)?/gi;
-const ID_WITH_DIGIT = /^(?=.*\d)[a-z0-9-]{8,}$/i;
+// Not a short run of digits, which is more likely one group of an ID that was typed with spaces.
+const WHOLE_ID = /^(?=.*\d)(?!\d{1,9}$)[a-z0-9-]{5,}$/i;
 
 /**
  * An order ID as copied from a marketplace's page or mail: without its label, hidden marks and typeset dashes. From
@@ -23,7 +24,7 @@ export const normalizeOrderId = (text: string) =>
     .replace(/[.,]$/, "");
 
 export const hasSeveralOrderIds = (text: string) =>
-  text.split(/[\s,;/&+#]+/).filter((part) => ID_WITH_DIGIT.test(part)).length > 1;
+  text.split(/[\s,;/&+#]+/).filter((part) => WHOLE_ID.test(part)).length > 1;
 
 /** Order IDs are compared without letter case or dashes. */
 export const getOrderIdKey = (orderId: string) => orderId.toUpperCase().replaceAll("-", "");

@@ -6,7 +6,7 @@ const request = {
   kind: "pr",
   number: "PR-2027-00042",
   title: "Keyboards for hot desks",
-  order: { marketplaceOrderId: "408-1234567-7654321" },
+  orders: [{ marketplaceOrderId: "408-1234567-7654321" }],
   lines: ["USB-C hub", "Nescafé Classic", "नीला पेन", "எழுதுகோல்", "Order number stamp", "Lami\u00adnator"].map(
     (description) => ({ description }),
   ),
@@ -58,7 +58,7 @@ test("a request is found by its order ID as it is pasted", () => {
     assert.ok(finds(typed), typed);
   assert.ok(!finds("408-1234567-7654320"));
   const longest = "OD".padEnd(40, "1234567890");
-  assert.ok(finds(longest.toLowerCase(), { ...request, order: { marketplaceOrderId: longest } }));
+  assert.ok(finds(longest.toLowerCase(), { ...request, orders: [{ marketplaceOrderId: longest }] }));
 });
 
 test("a record is found by the start of any word of its title or lines, in any script", () => {
@@ -106,6 +106,6 @@ test("a person is found by the start of a name or of an address", () => {
 
 test("an order ID that looks like a record number finds its request", () => {
   for (const marketplaceOrderId of ["2027-004512", "PR123456"]) {
-    assert.ok(finds(marketplaceOrderId, { ...request, order: { marketplaceOrderId } }), marketplaceOrderId);
+    assert.ok(finds(marketplaceOrderId, { ...request, orders: [{ marketplaceOrderId }] }), marketplaceOrderId);
   }
 });

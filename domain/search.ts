@@ -32,13 +32,16 @@ export const textTerms = (text: string) => capped(wordsOf(text).flatMap(prefixes
 export function recordTerms(record: AnyRecord): string[] {
   const [, year = "", padded = ""] = record.number.split("-");
   const serial = String(Number(padded));
-  const orderId = (record.kind === "pr" && record.order?.marketplaceOrderId) || "";
+  const orderIds = record.kind === "pr" ? record.orders.map((order) => order.marketplaceOrderId) : [];
   const words =
     record.kind === "nfa"
       ? wordsOf(record.title)
-      : [...wordsOf(`${orderId} ${record.title}`), ...wordsByPlace(record.lines.map((line) => line.description))];
+      : [
+          ...wordsOf(`${orderIds.join(" ")} ${record.title}`),
+          ...wordsByPlace(record.lines.map((line) => line.description)),
+        ];
   // An order ID such as "2027-004512" is searched for as if it were a record number.
-  const orderIdTerms = recordSearch(orderId)?.terms ?? [];
+  const orderIdTerms = orderIds.flatMap((orderId) => recordSearch(orderId)?.terms ?? []);
   const numberTerms = [serial, padded, `#${serial}`, `#${year}-${serial}`, `#${year}-`];
   return capped([...numberTerms, ...orderIdTerms, ...words.flatMap(prefixesOf)]);
 }

@@ -48,7 +48,25 @@ test("an order ID is 5 to 40 letters, numbers and dashes once it is tidied", () 
     "408 1234567",
     "OD_12345",
     "Order number",
+    "408 1234567 1234567",
+    "https://www.amazon.in/gp/css/order-history",
+  ]);
+});
+
+test("the link of an order's page gives its order ID, however long the link is", () => {
+  const page = `https://www.amazon.in/gp/your-account/order-details/ref=${"ppx_yo_dt_b".repeat(20)}`;
+  for (const query of ["?orderID=408-1234567-1234567", "?ie=UTF8&orderId=408-1234567-1234567&ref=ppx#top"]) {
+    assert.equal(orderId.parse(page + query), "408-1234567-1234567");
+  }
+});
+
+test("two order IDs in one field are refused with a pointer to Add another order", () => {
+  assertRefused(orderId, "Enter one order ID. Record the next with Add another order", [
     "OD12345, OD12346",
+    "408-1234567-1234567 408-7654321-7654321",
+    "408-1234567-1234567/408-7654321-7654321",
+    "Order # 408-1234567-1234567\nOrder # 408-7654321-7654321",
+    "408-1234567-1234567 and 408-7654321-7654321",
   ]);
 });
 

@@ -29,8 +29,8 @@ export const optionalText = ({ max }: Length) =>
 
 export const requiredText = (length: Length, emptyMessage: string) =>
   optionalText(length)
-    .refine((text) => text !== "", { error: emptyMessage, abort: true })
-    .refine((text) => countCodePoints(text) >= length.min, `Use at least ${length.min} characters`);
+    .refine((text) => text !== "", emptyMessage)
+    .refine((text) => text === "" || countCodePoints(text) >= length.min, `Use at least ${length.min} characters`);
 
 export const textOrNull = (length: Length) => optionalText(length).transform((text) => text || null);
 

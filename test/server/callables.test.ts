@@ -1,10 +1,12 @@
 import assert from "node:assert/strict";
 import { before, test } from "node:test";
+import { WARM_UP_INPUT } from "../../domain/schemas/commands";
 import * as deployed from "../../functions/src/index";
 import { assertHas } from "../support/assertHas";
 import { callOverHttp, connect, newId, PASSWORD, getIdToken } from "../support/backend";
 import { makeCompany, type Company, type Member } from "../support/company";
 import { times } from "../support/races";
+import { getRefundInput } from "../support/records";
 
 const backend = connect();
 let company: Company;
@@ -44,12 +46,35 @@ const validCalls: Record<string, (company: Company) => Promise<[Member, object]>
     return [c.hod, on(nfa, { entityType: "nfa" })];
   },
   addComment: async (c) => [c.hod, on(await c.nfaIn("submitted"), { entityType: "nfa", text: note })],
+  withdrawRecord: async (c) => [c.requester, on(await c.nfaIn("submitted"), { entityType: "nfa", remarks: note })],
+  undoDecision: async (c) => [c.hod, on(await c.nfaIn("approved"), { entityType: "nfa", remarks: note })],
+  voidRecord: async (c) => [c.requester, on(await c.nfaIn("approved"), { entityType: "nfa", remarks: note })],
   previewApprover: async (c) => [c.admin, { departmentId: c.department.id, requesterId: c.requester.id }],
   assignBuyer: async (c) => [c.buyer, on(await c.requestIn("hod_approved"), { note })],
   recordOrder: async (c) => [
     c.buyer,
     on(await c.requestIn("with_buyer"), { order: c.orderFields({ invoiceRef: "7" }), note }),
   ],
+  returnRequest: async (c) => [c.buyer, on(await c.requestIn("with_buyer"), { remarks: note })],
+  addOrder: async (c) => [
+    c.buyer,
+    on(await c.requestIn("placed"), { order: c.orderFields({ invoiceRef: "7" }), note }),
+  ],
+  cancelOrder: async (c) => {
+    const request = await c.requestIn("placed");
+    return [c.buyer, on(request, { marketplaceOrderId: request.order.marketplaceOrderId, note })];
+  },
+  recordRefund: async (c) => {
+    const request = await c.requestIn("placed");
+    return [c.buyer, on(request, getRefundInput(request))];
+  },
+  removeRefund: async (c) => {
+    const placed = await c.requestIn("placed");
+    const request = await c.act("recordRefund", c.buyer, placed, getRefundInput(placed));
+    return [c.buyer, on(request, { refundId: request.refunds[0].refundId, note })];
+  },
+  undoStatus: async (c) => [c.buyer, on(await c.requestIn("shipped"), { note })],
+  reportProblem: async (c) => [c.requester, on(await c.requestIn("delivered"), { note })],
   updateStatus: async (c) => [c.buyer, on(await c.requestIn("placed"), { status: "shipped", note })],
   confirmDelivery: async (c) => [c.requester, on(await c.requestIn("delivered"), { note })],
   setUpUser: async ({ admin, tag, department }) => [
@@ -78,7 +103,7 @@ const validCalls: Record<string, (company: Company) => Promise<[Member, object]>
 
 /** No callable that takes one of these can do without it. */
 const REQUIRED =
-  /^(id|version|opId|fields|title|nfaId|decision|entityType|text|order|marketplaceOrderId|\w+Date|sellerName|actualAmountPaise|status|email|displayName|roles|active|name|code|label|addressText|from|to)$/;
+  /^(id|version|opId|fields|title|nfaId|decision|entityType|text|order|marketplaceOrderId|\w+Date|sellerName|actualAmountPaise|amountPaise|refundId|status|email|displayName|roles|active|name|code|label|addressText|from|to)$/;
 
 function badValuesFor(field: string, value: unknown): unknown[] {
   if (Array.isArray(value)) return ["list", [null], times(1000, () => value[0])];
@@ -99,7 +124,10 @@ function* spoiled(input: object): Generator<[path: string, input: object]> {
 }
 
 const SERVERS_OWN = `number status hodId buyerId requesterId approverIds estimatedTotalPaise requestedPaise createdAt at
-  actorId deliveredAt deliveredConfirmedBy headedDepartmentIds awayUntil sortKey lastSeq`.split(/\s+/);
+  actorId deliveredAt deliveredConfirmedBy headedDepartmentIds awayUntil sortKey lastSeq
+  approvedTotalPaise paidPaise liveRequestCount departedUserIds decidedById recordedById cancelledAt orders refunds`.split(
+  /\s+/,
+);
 
 function withForgedFields(value: unknown): unknown {
   if (Array.isArray(value)) return value.map(withForgedFields);
@@ -137,6 +165,23 @@ for (const [name, validCall] of Object.entries(validCalls)) {
     assert.doesNotMatch(JSON.stringify("opId" in input ? await storedUnder(answer.id) : answer), /forged/);
   });
 }
+
+test("every callable answers a warm-up call without reading the caller's document", async () => {
+  const person = await company.addPerson("Wasim", ["requester"]);
+  const token = await getIdToken(person);
+  // From here on, any call that reads the caller's document is refused.
+  await backend.db.doc(`users/${person.id}`).update({ active: false });
+
+  for (const name of Object.keys(validCalls)) assert.equal(await callOverHttp(name, token, WARM_UP_INPUT), null, name);
+});
+
+test("one instance of every function, which a deploy starts, needs at most 20 CPUs", () => {
+  const cpuCount = Object.values(deployed).reduce(
+    (sum, { __endpoint }) => sum + (__endpoint ? (__endpoint.cpu ?? 1) : 0),
+    0,
+  );
+  assert.ok(cpuCount > 0 && cpuCount <= 20, `A deploy needs ${cpuCount} CPUs`);
+});
 
 test("a refusal reaches the app with its message, a stable reason and a second line", async () => {
   const nfa = await company.nfaIn("submitted");

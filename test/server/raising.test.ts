@@ -54,7 +54,13 @@ test("edit and resubmit is one call with two events, and the edit keeps the old 
     "4 submit sent_back submitted",
   ]);
   assert.deepEqual((await backend.timeline(again))[2].changes, [
-    { type: "line", position: 0, from: keyboard, to: fewer },
+    {
+      type: "field",
+      field: "quantity",
+      from: 3,
+      to: 2,
+      line: { id: keyboard.id, position: 0, description: "USB keyboard", itemUrl: null },
+    },
     { type: "field", field: "estimatedTotalPaise", from: 194_950, to: 169_950 },
   ]);
   assert.equal(sentBack.remarks, REMARKS);
@@ -185,7 +191,7 @@ test("an NFA's sum leaves out draft, rejected and cancelled requests, and is no 
   assert.equal(await sum(), 2300);
   await act("cancelRequest", requester, edited);
 
-  assert.deepEqual(await company.reload(nfa), { ...nfa, requestedPaise: 300, requestCount: 4 });
+  assert.deepEqual(await company.reload(nfa), { ...nfa, requestedPaise: 300, requestCount: 4, liveRequestCount: 2 });
   assert.equal((await backend.timeline(nfa)).length, 2);
 });
 
@@ -209,31 +215,4 @@ test("the longest request, in a script of three bytes a letter, can be sent back
   const fields = company.requestFields(sentBack.nfaId, { lines: linesOf("ம") });
 
   assertHas(await company.act("submitRequest", company.requester, sentBack, { fields }), { lines: fields.lines });
-});
-
-test("a comment is an event that neither checks nor raises the version", async () => {
-  const nfa = await company.nfaIn("submitted");
-  const commented = await company.act("addComment", company.hod, nfa, { text: "Which lab?", version: 99 });
-
-  assert.deepEqual(commented, { ...nfa, lastSeq: 2 });
-  const [, event] = await backend.timeline(nfa);
-  assertHas(event, { action: "comment", remarks: "Which lab?", recipientIds: [company.requester.id] });
-});
-
-test("a requester's comment marks the record until they submit it again", async () => {
-  const { requester, hod, act } = company;
-  const marked = await act("addComment", requester, await company.nfaIn("submitted"), { text: "Please send back" });
-  assertHas(marked, { requesterCommented: true });
-
-  const sentBack = await act("decideNfa", hod, marked, { decision: "send_back", remarks: REMARKS });
-  assertHas(await act("submitNfa", requester, sentBack), { requesterCommented: false });
-});
-
-test("a request is refused once its NFA's cost centre has moved to another department", async () => {
-  const { nfaIn, requestIn, change, costCentre, parentDepartment } = await makeCompany(backend);
-  const nfa = await nfaIn("approved");
-
-  await change("costCentres", costCentre, { departmentId: parentDepartment.id });
-
-  await assert.rejects(requestIn("submitted", { fields: { nfaId: nfa.id } }), { reason: "cost-centre-elsewhere" });
 });

@@ -1,69 +1,12 @@
 import assert from "node:assert/strict";
 import { after, before, test } from "node:test";
-import { KINDS, STATUSES, type AnyRecord, type Kind, type Status } from "../../domain/model";
-import type { CommandName } from "../../domain/schemas/commands";
+import { KINDS, STATUSES, type AnyRecord } from "../../domain/model";
 import { recordCollections, toStored } from "../../domain/stored";
 import { newId, ownBackend } from "../support/backend";
 import { makeCompany, type Company } from "../support/company";
-import { commandFor, REMARKS } from "../support/records";
+import { EXPECTATIONS, type Expectation } from "./workflowExpectations";
 
-/** For each attempt that can succeed: who may make it, and the status that it leaves. Everything else is refused. */
-type Allowed = Record<string, [callers: string, after: Status]>;
-
-const WITH_REQUESTER = (status: Status): Allowed => ({
-  edit: ["requester", status],
-  submit: ["requester", "submitted"],
-  cancel: ["requester", "cancelled"],
-});
-
-const APPROVAL = (approved: Status): Partial<Record<Status, Allowed>> => ({
-  draft: WITH_REQUESTER("draft"),
-  submitted: {
-    approve: ["approver", approved],
-    reject: ["approver", "rejected"],
-    "send back": ["approver", "sent_back"],
-    reroute: ["approver departmentHead admin", "submitted"],
-    comment: ["requester approver", "submitted"],
-  },
-  sent_back: { ...WITH_REQUESTER("sent_back"), comment: ["requester approver", "sent_back"] },
-  rejected: {},
-  cancelled: {},
-});
-
-const WITH_BUYER = (status: Status): Allowed => ({
-  "assign with a note": ["otherBuyer", status],
-  "order with a note": ["buyer", status],
-  comment: ["requester approver buyer", status],
-});
-
-const EXPECTED: Record<Kind, Partial<Record<Status, Allowed>>> = {
-  nfa: { ...APPROVAL("approved"), approved: { comment: ["requester approver", "approved"] } },
-  pr: {
-    ...APPROVAL("hod_approved"),
-    hod_approved: {
-      assign: ["buyer otherBuyer", "with_buyer"],
-      "assign with a note": ["buyer otherBuyer", "with_buyer"],
-      comment: ["requester approver", "hod_approved"],
-    },
-    with_buyer: { ...WITH_BUYER("with_buyer"), order: ["buyer", "placed"], "order with a note": ["buyer", "placed"] },
-    placed: {
-      ...WITH_BUYER("placed"),
-      "mark shipped": ["buyer", "shipped"],
-      "mark delivered with a note": ["buyer", "delivered"],
-    },
-    shipped: { ...WITH_BUYER("shipped"), "mark out_for_delivery": ["buyer", "out_for_delivery"] },
-    out_for_delivery: {
-      ...WITH_BUYER("out_for_delivery"),
-      "mark delivered": ["buyer", "delivered"],
-      "mark delivered with a note": ["buyer", "delivered"],
-    },
-    // Just delivered and not yet confirmed, so nobody can close it.
-    delivered: { ...WITH_BUYER("delivered"), confirm: ["requester", "delivered"] },
-    closed: { "order with a note": ["buyer", "closed"] },
-  },
-};
-
-const ROLE_USED = {
+const ACTOR_ROLES = {
   requester: "requester",
   approver: "hod",
   departmentHead: "hod",
@@ -72,16 +15,9 @@ const ROLE_USED = {
   otherBuyer: "buyer",
 };
 
-/** Those who cannot open the record learn nothing about it. The draft and the cancelled one never had an approver. */
-function reasonFor(who: string, status: Status) {
-  if (["noRole", "deactivated", "stranger"].includes(who)) return /no-access/;
-  if (["colleague", "otherHod"].includes(who)) return /not-found/;
-  if (who === "approver" && ["draft", "cancelled"].includes(status)) return /not-found/;
-  return /not-allowed|wrong-status|remarks-required|note-required|too-early-to-close/;
-}
-
 const backend = ownBackend();
-const records = new Map<string, AnyRecord>();
+/** One of each kind in each status. */
+const records: AnyRecord[] = [];
 let company: Company;
 let callers: Record<string, { id: string }>;
 
@@ -89,7 +25,7 @@ before(async () => {
   company = await makeCompany(backend);
   const { requester, hod, parentHod, buyer, otherBuyer, finance, admin, department, addPerson, change } = company;
   for (const kind of KINDS) {
-    for (const status of STATUSES[kind]) records.set(`${kind} ${status}`, await company.recordIn(kind, status));
+    for (const status of STATUSES[kind]) records.push(await company.recordIn(kind, status));
   }
   callers = {
     ...{ requester, approver: hod, otherHod: parentHod, buyer, otherBuyer, finance, admin },
@@ -100,84 +36,107 @@ before(async () => {
     stranger: { id: newId() },
   };
   await change("users", callers.deactivated, { active: false });
-  // From here on the approver and the department's head are two people, so rerouting has somewhere to go.
+  // From here on the approver and the department's head are two people, so rerouting has a target.
   await change("departments", department, { hodUserId: callers.departmentHead.id });
 });
 after(backend.wipe);
 
-function attemptsOn(record: AnyRecord): Record<string, [CommandName, object]> {
-  const decide = commandFor("decide", record.kind);
-  const fields = record.kind === "nfa" ? company.nfaFields({ title: "Mice" }) : company.requestFields(record.nfaId);
-  const approval: Record<string, [CommandName, object]> = {
-    edit: [commandFor("edit", record.kind), { fields }],
-    submit: [commandFor("submit", record.kind), {}],
-    cancel: [commandFor("cancel", record.kind), {}],
-    approve: [decide, { decision: "approve" }],
-    reject: [decide, { decision: "reject", remarks: REMARKS }],
-    "reject without remarks": [decide, { decision: "reject" }],
-    "send back": [decide, { decision: "send_back", remarks: REMARKS }],
-    "send back without remarks": [decide, { decision: "send_back" }],
-    reroute: ["rerouteApproval", {}],
-    comment: ["addComment", { text: "Any news?" }],
-  };
-  if (record.kind === "nfa") return approval;
+const splitNames = (names: string) => names.split(" ").filter(Boolean);
 
-  const note = "Agreed by phone";
-  const order = () => company.orderFields({ ...record.order, invoiceRef: "INV/26-27/0042" });
-  return {
-    ...approval,
-    assign: ["assignBuyer", {}],
-    "assign with a note": ["assignBuyer", { note }],
-    order: ["recordOrder", { order: order() }],
-    "order with a note": ["recordOrder", { order: order(), note }],
-    ...Object.fromEntries(STATUSES.pr.map((status) => [`mark ${status}`, ["updateStatus", { status }]])),
-    "mark delivered with a note": ["updateStatus", { status: "delivered", note }],
-    confirm: ["confirmDelivery", {}],
-  };
+const findRequest = (status: string) => records.find((record) => record.kind === "pr" && record.status === status);
+
+/** The refusal for a caller who cannot open the record, who must learn nothing about it. */
+function getAccessReason(callerName: string, record: AnyRecord) {
+  if (["noRole", "deactivated", "stranger"].includes(callerName)) return "no-access";
+  if (["colleague", "otherHod"].includes(callerName)) return "not-found";
+  if (callerName === "approver" && !record.everSubmitted) return "not-found";
+  return null;
 }
 
-async function copyOf(record: AnyRecord) {
-  const copy = { ...record, id: newId() };
+function isParty({ parties }: Expectation, callerName: string, record: AnyRecord) {
+  const isAssignedBuyer = record.kind === "pr" && record.buyerId === callers[callerName].id;
+  return splitNames(parties).some((party) => party === callerName || (party === "assignedBuyer" && isAssignedBuyer));
+}
+
+function assertRefused(expectation: Expectation, callerName: string, record: AnyRecord, readerReason: string) {
+  const [name, input] = expectation.buildCall(record, company);
+  const expectedReason = getAccessReason(callerName, record) ?? readerReason;
+  return assert.rejects(company.act(name, callers[callerName], record, input), ({ reason }) => {
+    assert.equal(reason, expectedReason, `${callerName} on ${record.kind} ${record.status} got ${reason}`);
+    return true;
+  });
+}
+
+async function copyRecord(record: AnyRecord, { getExtraFields }: Expectation) {
+  const copy = { ...record, ...getExtraFields?.(record), id: newId() };
   await backend.db.doc(`${recordCollections[copy.kind]}/${copy.id}`).create(toStored(copy));
   return copy;
 }
 
-for (const kind of KINDS) {
-  for (const status of STATUSES[kind]) {
-    const subject = `${kind === "nfa" ? "an NFA" : "a request"} in ${status}`;
+for (const [label, expectation] of Object.entries(EXPECTATIONS)) {
+  const { kinds, allowed, buildCall, withoutNote } = expectation;
+  const getRecords = (isAllowedStatus: boolean) =>
+    records.filter(({ kind, status }) => kinds.includes(kind) && status in allowed === isAllowedStatus);
+  const getAllowedCallers = (record: AnyRecord) => splitNames(allowed[record.status][0]);
 
-    test(`${subject} takes only its own steps, from the right people, and a refusal changes nothing`, async () => {
-      const record = records.get(`${kind} ${status}`);
-      const attempts = attemptsOn(record);
-      const allowed = EXPECTED[kind][status];
-
-      await backend.assertUnchangedBy(async () => {
-        for (const [attempt, [name, input]] of Object.entries(attempts)) {
-          const refused = Object.keys(callers).filter((who) => !allowed[attempt]?.[0].split(" ").includes(who));
-          const check = async (who: string) => {
-            const told = await company.act(name, callers[who], record, input).catch((error) => error);
-            assert.match(
-              String(told.reason),
-              reasonFor(who, status),
-              `${who} tried to ${attempt} and got ${told.reason ?? told}`,
-            );
-          };
-          await Promise.all(refused.map(check));
-        }
-      });
-
-      for (const [attempt, [permitted, getNextStatus]] of Object.entries(allowed)) {
-        for (const who of permitted.split(" ")) {
-          const [name, input] = attempts[attempt];
-          const moved = await company.act(name, callers[who], await copyOf(record), input);
-          const events = await backend.timeline(moved);
-          assert.equal(moved.status, getNextStatus, `${who}: ${attempt}`);
-          assert.deepEqual(
-            events.map((event) => [event.actorId, event.actorRole, event.fromStatus, event.toStatus]),
-            [[callers[who].id, ROLE_USED[who], status, getNextStatus]],
-          );
-        }
+  test(`${label} is refused to everyone outside its statuses`, () =>
+    backend.assertUnchangedBy(async () => {
+      for (const record of getRecords(false)) {
+        const getReason = (name: string) => (isParty(expectation, name, record) ? "wrong-status" : "not-allowed");
+        await Promise.all(
+          Object.keys(callers).map((name) => assertRefused(expectation, name, record, getReason(name))),
+        );
       }
-    });
-  }
+    }));
+  if (Object.keys(allowed).length === 0) continue;
+
+  test(`${label} is refused in its statuses to everyone but its callers`, () =>
+    backend.assertUnchangedBy(async () => {
+      for (const record of getRecords(true)) {
+        const otherCallers = Object.keys(callers).filter((name) => !getAllowedCallers(record).includes(name));
+        await Promise.all(otherCallers.map((name) => assertRefused(expectation, name, record, "not-allowed")));
+      }
+    }));
+
+  test(`${label} by each of its callers writes one event with their role and the next status`, async () => {
+    for (const record of getRecords(true)) {
+      const [, nextStatus] = allowed[record.status];
+      for (const callerName of getAllowedCallers(record)) {
+        const [name, input] = buildCall(record, company);
+        const changed = await company.act(name, callers[callerName], await copyRecord(record, expectation), input);
+        const events = await backend.timeline(changed);
+
+        assert.equal(changed.status, nextStatus, `${callerName} on ${record.kind} ${record.status}`);
+        assert.deepEqual(
+          events.map((event) => [event.actorId, event.actorRole, event.fromStatus, event.toStatus]),
+          [[callers[callerName].id, ACTOR_ROLES[callerName], record.status, nextStatus]],
+        );
+      }
+    }
+  });
+  if (!withoutNote) continue;
+
+  test(`${label} without a note is refused with ${withoutNote}`, async () => {
+    for (const record of getRecords(true)) {
+      const [name, input] = buildCall(record, company);
+      for (const callerName of getAllowedCallers(record)) {
+        const call = company.act(name, callers[callerName], record, { ...input, note: null, remarks: null });
+        await assert.rejects(call, { reason: withoutNote });
+      }
+    }
+  });
 }
+
+test("Take over without a note is refused", () =>
+  assert.rejects(company.act("assignBuyer", company.otherBuyer, findRequest("placed")), { reason: "note-required" }));
+
+test("Correct order without a note is refused", () => {
+  const request = findRequest("placed");
+  const order = { ...request.order, sellerName: "Northline" };
+  return assert.rejects(company.act("recordOrder", company.buyer, request, { order }), { reason: "note-required" });
+});
+
+test("going from placed straight to delivered without a note is refused", () =>
+  assert.rejects(company.act("updateStatus", company.buyer, findRequest("placed"), { status: "delivered" }), {
+    reason: "note-required",
+  }));

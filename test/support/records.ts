@@ -1,6 +1,6 @@
 import { randomInt } from "node:crypto";
 import { getDay, addDays } from "../../domain/days";
-import type { AnyRecord, Kind, Nfa, OrderDetails, PurchaseRequest, Status } from "../../domain/model";
+import type { AnyRecord, Kind, Nfa, OrderDetails, PurchaseRequest, Refund, Status } from "../../domain/model";
 import type { CommandName } from "../../domain/schemas/commands";
 import type { NfaFields, RequestFields } from "../../domain/schemas/records";
 import { recordCollections } from "../../domain/stored";
@@ -40,6 +40,16 @@ export const createLine = (description: string, quantity: number, unitEstimatePa
   itemUrl: null,
   quantity,
   unitEstimatePaise,
+});
+
+/** The input of `recordRefund` for ₹100.00 of the request's first order, on the day of that order. */
+export const getRefundInput = ({ order }: PurchaseRequest, changed?: Partial<Refund>): Refund => ({
+  refundId: newId(),
+  marketplaceOrderId: order.marketplaceOrderId,
+  amountPaise: 10_000,
+  refundDate: order.orderDate,
+  note: "One keyboard was returned",
+  ...changed,
 });
 
 /** Raises a company's records and moves them on, through the real handlers. */
