@@ -25,4 +25,4 @@ export const MAX_REFUNDS = 50;
 export const MAX_DAYS_ORDERED_BEFORE_APPROVAL = 30;
 export const MAX_NEW_RECORDS_PER_DAY = 500;
 export const MAX_COMMENTS = 500;
-export const MAX_REPORT_REQUESTS = 100_000;
+export const MAX_EXPORT_ROWS = 100_000;

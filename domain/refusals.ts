@@ -74,7 +74,7 @@ export const refusals = {
     help: "Closing needs the requester's confirmation, or 7 days since delivery.",
   },
   "sum-too-large": { message: "The total is too large to record exactly" },
-  "report-too-large": { message: "Too many requests for one report", help: "Choose a shorter date range." },
+  "report-too-large": { message: "Too many rows for one export", help: "Choose a shorter date range." },
   "name-taken": { message: "A department with this name already exists" },
   "code-taken": { message: "A cost centre with this code already exists" },
   "label-taken": { message: "A delivery location with this label already exists" },

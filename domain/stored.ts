@@ -1,5 +1,6 @@
 import type { AuditEvent } from "./events";
 import type { CostCentre, Day, DeliveryLocation, Department, Nfa, PurchaseRequest, User } from "./model";
+import type { ReportDocuments } from "./reports/documents";
 
 /** Marks a unique value as used by the document `ownerId`. */
 interface Reservation {
@@ -9,7 +10,7 @@ interface Reservation {
   otherOwnerIds?: string[];
 }
 
-export interface Documents {
+export interface Documents extends ReportDocuments {
   users: User;
   departments: Department;
   costCentres: CostCentre;

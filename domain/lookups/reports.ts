@@ -1,10 +1,9 @@
 import { isAuditor, type Person } from "../access";
-import { getDayEnd, getDayStart } from "../days";
-import type { PurchaseRequest } from "../model";
-import type { ReportFilters } from "../schemas/reports";
-import { is, type Condition, type Lookup } from "./lookup";
-
-export type RequestLookup = Lookup<PurchaseRequest>;
+import type { AuditEvent } from "../events";
+import type { DatedEntry, DepartmentTotals, OverrunEntry } from "../reports/documents";
+import { getMonth, type DateRange } from "../reports/periods";
+import type { RegisterFilters, ReportFilters } from "../schemas/reports";
+import { getDayRangeConditions, given, is, type Condition, type Lookup } from "./lookup";
 
 // Firestore expands `in` to one branch per value, and allows a query 100 filters and sort orders in total.
 const MAX_IN_VALUES = 24;
@@ -24,28 +23,37 @@ function getScopes(caller: Person, departmentId: string | null): Condition[][] {
   return scopes;
 }
 
-export function getReportLookups(caller: Person, { from, to, departmentId }: ReportFilters) {
-  const buildLookups = (sortField: string, conditions: Condition[]): RequestLookup[] =>
-    getScopes(caller, departmentId).map((scope) => ({
-      collection: "purchaseRequests",
-      anyOf: [[...scope, ...conditions]],
-      orderBy: [sortField, "asc"],
-    }));
+const getRangeConditions = (field: string, { from, to }: DateRange): Condition[] => [
+  [field, ">=", from],
+  [field, "<=", to],
+];
 
-  const [start, end] = [getDayStart(from), getDayEnd(to)];
-  const buildOrderLookups = (...conditions: Condition[]) =>
-    buildLookups("order.orderDate", [["order.orderDate", ">=", from], ["order.orderDate", "<=", to], ...conditions]);
+export const getTotalsLookups = (caller: Person, { from, to, departmentId }: ReportFilters) =>
+  getScopes(caller, departmentId).map((scope): Lookup<DepartmentTotals> => ({
+    collection: "reportTotals",
+    anyOf: [[...scope, ...getRangeConditions("month", { from: getMonth(from), to: getMonth(to) })]],
+    orderBy: ["month", "asc"],
+  }));
 
-  return {
-    ordered: buildOrderLookups(),
-    /** Requests whose `createdAt` to `updatedAt` overlaps the range, which includes all created or approved in it. */
-    overlapping: buildLookups("updatedAt", [
-      ["updatedAt", ">=", start],
-      ["createdAt", "<", end],
-    ]),
-    /** The part of `ordered` that is not in `overlapping`. It exists because the buyer chooses the order date. */
-    otherOrdered: [...buildOrderLookups(["updatedAt", "<", start]), ...buildOrderLookups(["createdAt", ">=", end])],
-  };
-}
+export const getLargestOverrunLookups = (caller: Person, filters: ReportFilters) =>
+  getScopes(caller, filters.departmentId).map((scope): Lookup<OverrunEntry> => ({
+    collection: "overruns",
+    anyOf: [[...scope, ["overrunPaise", ">=", 0], ...getRangeConditions("date", filters)]],
+    orderBy: ["overrunPaise", "desc"],
+  }));
 
-export type ReportLookups = ReturnType<typeof getReportLookups>;
+export const getRegisterLookups = (
+  caller: Person,
+  { departmentId, costCentreId, flagged, ...range }: RegisterFilters,
+) =>
+  getScopes(caller, departmentId).map((scope): Lookup<DatedEntry> => ({
+    collection: flagged ? "overruns" : "registerEntries",
+    anyOf: [given(...scope, costCentreId && is("costCentreId", costCentreId), ...getRangeConditions("date", range))],
+    orderBy: ["date", "asc"],
+  }));
+
+export const getEventRangeLookup = ({ from, to }: DateRange): Lookup<AuditEvent> => ({
+  collection: "auditEvents",
+  anyOf: [getDayRangeConditions("at", from, to)],
+  orderBy: ["at", "asc"],
+});

@@ -18,6 +18,12 @@ export const approvalColumns: Columns<Report> = {
   "Average days from submission to approval": (report) => report.averageApprovalDays,
 };
 
+const rowTypeLabels: Record<RegisterRow["type"], string> = {
+  order: "Order",
+  cancelled_order: "Cancelled order",
+  refund: "Refund",
+};
+
 export const registerColumns: Columns<RegisterRow> = {
   Request: (row) => row.number,
   NFA: (row) => row.nfaNumber,
@@ -42,4 +48,8 @@ export const registerColumns: Columns<RegisterRow> = {
   "Estimate (INR)": (row) => toAmountCell(row.estimatedTotalPaise),
   "Paid (INR)": (row) => toAmountCell(row.actualAmountPaise),
   "Above 110% of estimate": (row) => (row.isOverEstimate ? "Yes" : "No"),
+  "Approved total (INR)": (row) => toAmountCell(row.approvedTotalPaise),
+  Type: (row) => rowTypeLabels[row.type],
+  "Spend date": (row) => toDateCell(row.spendDate),
+  Marks: (row) => row.marks.join("; "),
 };

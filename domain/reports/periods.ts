@@ -1,17 +1,59 @@
+import { format } from "date-fns/format";
+import { parseISO } from "date-fns/parseISO";
 import { addDays, getMonthStart } from "../days";
 import type { Day } from "../model";
 
+/** A month in Indian Standard Time, as `YYYY-MM`. */
+export type Month = string;
+
 /** Both ends are inclusive. */
-interface DateRange {
+export interface DateRange {
   from: Day;
   to: Day;
 }
 
-function getMonthRange(day: Day): DateRange {
-  const from = getMonthStart(day);
+export const getMonth = (day: Day): Month => day.slice(0, 7);
+
+export function getMonthRange(month: Month): DateRange {
+  const from = `${month}-01`;
   const nextMonthStart = getMonthStart(addDays(from, 31));
   return { from, to: addDays(nextMonthStart, -1) };
 }
+
+/** The days of `month` that are within `range`, which must overlap it. */
+export function clampMonth(month: Month, range: DateRange): DateRange {
+  const { from, to } = getMonthRange(month);
+  return { from: from < range.from ? range.from : from, to: to > range.to ? range.to : to };
+}
+
+export function containsMonth(range: DateRange, month: Month): boolean {
+  const { from, to } = getMonthRange(month);
+  return range.from <= from && to <= range.to;
+}
+
+/** Every month that overlaps the range, in order. */
+export function listMonths({ from, to }: DateRange): Month[] {
+  const months: Month[] = [];
+  for (let day = from; day <= to; day = addDays(getMonthRange(getMonth(day)).to, 1)) months.push(getMonth(day));
+  return months;
+}
+
+/** The days of `range` whose month it contains only in part: at most 60, at its two ends. */
+export function listPartialMonthDays(range: DateRange): Day[] {
+  const days: Day[] = [];
+  for (const month of new Set([getMonth(range.from), getMonth(range.to)])) {
+    if (containsMonth(range, month)) continue;
+    const { from, to } = clampMonth(month, range);
+    for (let day = from; day <= to; day = addDays(day, 1)) days.push(day);
+  }
+  return days;
+}
+
+const MONTH_PATTERNS = { short: "MMM", long: "MMMM", withYear: "MMMM yyyy" };
+
+/** "Jan", "January" or "January 2027" */
+export const formatMonth = (month: Month, style: keyof typeof MONTH_PATTERNS) =>
+  format(parseISO(month), MONTH_PATTERNS[style]);
 
 /** The Indian financial year, 1 April to 31 March, that contains `day`. */
 export function getFinancialYearRange(day: Day): DateRange {
@@ -21,11 +63,11 @@ export function getFinancialYearRange(day: Day): DateRange {
 }
 
 export function getPresetPeriods(today: Day): (DateRange & { label: string })[] {
-  const month = getMonthRange(today);
+  const month = getMonthRange(getMonth(today));
   const financialYear = getFinancialYearRange(today);
   return [
     { label: "This month", ...month },
-    { label: "Last month", ...getMonthRange(addDays(month.from, -1)) },
+    { label: "Last month", ...getMonthRange(getMonth(addDays(month.from, -1))) },
     { label: "This financial year", ...financialYear },
     { label: "Last financial year", ...getFinancialYearRange(addDays(financialYear.from, -1)) },
   ];

@@ -2,6 +2,7 @@ import { callable, FULL_CPU, scheduleHourly } from "./callable";
 import { handlers } from "./handlers";
 import * as routing from "./records/routing";
 import { closeOverdue } from "./records/closeOverdue";
+import * as auditTrail from "./reports/auditTrail";
 import * as register from "./reports/register";
 import * as report from "./reports/report";
 
@@ -39,6 +40,7 @@ export const closeOverdueRequests = scheduleHourly(closeOverdue);
 
 export const getReport = callable(report.getReport, FULL_CPU);
 export const getRegister = callable(register.getRegister, FULL_CPU);
+export const getAuditTrail = callable(auditTrail.getAuditTrail, FULL_CPU);
 
 export const setUpUser = callable(handlers.setUpUser, FULL_CPU);
 export const setAway = callable(handlers.setAway);

@@ -1,16 +1,22 @@
 import assert from "node:assert/strict";
 import { after, before, test } from "node:test";
+import { Firestore, Query } from "firebase-admin/firestore";
+import { applyDerivedFields } from "../../domain/derivedFields";
 import { MAX_FLAGGED_ROWS } from "../../domain/reports/model";
-import { toStored } from "../../domain/stored";
 import { getRegister } from "../../functions/src/reports/register";
 import { getReport } from "../../functions/src/reports/report";
+import { updateReportDocuments } from "../../functions/src/reports/updateReportDocuments";
+import { transact } from "../../functions/src/store/transact";
 import { assertHas } from "../support/assertHas";
 import { ownBackend } from "../support/backend";
 import { makeCompany, type Company } from "../support/company";
+import { createLine } from "../support/records";
+import { readWholeRegister } from "../support/reportRecount";
 
 // More than two register pages, and more departments than one query can hold.
 const ORDER_COUNT = 2100;
 const DEPARTMENT_COUNT = 26;
+const BATCH_SIZE = 100;
 const RANGE = { from: "2027-03-01", to: "2027-03-31" };
 
 const backend = ownBackend();
@@ -24,20 +30,25 @@ before(async () => {
     departmentIds.push((await company.addDepartment(`Unit ${index}`, { hodUserId: company.hod.id })).id);
   }
 
-  const template = await company.requestIn("placed", { order: { orderDate: "2026-01-01" } });
-  const writer = backend.db.bulkWriter({ throttling: false });
-  for (let index = 0; index < ORDER_COUNT; index += 1) {
-    const request = {
+  const template = await company.requestIn("placed", { fields: { lines: [createLine("Pin", 1, 1)] } });
+  const createRequest = (index: number) =>
+    applyDerivedFields({
       ...template,
       id: `order-${index}`,
-      searchTerms: [],
       departmentId: departmentIds[index % DEPARTMENT_COUNT],
-      estimatedTotalPaise: 1,
-      order: { ...template.order, orderDate: `2027-03-0${1 + (index % 3)}`, actualAmountPaise: (index + 1) * 100 },
-    };
-    writer.create(backend.db.doc(`purchaseRequests/${request.id}`), toStored(request));
+      orders: [
+        { ...template.orders[0], orderDate: `2027-03-0${1 + (index % 3)}`, actualAmountPaise: (index + 1) * 100 },
+      ],
+    });
+  for (let start = 0; start < ORDER_COUNT; start += BATCH_SIZE) {
+    await transact(backend.context(), async (store) => {
+      for (let index = start; index < start + BATCH_SIZE; index += 1) {
+        const request = createRequest(index);
+        store.add("purchaseRequests", request);
+        updateReportDocuments(store, null, request);
+      }
+    });
   }
-  await writer.close();
 });
 after(backend.wipe);
 
@@ -49,13 +60,7 @@ for (const role of ["finance", "hod"] as const) {
   });
 
   test(`the ${role} register returns every order once across pages`, async () => {
-    const requestIds: string[] = [];
-    let cursor = null;
-    do {
-      const page = await getRegister(backend.context(), company[role].id, { ...RANGE, cursor });
-      requestIds.push(...page.rows.map((row) => row.id));
-      cursor = page.nextCursor;
-    } while (cursor);
+    const requestIds = (await readWholeRegister(backend, company[role], RANGE)).map((row) => row.id);
 
     assert.equal(requestIds.length, ORDER_COUNT);
     assert.equal(new Set(requestIds).size, ORDER_COUNT);
@@ -68,4 +73,25 @@ test("the report counts every flagged request and lists only the largest overrun
   assert.equal(flaggedCount, ORDER_COUNT);
   assert.equal(flaggedRequests.length, MAX_FLAGGED_ROWS);
   assert.equal(flaggedRequests[0].id, `order-${ORDER_COUNT - 1}`);
+});
+
+test("a report reads one document for each department and month, and only the flagged requests that it lists", async (t) => {
+  const getAll = t.mock.method(Firestore.prototype, "getAll");
+  const runQuery = t.mock.method(Query.prototype, "get");
+
+  await getReport(backend.context(), company.finance.id, RANGE);
+
+  const snapshots = await Promise.all(runQuery.mock.calls.map((call) => call.result));
+  const paths = getAll.mock.calls.flatMap((call) => call.arguments).map(({ path }) => path);
+  assert.deepEqual(
+    snapshots.map(({ size }) => size),
+    [DEPARTMENT_COUNT, MAX_FLAGGED_ROWS],
+  );
+  assert.equal(paths.filter((path) => path.startsWith("purchaseRequests/")).length, MAX_FLAGGED_ROWS);
+});
+
+test("a register page has at most pageSize requests", async () => {
+  const { rows } = await getRegister(backend.context(), company.finance.id, { ...RANGE, pageSize: 25 });
+
+  assert.equal(rows.length, 25);
 });

@@ -1,4 +1,5 @@
 import type { AnyRecord } from "../../../domain/model";
+import { updateReportDocuments } from "../reports/updateReportDocuments";
 import type { Store } from "../store/store";
 import { updateNfaTotals } from "./nfaTotals";
 
@@ -6,4 +7,5 @@ import { updateNfaTotals } from "./nfaTotals";
 export async function updateDerivedDocuments(store: Store, before: AnyRecord | null, after: AnyRecord) {
   if (before?.kind === "nfa" || after.kind === "nfa") return;
   await updateNfaTotals(store, before, after);
+  updateReportDocuments(store, before, after);
 }

@@ -1,82 +1,74 @@
-import { FieldPath, type DocumentSnapshot, type Firestore } from "firebase-admin/firestore";
-import type { RequestLookup } from "../../../domain/lookups/reports";
-import { isOverEstimate } from "../../../domain/money";
+import { FieldPath, type Firestore } from "firebase-admin/firestore";
+import type { Lookup } from "../../../domain/lookups/lookup";
+import { getRegisterLookups } from "../../../domain/lookups/reports";
+import type { PurchaseRequest } from "../../../domain/model";
+import { getEntryId, getSpend, type DatedEntry } from "../../../domain/reports/documents";
 import type { RegisterPage, RegisterRow } from "../../../domain/reports/model";
-import { registerQuery, type RegisterCursor } from "../../../domain/schemas/reports";
-import { fromStored } from "../../../domain/stored";
+import { listFlaggedRows, listRegisterRows } from "../../../domain/reports/registerRows";
+import { MAX_PAGE_SIZE, registerQuery, type RegisterCursor } from "../../../domain/schemas/reports";
 import { checkInput } from "../checks";
 import type { Handler } from "../context";
 import { toQuery } from "../store/queries";
-import { checkReportSize, loadReportLookups } from "./scope";
+import { Reader } from "../store/reader";
+import { checkExportSize, checkReportCaller } from "./checks";
+import { readCurrentName } from "./names";
+import { addSubtotals, readSubtotals } from "./totals";
 
-const REGISTER_PAGE_SIZE = 1000;
-
-const REQUEST_FIELDS = [
-  "id",
-  "number",
-  "nfaNumber",
-  "title",
-  "status",
-  "departmentName",
-  "costCentreName",
-  "budgetRef",
-  "requesterName",
-  "hodName",
-  "buyerName",
-  "firstSubmittedAt",
-  "approvedAt",
-  "closedAt",
-  "estimatedTotalPaise",
-] as const;
-
-const ORDER_FIELDS = [
-  "marketplaceOrderId",
-  "orderDate",
-  "sellerName",
-  "expectedDeliveryDate",
-  "invoiceRef",
-  "actualAmountPaise",
-  "deliveredAt",
-  "deliveredConfirmedAt",
-] as const;
-
-const FIELD_MASK = [...REQUEST_FIELDS, ...ORDER_FIELDS.map((field) => `order.${field}`)];
-
-interface ProjectedRequest extends Pick<RegisterRow, (typeof REQUEST_FIELDS)[number]> {
-  order: Pick<RegisterRow, (typeof ORDER_FIELDS)[number]>;
+export async function readEntryRequest(reader: Reader, entry: DatedEntry): Promise<PurchaseRequest> {
+  const [request, departmentName, costCentreName] = await Promise.all([
+    reader.get("purchaseRequests", entry.requestId),
+    readCurrentName(reader, "departments", entry.departmentId),
+    readCurrentName(reader, "costCentres", entry.costCentreId),
+  ]);
+  if (!request) throw new Error(`Entry ${entry.id} refers to a request that does not exist`);
+  return { ...request, departmentName, costCentreName };
 }
 
-function toRegisterRow(snapshot: DocumentSnapshot): RegisterRow {
-  const { order, ...request } = fromStored<ProjectedRequest>({ ...snapshot.data() });
-  return { ...request, ...order, isOverEstimate: isOverEstimate(order.actualAmountPaise, request.estimatedTotalPaise) };
+/** The first `limit` entries after `cursor`, across `lookups`. An entry's ID starts with its date. */
+async function readEntries(db: Firestore, lookups: Lookup<DatedEntry>[], cursor: RegisterCursor | null, limit: number) {
+  const snapshots = await Promise.all(
+    lookups.map((lookup) => {
+      const query = toQuery(db, lookup).orderBy(FieldPath.documentId()).limit(limit);
+      return (cursor ? query.startAfter(cursor.orderDate, getEntryId(cursor.orderDate, cursor.id)) : query).get();
+    }),
+  );
+  return snapshots
+    .flatMap(({ docs }) => docs.map((snapshot) => snapshot.data() as DatedEntry))
+    .sort((a, b) => (a.id < b.id ? -1 : 1))
+    .slice(0, limit);
 }
 
-export async function readRegisterRows(db: Firestore, requestIds: string[]): Promise<RegisterRow[]> {
-  if (requestIds.length === 0) return [];
-  const references = requestIds.map((id) => db.collection("purchaseRequests").doc(id));
-  return (await db.getAll(...references, { fieldMask: FIELD_MASK })).map(toRegisterRow);
+/** Ends the page between entries: once it has `pageSize` rows, or before it would exceed `MAX_PAGE_SIZE`. */
+function buildPage(groups: { entry: DatedEntry; rows: RegisterRow[] }[], pageSize: number) {
+  const rows: RegisterRow[] = [];
+  let lastCursor: RegisterCursor | null = null;
+  for (const [index, group] of groups.entries()) {
+    const isFull = index === pageSize || rows.length >= pageSize || rows.length + group.rows.length > MAX_PAGE_SIZE;
+    if (isFull) return { rows, nextCursor: lastCursor };
+    rows.push(...group.rows);
+    lastCursor = { orderDate: group.entry.date, id: group.entry.requestId };
+  }
+  return { rows, nextCursor: null };
 }
-
-async function readPage(db: Firestore, lookup: RequestLookup, cursor: RegisterCursor | null): Promise<RegisterRow[]> {
-  const firstPage = toQuery(db, lookup)
-    .orderBy(FieldPath.documentId())
-    .select(...FIELD_MASK)
-    .limit(REGISTER_PAGE_SIZE);
-  const page = cursor ? firstPage.startAfter(cursor.orderDate, cursor.id) : firstPage;
-  return (await page.get()).docs.map(toRegisterRow);
-}
-
-/** Firestore's order for the query: `orderDate`, which has a fixed length, then document ID. */
-const compareRows = (a: RegisterRow, b: RegisterRow) => (a.orderDate + a.id < b.orderDate + b.id ? -1 : 1);
 
 export const getRegister: Handler<RegisterPage> = async ({ db }, callerId, data) => {
-  const { cursor, ...filters } = checkInput(registerQuery, data);
-  const lookups = await loadReportLookups(db, callerId, filters);
-  if (cursor === null) await checkReportSize(db, lookups.ordered);
+  const { cursor, pageSize: requestedPageSize, ...filters } = checkInput(registerQuery, data);
+  const pageSize = requestedPageSize ?? MAX_PAGE_SIZE;
+  const reader = new Reader(db);
+  const caller = await checkReportCaller(reader, callerId);
 
-  const pages = await Promise.all(lookups.ordered.map((lookup) => readPage(db, lookup, cursor)));
-  const rows = pages.flat().sort(compareRows).slice(0, REGISTER_PAGE_SIZE);
-  const lastRowOfFullPage = rows[REGISTER_PAGE_SIZE - 1];
-  const nextCursor = lastRowOfFullPage ? { orderDate: lastRowOfFullPage.orderDate, id: lastRowOfFullPage.id } : null;
-  return { rows, nextCursor };
+  const totals = cursor ? null : addSubtotals(await readSubtotals(db, caller, filters));
+  if (totals && requestedPageSize === null) {
+    checkExportSize((filters.flagged ? totals.flaggedCount : totals.registerRowCount) ?? 0);
+  }
+
+  const entries = await readEntries(db, getRegisterLookups(caller, filters), cursor, pageSize + 1);
+  const groups = await Promise.all(
+    entries.map(async (entry) => {
+      const request = await readEntryRequest(reader, entry);
+      return { entry, rows: filters.flagged ? listFlaggedRows(request) : listRegisterRows(request, entry.date) };
+    }),
+  );
+  const totalSpendPaise = totals && getSpend(totals, filters.costCentreId).spendPaise;
+  return { ...buildPage(groups, pageSize), totalSpendPaise };
 };

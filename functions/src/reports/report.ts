@@ -1,88 +1,86 @@
-import type { Firestore, QueryDocumentSnapshot } from "firebase-admin/firestore";
+import type { Person } from "../../../domain/access";
 import { DAY_MS } from "../../../domain/days";
-import type { ReportLookups, RequestLookup } from "../../../domain/lookups/reports";
+import { getLargestOverrunLookups } from "../../../domain/lookups/reports";
 import { STATUSES } from "../../../domain/model";
-import type { Report, SpendRow } from "../../../domain/reports/model";
+import { getSpend, type OverrunEntry, type Spend, type Totals } from "../../../domain/reports/documents";
+import { MAX_FLAGGED_ROWS, type Report, type SpendRow } from "../../../domain/reports/model";
+import { listFlaggedRows } from "../../../domain/reports/registerRows";
+import { addSums } from "../../../domain/reports/sums";
 import { reportFilters, type ReportFilters } from "../../../domain/schemas/reports";
-import { formatCostCentre } from "../../../domain/words/labels";
 import { checkInput } from "../checks";
 import type { Handler } from "../context";
-import { toQuery } from "../store/queries";
 import { Reader } from "../store/reader";
-import { readRegisterRows } from "./register";
-import { checkReportSize, loadReportLookups } from "./scope";
-import { PROJECTED_FIELDS, ReportTotals, type ProjectedRequest, type Subtotals } from "./totals";
+import { checkReportCaller } from "./checks";
+import { readCurrentName } from "./names";
+import { readEntryRequest } from "./register";
+import { addSubtotals, readSubtotals } from "./totals";
 
-/**
- * Streams each request once, so that only the totals are in memory. The size check runs alongside, and its refusal
- * stops the reading. The SDK cannot cancel a stream, which then idles until its deadline.
- */
-async function scanRequests(db: Firestore, lookups: ReportLookups, filters: ReportFilters): Promise<ReportTotals> {
-  const totals = new ReportTotals(filters);
-  const abortController = new AbortController();
+type SpendGroup = Spend & { id: string };
 
-  async function scanLookup(lookup: RequestLookup) {
-    const query = toQuery(db, lookup).select(...PROJECTED_FIELDS);
-    for await (const snapshot of query.stream() as AsyncIterable<QueryDocumentSnapshot>) {
-      if (abortController.signal.aborted) return;
-      totals.addRequest(snapshot.id, snapshot.data() as ProjectedRequest);
-    }
-  }
-
-  const scans = [...lookups.overlapping, ...lookups.otherOrdered].map(scanLookup);
-  await Promise.all([...scans, checkReportSize(db, lookups.overlapping)]).finally(() => abortController.abort());
-  return totals;
-}
-
-function getAverageApprovalDays({ approvalCount, approvalDurationMs }: ReportTotals): number | null {
+function getAverageApprovalDays({ approvalCount = 0, approvalDurationMs = 0 }: Totals): number | null {
   if (approvalCount === 0) return null;
   const averageDays = approvalDurationMs / approvalCount / DAY_MS;
   return Math.round(averageDays * 10) / 10;
 }
 
-function listStatusCounts({ countByStatus }: ReportTotals): Report["statusCounts"] {
+function listStatusCounts({ requestCountByStatus = {} }: Totals): Report["statusCounts"] {
   return STATUSES.pr
-    .map((status) => ({ status, requestCount: countByStatus.get(status) ?? 0 }))
+    .map((status) => ({ status, requestCount: requestCountByStatus[status] ?? 0 }))
     .filter(({ requestCount }) => requestCount > 0);
 }
 
-/** Uses current names, so a department or cost centre that was renamed during the period is still one row. */
+/** Adds up the spend of each ID. An ID with neither an order nor a refund is omitted. */
+function groupSpend(terms: Record<string, Partial<Spend>>[]): SpendGroup[] {
+  return Object.entries(addSums(terms)).map(([id, spend]) => ({ id, orderCount: 0, spendPaise: 0, ...spend }));
+}
+
 async function buildSpendRows(
   reader: Reader,
   collection: "departments" | "costCentres",
-  subtotals: Subtotals,
+  groups: SpendGroup[],
 ): Promise<SpendRow[]> {
   const rows = await Promise.all(
-    [...subtotals].map(async ([id, subtotal]) => {
-      const item = await reader.get(collection, id);
-      if (!item) throw new Error(`An ordered request refers to ${collection}/${id}, which does not exist`);
-      return { id, name: "code" in item ? formatCostCentre(item) : item.name, ...subtotal };
-    }),
+    groups.map(async (group) => ({ ...group, name: await readCurrentName(reader, collection, group.id) })),
   );
   return rows.sort((a, b) => b.spendPaise - a.spendPaise);
 }
 
+async function readLargestOverruns(reader: Reader, caller: Person, filters: ReportFilters): Promise<OverrunEntry[]> {
+  const lookups = getLargestOverrunLookups(caller, filters);
+  const overruns = (await Promise.all(lookups.map((lookup) => reader.find(lookup, MAX_FLAGGED_ROWS)))).flat();
+  return overruns.sort((a, b) => b.overrunPaise - a.overrunPaise).slice(0, MAX_FLAGGED_ROWS);
+}
+
 export const getReport: Handler<Report> = async ({ db }, callerId, data) => {
   const filters = checkInput(reportFilters, data);
-  const totals = await scanRequests(db, await loadReportLookups(db, callerId, filters), filters);
-
   const reader = new Reader(db);
-  const flaggedIds = totals.largestOverruns.map(({ requestId }) => requestId);
-  const [spendByDepartment, spendByCostCentre, flaggedRequests] = await Promise.all([
-    buildSpendRows(reader, "departments", totals.byDepartment),
-    buildSpendRows(reader, "costCentres", totals.byCostCentre),
-    readRegisterRows(db, flaggedIds),
+  const caller = await checkReportCaller(reader, callerId);
+  const [subtotals, overruns] = await Promise.all([
+    readSubtotals(db, caller, filters),
+    readLargestOverruns(reader, caller, filters),
   ]);
 
+  const byMonth = groupSpend(subtotals.map(({ month, totals }) => ({ [month]: getSpend(totals) })));
+  const byDepartment = groupSpend(subtotals.map(({ departmentId, totals }) => ({ [departmentId]: getSpend(totals) })));
+  const byCostCentre = groupSpend(subtotals.map(({ totals }) => totals.spendByCostCentreId ?? {}));
+  const [spendByDepartment, spendByCostCentre, flaggedRequests] = await Promise.all([
+    buildSpendRows(reader, "departments", byDepartment),
+    buildSpendRows(reader, "costCentres", byCostCentre),
+    Promise.all(overruns.map((entry) => readEntryRequest(reader, entry))),
+  ]);
+
+  const totals = addSubtotals(subtotals);
+  const { spendPaise, orderCount } = getSpend(totals);
   return {
-    totalSpendPaise: totals.spendPaise,
-    orderCount: totals.orderCount,
+    totalSpendPaise: spendPaise,
+    orderCount,
+    spendByMonth: byMonth.sort((a, b) => a.id.localeCompare(b.id)).map(({ id, ...spend }) => ({ month: id, ...spend })),
     spendByDepartment,
     spendByCostCentre,
     statusCounts: listStatusCounts(totals),
-    approvalCount: totals.approvalCount,
+    approvalCount: totals.approvalCount ?? 0,
     averageApprovalDays: getAverageApprovalDays(totals),
-    flaggedCount: totals.flaggedCount,
-    flaggedRequests,
+    flaggedCount: totals.flaggedCount ?? 0,
+    flaggedRequests: flaggedRequests.flatMap(listFlaggedRows),
   };
 };
