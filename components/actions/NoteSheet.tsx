@@ -1,17 +1,13 @@
-import type { ComponentProps } from "react";
 import * as z from "zod";
-import { lengths } from "../../domain/limits";
 import type { Action, AnyRecord } from "../../domain/model";
 import { commentText, noteText } from "../../domain/schemas/text";
-import { addReason, hasReason, removeReason } from "../../domain/words/reasons";
+import { removeReason } from "../../domain/words/reasons";
 import { workflow } from "../../domain/workflow";
-import type { Intent } from "../../lib/commands/useCommand";
+import type { Intent } from "../../lib/commands/intent";
 import { useValidatedForm } from "../../lib/forms/useValidatedForm";
-import { useSheetDraft } from "../../lib/forms/useSheetDraft";
-import { ChipGroup, ChoiceChip } from "../kit/ChoiceChip";
-import { CommandSheet } from "../kit/CommandSheet";
-import { TextField } from "../kit/TextField";
+import { CommandSheet, type CommandSheetProps } from "../kit/CommandSheet";
 import { Txt } from "../kit/Txt";
+import { NoteField } from "./NoteField";
 import { useUnavailableReason } from "./useUnavailableReason";
 
 /** What every sheet on a record is given. */
@@ -23,10 +19,12 @@ export interface SheetProps {
   onDecided?: (record: AnyRecord) => void;
 }
 
-interface Props extends Omit<ComponentProps<typeof CommandSheet>, "target" | "intent" | "dirty" | "draft"> {
+interface Props extends Omit<CommandSheetProps, "target" | "name" | "form" | "intent" | "dirty"> {
   record: AnyRecord;
   /** Its row of the workflow says whether the note is required. */
   action: Action;
+  /** The name of the stored input; by default `action`. */
+  name?: string;
   intro?: string;
   label: string;
   readyMade?: string;
@@ -36,43 +34,25 @@ interface Props extends Omit<ComponentProps<typeof CommandSheet>, "target" | "in
 }
 
 /** A step on a record that takes one piece of text. */
-export function NoteSheet({
-  record,
-  action,
-  intro,
-  label,
-  readyMade = "",
-  reasons = [],
-  intent,
-  children,
-  ...panel
-}: Props) {
+export function NoteSheet(props: Props) {
+  const { record, action, intro, label, readyMade = "", reasons = [], intent, children, ...sheetProps } = props;
   const note = action === "comment" ? commentText : noteText(workflow[action].needs);
   const form = useValidatedForm({ note: readyMade }, z.object({ note }));
-  const draft = useSheetDraft(record.id, readyMade ? `ready_made_${action}` : action, form);
-  const entry = form.bind("note");
-  const optional = note.safeParse("").success;
   const unavailableReason = useUnavailableReason(record, action);
-
-  function chip(reason: string) {
-    const selected = hasReason(entry.value, reason);
-    const toggle = () => entry.onChange(selected ? removeReason(entry.value, reason) : addReason(entry.value, reason));
-    return <ChoiceChip key={reason} role="checkbox" label={reason} selected={selected} onPress={toggle} />;
-  }
 
   return (
     <CommandSheet
-      {...panel}
+      name={readyMade ? `ready_made_${action}` : action}
+      {...sheetProps}
       target={record}
       unavailableReason={unavailableReason}
+      form={form}
       intent={() => form.whenValid((fields) => intent(fields.note))}
-      draft={draft}
-      dirty={form.formik.dirty && reasons.reduce(removeReason, entry.value) !== ""}
+      dirty={form.formik.dirty && reasons.reduce(removeReason, form.values.note) !== ""}
     >
       {intro ? <Txt as="detail">{intro}</Txt> : null}
       {children}
-      {reasons.length > 0 && <ChipGroup label="Common reasons">{reasons.map(chip)}</ChipGroup>}
-      <TextField label={optional ? `${label} (optional)` : label} multiline limit={lengths.note.max} {...entry} />
+      <NoteField form={form} label={label} optional={note.safeParse("").success} reasons={reasons} />
     </CommandSheet>
   );
 }

@@ -2,7 +2,7 @@ import type { ComponentType } from "react";
 import type { Action, AnyRecord, Instant, User } from "../../domain/model";
 import type { Route } from "../../domain/routing";
 import { canPerformAction } from "../../domain/workflow";
-import type { Intent } from "../../lib/commands/useCommand";
+import type { Intent } from "../../lib/commands/intent";
 import type { ActionButtonProps } from "../kit/ActionButton";
 import type { SheetProps } from "./NoteSheet";
 

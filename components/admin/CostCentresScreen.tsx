@@ -24,7 +24,7 @@ function CostCentreEditor({ item, onClose }: EditorProps<CostCentre>) {
       collection="costCentres"
       item={item}
       buildIntent={() => form.whenValid((fields) => ({ name: "saveCostCentre", fields }))}
-      formState={form.formik}
+      form={form}
       activeField={form.bind("active")}
       onClose={onClose}
     >

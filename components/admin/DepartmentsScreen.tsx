@@ -43,7 +43,7 @@ function DepartmentEditor({ item, onClose, onHodChanged }: DepartmentEditorProps
       buildIntent={() =>
         form.whenValid((values) => ({ name: "saveDepartment", fields: departmentFields.parse(values) }))
       }
-      formState={form.formik}
+      form={form}
       activeField={form.bind("active")}
       onClose={onClose}
       onSaved={form.values.hodUserId === storedValues.hodUserId ? undefined : onHodChanged}

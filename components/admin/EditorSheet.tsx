@@ -3,8 +3,8 @@ import { useState, type PropsWithChildren } from "react";
 import type { AdministeredCollection } from "../../domain/lookups/administered";
 import type { Receipt } from "../../domain/schemas/commands";
 import { administeredLabels } from "../../domain/words/labels";
-import type { Intent } from "../../lib/commands/useCommand";
-import type { Binding } from "../../lib/forms/useValidatedForm";
+import type { Intent } from "../../lib/commands/intent";
+import type { Binding, ValidatedForm } from "../../lib/forms/useValidatedForm";
 import { useOne } from "../../lib/reading/hooks";
 import { ChipGroup, ChoiceChip } from "../kit/ChoiceChip";
 import { CommandSheet } from "../kit/CommandSheet";
@@ -16,17 +16,25 @@ export interface EditorProps<Item> {
   onClose: () => void;
 }
 
-interface Props extends PropsWithChildren, EditorProps<Receipt> {
+const SAVE_CALLABLES = {
+  users: "setUpUser",
+  departments: "saveDepartment",
+  costCentres: "saveCostCentre",
+  deliveryLocations: "saveLocation",
+} as const;
+
+interface Props<Values extends object> extends PropsWithChildren, EditorProps<Receipt> {
   collection: AdministeredCollection;
   /** Returns null if the form is invalid. */
   buildIntent: () => Intent | null;
-  formState: { dirty: boolean; values: object };
+  form: ValidatedForm<Values>;
   activeField: Binding<boolean>;
   onSaved?: (receipt: Receipt) => void;
 }
 
 /** The sheet that creates or edits a user or a master item. `children` are the item's own fields. */
-export function EditorSheet({ collection, item, buildIntent, formState, activeField, children, ...callbacks }: Props) {
+export function EditorSheet<Values extends object>(props: Props<Values>) {
+  const { collection, item, buildIntent, form, activeField, children, ...callbacks } = props;
   const [newId] = useState(randomUUID);
   // A create whose response was lost has stored the item. A corrected retry must then edit it.
   const createdItem = useOne(collection, item ? null : newId).data;
@@ -41,8 +49,9 @@ export function EditorSheet({ collection, item, buildIntent, formState, activeFi
       title={`${item ? "Edit" : "Add"} ${typeLabel.toLowerCase()}`}
       target={item ?? createdItem ?? { id: newId, version: 0 }}
       intent={buildIntent}
-      dirty={formState.dirty}
-      values={formState.values}
+      name={collection}
+      callable={SAVE_CALLABLES[collection]}
+      form={form}
       confirm="Save"
       success={`${typeLabel} saved`}
       onClose={callbacks.onClose}

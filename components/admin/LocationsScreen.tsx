@@ -21,7 +21,7 @@ function LocationEditor({ item, onClose }: EditorProps<DeliveryLocation>) {
       collection="deliveryLocations"
       item={item}
       buildIntent={() => form.whenValid((fields) => ({ name: "saveLocation", fields }))}
-      formState={form.formik}
+      form={form}
       activeField={form.bind("active")}
       onClose={onClose}
     >

@@ -54,7 +54,7 @@ export function UserEditor({ item, onClose }: EditorProps<User>) {
       collection="users"
       item={item}
       buildIntent={() => form.whenValid((fields) => ({ name: "setUpUser", fields }))}
-      formState={form.formik}
+      form={form}
       activeField={form.bind("active")}
       onClose={onClose}
       onSaved={item ? undefined : sendInvitation}

@@ -36,6 +36,10 @@ function AwayPanel({ hod, today, onClose }: { hod: User; today: Day; onClose: ()
     <CommandSheet
       title="Set time away"
       target={hod}
+      name="set_away"
+      callable="setAway"
+      form={form}
+      dirty={false}
       intent={() => form.whenValid((fields) => ({ name: "setAway", ...fields }))}
       confirm="Save"
       success="Time away saved"

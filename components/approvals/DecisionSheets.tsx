@@ -17,7 +17,15 @@ const commonReasons: Record<"send_back" | "reject", Record<Kind, string[]>> = {
 function deciding(action: "approve" | "send_back" | "reject", { record, onClose, onDecided }: SheetProps) {
   const name = record.kind === "nfa" ? "decideNfa" : "decideRequest";
   const intent = (remarks: string | null) => ({ name, decision: action, remarks }) as const;
-  return { record, action, label: "Remarks", intent, onClose, onDone: () => onDecided?.(record) };
+  return {
+    record,
+    action,
+    callable: name,
+    label: "Remarks",
+    intent,
+    onClose,
+    onDone: () => onDecided?.(record),
+  } as const;
 }
 
 export function ApproveSheet(props: SheetProps) {

@@ -15,6 +15,8 @@ export function RerouteSheet({ record, label, onClose }: SheetProps) {
     <CommandSheet
       title={`${label} ${record.number}?`}
       target={record}
+      name="reroute"
+      callable="rerouteApproval"
       unavailableReason={unavailableReason}
       intent={() => ({ name: "rerouteApproval", entityType: record.kind })}
       confirm={label}

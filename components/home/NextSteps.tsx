@@ -1,15 +1,15 @@
 import { router } from "expo-router";
 import type { ViewName } from "../../domain/lookups/records";
 import type { AnyRecord } from "../../domain/model";
+import { useUnsentForms } from "../../lib/forms/useUnsentForms";
 import { paths } from "../../lib/paths";
 import { useCount, useList } from "../../lib/reading/hooks";
 import { useView } from "../../lib/reading/useView";
-import { useViewer } from "../../lib/session/viewer";
-import { useUnsentForms } from "../../lib/storage/unsentForms";
 import type { Tone } from "../../lib/tokens";
 import { Caption, RowsCard } from "../kit/layout";
 import { MenuRow } from "../kit/MenuRow";
 import { viewDefinitions } from "../lists/viewDefinitions";
+import { UnsentFormRow } from "../raising/UnsentFormRow";
 
 const SHOWN = 3;
 
@@ -48,7 +48,7 @@ function usePrompts(view: ViewName, unsentPaths: string[], { tone, ask, path }: 
 
 /** What waits for the requester's own hand. */
 export function NextSteps() {
-  const unsent = useUnsentForms(useViewer().id);
+  const unsent = useUnsentForms();
   const unsentPaths = unsent.map(({ path }) => path);
   const isNewcomer = useCount(useView("my-nfas")).data === 0 && unsent.length === 0;
 
@@ -63,15 +63,7 @@ export function NextSteps() {
       ask: "Delivered. Confirm that you have it",
       path: paths.record,
     }),
-    ...unsent.map(({ path, title }) => (
-      <MenuRow
-        key={path}
-        icon="edit-2"
-        title={title}
-        detail="Unsent, on this phone. Carry on"
-        onPress={() => router.navigate(path)}
-      />
-    )),
+    ...unsent.map((form) => <UnsentFormRow key={form.path} form={form} />),
     ...usePrompts("drafts", unsentPaths, { tone: "quiet", ask: "Draft. Finish and submit it", path: paths.edit }),
     ...usePrompts("unused-nfas", unsentPaths, {
       tone: "good",

@@ -1,25 +1,17 @@
-import type { Receipt } from "../../domain/schemas/commands";
-import { announce } from "../../lib/announce";
-import { useCommand, type Intent } from "../../lib/commands/useCommand";
+import type { CommandTarget, Intent } from "../../lib/commands/intent";
+import { useIsCommandPending, useSendCommand } from "../../lib/commands/useSendCommand";
 import { ActionButton, type ActionButtonProps } from "./ActionButton";
 
 interface Props extends Omit<ActionButtonProps, "onPress"> {
-  target: Receipt;
+  target: CommandTarget;
   intent: Intent;
   success: string;
 }
 
-function VersionedCommandButton({ target, intent, success, ...buttonProps }: Props) {
-  const { send, sending } = useCommand(target, { onFailure: ({ message }) => announce(message, "error") });
-
-  async function sendCommand() {
-    if (await send(intent)) announce(success);
-  }
-
-  return <ActionButton {...buttonProps} online loading={sending !== null} onPress={() => void sendCommand()} />;
-}
-
-/** Sends a command without a confirmation. The key makes it use the `target.version` that is on screen. */
-export function CommandButton(props: Props) {
-  return <VersionedCommandButton key={props.target.version} {...props} />;
+/** Sends a command without a confirmation, at the `target.version` that is on screen. */
+export function CommandButton({ target, intent, success, ...buttonProps }: Props) {
+  const request = { target, intent, success, subject: target.number };
+  const sendCommand = useSendCommand();
+  const isPending = useIsCommandPending(request);
+  return <ActionButton {...buttonProps} online loading={isPending} onPress={() => sendCommand(request)} />;
 }

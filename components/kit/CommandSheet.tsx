@@ -1,92 +1,131 @@
 import { useState, type PropsWithChildren } from "react";
 import { refusals } from "../../domain/refusals";
-import type { Receipt } from "../../domain/schemas/commands";
+import type { CommandName, Receipt } from "../../domain/schemas/commands";
 import { announce } from "../../lib/announce";
-import { useCommand, type Intent } from "../../lib/commands/useCommand";
-import type { SheetDraft } from "../../lib/forms/useSheetDraft";
+import type { Outcome } from "../../lib/commands/attemptManager";
+import { useAttemptManager } from "../../lib/commands/AttemptsProvider";
+import { isRefusal, type Failure } from "../../lib/commands/failure";
+import type { CommandTarget, Intent } from "../../lib/commands/intent";
+import { useAttempt } from "../../lib/commands/useAttempt";
+import { useWarmUp } from "../../lib/commands/useWarmUp";
+import { useSheetInput } from "../../lib/forms/useSheetInput";
+import type { ValidatedForm } from "../../lib/forms/useValidatedForm";
+import { getSheetKey } from "../../lib/storage/attemptInputs";
 import { useDoubleTapGuard } from "../../lib/useDoubleTapGuard";
 import { ActionButton, type ButtonVariant } from "./ActionButton";
 import { BottomSheet } from "./BottomSheet";
 import { Callout, FailureCallout } from "./Callout";
 import { Fieldset } from "./Fieldset";
 
-interface Props extends PropsWithChildren {
+export interface CommandSheetProps<Values extends object = object> extends PropsWithChildren {
   title: string;
   /** The document as it now is; for something new, a fresh ID and version 0. */
-  target: Receipt;
-  /** The command to send, or null if the form has errors to show. */
-  intent: () => Intent | null;
+  target: CommandTarget;
+  /** One input is stored for each `target` and `name`. Both are read once, at mount. */
+  name: string;
+  /** Warmed up when the sheet opens. */
+  callable: CommandName;
+  /** Its values, which must be JSON, are stored as they are typed and restored when the sheet reopens. */
+  form?: ValidatedForm<Values>;
+  /** The command to send, or null if the form has errors to show. `attemptId` is the same in every retry. */
+  intent: (attemptId: string) => Intent | null;
   confirm: string;
   variant?: ButtonVariant;
   /** Announced once it is stored. */
   success: string;
-  /** Whether closing would lose typing, and so must ask first. */
+  /** Replaces the plain toast. */
+  announceSuccess?: (message: string, receipt: Receipt) => void;
+  /** Whether closing asks what to do with the input; by default, whether `form` is dirty. */
   dirty?: boolean;
-  /** The form's values. A refusal is hidden once they change. */
-  values?: object;
+  /** The field of `form` that shows a refusal, by the refusal's reason. */
+  refusalFields?: Partial<Record<Failure["reason"], NoInfer<keyof Values & string>>>;
   /** Why the command no longer applies to `target`, if it does not. Disables the button. */
   unavailableReason?: string;
-  /** The stored copy of the input. It is removed when the sheet is closed, but not when it merely unmounts. */
-  draft?: SheetDraft;
   onClose: () => void;
   onDone?: (receipt: Receipt) => void;
 }
 
 /** A sheet that sends one command. A failure shows inside it, beside what was typed. */
-export function CommandSheet({ title, target, intent, confirm, variant = "primary", success, dirty, ...props }: Props) {
-  const { send, sending, failure } = useCommand(target, { values: props.values, getOpId: props.draft?.getOpId });
+export function CommandSheet<Values extends object>(props: CommandSheetProps<Values>) {
+  const { target, form, success, unavailableReason, onClose } = props;
+  const manager = useAttemptManager();
+  // A new document gets another ID each time that its sheet opens.
+  const [key] = useState(getSheetKey(target.version === 0 ? "new" : target.id, props.name));
+  const { attemptId, isRestored } = useSheetInput(key, form);
+  const { send, pendingCall, failure } = useAttempt(key, { target, onOutcome: handleOutcome });
   const ignoresTaps = useDoubleTapGuard();
-  const [leaving, setLeaving] = useState(false);
+  const [isConfirmingClose, setIsConfirmingClose] = useState(false);
+  useWarmUp(props.callable);
 
-  // While a call is pending or unconfirmed, that call may be what changed `target`, and a retry will succeed.
-  const isUnavailable = props.unavailableReason !== undefined && !sending && failure?.reason !== "unconfirmed";
-  const visibleFailure = isUnavailable ? { message: refusals.changed.message, help: props.unavailableReason } : failure;
-
-  function closeSheet() {
-    props.draft?.remove();
-    props.onClose();
+  function handleOutcome(outcome: Outcome) {
+    if ("failure" in outcome) {
+      const field = props.refusalFields?.[outcome.failure.reason];
+      if (field) form?.showRefusal(field, outcome.failure);
+      return;
+    }
+    onClose();
+    if (props.announceSuccess) props.announceSuccess(outcome.call.success, outcome.receipt);
+    else announce(outcome.call.success);
+    props.onDone?.(outcome.receipt);
   }
 
-  async function submit() {
-    const validIntent = intent();
-    if (!validIntent) return;
-    const receipt = await send(validIntent);
-    if (!receipt) return;
-    closeSheet();
-    announce(success);
-    props.onDone?.(receipt);
+  function submit() {
+    const intent = props.intent(attemptId);
+    if (intent) send({ intent, success, subject: target.number });
+  }
+
+  function discardAndClose() {
+    manager.discardInput(key);
+    onClose();
+  }
+
+  function keepAndClose() {
+    onClose();
+    announce("What you typed is kept for later");
   }
 
   function requestClose() {
-    // Stays open while it waits, since a failure would have nowhere to show.
-    if (sending) return;
-    if (dirty) setLeaving(true);
-    else closeSheet();
+    if (pendingCall) return;
+    if (!(props.dirty ?? form?.formik.dirty)) discardAndClose();
+    // After a refusal, the user closes the sheet to look up what to correct.
+    else if (isRefusal(failure) && unavailableReason === undefined) keepAndClose();
+    else setIsConfirmingClose(true);
   }
 
-  const footer = leaving ? (
+  // While a call is pending or unconfirmed, that call may be what changed `target`.
+  const isUnavailable = unavailableReason !== undefined && !pendingCall && failure?.reason !== "unconfirmed";
+
+  function getFooterFailure() {
+    if (failure?.reason === "superseded") return failure;
+    if (isUnavailable) return { message: refusals.changed.message, help: unavailableReason };
+    return failure && props.refusalFields?.[failure.reason] ? null : failure;
+  }
+
+  const footer = isConfirmingClose ? (
     <Callout role="alert" message="Discard what you typed?">
-      <ActionButton small label="Keep editing" onPress={() => setLeaving(false)} />
-      <ActionButton small variant="destructive" label="Discard" onPress={closeSheet} />
+      <ActionButton small label="Keep editing" onPress={() => setIsConfirmingClose(false)} />
+      {!isUnavailable && <ActionButton small label="Keep for later" onPress={keepAndClose} />}
+      <ActionButton small variant="destructive" label="Discard" onPress={discardAndClose} />
     </Callout>
   ) : (
     <>
-      <FailureCallout failure={visibleFailure} />
+      <FailureCallout failure={getFooterFailure()} />
       <ActionButton
         online
-        variant={variant}
-        label={confirm}
-        loading={sending !== null}
+        variant={props.variant ?? "primary"}
+        label={props.confirm}
+        loading={pendingCall !== null}
         ignoresTaps={ignoresTaps}
         disabled={isUnavailable}
-        onPress={() => void submit()}
+        onPress={submit}
       />
     </>
   );
 
   return (
-    <BottomSheet title={title} onClose={requestClose} footer={footer}>
-      <Fieldset readOnly={sending !== null}>{props.children}</Fieldset>
+    <BottomSheet title={props.title} onClose={requestClose} footer={footer}>
+      {isRestored && <Callout tone="quiet" icon="edit-2" message="Restored what you typed" />}
+      <Fieldset readOnly={pendingCall !== null}>{props.children}</Fieldset>
     </BottomSheet>
   );
 }

@@ -9,7 +9,6 @@ import { fieldLabels } from "../../domain/words/labels";
 import { parseAmountInput } from "../../lib/forms/amountText";
 import { orderForm, typeOrder } from "../../lib/forms/orderForm";
 import { useEditForm } from "../../lib/forms/useEditForm";
-import { useSheetDraft } from "../../lib/forms/useSheetDraft";
 import { useNow } from "../../lib/useNow";
 import { AmountField } from "../kit/AmountField";
 import { Callout } from "../kit/Callout";
@@ -27,7 +26,6 @@ function OrderEntries({ record, label, onClose }: SheetProps & { record: Purchas
   const unavailableReason = useUnavailableReason(record, action);
   const today = getDay(useNow());
   const form = useEditForm(typeOrder(record, today), orderForm(record, today));
-  const draft = useSheetDraft(record.id, isClosed ? "correct_invoice" : action, form);
   const { values, bind } = form;
   const over = isOverEstimate(parseAmountInput(values.actualAmountPaise) ?? 0, record.estimatedTotalPaise);
 
@@ -66,9 +64,10 @@ function OrderEntries({ record, label, onClose }: SheetProps & { record: Purchas
       target={record}
       unavailableReason={unavailableReason}
       intent={() => form.whenValid(({ note, ...order }) => ({ name: "recordOrder", order, note }))}
-      draft={draft}
-      dirty={form.formik.dirty}
-      values={values}
+      name={action}
+      callable="recordOrder"
+      form={form}
+      refusalFields={{ "order-id-taken": "marketplaceOrderId" }}
       confirm="Save order"
       success={correcting ? "Order corrected" : "Order recorded"}
       onClose={onClose}

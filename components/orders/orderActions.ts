@@ -1,7 +1,8 @@
 import { TRACKING_ACTIONS } from "../../domain/workflow";
 import { can, type ActionRule, type MenuAction } from "../actions/actionRules";
 import { OrderSheet } from "./OrderSheet";
-import { ConfirmDeliverySheet, StatusSheet, TakeOverSheet } from "./TrackingSheets";
+import { StatusSheet } from "./StatusSheet";
+import { ConfirmDeliverySheet, TakeOverSheet } from "./TrackingSheets";
 
 /** The ordering and tracking buttons in a record's footer. */
 export const orderFooterRules: ActionRule[] = [

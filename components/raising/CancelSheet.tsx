@@ -6,12 +6,15 @@ import { useUnavailableReason } from "../actions/useUnavailableReason";
 
 export function CancelSheet({ record, onClose }: SheetProps) {
   const unavailableReason = useUnavailableReason(record, "cancel");
+  const callable = record.kind === "nfa" ? "cancelNfa" : "cancelRequest";
   return (
     <CommandSheet
       title={`Cancel ${record.number}?`}
       target={record}
+      name="cancel"
+      callable={callable}
       unavailableReason={unavailableReason}
-      intent={() => ({ name: record.kind === "nfa" ? "cancelNfa" : "cancelRequest" })}
+      intent={() => ({ name: callable })}
       variant="destructiveSolid"
       confirm={`Cancel ${kindNouns[record.kind]}`}
       success={`${record.number} cancelled`}

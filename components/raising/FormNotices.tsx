@@ -1,21 +1,18 @@
 import { router } from "expo-router";
 import { formatMoment } from "../../domain/days";
 import { statusLabels } from "../../domain/words/labels";
-import { canPerformAction } from "../../domain/workflow";
 import type { RecordForm } from "../../lib/forms/useRecordForm";
 import { paths } from "../../lib/paths";
-import { useViewer } from "../../lib/session/viewer";
 import { useNow } from "../../lib/useNow";
 import { ActionButton } from "../kit/ActionButton";
 import { Callout } from "../kit/Callout";
 
 /** Says how what is in the form stands to the stored record. */
 export function FormNotices({ state }: { state: RecordForm }) {
-  const viewer = useViewer();
   const now = useNow();
-  const { stored, sending, onPhone, leftAt } = state;
+  const { stored, sending, restoredEditedAt } = state;
 
-  if (stored && !sending && !canPerformAction(viewer, "edit", stored, now)) {
+  if (stored && state.isLocked) {
     return (
       <Callout
         role="alert"
@@ -38,16 +35,18 @@ export function FormNotices({ state }: { state: RecordForm }) {
         message={`${stored.number} was saved after you began this`}
         help={`It last changed ${formatMoment(stored.updatedAt, now)}. Which do you want to keep?`}
       >
-        <ActionButton small label="Keep what I typed" onPress={state.keepTyping} />
-        <ActionButton small label="Use the saved record" onPress={state.discard} />
+        <ActionButton small label="Keep what I typed" onPress={state.keepInput} />
+        <ActionButton small label="Use the saved record" onPress={state.revertToStored} />
       </Callout>
     );
   }
 
+  if (restoredEditedAt === null) return null;
   return (
-    leftAt !== null &&
-    onPhone && (
-      <Callout tone="quiet" icon="edit-2" message={`Restored what you typed on ${formatMoment(leftAt, now)}`} />
-    )
+    <Callout tone="quiet" icon="edit-2" message={`Restored what you typed on ${formatMoment(restoredEditedAt, now)}`}>
+      {!state.isEdit && !sending && (
+        <ActionButton small label="Keep it and start another" onPress={state.startAnother} />
+      )}
+    </Callout>
   );
 }

@@ -1,9 +1,13 @@
+import { useLocalSearchParams } from "expo-router";
 import type { ReactNode } from "react";
 import { hasAnyRole } from "../../domain/access";
 import type { Kind, RecordByKind } from "../../domain/model";
+import { isId } from "../../domain/schemas/text";
 import { isRecordRequester } from "../../domain/workflow";
+import { useAttemptManager } from "../../lib/commands/AttemptsProvider";
 import type { FormRules } from "../../lib/forms/formRules";
 import { loadFormStart, type FormSource, type FormStart } from "../../lib/forms/formStart";
+import { listUnsentForms } from "../../lib/forms/useUnsentForms";
 import { paths } from "../../lib/paths";
 import { useRecord } from "../../lib/reading/useRecord";
 import { useViewer } from "../../lib/session/viewer";
@@ -23,9 +27,14 @@ interface Props<K extends Kind, Values, Fields> {
   children: (start: FormStart<Values>) => ReactNode;
 }
 
-function Resumed<K extends Kind, V, F>({ rules, source, children }: Props<K, V, F> & { source: FormSource<V> }) {
+function FormLoader<K extends Kind, V, F>({ rules, source, children }: Props<K, V, F> & { source: FormSource<V> }) {
   const viewer = useViewer();
-  const start = useFromStorage(() => loadFormStart(rules, source, viewer.id));
+  const manager = useAttemptManager();
+  const { unsent } = useLocalSearchParams<{ unsent?: string }>();
+  const unsentId = isId(unsent) ? unsent : undefined;
+  const start = useFromStorage(() =>
+    loadFormStart(rules, { ...source, unsentId }, listUnsentForms(manager), viewer.id),
+  );
   return start && children(start);
 }
 
@@ -46,15 +55,15 @@ export function FormOpening<K extends Kind, V, F>(
     );
   }
 
-  const sourceOf = (record: RecordByKind<K>): FormSource<V> => ({
+  const getSource = (record: RecordByKind<K>): FormSource<V> => ({
     values: rules.valuesOf(record),
-    ...(editId ? { path: paths.edit(record), stored: record } : { path: paths.copy(record) }),
+    ...(editId ? { path: paths.edit(record), stored: record } : { path: paths.copy(record), isCopy: true }),
   });
-  const source = original.data ? sourceOf(original.data) : blank;
+  const source = original.data ? getSource(original.data) : blank;
 
   return (
     <RoleGate admits={(person) => hasAnyRole(person, "requester")}>
-      <Resumed key={source.path} {...props} source={source} />
+      <FormLoader key={source.path} {...props} source={source} />
     </RoleGate>
   );
 }

@@ -16,7 +16,7 @@ import { FormNotices } from "./FormNotices";
 import { GoesTo } from "./GoesTo";
 import { PinnedRemarks } from "./PinnedRemarks";
 
-const onPhoneWords = { saving: "Saving…", saved: "Saved on this phone", failed: "Could not save on this phone" };
+const saveStateLabels = { saving: "Saving…", saved: "Saved on this phone", failed: "Could not save on this phone" };
 
 interface Props extends PropsWithChildren {
   title: string;
@@ -27,7 +27,7 @@ interface Props extends PropsWithChildren {
 
 /** What both forms have around their inputs. */
 export function FormPage({ title, state, departmentId, totalPaise, children }: Props) {
-  const { stored, sending, onPhone } = state;
+  const { stored, sending, saveState } = state;
   const ignoresTaps = useDoubleTapGuard() || sending !== null;
   // On a small phone, the full footer and the keyboard would leave no room for the focused input.
   const hiddenWhileTyping = { display: useKeyboardHeight() > 0 ? "none" : "flex" } as const;
@@ -44,9 +44,9 @@ export function FormPage({ title, state, departmentId, totalPaise, children }: P
           <VStack style={hiddenWhileTyping}>
             <GoesTo departmentId={departmentId} />
           </VStack>
-          {onPhone && (
-            <Txt as="fine" color={onPhone === "failed" ? palette.danger : undefined}>
-              {onPhoneWords[onPhone]}
+          {saveState && (
+            <Txt as="fine" color={saveState === "failed" ? palette.danger : undefined}>
+              {saveStateLabels[saveState]}
             </Txt>
           )}
         </VStack>
@@ -62,6 +62,7 @@ export function FormPage({ title, state, departmentId, totalPaise, children }: P
           online
           label="Save draft"
           loading={sending === "draft"}
+          disabled={!state.canSend}
           ignoresTaps={ignoresTaps}
           onPress={state.saveDraft}
         />
@@ -71,6 +72,7 @@ export function FormPage({ title, state, departmentId, totalPaise, children }: P
           variant="primary"
           label={stored?.status === "sent_back" ? "Resubmit" : "Submit"}
           loading={sending === "submit"}
+          disabled={!state.canSend}
           ignoresTaps={ignoresTaps}
           onPress={state.submit}
         />
@@ -79,7 +81,7 @@ export function FormPage({ title, state, departmentId, totalPaise, children }: P
   );
 
   return (
-    <Page title={title} footer={footer} trailing={onPhone && !sending && <DiscardButton onDiscard={state.discard} />}>
+    <Page title={title} footer={footer} trailing={saveState && !sending && <DiscardButton onDiscard={state.discard} />}>
       {stored?.status === "sent_back" && stored.sentBack && <PinnedRemarks sentBack={stored.sentBack} />}
       <Scroller>
         <FormNotices state={state} />

@@ -1,9 +1,8 @@
 import { router } from "expo-router";
 import { nfaComplete, requestComplete } from "../../domain/schemas/records";
 import { fieldLabels } from "../../domain/words/labels";
+import { useUnsentForms } from "../../lib/forms/useUnsentForms";
 import { paths } from "../../lib/paths";
-import { useViewer } from "../../lib/session/viewer";
-import { useUnsentForms } from "../../lib/storage/unsentForms";
 import { ActionButton } from "../kit/ActionButton";
 import { BottomSheet } from "../kit/BottomSheet";
 import { CommandSheet } from "../kit/CommandSheet";
@@ -18,7 +17,7 @@ const labels: Record<string, string> = fieldLabels;
 export function SubmitSheet({ record, onClose }: SheetProps) {
   const issues = (record.kind === "nfa" ? nfaComplete : requestComplete).safeParse(record).error?.issues;
   const unavailableReason = useUnavailableReason(record, "submit");
-  const hasUnsentEdits = useUnsentForms(useViewer().id).some(({ path }) => path === paths.edit(record));
+  const hasUnsentEdits = useUnsentForms().some(({ path }) => path === paths.edit(record));
 
   function openForm() {
     onClose();
@@ -38,24 +37,27 @@ export function SubmitSheet({ record, onClose }: SheetProps) {
   }
 
   if (issues) {
-    const lacking = new Set(issues.map(({ path }) => labels[String(path.at(-1))] ?? "Lines"));
+    const missingLabels = new Set(issues.map(({ path }) => labels[String(path.at(-1))] ?? "Lines"));
     return (
       <BottomSheet
         title="Not ready to submit"
         onClose={onClose}
         footer={<ActionButton variant="primary" label="Complete it" onPress={openForm} />}
       >
-        <Txt>Still needed: {[...lacking].join(", ").toLowerCase()}.</Txt>
+        <Txt>Still needed: {[...missingLabels].join(", ").toLowerCase()}.</Txt>
       </BottomSheet>
     );
   }
 
+  const callable = record.kind === "nfa" ? "submitNfa" : "submitRequest";
   return (
     <CommandSheet
       title={`Submit ${record.number}?`}
       target={record}
+      name="submit"
+      callable={callable}
       unavailableReason={unavailableReason}
-      intent={() => ({ name: record.kind === "nfa" ? "submitNfa" : "submitRequest" })}
+      intent={() => ({ name: callable })}
       confirm="Submit"
       success="Submitted for approval"
       onClose={onClose}

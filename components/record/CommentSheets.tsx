@@ -5,6 +5,7 @@ export function CommentSheet({ record, label, onClose, readyMade }: SheetProps &
     <NoteSheet
       {...{ record, onClose, readyMade }}
       action="comment"
+      callable="addComment"
       title={label}
       intro="It goes on the timeline, and everyone involved sees it in Updates."
       label="Comment"

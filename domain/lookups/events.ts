@@ -1,4 +1,4 @@
-import type { AdminEvent, RecordEvent } from "../events";
+import type { AdminEvent, AuditEvent, RecordEvent } from "../events";
 import type { Kind } from "../model";
 import { is, type Lookup } from "./lookup";
 
@@ -18,4 +18,11 @@ export const getAdminEventsLookup = (): Lookup<AdminEvent> => ({
   collection: "auditEvents",
   anyOf: [[["entityType", "in", ["user", "master"]]]],
   orderBy: ["at", "desc"],
+});
+
+/** The events that `actorId` wrote in the call with `opId`. There are none unless that call was stored. */
+export const getCallEventsLookup = (actorId: string, opId: string): Lookup<AuditEvent> => ({
+  collection: "auditEvents",
+  anyOf: [[is("actorId", actorId), is("opId", opId)]],
+  orderBy: ["seq", "asc"],
 });

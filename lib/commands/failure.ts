@@ -3,18 +3,38 @@ import * as z from "zod";
 import { refusals, type Reason, type UserMessage } from "../../domain/refusals";
 
 export interface Failure extends UserMessage {
-  /** "unconfirmed": no answer came, so the change may or may not have been stored. */
-  reason: Reason | "unconfirmed";
+  /**
+   * A refusal's reason, or "unconfirmed" if no reply came, or "superseded" if the server stored an earlier input than
+   * the present one.
+   */
+  reason: Reason | "unconfirmed" | "superseded";
 }
 
-const refused = z.object({
+const refusalErrorSchema = z.object({
   details: z.object({ reason: z.string(), help: z.string().nullish() }),
 });
 
-const UNCONFIRMED: Failure = {
+export const UNCONFIRMED: Failure = {
   reason: "unconfirmed",
   message: "Could not confirm that this was saved",
-  help: "Try again. It cannot be recorded twice.",
+  help: "Mohar is checking. You can try again: it cannot be recorded twice.",
+};
+
+export const NOT_RECEIVED: Failure = {
+  ...UNCONFIRMED,
+  help: "It has not reached the server. Try again: it cannot be recorded twice.",
+};
+
+export const NOT_SAVED: Failure = {
+  reason: "unconfirmed",
+  message: "This was not saved",
+  help: "It never reached the server. Try again.",
+};
+
+export const SUPERSEDED: Failure = {
+  reason: "superseded",
+  message: "Your earlier attempt went through",
+  help: "What you changed after it has not been saved.",
 };
 
 // When a token refresh fails, the SDK sends the call without a token.
@@ -24,17 +44,20 @@ const UNAUTHENTICATED: Failure = {
   help: "Check your connection and try again.",
 };
 
-const FROM_A_NEWER_SERVER: UserMessage = {
+const UNKNOWN_REFUSAL: UserMessage = {
   message: "This was refused",
   help: "Update Mohar, or contact your administrator.",
 };
 
-/** A callable's error in the app's own words. */
+/** Maps a callable's error to its message for the user. */
 export function toFailure(error: unknown): Failure {
   if (error instanceof FirebaseError && error.code === "functions/unauthenticated") return UNAUTHENTICATED;
-  const details = refused.safeParse(error).data?.details;
+  const details = refusalErrorSchema.safeParse(error).data?.details;
   if (!details) return UNCONFIRMED;
   const reason = details.reason as Reason;
-  const words: UserMessage = refusals[reason] ?? FROM_A_NEWER_SERVER;
-  return { reason, message: words.message, help: details.help ?? words.help };
+  const userMessage: UserMessage = refusals[reason] ?? UNKNOWN_REFUSAL;
+  return { reason, message: userMessage.message, help: details.help ?? userMessage.help };
 }
+
+export const isRefusal = (failure: Failure | null) =>
+  failure !== null && failure.reason !== "unconfirmed" && failure.reason !== "superseded";

@@ -1,6 +1,6 @@
 import type * as z from "zod";
 import type { Kind, RecordByKind } from "../../domain/model";
-import type { Intent } from "../commands/useCommand";
+import type { Intent } from "../commands/intent";
 
 export type FormStep = "create" | "edit" | "submit";
 

@@ -1,6 +1,6 @@
 import * as z from "zod";
 import { nfaComplete, nfaDraft, type NfaFields } from "../../domain/schemas/records";
-import type { Intent } from "../commands/useCommand";
+import type { Intent } from "../commands/intent";
 import type { FormRules } from "./formRules";
 
 const typed = z.object({

@@ -4,7 +4,7 @@ import type { Line } from "../../domain/model";
 import { getLineTotalPaise } from "../../domain/money";
 import { readPaise, readQuantity, toNumberOrNull } from "../../domain/schemas/numbers";
 import { requestComplete, requestDraft, type RequestFields } from "../../domain/schemas/records";
-import type { Intent } from "../commands/useCommand";
+import type { Intent } from "../commands/intent";
 import { formatAmountInput } from "./amountText";
 import type { FormRules } from "./formRules";
 

@@ -1,7 +1,7 @@
 import equal from "fast-deep-equal";
 import { useEffect } from "react";
 import type * as z from "zod";
-import { getEditedFields } from "./editedFields";
+import { mergeEdits } from "./mergeEdits";
 import { useValidatedForm } from "./useValidatedForm";
 
 /**
@@ -15,7 +15,7 @@ export function useEditForm<Values extends object, Output>(storedValues: Values,
   useEffect(() => {
     if (equal(storedValues, initialValues)) return;
     resetForm({ values: storedValues });
-    void setValues({ ...storedValues, ...getEditedFields(values, initialValues) });
+    void setValues(mergeEdits(initialValues, values, storedValues));
   }, [storedValues, initialValues, values, resetForm, setValues]);
 
   return form;

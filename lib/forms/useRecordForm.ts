@@ -1,128 +1,125 @@
-import { randomUUID } from "expo-crypto";
-import { router, useNavigation } from "expo-router";
+import { router } from "expo-router";
 import equal from "fast-deep-equal";
-import { useRef, useState } from "react";
+import { useEffect, useEffectEvent, useState } from "react";
 import type { Kind } from "../../domain/model";
-import type { Receipt } from "../../domain/schemas/commands";
+import { canPerformAction } from "../../domain/workflow";
 import { announce } from "../announce";
-import type { Failure } from "../commands/failure";
-import { useCommand } from "../commands/useCommand";
+import type { Call } from "../commands/attempt";
+import { useWarmUp } from "../commands/useWarmUp";
 import { paths } from "../paths";
-import { useRecord } from "../reading/useRecord";
 import { useViewer } from "../session/viewer";
 import { lastChoicesOf } from "../storage/lastChoices";
-import { dropUnsentForm, keepUnsentForm } from "../storage/unsentForms";
+import { getSentCopyStore } from "../storage/sentCopies";
+import { useNow } from "../useNow";
 import type { FormRules, FormStep } from "./formRules";
 import type { FormStart } from "./formStart";
-import { useAutosave } from "./useAutosave";
+import { useFormAttempt } from "./useFormAttempt";
+import { useFormRoute } from "./useFormRoute";
 import { useValidatedForm } from "./useValidatedForm";
+
+const SUBMIT_CALLABLES = { nfa: "submitNfa", pr: "submitRequest" } as const;
 
 /** A form for an NFA or a request: kept on the phone while it is typed, and sent as a draft or for approval. */
 export function useRecordForm<K extends Kind, Values extends object, Fields>(
   rules: FormRules<K, Values, Fields>,
   start: FormStart<Values>,
-  titleOf: (values: Values) => string,
+  getTitle: (values: Values) => string,
 ) {
-  const { path } = start;
-  const [id, setId] = useState(start.id);
+  const { isEdit, originPath } = start;
+  const submitCallable = SUBMIT_CALLABLES[rules.kind];
   const viewer = useViewer();
-  const navigation = useNavigation();
+  const now = useNow();
   const form = useValidatedForm(start.values, rules.complete);
   const [pristine, setPristine] = useState(start.pristine);
-  const [finished, setFinished] = useState(false);
+  const [restoredEditedAt, setRestoredEditedAt] = useState(start.editedAt);
+  const [storedCall, setStoredCall] = useState<Call | null>(null);
+  const attempt = useFormAttempt(rules.kind, start, handleStored);
+  const { id, stored, failure } = attempt;
+  useFormRoute({ kind: rules.kind, id }, { isEdit, isStored: storedCall !== null });
+  useWarmUp(submitCallable);
 
-  function announceIfClosed({ message }: Failure) {
-    if (!navigation.isFocused()) announce(message, "error");
+  const content = { title: getTitle(form.values), values: form.values };
+  const isPristine = equal(form.values, pristine);
+  const [valuesAtMount] = useState(form.values);
+  const storeEdit = useEffectEvent(() => attempt.setContent(isPristine ? null : content));
+  useEffect(() => {
+    if (form.values !== valuesAtMount) storeEdit();
+  }, [form.values, valuesAtMount]);
+
+  function handleStored(call: Call) {
+    setStoredCall(call);
+    announce(call.success);
+    void Promise.allSettled([getSentCopyStore(viewer.id).remove(originPath)]);
   }
 
-  // A new form can turn out to have a record: one that an unanswered attempt did store.
-  const [exists, setExists] = useState(start.version > 0);
-  const isRestored = start.leftAt !== null;
-  const stored = useRecord(rules.kind, exists || isRestored ? id : null).data;
-  const command = useCommand(
-    { id, version: stored?.version ?? start.version },
-    { initialVersion: start.version, values: form.values, onFailure: announceIfClosed },
-  );
-  if (command.failure?.reason === "changed" && !exists) setExists(true);
-
-  const attempt = useRef({ values: start.values, opId: start.opId });
-  function opIdFor(values: Values) {
-    const meaning = (typed: Values) => rules.draft.safeParse(typed).data;
-    if (!equal(meaning(values), meaning(attempt.current.values))) attempt.current = { values, opId: randomUUID() };
-    return attempt.current.opId;
-  }
-
-  const forget = () => dropUnsentForm(viewer.id, path);
-  const storeForm = (values: Values, target: Receipt & { path: string; opId: string }) =>
-    keepUnsentForm(viewer.id, { format: 1, ...target, savedAt: Date.now(), title: titleOf(values), values });
-
-  const autosave = useAutosave(form.values, (values) => {
-    if (finished || equal(values, pristine)) return forget();
-    return storeForm(values, { path, id, version: command.seenVersion, opId: opIdFor(values) });
-  });
-
-  async function send(step: FormStep) {
+  function send(step: FormStep) {
     const fields = form.checkAgainst(step === "submit" ? rules.complete : rules.draft);
     if (!fields) return;
-    void autosave.flush();
-    if (!(await command.send({ ...rules.intent(step, fields), opId: `${opIdFor(form.values)}-${step}` }))) return;
-
-    setFinished(true);
-    autosave.cancel();
     const choice = rules.remembered(form.values);
-    await Promise.allSettled([forget(), lastChoicesOf(viewer.id).put(choice.name, choice.id)]);
-    announce(step === "submit" ? "Submitted for approval" : "Draft saved");
-    // Returns to the record if the form was opened from it, and otherwise takes the form's place.
-    if (navigation.isFocused()) router.dismissTo(paths.record({ kind: rules.kind, id }));
+    void Promise.allSettled([
+      lastChoicesOf(viewer.id).put(choice.name, choice.id),
+      start.isCopy && getSentCopyStore(viewer.id).put(originPath, id),
+    ]);
+    attempt.setContent(content);
+    const success = step === "submit" ? "Submitted for approval" : "Draft saved";
+    attempt.send({ intent: rules.intent(step, fields), success, subject: content.title });
   }
 
-  /** Bases the input on `version`. The `opId` is renewed, because the server may already have stored the old one. */
-  function rebase(version: number) {
-    command.resetToVersion(version);
-    attempt.current = { values: form.values, opId: randomUUID() };
-  }
-
-  /** Keeps the input, but for a new record. */
-  function detachFromRecord() {
-    setId(randomUUID());
-    setExists(false);
-    rebase(0);
-  }
-
-  /** An edit moves to the copy route, because a form stored under the edit route must refer to that route's record. */
-  async function moveToNewRecord() {
-    if (!start.isEdit || !stored) return detachFromRecord();
-    const copyPath = paths.copy(stored);
-    await storeForm(form.values, { path: copyPath, id: randomUUID(), version: 0, opId: randomUUID() });
-    setFinished(true);
-    await forget();
-    router.replace(copyPath);
-  }
-
-  /** Reverts an edit to the stored record. A new form also gets a new ID, since an unconfirmed call may have used it. */
-  function discard() {
-    const editedRecord = start.isEdit ? stored : null;
-    const values = editedRecord ? rules.valuesOf(editedRecord) : pristine;
+  function resetValues(values: Values) {
     setPristine(values);
+    setRestoredEditedAt(null);
     form.formik.resetForm({ values });
-    if (editedRecord) rebase(editedRecord.version);
-    else detachFromRecord();
   }
 
-  const sending = finished ? "submit" : command.sending && (command.sending.startsWith("submit") ? "submit" : "draft");
+  /** Leaves the present input as an unsent form. */
+  function startAnother() {
+    attempt.switchToNewRecord();
+    resetValues(start.pristine);
+  }
+
+  function revertToStored() {
+    if (!stored) return;
+    attempt.discardInput();
+    attempt.rebase(stored.version);
+    resetValues(rules.valuesOf(stored));
+  }
+
+  /** A new form also gets a new ID, since an unconfirmed call may have used the present one. */
+  function discard() {
+    if (isEdit) return revertToStored();
+    attempt.discardInput();
+    startAnother();
+  }
+
+  /** An edit moves to the copy route, because a form on the edit route must refer to that route's record. */
+  function moveToNewRecord() {
+    const newForm = attempt.createUnsentForm(content, isEdit && stored ? paths.copy(stored) : originPath);
+    attempt.discardInput();
+    if (isEdit) router.replace(newForm.path);
+    else attempt.switchToNewRecord(newForm.id);
+  }
+
+  const activeCall = storedCall ?? attempt.pendingCall;
+  const isLocked = !activeCall && stored != null && !canPerformAction(viewer, "edit", stored, now);
   return {
     form,
     stored,
-    sending,
-    failure: command.failure,
-    isEdit: start.isEdit,
-    leftAt: start.leftAt,
-    onPhone: equal(form.values, pristine) ? null : autosave.state,
-    isBehind: !sending && (stored?.version ?? 0) > command.seenVersion,
-    submit: () => void send("submit"),
-    saveDraft: () => void send(exists || command.seenVersion > 0 ? "edit" : "create"),
-    keepTyping: () => rebase(stored?.version ?? 0),
-    moveToNewRecord: () => void moveToNewRecord().catch(() => announce("Could not save on this phone", "error")),
+    failure,
+    isEdit,
+    sending: activeCall && (activeCall.intent?.name === submitCallable ? "submit" : "draft"),
+    restoredEditedAt,
+    saveState: isPristine && restoredEditedAt === null ? null : attempt.saveState,
+    /** The record has left the statuses in which it can be edited. */
+    isLocked,
+    // If the record is locked while the form is open, the next tap reports the conflict.
+    canSend: !(isLocked && (start.isResumed || failure !== null)),
+    isBehind: !activeCall && (stored?.version ?? 0) > attempt.baseVersion,
+    submit: () => send("submit"),
+    saveDraft: () => send(stored || attempt.baseVersion > 0 ? "edit" : "create"),
+    keepInput: () => attempt.rebase(stored?.version ?? 0),
+    revertToStored,
+    startAnother,
+    moveToNewRecord,
     discard,
   };
 }

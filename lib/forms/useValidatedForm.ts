@@ -47,6 +47,7 @@ export function useValidatedForm<Values extends object, Output>(initialValues: V
     onSubmit: () => undefined,
   });
   const [focusRequest, setFocusRequest] = useState<FocusRequest>();
+  const [refusal, setRefusal] = useState<{ field: string; value: unknown; error: UserMessage }>();
   const { values, touched } = formik;
   // Formik's own `errors` hold only strings, and arrive one render after the values.
   const errors = useMemo(() => getFieldErrors(schema, values), [schema, values]);
@@ -56,6 +57,8 @@ export function useValidatedForm<Values extends object, Output>(initialValues: V
     field: Name,
     normalize?: (value: Values[Name]) => Values[Name],
   ): Binding<Values[Name]> {
+    const isRefused = refusal?.field === field && refusal.value === values[field];
+    const validationError = touched[field] ? errors[field] : undefined;
     return {
       value: values[field],
       onChange: (value) => void formik.setFieldValue(field, value),
@@ -63,7 +66,7 @@ export function useValidatedForm<Values extends object, Output>(initialValues: V
         if (values[field] !== "") void formik.setFieldTouched(field);
         if (normalize) void formik.setFieldValue(field, normalize(values[field]));
       },
-      error: touched[field] ? errors[field] : undefined,
+      error: isRefused ? refusal.error : validationError,
       focusRequest: focusRequest?.field === field ? focusRequest.count : undefined,
     };
   }
@@ -84,7 +87,13 @@ export function useValidatedForm<Values extends object, Output>(initialValues: V
     return checked === null ? null : next(checked);
   }
 
-  return { formik, values, errors, focusRequest, bind, checkAgainst, whenValid };
+  /** Shows the server's refusal on `field`, and brings it into view. It stays until the field's value changes. */
+  function showRefusal(field: keyof Values & string, error: UserMessage) {
+    setRefusal({ field, value: values[field], error });
+    setFocusRequest({ field, count: (focusRequest?.count ?? 0) + 1 });
+  }
+
+  return { formik, values, errors, focusRequest, bind, checkAgainst, whenValid, showRefusal };
 }
 
 export type ValidatedForm<Values extends object> = ReturnType<typeof useValidatedForm<Values, unknown>>;

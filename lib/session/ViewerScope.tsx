@@ -1,6 +1,7 @@
 import { QueryClient, QueryClientProvider } from "@tanstack/react-query";
 import { useEffect, useRef, useState, type PropsWithChildren } from "react";
 import type { User } from "../../domain/model";
+import { AttemptsProvider } from "../commands/AttemptsProvider";
 import { NewestUpdateContext, useLiveUpdates } from "../reading/updates";
 import { forgetCopies, keepCopies } from "../storage/copies";
 import { useFromStorage } from "../storage/useFromStorage";
@@ -43,7 +44,9 @@ export function ViewerScope({ viewer, children }: PropsWithChildren<{ viewer: Us
   return (
     <ViewerContext value={viewer}>
       <QueryClientProvider client={client}>
-        <NewestUpdateContext value={newestUpdateAt}>{restored && children}</NewestUpdateContext>
+        <NewestUpdateContext value={newestUpdateAt}>
+          {restored && <AttemptsProvider userId={viewer.id}>{children}</AttemptsProvider>}
+        </NewestUpdateContext>
       </QueryClientProvider>
     </ViewerContext>
   );

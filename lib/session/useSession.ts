@@ -4,8 +4,6 @@ import type { User } from "../../domain/model";
 import { useServices } from "../backend/services";
 import { forgetSharedFiles } from "../device/sharing";
 import { forgetCopies } from "../storage/copies";
-import { getSheetDraftStore } from "../storage/sheetDrafts";
-import { unsentFormsOf } from "../storage/unsentForms";
 import { lastViewer } from "./lastViewer";
 import { watchAccess } from "./watchAccess";
 
@@ -20,7 +18,6 @@ export function useSession(): Session {
   const [account, setAccount] = useState<Account | null>();
   const [viewer, setViewer] = useState<User | null>();
   const [denied, setDenied] = useState(false);
-  const [deactivatedId, setDeactivatedId] = useState<string | null>(null);
   const [failures, setFailures] = useState(0);
 
   useEffect(() => {
@@ -38,12 +35,10 @@ export function useSession(): Session {
     const stop = watchAccess(db, account, {
       onViewer: (user) => {
         setViewer(user);
-        setDeactivatedId(null);
         void lastViewer.put(user);
       },
-      onDenied: (user) => {
+      onDenied: () => {
         setDenied(true);
-        setDeactivatedId(user && !user.active ? user.id : null);
         void signOut(auth);
       },
       onFailure: () => (timer = setTimeout(() => setFailures(failures + 1), LISTEN_AGAIN_MS)),
@@ -59,12 +54,8 @@ export function useSession(): Session {
     if (account !== null) return;
     void lastViewer.forget();
     void forgetCopies();
-    if (deactivatedId) {
-      void unsentFormsOf(deactivatedId).clear();
-      void getSheetDraftStore(deactivatedId).clear();
-    }
     forgetSharedFiles();
-  }, [account, deactivatedId]);
+  }, [account]);
 
   if (viewer === undefined) return { stage: "starting" };
   if (viewer && (account === undefined || account?.uid === viewer.id)) return { stage: "signed-in", viewer };

@@ -7,7 +7,7 @@ import { watchOne } from "../reading/firestore";
 
 interface Watcher {
   onViewer: (viewer: User) => void;
-  onDenied: (user: User | null) => void;
+  onDenied: () => void;
   onFailure: () => void;
 }
 
@@ -29,7 +29,7 @@ export function watchAccess(db: Firestore, account: Account, watcher: Watcher): 
     latest.abort();
     latest = new AbortController();
     const { signal } = latest;
-    if (!user || !hasAccess(user)) return watcher.onDenied(user);
+    if (!user || !hasAccess(user)) return watcher.onDenied();
     pRetry((attempt) => publish(user, signal, attempt > 1), { ...UNTIL_IT_AGREES, signal }).catch(() => {
       if (!signal.aborted) watcher.onFailure();
     });

@@ -13,14 +13,20 @@ export function createJsonStore<T>(prefix: string, schema: z.ZodType<T>) {
     }
   }
 
+  async function entries(): Promise<[name: string, value: T][]> {
+    const names = (await keys()).map((key) => key.slice(prefix.length));
+    const pairs = await Promise.all(names.map(async (name): Promise<[string, T | null]> => [name, await get(name)]));
+    return pairs.filter((pair): pair is [string, T] => pair[1] !== null);
+  }
+
   return {
     get,
-    async all(): Promise<T[]> {
-      const values: (T | null)[] = await Promise.all((await keys()).map((key) => get(key.slice(prefix.length))));
-      return values.filter((value) => value !== null);
-    },
+    entries,
+    all: async () => (await entries()).map(([, value]) => value),
     put: (name: string, value: T) => AsyncStorage.setItem(prefix + name, JSON.stringify(value)),
     remove: (name: string) => AsyncStorage.removeItem(prefix + name),
     clear: async () => void (await Promise.all((await keys()).map((key) => AsyncStorage.removeItem(key)))),
   };
 }
+
+export type JsonStore<T> = ReturnType<typeof createJsonStore<T>>;

@@ -69,6 +69,7 @@ export const uses: Record<string, Use[]> = {
     ],
   ],
   getUpdatesLookup: [[ROLES, (viewer) => events.getUpdatesLookup(viewer.id)]],
+  getCallEventsLookup: [[ROLES, (viewer) => events.getCallEventsLookup(viewer.id, "any-op-id")]],
   getAdminEventsLookup: [[["admin", "finance"], events.getAdminEventsLookup]],
 
   getRecordListLookups: KINDS.map((kind) => [

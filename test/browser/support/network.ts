@@ -1,4 +1,4 @@
-import type { Page, Route } from "@playwright/test";
+import type { Page, Request, Route } from "@playwright/test";
 import { ports } from "../../../dev/emulatorSettings";
 
 export const matchEmulators =
@@ -6,9 +6,20 @@ export const matchEmulators =
   (url: URL) =>
     names.some((name) => url.port === String(ports[name]));
 
-/** Intercepts only the next call to the callable. */
-export const interceptNextCall = (page: Page, callableName: string, handler: (route: Route) => unknown) =>
-  page.context().route(`**/${callableName}`, handler, { times: 1 });
+const isWarmUp = (request: Request) => "warmUp" in request.postDataJSON().data;
+
+/** Intercepts only the next call to the callable. A warm-up is no call. */
+export async function interceptNextCall(page: Page, callableName: string, handler: (route: Route) => unknown) {
+  let hasIntercepted = false;
+  await page.context().route(`**/${callableName}`, (route) => {
+    if (hasIntercepted || isWarmUp(route.request())) return route.fallback();
+    hasIntercepted = true;
+    return handler(route);
+  });
+}
+
+export const waitForCall = (page: Page, callableName: string) =>
+  page.waitForRequest((request) => request.url().endsWith(`/${callableName}`) && !isWarmUp(request));
 
 /** Lets the server commit, then drops its response. */
 export async function dropResponse(route: Route) {

@@ -15,7 +15,8 @@ module.exports = class PhoneEnvironment extends ReactNativeEnvironment {
     const { connect, PASSWORD } = tsx.require("../../support/backend.ts", module.filename);
     const { recordSteps } = tsx.require("../../support/records.ts", module.filename);
     const company = JSON.parse(process.env.MOHAR_TEST_COMPANY);
-    this.global.company = { ...company, ...recordSteps(connect(), company) };
+    this.global.backend = connect();
+    this.global.company = { ...company, ...recordSteps(this.global.backend, company) };
     this.global.PASSWORD = PASSWORD;
 
     this.global.fetch = fetchWithoutKeepAlive;

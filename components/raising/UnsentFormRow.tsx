@@ -1,0 +1,34 @@
+import { router } from "expo-router";
+import { recordCollections } from "../../domain/stored";
+import { statusLabels } from "../../domain/words/labels";
+import { canPerformAction } from "../../domain/workflow";
+import type { UnsentForm } from "../../lib/forms/useUnsentForms";
+import { useOne } from "../../lib/reading/hooks";
+import { useViewer } from "../../lib/session/viewer";
+import { useNow } from "../../lib/useNow";
+import { MenuRow } from "../kit/MenuRow";
+
+/** Opens an unsent form, and says whether it can still be sent. */
+export function UnsentFormRow({ form }: { form: UnsentForm }) {
+  const viewer = useViewer();
+  const now = useNow();
+  const record = useOne(recordCollections[form.kind], form.id).data;
+
+  function getDetail() {
+    if (form.isSending) return "Sending…";
+    if (form.isUnconfirmed) return "Not confirmed as sent. Open it to try again";
+    if (record && !canPerformAction(viewer, "edit", record, now))
+      return `${record.number} is now “${statusLabels[record.status]}”. Reuse or discard what you typed`;
+    return "Unsent, on this phone. Carry on";
+  }
+
+  return (
+    <MenuRow
+      icon="edit-2"
+      tone={record?.status === "sent_back" ? "returned" : undefined}
+      title={form.title}
+      detail={getDetail()}
+      onPress={() => router.navigate(form.path)}
+    />
+  );
+}

@@ -1,0 +1,31 @@
+import type { QueryClient } from "@tanstack/react-query";
+import { getCallEventsLookup } from "../../domain/lookups/events";
+import type { Receipt } from "../../domain/schemas/commands";
+import type { Services } from "../backend/services";
+import { applyCommandResult, refreshAfterCommand } from "../reading/commandResults";
+import { readMany } from "../reading/firestore";
+import type { CommandServer } from "./attemptManager";
+import { call } from "./call";
+
+/** Sends `userId`'s calls to the callables, reads their outcomes from Firestore, and updates `client` with both. */
+export function createCommandServer({ db, functions }: Services, client: QueryClient, userId: string): CommandServer {
+  return {
+    async sendCall({ name, ...input }, { id, version }, opId) {
+      try {
+        const result = await call<Receipt>(functions, name, { ...input, id, version, opId, returnRecord: true });
+        applyCommandResult(client, result);
+        return { id: result.id, version: result.version };
+      } catch (error) {
+        refreshAfterCommand(client, id);
+        throw error;
+      }
+    },
+
+    async findReceipt(opId) {
+      const [event] = await readMany(db, getCallEventsLookup(userId, opId), 1);
+      if (!event) return null;
+      refreshAfterCommand(client, event.entityId);
+      return { id: event.entityId, version: event.version };
+    },
+  };
+}

@@ -1,0 +1,56 @@
+import * as z from "zod";
+import type { StoredAttempt } from "../commands/attemptManager";
+import { getFormKey, getNewFormPath, getSheetKey, type FormInput, type SheetInput } from "./attemptInputs";
+
+// Format 1 stored an `opId` with each input, but not whether it had been sent. So each call that could have been made
+// with it becomes an unconfirmed one, and the first read of its outcome settles it.
+
+export const format1FormSchema = z.object({
+  format: z.literal(1),
+  path: z.string(),
+  title: z.string(),
+  id: z.string(),
+  version: z.number(),
+  opId: z.string(),
+  savedAt: z.number(),
+  values: z.record(z.string(), z.unknown()),
+});
+
+export const format1SheetSchema = z.object({
+  format: z.literal(1),
+  opId: z.string(),
+  editedFields: z.record(z.string(), z.string().nullish()),
+});
+
+const SUCCESS_BY_OP_ID_SUFFIX = { create: "Draft saved", edit: "Draft saved", submit: "Submitted for approval" };
+
+const RENAMED_SHEETS: Partial<Record<string, string>> = {
+  ready_made_comment: "withdraw",
+  correct_invoice: "correct_order",
+};
+
+export function migrateForm(form: z.output<typeof format1FormSchema>): StoredAttempt {
+  const { id, version, title } = form;
+  const kind = form.path.startsWith("/nfa/") ? "nfa" : "pr";
+  const path = form.path.endsWith("/edit") ? form.path : getNewFormPath(form.path, id);
+  const values = { lines: [], ...form.values };
+  const input: FormInput = { kind, originPath: form.path, path, title, id, version, values };
+  const calls = Object.entries(SUCCESS_BY_OP_ID_SUFFIX).map(([suffix, success]) => ({
+    opId: `${form.opId}-${suffix}`,
+    target: { id, version },
+    intent: null,
+    input,
+    success,
+    subject: title,
+  }));
+  return { format: 2, key: getFormKey(path), input, editedAt: form.savedAt, calls };
+}
+
+/** `storageName` is the record's ID and the sheet's name, joined by a slash. */
+export function migrateSheet(sheet: z.output<typeof format1SheetSchema>, storageName: string): StoredAttempt {
+  const [id = "", sheetName = ""] = storageName.split("/");
+  const input: SheetInput = { attemptId: sheet.opId, initialValues: {}, values: sheet.editedFields };
+  const success = sheetName.endsWith("comment") ? "Comment posted" : "Your last change was saved";
+  const call = { opId: sheet.opId, target: { id, version: 0 }, intent: null, input, success };
+  return { format: 2, key: getSheetKey(id, RENAMED_SHEETS[sheetName] ?? sheetName), input, editedAt: 0, calls: [call] };
+}

@@ -1,0 +1,186 @@
+import { fireEvent, screen, waitFor } from "@testing-library/react-native";
+import type { AnyRecord, User } from "../../domain/model";
+import { paths } from "../../lib/paths";
+import { fillInput, findEnabledControl, getOpenModals, getTopLayerQueries, pressButton } from "./support/actions";
+import { launchApp, launchAppAs, terminateApp } from "./support/app";
+import { callableRequests, delayNextRequest, dropNextReply, dropNextRequest } from "./support/callables";
+import { backend, company, PASSWORD } from "./support/company";
+import { waitForStoredText } from "./support/storage";
+
+const UNCONFIRMED = "Could not confirm that this was saved";
+
+const listActions = async (record: AnyRecord) => (await backend.timeline(record)).map(({ action }) => action);
+const selectChip = async (name: string) => fireEvent.press(await findEnabledControl("radio", name));
+
+async function saveUser(user: Partial<User>, changes: Partial<User> = {}) {
+  const input = { id: user.id, version: user.version, fields: { ...user, ...changes } };
+  return backend.read("users", (await backend.call("setUpUser", company.admin, input)).id);
+}
+
+async function createUser(roles: User["roles"]) {
+  const id = crypto.randomUUID();
+  const fields = { email: `${id}@example.com`, displayName: "Uma", roles, departmentId: null, active: true };
+  const user = await saveUser({ id, version: 0, ...fields });
+  await backend.auth.updateUser(user.id, { password: PASSWORD });
+  return user;
+}
+
+test("a correction whose reply is lost is announced as saved", async () => {
+  await launchAppAs(company.buyer, paths.record(await company.requestIn("placed")));
+  await pressButton("Correct order");
+  await fillInput("Seller name", "Malabar Traders");
+  await fillInput("Note", "Wrong seller");
+  dropNextReply("recordOrder");
+
+  await pressButton("Save order");
+
+  await screen.findByText("Order corrected");
+  expect(getOpenModals()).toHaveLength(0);
+});
+
+test("a one-tap command whose reply is lost is announced as saved", async () => {
+  const request = await company.requestIn("hod_approved");
+  await launchAppAs(company.buyer, paths.record(request));
+  dropNextReply("assignBuyer");
+
+  await pressButton("Assign to me");
+
+  expect(await screen.findByText(`${request.number}: Assigned to you`)).toBeOnTheScreen();
+});
+
+describe("an unconfirmed comment", () => {
+  async function postUnconfirmedComment() {
+    const nfa = await company.nfaIn("submitted");
+    await launchAppAs(company.hod, paths.record(nfa));
+    await pressButton("Add a comment");
+    await fillInput("Comment", "Which lab?");
+    await pressButton("Post comment");
+    await screen.findByText(UNCONFIRMED);
+    return nfa;
+  }
+
+  test("is announced when its request arrives late", async () => {
+    const request = delayNextRequest("addComment");
+    await postUnconfirmedComment();
+    await screen.findByText(/^It has not reached the server/);
+
+    const deliverRequest = await request;
+    await deliverRequest();
+
+    expect(await screen.findByText("Comment posted")).toBeOnTheScreen();
+  });
+
+  test("is not sent again by a restart", async () => {
+    dropNextRequest("addComment");
+    const nfa = await postUnconfirmedComment();
+    await terminateApp();
+
+    launchApp(paths.record(nfa));
+    await pressButton("Add a comment");
+
+    await screen.findByText(/^It has not reached the server/);
+    expect(await listActions(nfa)).toEqual(["submit"]);
+  });
+});
+
+describe("the status sheet", () => {
+  let request: AnyRecord;
+
+  beforeEach(async () => {
+    request = await company.requestIn("placed");
+    await launchAppAs(company.buyer, paths.record(request));
+    await pressButton("Update status");
+    await selectChip("Delivered");
+  });
+
+  test("restores the chosen status with its note after a restart", async () => {
+    await fillInput("Note", "Handed over at the gate");
+    await waitForStoredText("Handed over at the gate");
+    await terminateApp();
+
+    launchApp(paths.record(request));
+    await pressButton("Update status");
+
+    await findEnabledControl("button", "Mark as delivered");
+    expect(screen.getByLabelText("Note")).toHaveDisplayValue("Handed over at the gate");
+  });
+
+  test("clears the error of one status when another is chosen", async () => {
+    await pressButton("Mark as delivered");
+    await screen.findByText("Note required");
+
+    await selectChip("Shipped");
+
+    expect(screen.queryByText("Note required")).not.toBeOnTheScreen();
+  });
+});
+
+describe("an order ID that is already recorded", () => {
+  let otherRequestNumber: string;
+  let orderId: string;
+
+  beforeEach(async () => {
+    const [request, otherRequest] = await Promise.all([company.requestIn("placed"), company.requestIn("placed")]);
+    otherRequestNumber = otherRequest.number;
+    orderId = otherRequest.order.marketplaceOrderId;
+    await launchAppAs(company.buyer, paths.record(request));
+    await pressButton("Correct order");
+    await fillInput("Marketplace order ID", orderId);
+    await fillInput("Note", "Mistyped");
+    await pressButton("Save order");
+    await screen.findByText("Order ID already recorded");
+  });
+
+  test("names the request that has it for as long as the field holds it", async () => {
+    await fillInput("Seller name", "Malabar Traders");
+
+    expect(screen.getByText(new RegExp(otherRequestNumber))).toBeOnTheScreen();
+  });
+
+  test("is kept when the sheet is closed", async () => {
+    await pressButton("Close");
+
+    await pressButton("Correct order");
+
+    expect(await screen.findByLabelText("Marketplace order ID")).toHaveDisplayValue(orderId);
+  });
+});
+
+test("saving a user after a conflict does not restore a role that another admin removed", async () => {
+  const user = await createUser(["requester", "admin"]);
+  await launchAppAs(company.admin, `/admin/users/${user.id}`);
+  await pressButton("Edit");
+  fireEvent.press(getTopLayerQueries().getByRole("checkbox", { name: "Buyer" }));
+  await saveUser(user, { roles: ["requester"] });
+  await pressButton("Save");
+  await screen.findByText("This record changed; reloaded");
+  await getTopLayerQueries().findByRole("checkbox", { name: "Admin", checked: false });
+
+  await pressButton("Save");
+
+  await screen.findByText("User saved");
+  expect((await backend.read("users", user.id)).roles).toEqual(["requester", "buyer"]);
+});
+
+test("an unsent form returns to a user who is deactivated and reactivated", async () => {
+  const user = await createUser(["requester"]);
+  await launchAppAs(user, paths.newNfa());
+  await fillInput("Title", "Standing desks");
+  await waitForStoredText("Standing desks");
+  const deactivatedUser = await saveUser(user, { active: false });
+  await screen.findByText("Access not set up; contact your administrator");
+  await saveUser(deactivatedUser, { active: true });
+  await terminateApp();
+
+  await launchAppAs(user);
+
+  expect(await screen.findByText("Standing desks")).toBeOnTheScreen();
+});
+
+test("opening a sheet warms up its callable", async () => {
+  await launchAppAs(company.hod, paths.record(await company.nfaIn("submitted")));
+
+  await pressButton("Approve");
+
+  await waitFor(() => expect(callableRequests).toContainEqual({ name: "decideNfa", isWarmUp: true }));
+});
