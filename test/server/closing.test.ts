@@ -64,6 +64,20 @@ test("two runs at once clear a backlog of several pages, closing each request on
   assert.equal((await backend.all("auditEvents")).filter(({ toStatus }) => toStatus === "closed").length, 120);
 });
 
+test("a request that cannot be closed is logged and does not stop the others", async (t) => {
+  const corrupt = await delivered(DELIVERED - 1);
+  await backend.db.doc(`purchaseRequests/${corrupt.id}`).update({ lastChange: null });
+  await delivered();
+  const context = backend.context(DUE);
+  const error = t.mock.fn();
+
+  assert.equal(await closeOverdue({ ...context, logger: { ...context.logger, error } }), 1);
+  assert.deepEqual(
+    error.mock.calls.map((call) => call.arguments.at(-1)),
+    [{ requestId: corrupt.id }],
+  );
+});
+
 test("the deployed function runs the close every hour, by the real clock", async () => {
   const overdue = await delivered(Date.now() - WEEK_MS);
   const recent = await delivered(Date.now());
