@@ -1,18 +1,29 @@
 import { setStringAsync } from "expo-clipboard";
+import type { PropsWithChildren } from "react";
 import { announce } from "../../lib/announce";
-import { IconButton } from "./IconButton";
+import { Icon } from "./Icon";
+import { HStack } from "./layout";
+import { Tappable } from "./Tappable";
 
-interface Props {
+interface Props extends PropsWithChildren {
   text: string;
   /** What `text` is, as it fits after "Copy". */
   label: string;
 }
 
-export function CopyButton({ text, label }: Props) {
+/** A copy icon. `children` are shown before it, as part of the same target. */
+export function CopyButton({ text, label, children }: Props) {
   async function copyText() {
     if (await setStringAsync(text)) announce("Copied");
     else announce(`Could not copy ${label}`, "error");
   }
 
-  return <IconButton icon="copy" size={16} label={`Copy ${label}`} onPress={() => void copyText()} />;
+  return (
+    <Tappable aria-label={`Copy ${label}`} onPress={() => void copyText()} style={{ maxWidth: "100%" }}>
+      <HStack gap="xs" style={{ justifyContent: "center" }}>
+        {children}
+        <Icon name="copy" size={children ? 13 : 16} />
+      </HStack>
+    </Tappable>
+  );
 }

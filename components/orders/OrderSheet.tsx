@@ -1,36 +1,69 @@
-import { useState } from "react";
+import * as z from "zod";
 import { getDay } from "../../domain/days";
 import { lengths } from "../../domain/limits";
-import type { PurchaseRequest } from "../../domain/model";
-import { formatRupees, isOverEstimate } from "../../domain/money";
+import type { Order, PurchaseRequest } from "../../domain/model";
+import { formatRupees } from "../../domain/money";
 import { normalizeOrderId } from "../../domain/orderIds";
-import { OVER_ESTIMATE_HELP, refusals } from "../../domain/refusals";
+import { orderNoteHelp } from "../../domain/orderRules";
+import { getOrderedPaise } from "../../domain/orders";
+import { requiredText } from "../../domain/schemas/text";
 import { fieldLabels } from "../../domain/words/labels";
-import { parseAmountInput } from "../../lib/forms/amountText";
-import { orderForm, typeOrder } from "../../lib/forms/orderForm";
+import { createOrderSchema, getOrderValues, previewNoteCause } from "../../lib/forms/orderForm";
 import { useEditForm } from "../../lib/forms/useEditForm";
+import { useValidatedForm } from "../../lib/forms/useValidatedForm";
 import { useNow } from "../../lib/useNow";
-import { AmountField } from "../kit/AmountField";
+import type { SheetProps } from "../actions/NoteSheet";
+import { useUnavailableReason } from "../actions/useUnavailableReason";
 import { Callout } from "../kit/Callout";
 import { CommandSheet } from "../kit/CommandSheet";
 import { DateField } from "../kit/DateField";
+import { VStack } from "../kit/layout";
 import { TextField } from "../kit/TextField";
 import { Txt } from "../kit/Txt";
-import type { SheetProps } from "../actions/NoteSheet";
-import { useUnavailableReason } from "../actions/useUnavailableReason";
+import { getOrderSheetName, type OrderSheetProps } from "./orderSheetProps";
+import { RecentSellers } from "./RecentSellers";
+import { SuggestedAmountField } from "./SuggestedAmountField";
 
-function OrderEntries({ record, label, onClose }: SheetProps & { record: PurchaseRequest }) {
-  const [correcting] = useState(record.order !== null);
-  const action = correcting ? "correct_order" : "record_order";
-  const isClosed = record.status === "closed";
-  const unavailableReason = useUnavailableReason(record, action);
+interface Props extends SheetProps {
+  record: PurchaseRequest;
+  action: "record_order" | "add_order" | "correct_order";
+  sheetName?: string;
+  replacedOrder?: Order | null;
+}
+
+function getAmountHint(request: PurchaseRequest, replacedOrder: Order | null): string {
+  const hint = `Including GST and delivery. Approved at ${formatRupees(request.approvedTotalPaise ?? 0)}`;
+  const otherOrdersPaise = getOrderedPaise(request) - (replacedOrder?.actualAmountPaise ?? 0);
+  return otherOrdersPaise > 0 ? `${hint}, with ${formatRupees(otherOrdersPaise)} in other orders.` : `${hint}.`;
+}
+
+function OrderFormSheet({ record, label, onClose, action, sheetName = action, replacedOrder = null }: Props) {
   const today = getDay(useNow());
-  const form = useEditForm(typeOrder(record, today), orderForm(record, today));
+  const form = useEditForm(getOrderValues(replacedOrder, today), createOrderSchema(record, replacedOrder, today));
   const { values, bind } = form;
-  const over = isOverEstimate(parseAmountInput(values.actualAmountPaise) ?? 0, record.estimatedTotalPaise);
+  const noteCause = previewNoteCause(record, replacedOrder, values);
 
-  const details = (
-    <>
+  const getIntent = () =>
+    form.whenValid(({ note, ...order }) =>
+      action === "add_order"
+        ? { name: "addOrder", order, note }
+        : { name: "recordOrder", order, note, replacesOrderId: replacedOrder?.marketplaceOrderId },
+    );
+
+  return (
+    <CommandSheet
+      title={label}
+      target={record}
+      name={sheetName}
+      callable={action === "add_order" ? "addOrder" : "recordOrder"}
+      form={form}
+      refusalFields={{ "order-id-taken": "marketplaceOrderId" }}
+      unavailableReason={useUnavailableReason(record, action)}
+      intent={getIntent}
+      confirm="Save order"
+      success={replacedOrder ? "Order corrected" : "Order recorded"}
+      onClose={onClose}
+    >
       <TextField
         label={fieldLabels.marketplaceOrderId}
         autoCapitalize="characters"
@@ -38,50 +71,38 @@ function OrderEntries({ record, label, onClose }: SheetProps & { record: Purchas
         {...bind("marketplaceOrderId", normalizeOrderId)}
       />
       <DateField label={fieldLabels.orderDate} {...bind("orderDate")} />
-      <TextField
-        label={fieldLabels.sellerName}
-        limit={lengths.name.max}
-        autoCapitalize="words"
-        {...bind("sellerName")}
-      />
+      <VStack gap="xs">
+        <TextField
+          label={fieldLabels.sellerName}
+          limit={lengths.name.max}
+          autoCapitalize="words"
+          {...bind("sellerName")}
+        />
+        {!replacedOrder && <RecentSellers {...bind("sellerName")} />}
+      </VStack>
       <DateField
         label={fieldLabels.expectedDeliveryDate}
         earliest={values.orderDate}
         {...bind("expectedDeliveryDate")}
       />
-      <AmountField
+      <SuggestedAmountField
         label={fieldLabels.actualAmountPaise}
-        hint={`Including GST and delivery. The estimate is ${formatRupees(record.estimatedTotalPaise)}.`}
+        hint={getAmountHint(record, replacedOrder)}
+        suggestion={
+          action === "record_order" ? { label: "Same as approved", paise: record.approvedTotalPaise ?? 0 } : null
+        }
         {...bind("actualAmountPaise")}
       />
-      {over && <Callout icon="flag" message={OVER_ESTIMATE_HELP} />}
-    </>
-  );
-
-  return (
-    <CommandSheet
-      title={label}
-      target={record}
-      unavailableReason={unavailableReason}
-      intent={() => form.whenValid(({ note, ...order }) => ({ name: "recordOrder", order, note }))}
-      name={action}
-      callable="recordOrder"
-      form={form}
-      refusalFields={{ "order-id-taken": "marketplaceOrderId" }}
-      confirm="Save order"
-      success={correcting ? "Order corrected" : "Order recorded"}
-      onClose={onClose}
-    >
-      {isClosed ? <Txt as="detail">{refusals["order-closed"].message}.</Txt> : details}
       <TextField
         label={`${fieldLabels.invoiceRef} (optional)`}
         limit={lengths.invoiceRef.max}
         autoCorrect={false}
         {...bind("invoiceRef")}
       />
+      {noteCause && noteCause !== "correction" && <Callout icon="flag" message={orderNoteHelp[noteCause]} />}
       <TextField
-        label={over || correcting ? "Note" : "Note (optional)"}
-        placeholder={correcting ? "What is being corrected, and why?" : undefined}
+        label={noteCause || replacedOrder ? "Note" : "Note (optional)"}
+        placeholder={replacedOrder ? "What is being corrected, and why?" : undefined}
         multiline
         limit={lengths.note.max}
         {...bind("note")}
@@ -90,7 +111,48 @@ function OrderEntries({ record, label, onClose }: SheetProps & { record: Purchas
   );
 }
 
-/** Records an order, or corrects the one that is recorded. */
-export function OrderSheet({ record, ...props }: SheetProps) {
-  return record.kind === "pr" && <OrderEntries record={record} {...props} />;
+export function RecordOrderSheet({ record, ...props }: SheetProps) {
+  return record.kind === "pr" && <OrderFormSheet {...props} record={record} action="record_order" />;
+}
+
+export function AddOrderSheet({ record, ...props }: SheetProps) {
+  return record.kind === "pr" && <OrderFormSheet {...props} record={record} action="add_order" />;
+}
+
+export function CorrectOrderSheet({ order, orderIndex, ...props }: OrderSheetProps) {
+  const sheetName = getOrderSheetName("correct_order", orderIndex);
+  return <OrderFormSheet {...props} action="correct_order" sheetName={sheetName} replacedOrder={order} />;
+}
+
+const invoiceSchema = z.object({ invoiceRef: requiredText(lengths.invoiceRef, "Enter the invoice reference") });
+
+export function AddInvoiceSheet({ record, order, orderIndex, label, onClose }: OrderSheetProps) {
+  const form = useValidatedForm({ invoiceRef: "" }, invoiceSchema);
+  const replacesOrderId = order.marketplaceOrderId;
+  return (
+    <CommandSheet
+      title={label}
+      target={record}
+      name={getOrderSheetName("add_invoice", orderIndex)}
+      callable="recordOrder"
+      form={form}
+      unavailableReason={useUnavailableReason(record, "correct_order")}
+      intent={() =>
+        form.whenValid((fields) => ({ name: "recordOrder", order: { ...order, ...fields }, replacesOrderId }))
+      }
+      confirm="Save"
+      success="Invoice reference added"
+      onClose={onClose}
+    >
+      <Txt as="detail">
+        For order {order.marketplaceOrderId} from {order.sellerName}.
+      </Txt>
+      <TextField
+        label={fieldLabels.invoiceRef}
+        limit={lengths.invoiceRef.max}
+        autoCorrect={false}
+        {...form.bind("invoiceRef")}
+      />
+    </CommandSheet>
+  );
 }

@@ -23,7 +23,7 @@ export function ConfirmDeliverySheet({ record, onClose }: SheetProps) {
       action="confirm_delivery"
       callable="confirmDelivery"
       title="Has it all arrived?"
-      intro="Your confirmation is the proof of delivery. If something is missing or damaged, add a comment instead."
+      intro="Your confirmation is the proof of delivery. If something is missing or damaged, report a problem instead."
       label="Note"
       intent={(note) => ({ name: "confirmDelivery", note })}
       confirm="Confirm delivery"

@@ -1,8 +1,11 @@
 import { TRACKING_ACTIONS } from "../../domain/workflow";
-import { can, type ActionRule, type MenuAction } from "../actions/actionRules";
-import { OrderSheet } from "./OrderSheet";
+import { can, not, type ActionPredicate, type ActionRule, type MenuAction } from "../actions/actionRules";
+import { ReportProblemSheet, UndoStatusSheet } from "./CorrectionSheets";
+import { AddOrderSheet, RecordOrderSheet } from "./OrderSheet";
 import { StatusSheet } from "./StatusSheet";
 import { ConfirmDeliverySheet, TakeOverSheet } from "./TrackingSheets";
+
+const isClosed: ActionPredicate = ({ record }) => record.status === "closed";
 
 /** The ordering and tracking buttons in a record's footer. */
 export const orderFooterRules: ActionRule[] = [
@@ -13,9 +16,10 @@ export const orderFooterRules: ActionRule[] = [
     intent: { name: "assignBuyer" },
     success: "Assigned to you",
   },
-  { label: "Take over", when: [can("take_over")], SheetComponent: TakeOverSheet },
-  { label: "Record order", variant: "primary", when: [can("record_order")], SheetComponent: OrderSheet },
+  { label: "Take over", when: [can("take_over"), not(isClosed)], SheetComponent: TakeOverSheet },
+  { label: "Record order", variant: "primary", when: [can("record_order")], SheetComponent: RecordOrderSheet },
   { label: "Update status", variant: "primary", when: [can(...TRACKING_ACTIONS)], SheetComponent: StatusSheet },
+  { label: "Report a problem", when: [can("report_problem")], SheetComponent: ReportProblemSheet },
   {
     label: "Confirm delivery",
     variant: "primary",
@@ -25,8 +29,26 @@ export const orderFooterRules: ActionRule[] = [
 ];
 
 /** The ordering and tracking rows of a record's More menu. */
-export const orderMenuRules: ActionRule<MenuAction>[] = [];
-
-export const orderCardRules: ActionRule[] = [
-  { label: "Correct order", icon: "edit-2", when: [can("correct_order")], SheetComponent: OrderSheet },
+export const orderMenuRules: ActionRule<MenuAction>[] = [
+  {
+    label: "Add another order",
+    detail: "The cart was split, or a replacement is coming",
+    icon: "plus",
+    when: [can("add_order")],
+    SheetComponent: AddOrderSheet,
+  },
+  {
+    label: "Undo last step",
+    detail: "Go back to the status before",
+    icon: "rotate-ccw",
+    when: [can("undo_status")],
+    SheetComponent: UndoStatusSheet,
+  },
+  {
+    label: "Take over",
+    detail: "To correct an order or record a refund",
+    icon: "user-check",
+    when: [can("take_over"), isClosed],
+    SheetComponent: TakeOverSheet,
+  },
 ];

@@ -15,8 +15,8 @@ import { RecordSheetsProvider } from "../actions/RecordSheets";
 import { NotLoaded, Staleness } from "../kit/Loaded";
 import { Page } from "../kit/Page";
 import { Scroller } from "../kit/Scroller";
-import { orderCardRules } from "../orders/orderActions";
-import { OrderCard } from "../orders/OrderCard";
+import { OrdersCard } from "../orders/OrdersCard";
+import { ProblemCallout } from "../orders/ProblemCallout";
 import { UnavailableRecord } from "../shell/Unavailable";
 import { LatestComment } from "./LatestComment";
 import { NfaContents } from "./NfaContents";
@@ -78,13 +78,10 @@ function OpenRecord({
           {canPerformAction(viewer, "comment", record, now) && (
             <LatestComment record={record}>{renderButtons(replyRules)}</LatestComment>
           )}
+          {record.kind === "pr" && record.problem && <ProblemCallout problem={record.problem} />}
           <RecordNotices record={record} isDeciding={isDeciding} />
           {!isDeciding && standing}
-          {record.kind === "pr" && record.order && (
-            <OrderCard request={record} order={record.order}>
-              {renderButtons(orderCardRules)}
-            </OrderCard>
-          )}
+          {record.kind === "pr" && <OrdersCard request={record} />}
           {record.kind === "nfa" ? <NfaContents nfa={record} /> : <RequestContents request={record} />}
           {isDeciding && standing}
           <Timeline timeline={timeline} lines={record.lines} />

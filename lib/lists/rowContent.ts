@@ -50,7 +50,7 @@ function getWaitTag(since: Instant | null, now: Instant): RowTag | null {
 }
 
 /** What has gone wrong with the delivery of `request`, if anything has. */
-export function getDeliveryTag(request: PurchaseRequest, now: Instant): RowTag | null {
+function getDeliveryTag(request: PurchaseRequest, now: Instant): RowTag | null {
   if (request.hasProblem) return { label: "Problem reported", tone: "bad" };
   const daysLate = getDaysLate(request, getDay(now));
   return daysLate > 0 ? { label: `${formatCount(daysLate, "day")} late`, tone: "waiting" } : null;

@@ -89,7 +89,9 @@ test("the HOD's screens are accessible", async ({ company, openAs }) => {
 test("the buyer's screens are accessible", async ({ company, openAs }) => {
   const page = await openAs(company.buyer);
 
-  await checkScreen(page, getRecordPath(await company.requestIn("placed")), ["Update status", "Correct order"]);
+  await checkScreen(page, getRecordPath(await company.requestIn("placed")), ["Update status", /^More for order/]);
+  await checkScreen(page, getRecordPath(await company.requestIn("with_buyer")), ["Record order"]);
+  await checkScreen(page, "/");
 });
 
 test("the admin's screens are accessible", async ({ company, openAs }) => {

@@ -27,3 +27,11 @@ test("the filter says that other people's unsubmitted records are left out", asy
 
   await expect(getSheet(page)).toContainText("Any leaves out what other people never submitted");
 });
+
+test("the requester sees that their order is late", async ({ company, openAs }) => {
+  await company.requestIn("shipped", { now: Date.now() - 7 * DAY_MS });
+
+  const page = await openAs(company.requester, "/requests");
+
+  await expect(getRecordRows(page)).toHaveText([/\d days late/]);
+});

@@ -2,6 +2,7 @@ import { newOrderId } from "../support/records";
 import { expect, test } from "./support/fixtures";
 import { fillOrderSheet } from "./support/forms";
 import { interceptNextCall } from "./support/network";
+import { selectOrderAction } from "./support/orders";
 import {
   confirmSheet,
   fillFields,
@@ -39,7 +40,7 @@ test("going from placed straight to delivered needs a note", async ({ company, o
 test("an invoice reference can be added after closing", async ({ company, openAs }) => {
   const page = await openAs(company.buyer, getRecordPath(await company.requestIn("closed")));
 
-  await tapButton(page, "Correct order");
+  await selectOrderAction(page, "Correct order");
   await fillFields(page, { "Invoice reference (optional)": "INV/26-27/0042", Note: "Invoice came late" });
   await confirmSheet(page, "Save order");
 
@@ -83,7 +84,7 @@ test("closing a sheet with typed text asks first", async ({ company, openAs }) =
 
 test("a correction that changes nothing is not reported as saved", async ({ company, openAs }) => {
   const page = await openAs(company.buyer, getRecordPath(await company.requestIn("placed")));
-  await tapButton(page, "Correct order");
+  await selectOrderAction(page, "Correct order");
 
   await getField(page, "Note").fill("Delayed by a week");
   await tapButton(page, "Save order");
@@ -93,12 +94,12 @@ test("a correction that changes nothing is not reported as saved", async ({ comp
 
 test("an order date in the future is refused", async ({ company, openAs }) => {
   const page = await openAs(company.buyer, getRecordPath(await company.requestIn("placed")));
-  await tapButton(page, "Correct order");
+  await selectOrderAction(page, "Correct order");
 
   await fillFields(page, { "Order date": "2072-01-08", "Expected delivery date": "2072-01-09" });
   await tapButton(page, "Save order");
 
-  await expect(getSheet(page)).toContainText("Choose today or an earlier date");
+  await expect(getSheet(page)).toContainText("The order date is in the future");
 });
 
 test("the order sheet names the buyer who has taken the request over", async ({ company, openAs }) => {

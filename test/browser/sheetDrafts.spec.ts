@@ -1,6 +1,7 @@
 import type { Page } from "@playwright/test";
 import { expect, test } from "./support/fixtures";
 import { dropResponse, interceptNextCall } from "./support/network";
+import { selectOrderAction } from "./support/orders";
 import { confirmSheet, fillFields, getField, getRecordPath, getSheet, readStorage, tapButton } from "./support/ui";
 
 const COMMENT = "Which lab is this for?";
@@ -39,14 +40,14 @@ test("a comment whose response was lost is posted once when retried after a rest
 test("a restored order correction keeps a field that changed meanwhile", async ({ company, openAs }) => {
   const request = await company.requestIn("placed");
   const page = await openAs(company.buyer, getRecordPath(request));
-  await tapButton(page, "Correct order");
+  await selectOrderAction(page, "Correct order");
   await fillFields(page, { "Invoice reference (optional)": "INV-7" });
   await expect.poll(() => readStorage(page)).toContain("INV-7");
   const order = { ...request.order, sellerName: "Malabar Traders" };
   await company.act("recordOrder", company.buyer, request, { order, note: "Wrong seller" });
 
   await page.reload();
-  await tapButton(page, "Correct order");
+  await selectOrderAction(page, "Correct order");
 
   await expect(getField(page, "Seller name")).toHaveValue("Malabar Traders");
   await expect(getField(page, "Invoice reference (optional)")).toHaveValue("INV-7");

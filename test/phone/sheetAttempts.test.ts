@@ -27,6 +27,7 @@ async function createUser(roles: User["roles"]) {
 
 test("a correction whose reply is lost is announced as saved", async () => {
   await launchAppAs(company.buyer, paths.record(await company.requestIn("placed")));
+  await pressButton(/^More for order/);
   await pressButton("Correct order");
   await fillInput("Seller name", "Malabar Traders");
   await fillInput("Note", "Wrong seller");
@@ -124,6 +125,7 @@ describe("an order ID that is already recorded", () => {
     otherRequestNumber = otherRequest.number;
     orderId = otherRequest.order.marketplaceOrderId;
     await launchAppAs(company.buyer, paths.record(request));
+    await pressButton(/^More for order/);
     await pressButton("Correct order");
     await fillInput("Marketplace order ID", orderId);
     await fillInput("Note", "Mistyped");
@@ -140,6 +142,7 @@ describe("an order ID that is already recorded", () => {
   test("is kept when the sheet is closed", async () => {
     await pressButton("Close");
 
+    await pressButton(/^More for order/);
     await pressButton("Correct order");
 
     expect(await screen.findByLabelText("Marketplace order ID")).toHaveDisplayValue(orderId);
