@@ -67,7 +67,6 @@ export const refusals = {
   "refund-id-taken": { message: "This refund is already recorded" },
   "refund-not-found": { message: "This request has no such refund", help: "It may have been removed." },
   "too-many-refunds": { message: `A request holds at most ${MAX_REFUNDS} refunds` },
-  "order-closed": { message: "Only the invoice reference can change after closing" },
   "already-confirmed": { message: "Delivery is already confirmed" },
   "too-early-to-close": {
     message: "It cannot be closed yet",
