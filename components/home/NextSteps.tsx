@@ -1,39 +1,43 @@
 import { router } from "expo-router";
 import type { ViewName } from "../../domain/lookups/records";
 import type { AnyRecord } from "../../domain/model";
-import { useUnsentForms } from "../../lib/forms/useUnsentForms";
+import { formatRecordReference } from "../../domain/words/reference";
+import { useUnsentForms, type UnsentForm } from "../../lib/forms/useUnsentForms";
 import { paths } from "../../lib/paths";
-import { useCount, useList } from "../../lib/reading/hooks";
+import { useList } from "../../lib/reading/hooks";
 import { useView } from "../../lib/reading/useView";
 import type { Tone } from "../../lib/tokens";
 import { Caption, RowsCard } from "../kit/layout";
 import { MenuRow } from "../kit/MenuRow";
 import { viewDefinitions } from "../lists/viewDefinitions";
 import { UnsentFormRow } from "../raising/UnsentFormRow";
+import { RecentRecords } from "./RecentRecords";
 
-const SHOWN = 3;
+const PROMPTS_PER_VIEW = 3;
 
 interface Prompt {
   tone: Tone;
-  ask: string;
-  path: (record: AnyRecord) => string;
+  message: string;
+  getPath: (record: AnyRecord) => string;
 }
 
-/** A row for each of the view's first records, except those that lead to `unsentPaths`, and one for the rest. */
-function usePrompts(view: ViewName, unsentPaths: string[], { tone, ask, path }: Prompt) {
-  const list = useList(useView(view), SHOWN);
+/** A row for each of the view's first records, except those that have an unsent form's row, and one for the rest. */
+function usePrompts(view: ViewName, unsentForms: UnsentForm[], { tone, message, getPath }: Prompt) {
+  const { data: records = [], hasNextPage } = useList(useView(view), PROMPTS_PER_VIEW);
   const { icon, title } = viewDefinitions[view];
-  const records = (list.data ?? []).filter((record) => !unsentPaths.includes(path(record)));
-  const rows = records.map((record) => (
-    <MenuRow
-      key={`${view} ${record.id}`}
-      {...{ icon, tone }}
-      title={record.title}
-      detail={ask}
-      onPress={() => router.navigate(path(record))}
-    />
-  ));
-  const rest = (
+  const rows = records
+    .filter((record) => !unsentForms.some(({ id, originPath }) => id === record.id || originPath === getPath(record)))
+    .map((record) => (
+      <MenuRow
+        key={`${view} ${record.id}`}
+        {...{ icon, tone }}
+        title={record.title}
+        detail={message}
+        footnote={formatRecordReference(record)}
+        onPress={() => router.navigate(getPath(record))}
+      />
+    ));
+  const seeAllRow = (
     <MenuRow
       key={view}
       icon="more-horizontal"
@@ -43,51 +47,46 @@ function usePrompts(view: ViewName, unsentPaths: string[], { tone, ask, path }: 
       onPress={() => router.navigate(paths.view(view))}
     />
   );
-  return list.hasNextPage ? [...rows, rest] : rows;
+  return { records, rows: hasNextPage ? [...rows, seeAllRow] : rows };
 }
 
-/** What waits for the requester's own hand. */
+/** What the requester has to act on, and below it their other recent records. */
 export function NextSteps() {
-  const unsent = useUnsentForms();
-  const unsentPaths = unsent.map(({ path }) => path);
-  const isNewcomer = useCount(useView("my-nfas")).data === 0 && unsent.length === 0;
+  const unsentForms = useUnsentForms();
+  const sentBack = usePrompts("sent-back", unsentForms, {
+    tone: "returned",
+    message: "Sent back. Correct and resubmit it",
+    getPath: paths.record,
+  });
+  const delivered = usePrompts("to-confirm", unsentForms, {
+    tone: "moving",
+    message: "Delivered. Confirm that you have it",
+    getPath: paths.record,
+  });
+  const drafts = usePrompts("drafts", unsentForms, {
+    tone: "quiet",
+    message: "Draft. Finish and submit it",
+    getPath: paths.edit,
+  });
+  const unusedNfas = usePrompts("unused-nfas", unsentForms, {
+    tone: "good",
+    message: "Approved. Create its purchase request",
+    getPath: ({ id }) => paths.newRequest(id),
+  });
 
-  const rows = [
-    ...usePrompts("sent-back", unsentPaths, {
-      tone: "returned",
-      ask: "Sent back. Correct and resubmit it",
-      path: paths.record,
-    }),
-    ...usePrompts("to-confirm", unsentPaths, {
-      tone: "moving",
-      ask: "Delivered. Confirm that you have it",
-      path: paths.record,
-    }),
-    ...unsent.map((form) => <UnsentFormRow key={form.path} form={form} />),
-    ...usePrompts("drafts", unsentPaths, { tone: "quiet", ask: "Draft. Finish and submit it", path: paths.edit }),
-    ...usePrompts("unused-nfas", unsentPaths, {
-      tone: "good",
-      ask: "Approved. Create its purchase request",
-      path: ({ id }) => paths.newRequest(id),
-    }),
-  ];
+  const unsentRows = unsentForms.map((form) => <UnsentFormRow key={form.path} form={form} />);
+  const rows = [...sentBack.rows, ...delivered.rows, ...unsentRows, ...drafts.rows, ...unusedNfas.rows];
+  const promptedRecords = [sentBack, delivered, drafts, unusedNfas].flatMap(({ records }) => records);
 
-  if (rows.length === 0 && !isNewcomer) return null;
   return (
     <>
-      <Caption>Next for you</Caption>
-      <RowsCard>
-        {rows}
-        {isNewcomer && (
-          <MenuRow
-            icon="plus"
-            tone="good"
-            title="Raise your first NFA"
-            detail="Every purchase starts with a Need for Approval"
-            onPress={() => router.navigate(paths.newNfa())}
-          />
-        )}
-      </RowsCard>
+      {rows.length > 0 && (
+        <>
+          <Caption>Next for you</Caption>
+          <RowsCard>{rows}</RowsCard>
+        </>
+      )}
+      <RecentRecords omittedIds={promptedRecords.map(({ id }) => id)} />
     </>
   );
 }

@@ -9,6 +9,8 @@ import { Txt } from "./Txt";
 interface Props {
   title: string;
   detail?: string;
+  /** A third line, in small type. */
+  footnote?: string;
   icon?: IconName;
   tone?: Tone;
   trailing?: ReactNode;
@@ -19,7 +21,17 @@ interface Props {
 }
 
 /** A row that leads somewhere. */
-export function MenuRow({ title, detail, icon, tone, trailing, accessibilityLabel, disabled, onPress }: Props) {
+export function MenuRow({
+  title,
+  detail,
+  footnote,
+  icon,
+  tone,
+  trailing,
+  accessibilityLabel,
+  disabled,
+  onPress,
+}: Props) {
   return (
     <Tappable
       aria-label={accessibilityLabel}
@@ -37,6 +49,11 @@ export function MenuRow({ title, detail, icon, tone, trailing, accessibilityLabe
           {detail ? (
             <Txt as="detail" numberOfLines={2}>
               {detail}
+            </Txt>
+          ) : null}
+          {footnote ? (
+            <Txt as="fine" numberOfLines={2}>
+              {footnote}
             </Txt>
           ) : null}
         </VStack>

@@ -2,7 +2,7 @@ import type { PropsWithChildren } from "react";
 import { formatRupees } from "../../domain/money";
 import { useKeyboardHeight } from "../../lib/device/useKeyboardHeight";
 import type { RecordForm } from "../../lib/forms/useRecordForm";
-import { palette } from "../../lib/tokens";
+import { palette, tones } from "../../lib/tokens";
 import { useDoubleTapGuard } from "../../lib/useDoubleTapGuard";
 import { ActionButton } from "../kit/ActionButton";
 import { FailureCallout } from "../kit/Callout";
@@ -23,10 +23,13 @@ interface Props extends PropsWithChildren {
   state: RecordForm;
   departmentId: string | null;
   totalPaise?: number;
+  totalPrefix?: string;
+  /** Shown above the buttons. It does not block them. */
+  warning?: string;
 }
 
 /** What both forms have around their inputs. */
-export function FormPage({ title, state, departmentId, totalPaise, children }: Props) {
+export function FormPage({ title, state, departmentId, totalPaise, totalPrefix, warning, children }: Props) {
   const { stored, sending, saveState } = state;
   const ignoresTaps = useDoubleTapGuard() || sending !== null;
   // On a small phone, the full footer and the keyboard would leave no room for the focused input.
@@ -39,8 +42,13 @@ export function FormPage({ title, state, departmentId, totalPaise, children }: P
           <FailureCallout failure={state.failure} />
         </VStack>
       )}
+      {warning && (
+        <Txt as="label" color={tones.waiting.ink} style={hiddenWhileTyping}>
+          {warning}
+        </Txt>
+      )}
       <HStack wrap spaceBetween>
-        <VStack style={surfaces.besideAmount}>
+        <VStack style={[surfaces.besideAmount, { flexBasis: "30%" }]}>
           <VStack style={hiddenWhileTyping}>
             <GoesTo departmentId={departmentId} />
           </VStack>
@@ -52,7 +60,10 @@ export function FormPage({ title, state, departmentId, totalPaise, children }: P
         </VStack>
         {totalPaise !== undefined && (
           <VStack accessible role="group" aria-label={`Total: ${formatRupees(totalPaise)}`}>
-            <Txt as="title">{formatRupees(totalPaise)}</Txt>
+            <Txt as="title">
+              {totalPrefix && <Txt as="detail">{totalPrefix} </Txt>}
+              {formatRupees(totalPaise)}
+            </Txt>
           </VStack>
         )}
       </HStack>

@@ -1,35 +1,49 @@
 import { getAllItemsLookup } from "../../domain/lookups/administered";
-import type { Nfa } from "../../domain/model";
-import { addPaise } from "../../domain/money";
+import type { Line, Nfa } from "../../domain/model";
+import { formatRupees, totalPaise } from "../../domain/money";
 import { refusals } from "../../domain/refusals";
 import { joinWithDots } from "../../domain/text";
 import { fieldLabels, statusLabels } from "../../domain/words/labels";
 import { canCreateRequest } from "../../domain/workflow";
 import type { FormStart } from "../../lib/forms/formStart";
-import { blankRequest, requestForm, typedLinePaise, type TypedRequest } from "../../lib/forms/requestForm";
+import { requestForm, toTypedRequest, type TypedRequest } from "../../lib/forms/requestForm";
+import { parseTypedLine, type TypedLine } from "../../lib/forms/typedLines";
+import { useOwnDuplicates } from "../../lib/forms/useOwnDuplicates";
+import { usePreselection } from "../../lib/forms/usePreselection";
+import { useRecentRequests } from "../../lib/forms/useRecentRecords";
 import { useRecordForm } from "../../lib/forms/useRecordForm";
+import { useUnrequestedLines } from "../../lib/forms/useUnrequestedLines";
 import { paths } from "../../lib/paths";
 import { useAll, useOne } from "../../lib/reading/hooks";
 import { useRecord } from "../../lib/reading/useRecord";
 import { useViewer } from "../../lib/session/viewer";
-import { EmptyState } from "../kit/EmptyState";
+import { EmptyState, Spinner } from "../kit/EmptyState";
 import { Callout } from "../kit/Callout";
 import { Icon } from "../kit/Icon";
 import { HStack, Card, VStack } from "../kit/layout";
 import { MasterDataField } from "../kit/MasterDataField";
 import { Page } from "../kit/Page";
 import { Txt } from "../kit/Txt";
+import { DeclinedLinesNotice } from "./DeclinedLinesNotice";
+import { DuplicateNotices, getDuplicateWarning } from "./DuplicateNotices";
 import { FormOpening, type Origin } from "./FormOpening";
 import { FormPage } from "./FormPage";
-import { LineCards } from "./LineCards";
+import { LineEditor } from "./LineEditor";
 
-function FixedNfa({ nfa }: { nfa?: Nfa }) {
+function NfaSummaryCard({ nfa }: { nfa?: Nfa }) {
+  const amounts =
+    nfa &&
+    joinWithDots(
+      nfa.estimatedTotalPaise > 0 && `Expected ${formatRupees(nfa.estimatedTotalPaise)}`,
+      nfa.requestedPaise > 0 && `${formatRupees(nfa.requestedPaise)} requested so far`,
+    );
   return (
     <Card>
       <HStack>
         <VStack fill>
           <Txt as="strong">{nfa?.title ?? "Your approved NFA"}</Txt>
           <Txt as="detail">{joinWithDots(nfa?.number, statusLabels.approved)}</Txt>
+          {amounts ? <Txt as="detail">{amounts}</Txt> : null}
         </VStack>
         <Icon name="lock" size={16} />
       </HStack>
@@ -53,11 +67,21 @@ function InactivePayerNotice({ nfa }: { nfa: Nfa }) {
   );
 }
 
-function RequestEntries({ title, start }: { title: string; start: FormStart<TypedRequest> }) {
+function RequestForm({ title, start, copyId }: { title: string; start: FormStart<TypedRequest>; copyId?: string }) {
   const viewer = useViewer();
   const nfa = useRecord("nfa", start.values.nfaId).data;
-  const locations = useAll(getAllItemsLookup("deliveryLocations"));
   const { form, ...state } = useRecordForm(requestForm, start, () => (nfa ? `Request: ${nfa.title}` : title));
+  const { lines, deliveryLocationId } = form.values;
+  const duplicates = useOwnDuplicates(["pr"], state.id, lines);
+
+  const locations = useAll(getAllItemsLookup("deliveryLocations"));
+  const recentRequests = useRecentRequests()?.filter((request) => request.deliveryLocationId);
+  usePreselection({
+    options: locations.data,
+    preferredId:
+      start.pristine.deliveryLocationId ?? (recentRequests && (recentRequests[0]?.deliveryLocationId ?? null)),
+    ...state.bindPreselection("deliveryLocationId"),
+  });
 
   if (nfa === null || (nfa && !canCreateRequest(viewer, nfa))) {
     return (
@@ -67,15 +91,30 @@ function RequestEntries({ title, start }: { title: string; start: FormStart<Type
     );
   }
 
-  const totalPaise = form.values.lines.map(typedLinePaise).reduce(addPaise, 0);
+  const setLines = (newLines: TypedLine[]) => void form.formik.setFieldValue("lines", newLines);
   return (
-    <FormPage title={title} state={state} departmentId={nfa?.departmentId ?? null} totalPaise={totalPaise}>
-      <FixedNfa nfa={nfa} />
+    <FormPage
+      title={title}
+      state={state}
+      departmentId={nfa?.departmentId ?? null}
+      totalPaise={totalPaise(lines.map(parseTypedLine))}
+      warning={getDuplicateWarning(duplicates)}
+    >
+      <NfaSummaryCard nfa={nfa} />
       {nfa && <InactivePayerNotice nfa={nfa} />}
-      <LineCards form={form} />
+      {copyId && <DeclinedLinesNotice originalId={copyId} lines={lines} onChange={setLines} />}
+      <LineEditor
+        noun="Line"
+        minCount={1}
+        lines={lines}
+        errors={form.errors}
+        focusRequest={form.focusRequest}
+        onChange={setLines}
+      />
+      <DuplicateNotices {...duplicates} />
       <MasterDataField
         label={fieldLabels.deliveryLocationId}
-        hint={locations.data?.find(({ id }) => id === form.values.deliveryLocationId)?.addressText}
+        hint={locations.data?.find(({ id }) => id === deliveryLocationId)?.addressText}
         query={locations}
         nameOf={({ label }) => label}
         {...form.bind("deliveryLocationId")}
@@ -84,12 +123,29 @@ function RequestEntries({ title, start }: { title: string; start: FormStart<Type
   );
 }
 
-export function RequestFormScreen({ nfaId = "", ...origin }: Origin & { nfaId?: string }) {
-  const title = origin.editId ? "Edit purchase request" : "New purchase request";
-  const blank = { path: paths.newRequest(nfaId), values: blankRequest(nfaId) };
+const NEW_REQUEST_TITLE = "New purchase request";
+
+function RequestFormOpening({ nfaId, lines, ...origin }: Origin & { nfaId: string; lines: Line[] }) {
+  const title = origin.editId ? "Edit purchase request" : NEW_REQUEST_TITLE;
+  const blank = { path: paths.newRequest(nfaId), values: toTypedRequest({ nfaId, lines, deliveryLocationId: null }) };
   return (
     <FormOpening rules={requestForm} title={title} blank={blank} {...origin}>
-      {(start) => <RequestEntries title={title} start={start} />}
+      {(start) => <RequestForm title={title} start={start} copyId={origin.copyId} />}
     </FormOpening>
   );
+}
+
+function NewRequestScreen({ nfaId }: { nfaId: string }) {
+  const lines = useUnrequestedLines(nfaId);
+  if (lines) return <RequestFormOpening nfaId={nfaId} lines={lines} />;
+  return (
+    <Page title={NEW_REQUEST_TITLE}>
+      <Spinner />
+    </Page>
+  );
+}
+
+export function RequestFormScreen({ nfaId = "", ...origin }: Origin & { nfaId?: string }) {
+  if (origin.editId ?? origin.copyId) return <RequestFormOpening nfaId={nfaId} lines={[]} {...origin} />;
+  return <NewRequestScreen key={nfaId} nfaId={nfaId} />;
 }

@@ -1,6 +1,7 @@
 import { router } from "expo-router";
 import { recordCollections } from "../../domain/stored";
 import { statusLabels } from "../../domain/words/labels";
+import { formatRecordReference } from "../../domain/words/reference";
 import { canPerformAction } from "../../domain/workflow";
 import type { UnsentForm } from "../../lib/forms/useUnsentForms";
 import { useOne } from "../../lib/reading/hooks";
@@ -28,6 +29,7 @@ export function UnsentFormRow({ form }: { form: UnsentForm }) {
       tone={record?.status === "sent_back" ? "returned" : undefined}
       title={form.title}
       detail={getDetail()}
+      footnote={record ? formatRecordReference(record) : undefined}
       onPress={() => router.navigate(form.path)}
     />
   );

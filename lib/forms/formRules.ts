@@ -12,7 +12,7 @@ export interface FormRules<K extends Kind, Values, Fields> {
   draft: z.ZodType<Fields>;
   complete: z.ZodType<Fields>;
   valuesOf: (record: RecordByKind<K>) => Values;
+  /** What "Raise again" starts from, if that is not the whole record. */
+  getCopyValues?: (record: RecordByKind<K>) => Values;
   intent: (step: FormStep, fields: Fields) => Intent;
-  /** The choice to offer again next time, and the name to keep it under. */
-  remembered: (values: Values) => { name: string; field: keyof Values; id: string | null };
 }

@@ -1,7 +1,6 @@
 import { randomUUID } from "expo-crypto";
 import type { Kind } from "../../domain/model";
 import type { Receipt } from "../../domain/schemas/commands";
-import { lastChoicesOf } from "../storage/lastChoices";
 import { getSentCopyStore } from "../storage/sentCopies";
 import type { FormRules } from "./formRules";
 import type { UnsentForm } from "./useUnsentForms";
@@ -45,13 +44,8 @@ export async function loadFormStart<K extends Kind, Values, Fields>(
   unsentForms: UnsentForm[],
   userId: string,
 ): Promise<FormStart<Values>> {
-  const { path, values, stored, isCopy = false } = source;
-  const choice = rules.remembered(values);
-  const [lastChoice, sentCopyId] = await Promise.all([
-    lastChoicesOf(userId).get(choice.name),
-    getSentCopyStore(userId).get(path),
-  ]);
-  const pristine = stored ? values : { ...values, [choice.field]: choice.id ?? lastChoice };
+  const { path, values: pristine, stored, isCopy = false } = source;
+  const sentCopyId = await getSentCopyStore(userId).get(path);
   const common = { originPath: path, isEdit: stored !== undefined, isCopy, pristine };
 
   const unsent = findUnsentForm(unsentForms, rules.kind, source);

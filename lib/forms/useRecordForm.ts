@@ -8,7 +8,6 @@ import type { Call } from "../commands/attempt";
 import { useWarmUp } from "../commands/useWarmUp";
 import { paths } from "../paths";
 import { useViewer } from "../session/viewer";
-import { lastChoicesOf } from "../storage/lastChoices";
 import { getSentCopyStore } from "../storage/sentCopies";
 import { useNow } from "../useNow";
 import type { FormRules, FormStep } from "./formRules";
@@ -55,11 +54,7 @@ export function useRecordForm<K extends Kind, Values extends object, Fields>(
   function send(step: FormStep) {
     const fields = form.checkAgainst(step === "submit" ? rules.complete : rules.draft);
     if (!fields) return;
-    const choice = rules.remembered(form.values);
-    void Promise.allSettled([
-      lastChoicesOf(viewer.id).put(choice.name, choice.id),
-      start.isCopy && getSentCopyStore(viewer.id).put(originPath, id),
-    ]);
+    if (start.isCopy) void Promise.allSettled([getSentCopyStore(viewer.id).put(originPath, id)]);
     attempt.setContent(content);
     const success = step === "submit" ? "Submitted for approval" : "Draft saved";
     attempt.send({ intent: rules.intent(step, fields), success, subject: content.title });
@@ -101,8 +96,23 @@ export function useRecordForm<K extends Kind, Values extends object, Fields>(
 
   const activeCall = storedCall ?? attempt.pendingCall;
   const isLocked = !activeCall && stored != null && !canPerformAction(viewer, "edit", stored, now);
+
+  /** A preselection is no edit. It never replaces the user's own choice, nor input that was restored or sent. */
+  const bindPreselection = <Field extends keyof Values & string>(field: Field) => ({
+    preselectedId: pristine[field],
+    onPreselect: (selectedId: string | null) => {
+      if (isEdit) return;
+      setPristine((values) => ({ ...values, [field]: selectedId }));
+      const isUserChoice = form.values[field] !== null && form.values[field] !== pristine[field];
+      if (!isUserChoice && restoredEditedAt === null && !activeCall && !failure)
+        void form.formik.setFieldValue(field, selectedId);
+    },
+  });
+
   return {
     form,
+    id,
+    bindPreselection,
     stored,
     failure,
     isEdit,
