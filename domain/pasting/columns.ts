@@ -110,7 +110,10 @@ export function inferColumns(rows: Row[]): Columns {
     (cells) => cells.length > 0 && cells.filter(isNumeric).length * 2 >= cells.length,
   );
   const firstIndex = cellsByColumn.findIndex((cells) => cells.length > 0);
-  const serial = isSerialColumn(cellsByColumn[firstIndex] ?? []) ? firstIndex : undefined;
-  const figureIndexes = numericIndexes.filter((index) => index !== serial);
-  return { serial, ...inferFigureColumns(rows, figureIndexes) };
+  const figureIndexes = numericIndexes.filter((index) => index !== firstIndex);
+
+  // A number before the name can also be a quantity, so it is dropped only if it counts the rows.
+  const firstCells = cellsByColumn[firstIndex] ?? [];
+  const isSerial = isSerialColumn(firstCells) && (figureIndexes.length > 1 || firstCells.length > 2);
+  return { serial: isSerial ? firstIndex : undefined, ...inferFigureColumns(rows, figureIndexes) };
 }

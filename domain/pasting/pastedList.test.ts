@@ -73,6 +73,15 @@ describe("spreadsheet cells", () => {
     assertLines("Pens\t12.50\t10\nStapler\t180\t2", PENS_AND_STAPLER);
   });
 
+  test("keep a leading number that may not be a serial number in the description", () => {
+    assertLines("5\tPens\t12.50", [createLine("Pens, 5", null, 1250)]);
+  });
+
+  test("report a tax row below a subtotal as skipped", () => {
+    const { skippedRows } = parsePastedList("Pens\t10\t12.50\t125\nSubtotal\t\t\t125\nGST 18%\t\t\t22.50");
+    assert.deepEqual(skippedRows, ["Subtotal · 125", "GST 18% · 22.50"]);
+  });
+
   test("keep three unrelated numbers in the description", () => {
     assertLines("Pens\t9608\t10\t12", [createLine("Pens, 9608, 10, 12")]);
   });

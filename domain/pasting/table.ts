@@ -84,14 +84,14 @@ export function parseTable(rows: Row[]): PastedList {
         );
   const body = rows.slice(bodyIndex);
   const columns = parseHeadings(headings) ?? inferColumns(body.filter((row) => !row.some(isTotalLabel)));
-  const lastTotalIndex = body.findLastIndex((row) => row.some(isTotalLabel));
+  const totalIndex = body.findIndex((row) => row.some(isTotalLabel));
 
   const list: PastedList = { lines: [], skippedRows: rows.slice(0, bodyIndex).map(formatRow) };
   body.forEach((row, index) => {
     // An unquoted delimiter in a cell moves the cells after it, so the headings do not apply to such a row.
     const isMisaligned = headingIndex >= 0 && row.slice(headings.length).some(Boolean);
     const line = isMisaligned ? parseRow(row, {}, []) : parseRow(row, columns, headings);
-    const isFootnote = lastTotalIndex >= 0 && index > lastTotalIndex && !row.some(isNumeric);
+    const isFootnote = totalIndex >= 0 && index > totalIndex && !line.quantity && !line.unitEstimatePaise;
     const isRepeatedHeading = row.every((cell, cellIndex) => cell === headings[cellIndex]);
     const hasItem = line.description !== "" || line.itemUrl !== null;
     if (hasItem && !isFootnote && !isRepeatedHeading && !row.some(isTotalLabel)) list.lines.push(line);

@@ -1,10 +1,10 @@
 import { randomUUID } from "expo-crypto";
 import * as z from "zod";
-import { isHttpsLink } from "../../domain/links";
 import type { Line } from "../../domain/model";
 import { parsePrice, parseQuantity } from "../../domain/pasting/figures";
 import type { PastedLine } from "../../domain/pasting/model";
 import { readPaise, readQuantity } from "../../domain/schemas/numbers";
+import { link } from "../../domain/schemas/text";
 import { trimText } from "../../domain/text";
 import { formatAmountInput } from "./amountText";
 
@@ -44,7 +44,7 @@ export const isBlankLine = (line: TypedLine) =>
 export const parseTypedLine = (line: TypedLine): Line => ({
   id: line.id,
   description: trimText(line.description),
-  itemUrl: isHttpsLink(line.itemUrl) ? line.itemUrl : null,
+  itemUrl: link.safeParse(line.itemUrl).data ?? null,
   quantity: parseQuantity(line.quantity),
   unitEstimatePaise: parsePrice(line.unitEstimatePaise),
 });

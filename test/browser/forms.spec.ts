@@ -54,6 +54,7 @@ test("Cancel asks first", async ({ company, openAs }) => {
 });
 
 test("the next NFA starts with the last cost centre", async ({ company, openAs }) => {
+  await company.addCostCentre("ADM", company.department.id);
   const page = await openAs(company.requester, "/nfa/new");
   await fillNfaForm(page, company.costCentre.code);
   await tapButton(page, "Submit");
