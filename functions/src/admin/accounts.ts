@@ -6,9 +6,9 @@ import { Reader } from "../store/reader";
 import type { Actor, CommandContext } from "../work";
 
 /** Nobody ever sees it; the suffix meets any password policy that the project may set. */
-const randomPassword = () => `${randomBytes(18).toString("base64url")}aA1!`;
+const generatePassword = () => `${randomBytes(18).toString("base64url")}aA1!`;
 
-export const accountWith = async (email: string, auth: Auth) => (await auth.getUsers([{ email }])).users[0];
+export const findAccountByEmail = async (email: string, auth: Auth) => (await auth.getUsers([{ email }])).users[0];
 
 /**
  * The uid of an Auth account for a new user. It grants nothing until the user's document is stored.
@@ -18,10 +18,10 @@ export async function openAccount(uid: string, email: string, { auth, store }: C
   const { users } = await auth.getUsers([{ email }, { uid }]);
   // An account under this uid and another address is left from an attempt that failed before its commit.
   const earlier = users.find((account) => account.email === email) ?? users[0];
-  if (!earlier) return (await auth.createUser({ uid, email, password: randomPassword() })).uid;
+  if (!earlier) return (await auth.createUser({ uid, email, password: generatePassword() })).uid;
 
   if (await store.user(earlier.uid)) throw new Refusal("email-taken");
-  await auth.updateUser(earlier.uid, { email, password: randomPassword() });
+  await auth.updateUser(earlier.uid, { email, password: generatePassword() });
   await auth.revokeRefreshTokens(earlier.uid);
   return earlier.uid;
 }
@@ -36,7 +36,7 @@ export async function syncAccount(uid: string, context: Context): Promise<void> 
   const profile = { email, displayName, disabled: !active };
   // Its owner can delete an account, and so can anyone with the Firebase console.
   const [account] = (await auth.getUsers([{ uid }])).users;
-  await (account ? auth.updateUser(uid, profile) : auth.createUser({ ...profile, uid, password: randomPassword() }));
+  await (account ? auth.updateUser(uid, profile) : auth.createUser({ ...profile, uid, password: generatePassword() }));
   await auth.setCustomUserClaims(uid, { roles: active ? roles : [], departmentId });
   // Only on deactivation: revoking at a change of role would sign the person out.
   if (!active) await auth.revokeRefreshTokens(uid);

@@ -21,9 +21,9 @@ export function defineAdminCommand<Name extends CommandName>(name: Name, definit
       readAdminLock(store),
       ...(definition.prefetch?.(input, store, context) ?? []),
     ],
-    change: async (input, work) => {
-      const receipt = await definition.change(input, work);
-      if (receipt.version !== input.version) await incrementAdminLock(work.store);
+    change: async (input, context) => {
+      const receipt = await definition.change(input, context);
+      if (receipt.version !== input.version) await incrementAdminLock(context.store);
       return receipt;
     },
     afterCommit: definition.afterCommit,

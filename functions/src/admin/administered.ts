@@ -10,11 +10,11 @@ import { SYSTEM } from "../../../domain/workflow";
 import type { Store } from "../store/store";
 import type { Actor, CommandContext } from "../work";
 
-export type Values<C extends AdministeredCollection> = Omit<Documents[C], keyof Administered> & { active: boolean };
+export type ItemValues<C extends AdministeredCollection> = Omit<Documents[C], keyof Administered> & { active: boolean };
 
-export interface Saving<C extends AdministeredCollection> {
+export interface SaveOptions<C extends AdministeredCollection> {
   id: string;
-  values: Values<C>;
+  values: ItemValues<C>;
   /** The name, code or label by which people know it. */
   subject: string;
   changes: FieldChange[];
@@ -22,7 +22,7 @@ export interface Saving<C extends AdministeredCollection> {
   actorRole?: ActorRole;
 }
 
-function actionFor(before: Administered | null, active: boolean): AdminAction {
+function getAdminAction(before: Administered | null, active: boolean): AdminAction {
   if (!before) return "create";
   if (before.active === active) return "edit";
   return active ? "reactivate" : "deactivate";
@@ -31,13 +31,13 @@ function actionFor(before: Administered | null, active: boolean): AdminAction {
 /** Stores a user or a master item with its event, unless nothing changed. */
 export async function saveAdministered<C extends AdministeredCollection>(
   collection: C,
-  { id, values, subject, changes, action, actorRole }: Saving<C>,
+  { id, values, subject, changes, action, actorRole }: SaveOptions<C>,
   { store, actor, now, log }: CommandContext<Actor>,
 ): Promise<Receipt> {
   const before: Administered | null = await store.get(collection, id);
   if (before && changes.length === 0) return { id, version: before.version };
 
-  const kept: Administered = {
+  const commonFields: Administered = {
     id,
     active: values.active,
     sortKey: foldText(subject),
@@ -46,15 +46,15 @@ export async function saveAdministered<C extends AdministeredCollection>(
     createdAt: before?.createdAt ?? now,
     updatedAt: now,
   };
-  await store.put(collection, { ...values, ...kept } as Administered as Documents[C]);
+  await store.put(collection, { ...values, ...commonFields } as Administered as Documents[C]);
   log({
     entityType: collection === "users" ? "user" : "master",
     entityId: id,
     subject,
     title: administeredLabels[collection],
-    version: kept.version,
-    seq: kept.lastSeq,
-    action: action ?? actionFor(before, kept.active),
+    version: commonFields.version,
+    seq: commonFields.lastSeq,
+    action: action ?? getAdminAction(before, commonFields.active),
     actorRole: actorRole ?? (actor === SYSTEM ? SYSTEM : "admin"),
     fromStatus: null,
     toStatus: null,
@@ -62,11 +62,11 @@ export async function saveAdministered<C extends AdministeredCollection>(
     changes,
     recipientIds: [],
   });
-  return { id, version: kept.version };
+  return { id, version: commonFields.version };
 }
 
 /** Adds the department's name beside its ID, for the event. */
-export const withDepartmentName = async <T extends { departmentId: string | null }>(values: T, store: Store) => ({
+export const addDepartmentName = async <T extends { departmentId: string | null }>(values: T, store: Store) => ({
   ...values,
   departmentName: (await store.referred("departments", values.departmentId))?.name ?? null,
 });

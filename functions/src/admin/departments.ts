@@ -7,51 +7,51 @@ import type { CommandContext } from "../work";
 import { syncAccount } from "./accounts";
 import { defineAdminCommand } from "./adminCommand";
 import { saveAdministered } from "./administered";
-import { storedForAdmin } from "./masters";
-import { changeUser, withRole } from "./users";
+import { getItemToSave } from "./masters";
+import { saveUser, addRole } from "./users";
 
 type Input = Command<"saveDepartment">;
 
 async function checkNoCycle({ id, fields }: Input, store: Store) {
-  let above = fields.parentDepartmentId;
-  while (above !== null) {
-    if (above === id) throw new Refusal("parent-cycle");
-    above = (await store.referred("departments", above))?.parentDepartmentId ?? null;
+  let ancestorId = fields.parentDepartmentId;
+  while (ancestorId !== null) {
+    if (ancestorId === id) throw new Refusal("parent-cycle");
+    ancestorId = (await store.referred("departments", ancestorId))?.parentDepartmentId ?? null;
   }
 }
 
-const withNames = async (fields: Input["fields"], store: Store) => ({
+const addNames = async (fields: Input["fields"], store: Store) => ({
   ...fields,
   hodUserName: (await store.referred("users", fields.hodUserId))?.displayName ?? null,
   parentDepartmentName: (await store.referred("departments", fields.parentDepartmentId))?.name ?? null,
 });
 
 /** The read rules look for an HOD's departments on the user's own document, so both people change with it. */
-async function moveHeadship({ id, fields }: Input, formerId: string | null, work: CommandContext) {
+async function moveHeadship({ id, fields }: Input, formerId: string | null, context: CommandContext) {
   const headship = { headedDepartmentId: id as string | null, headedDepartmentName: fields.name as string | null };
   const none = { headedDepartmentId: null, headedDepartmentName: null };
   const [former, next] = await Promise.all([
-    work.store.get("users", formerId),
-    work.store.get("users", fields.hodUserId),
+    context.store.get("users", formerId),
+    context.store.get("users", fields.hodUserId),
   ]);
 
   if (former) {
     const headedDepartmentIds = former.headedDepartmentIds.filter((headed) => headed !== id);
     const changes = getFieldChanges<typeof headship>(headship, none, ["headedDepartmentId"]);
-    await changeUser({ ...former, headedDepartmentIds }, work, { changes });
+    await saveUser({ ...former, headedDepartmentIds }, context, { changes });
   }
   if (next) {
     if (!next.active) throw new Refusal("user-inactive");
     const headedDepartmentIds = [...next.headedDepartmentIds, id];
     const changes = getFieldChanges<typeof headship>(none, headship, ["headedDepartmentId"]);
-    await changeUser({ ...next, headedDepartmentIds, roles: withRole(next.roles, "hod") }, work, { changes });
+    await saveUser({ ...next, headedDepartmentIds, roles: addRole(next.roles, "hod") }, context, { changes });
   }
 }
 
 /** Grants `hod` again to an active head who has lost it since they were named. */
-async function restoreHodRole(hodUserId: string | null, work: CommandContext) {
-  const head = await work.store.get("users", hodUserId);
-  if (head?.active) await changeUser({ ...head, roles: withRole(head.roles, "hod") }, work);
+async function restoreHodRole(hodUserId: string | null, context: CommandContext) {
+  const head = await context.store.get("users", hodUserId);
+  if (head?.active) await saveUser({ ...head, roles: addRole(head.roles, "hod") }, context);
 }
 
 export const saveDepartment = defineAdminCommand("saveDepartment", {
@@ -61,24 +61,28 @@ export const saveDepartment = defineAdminCommand("saveDepartment", {
     store.get("departments", fields.parentDepartmentId),
     store.get("users", fields.hodUserId),
   ],
-  change: async (input, work) => {
+  change: async (input, context) => {
     const { id, fields } = input;
-    const { store } = work;
-    const before = await storedForAdmin("departments", input, work);
+    const { store } = context;
+    const before = await getItemToSave("departments", input, context);
     await reserveValue(store, "departmentNames", { ownerId: id, value: fields.name, previousValue: before?.name });
     await checkNoCycle(input, store);
 
     const audited = ["name", "hodUserId", "parentDepartmentId", "active"] as const;
     const changes = getFieldChanges(
-      before ? await withNames(before, store) : {},
-      await withNames(fields, store),
+      before ? await addNames(before, store) : {},
+      await addNames(fields, store),
       audited,
     );
-    const receipt = await saveAdministered("departments", { id, values: fields, subject: fields.name, changes }, work);
+    const receipt = await saveAdministered(
+      "departments",
+      { id, values: fields, subject: fields.name, changes },
+      context,
+    );
 
     const formerId = before?.hodUserId ?? null;
-    if (formerId !== fields.hodUserId) await moveHeadship(input, formerId, work);
-    else await restoreHodRole(formerId, work);
+    if (formerId !== fields.hodUserId) await moveHeadship(input, formerId, context);
+    else await restoreHodRole(formerId, context);
     return receipt;
   },
   afterCommit: async ({ fields }, _receipt, context) => {

@@ -5,16 +5,16 @@ import { checkAdmin, checkVersion } from "../checks";
 import { findOwnerId, reserveValue } from "../reservations";
 import type { CommandContext } from "../work";
 import { defineAdminCommand } from "./adminCommand";
-import { saveAdministered, withDepartmentName } from "./administered";
+import { saveAdministered, addDepartmentName } from "./administered";
 
 /** The item that an admin is about to save, as they saw it; null if it is new. */
-export async function storedForAdmin<C extends AdministeredCollection>(
+export async function getItemToSave<C extends AdministeredCollection>(
   collection: C,
   { id, version }: Receipt,
-  work: CommandContext,
+  context: CommandContext,
 ) {
-  checkAdmin(work.actor);
-  const stored = await work.store.get(collection, id);
+  checkAdmin(context.actor);
+  const stored = await context.store.get(collection, id);
   checkVersion(stored, version);
   return stored;
 }
@@ -25,24 +25,24 @@ export const saveCostCentre = defineAdminCommand("saveCostCentre", {
     findOwnerId(store, "costCentreCodes", fields.code),
     store.get("departments", fields.departmentId),
   ],
-  change: async ({ id, version, fields }, work) => {
-    const { store } = work;
-    const before = await storedForAdmin("costCentres", { id, version }, work);
+  change: async ({ id, version, fields }, context) => {
+    const { store } = context;
+    const before = await getItemToSave("costCentres", { id, version }, context);
     await reserveValue(store, "costCentreCodes", { ownerId: id, value: fields.code, previousValue: before?.code });
     const changes = getFieldChanges(
-      before ? await withDepartmentName(before, store) : {},
-      await withDepartmentName(fields, store),
+      before ? await addDepartmentName(before, store) : {},
+      await addDepartmentName(fields, store),
       ["code", "name", "departmentId", "active"],
     );
-    return saveAdministered("costCentres", { id, values: fields, subject: fields.code, changes }, work);
+    return saveAdministered("costCentres", { id, values: fields, subject: fields.code, changes }, context);
   },
 });
 
 export const saveLocation = defineAdminCommand("saveLocation", {
   prefetch: ({ id }, store) => [store.get("deliveryLocations", id)],
-  change: async ({ id, version, fields }, work) => {
-    const before = await storedForAdmin("deliveryLocations", { id, version }, work);
+  change: async ({ id, version, fields }, context) => {
+    const before = await getItemToSave("deliveryLocations", { id, version }, context);
     const changes = getFieldChanges<typeof fields>(before ?? {}, fields, ["label", "addressText", "active"]);
-    return saveAdministered("deliveryLocations", { id, values: fields, subject: fields.label, changes }, work);
+    return saveAdministered("deliveryLocations", { id, values: fields, subject: fields.label, changes }, context);
   },
 });

@@ -13,24 +13,24 @@ import { runAsSystem } from "../command";
 import type { Context } from "../context";
 import { findOwnerId, reserveValue } from "../reservations";
 import type { Actor, CommandContext } from "../work";
-import { accountWith, openAccount, syncAccount } from "./accounts";
+import { findAccountByEmail, openAccount, syncAccount } from "./accounts";
 import { defineAdminCommand, incrementAdminLock } from "./adminCommand";
-import { saveAdministered, withDepartmentName, type Saving, type Values } from "./administered";
-import { storedForAdmin } from "./masters";
+import { saveAdministered, addDepartmentName, type SaveOptions, type ItemValues } from "./administered";
+import { getItemToSave } from "./masters";
 
 type UserFields = Command<"setUpUser">["fields"];
 
-const AUDITED = ["email", "displayName", "roles", "departmentId", "active", "awayUntil"] as const;
+const AUDITED_FIELDS = ["email", "displayName", "roles", "departmentId", "active", "awayUntil"] as const;
 
-export const withRole = (roles: Role[], role: Role) => ROLES.filter((each) => each === role || roles.includes(each));
+export const addRole = (roles: Role[], role: Role) => ROLES.filter((each) => each === role || roles.includes(each));
 
 /** Every change to a user's document goes through here. `syncAccount` follows once it is committed. */
-export async function changeUser(
-  { id, ...fields }: UserFields & Partial<Values<"users">> & { id: string },
-  work: CommandContext<Actor>,
-  event: Partial<Pick<Saving<"users">, "action" | "actorRole" | "changes">> = {},
+export async function saveUser(
+  { id, ...fields }: UserFields & Partial<ItemValues<"users">> & { id: string },
+  context: CommandContext<Actor>,
+  event: Partial<Pick<SaveOptions<"users">, "action" | "actorRole" | "changes">> = {},
 ) {
-  const { store } = work;
+  const { store } = context;
   const before = await store.user(id);
   await reserveValue(store, "userEmails", { ownerId: id, value: fields.email, previousValue: before?.email });
   const values = {
@@ -43,13 +43,13 @@ export async function changeUser(
   };
   const changes = [
     ...getFieldChanges(
-      before ? await withDepartmentName(before, store) : {},
-      await withDepartmentName(values, store),
-      AUDITED,
+      before ? await addDepartmentName(before, store) : {},
+      await addDepartmentName(values, store),
+      AUDITED_FIELDS,
     ),
     ...(event.changes ?? []),
   ];
-  return saveAdministered("users", { ...event, id, values, subject: fields.displayName, changes }, work);
+  return saveAdministered("users", { ...event, id, values, subject: fields.displayName, changes }, context);
 }
 
 const isActiveAdmin = (user: UserFields) => user.active && hasAnyRole(user, "admin");
@@ -59,7 +59,7 @@ async function checkEdit(before: User, fields: UserFields, { store, auth }: Comm
     const admins = await store.find(getActiveUsersLookup("admin"), 2);
     if (admins.length < 2) throw new Refusal("last-admin");
   }
-  const holder = fields.email === before.email ? undefined : await accountWith(fields.email, auth);
+  const holder = fields.email === before.email ? undefined : await findAccountByEmail(fields.email, auth);
   if (holder && holder.uid !== before.id) throw new Refusal("email-taken");
 }
 
@@ -69,30 +69,30 @@ export const setUpUser = defineAdminCommand("setUpUser", {
     findOwnerId(store, "userEmails", fields.email),
     store.get("departments", fields.departmentId),
   ],
-  change: async ({ id, version, fields }, work) => {
+  change: async ({ id, version, fields }, context) => {
     // Every check precedes `openAccount`, whose writes to Auth a refusal would not undo.
-    const before = await storedForAdmin("users", { id, version }, work);
-    await work.store.referred("departments", fields.departmentId);
-    const emailOwnerId = await findOwnerId(work.store, "userEmails", fields.email);
+    const before = await getItemToSave("users", { id, version }, context);
+    await context.store.referred("departments", fields.departmentId);
+    const emailOwnerId = await findOwnerId(context.store, "userEmails", fields.email);
     if (emailOwnerId !== null && emailOwnerId !== id) throw new Refusal("email-taken");
-    if (before) await checkEdit(before, fields, work);
-    return changeUser({ ...fields, id: before?.id ?? (await openAccount(id, fields.email, work)) }, work);
+    if (before) await checkEdit(before, fields, context);
+    return saveUser({ ...fields, id: before?.id ?? (await openAccount(id, fields.email, context)) }, context);
   },
   afterCommit: (_input, { id }, context) => syncAccount(id, context),
 });
 
 export const setAway = defineAdminCommand("setAway", {
-  change: async ({ id, version, until }, work) => {
-    const forThemselves = id === work.actor.id && hasAnyRole(work.actor, "hod");
-    if (!forThemselves) checkAdmin(work.actor);
-    const user = await work.store.user(id);
+  change: async ({ id, version, until }, context) => {
+    const isOwnAbsence = id === context.actor.id && hasAnyRole(context.actor, "hod");
+    if (!isOwnAbsence) checkAdmin(context.actor);
+    const user = await context.store.user(id);
     if (!user) throw new Refusal("not-found");
     checkVersion(user, version);
     if (until !== null && !hasAnyRole(user, "hod")) throw new Refusal("invalid", "Only an HOD can be marked away.");
-    if (until !== null && until < getDay(work.now)) throw new Refusal("invalid", "Choose today or a later day.");
-    return changeUser({ ...user, awayUntil: until }, work, {
+    if (until !== null && until < getDay(context.now)) throw new Refusal("invalid", "Choose today or a later day.");
+    return saveUser({ ...user, awayUntil: until }, context, {
       action: "set_away",
-      actorRole: forThemselves ? "hod" : "admin",
+      actorRole: isOwnAbsence ? "hod" : "admin",
     });
   },
 });
@@ -100,12 +100,12 @@ export const setAway = defineAdminCommand("setAway", {
 /** For the operator: makes the person with this address an active admin, adding them if need be. */
 export async function makeAdmin(context: Context, person: { email: unknown; displayName: unknown }) {
   const fields = checkInput(userFields, { ...person, roles: ["admin"], active: true });
-  const { id } = await runAsSystem(context, async (work) => {
-    await incrementAdminLock(work.store);
-    const user = await work.store.get("users", await findOwnerId(work.store, "userEmails", fields.email));
+  const { id } = await runAsSystem(context, async (context) => {
+    await incrementAdminLock(context.store);
+    const user = await context.store.get("users", await findOwnerId(context.store, "userEmails", fields.email));
     return user
-      ? changeUser({ ...user, roles: withRole(user.roles, "admin"), active: true }, work)
-      : changeUser({ ...fields, id: await openAccount(randomUUID(), fields.email, work) }, work);
+      ? saveUser({ ...user, roles: addRole(user.roles, "admin"), active: true }, context)
+      : saveUser({ ...fields, id: await openAccount(randomUUID(), fields.email, context) }, context);
   });
   await syncAccount(id, context);
   return { id, email: fields.email };
