@@ -15,11 +15,19 @@ service cloud.firestore {
       return request.auth != null && request.auth.uid == id;
     }
 
+    // A change of address ends every earlier sign-in. `auth_time` is in whole seconds, and survives a token refresh.
+    function isSignInCurrent(user) {
+      return user.get('emailChangedAt', null) == null
+        || (request.auth.token.email == user.email
+          && (request.auth.token.auth_time + 1) * 1000 > user.emailChangedAt.toMillis());
+    }
+
     // A role counts only while both the token and the live user document hold it: a token outlives a loss of access.
     function holds(roles) {
       return request.auth != null
         && request.auth.token.get('roles', []).hasAny(roles)
         && me().active == true
+        && isSignInCurrent(me())
         && me().roles.toSet().intersection(request.auth.token.roles.toSet()).hasAny(roles);
     }
 
@@ -42,7 +50,7 @@ service cloud.firestore {
     }
 
     match /users/{id} {
-      allow get: if isMe(id);
+      allow get: if isMe(id) && (resource == null || isSignInCurrent(resource.data));
       allow read: if audits();
       allow update: if isMe(id)
         && hasAccess()

@@ -1,4 +1,4 @@
-import type { AnyRecord, Role, User } from "./model";
+import type { AnyRecord, Instant, Role, User } from "./model";
 
 export type Person = Pick<User, "id" | "roles" | "headedDepartmentIds">;
 
@@ -6,6 +6,18 @@ export const hasAnyRole = (person: Pick<User, "roles">, ...anyOf: Role[]) =>
   anyOf.some((role) => person.roles.includes(role));
 
 export const hasAccess = (user: Pick<User, "active" | "roles">) => user.active && user.roles.length > 0;
+
+/** What an ID token says of the sign-in that it came from. */
+export interface SignIn {
+  email: string | undefined;
+  authTimeSeconds: number;
+}
+
+const toSeconds = (time: Instant) => Math.floor(time / 1000);
+
+/** False for a sign-in from before the user's address was changed. `firestore.rules` has the same test. */
+export const isSignInCurrent = ({ email, emailChangedAt }: User, signIn: SignIn) =>
+  !emailChangedAt || (signIn.email === email && signIn.authTimeSeconds >= toSeconds(emailChangedAt));
 
 export const isActiveHod = (user: Pick<User, "active" | "roles">) => user.active && hasAnyRole(user, "hod");
 

@@ -5,6 +5,8 @@ export type Day = string;
 
 export const ROLES = ["requester", "hod", "buyer", "finance", "admin"] as const;
 export type Role = (typeof ROLES)[number];
+/** The roles in which a user can hold a record. */
+export type HolderRole = Extract<Role, "requester" | "hod" | "buyer">;
 export type ActorRole = Role | "system";
 
 export const KINDS = ["nfa", "pr"] as const;
@@ -89,6 +91,8 @@ export interface User extends Administered {
   /** The last day away. */
   awayUntil: Day | null;
   updatesSeenAt: Instant | null;
+  /** When an admin last changed `email`, which ends every earlier sign-in. */
+  emailChangedAt: Instant | null;
   searchTerms: string[];
 }
 
@@ -102,6 +106,7 @@ export interface CostCentre extends Administered {
   code: string;
   name: string;
   departmentId: string;
+  searchTerms: string[];
 }
 
 export interface DeliveryLocation extends Administered {
@@ -202,6 +207,8 @@ export interface Approvable extends Versioned {
    * queries; the server authorises from the user's own document.
    */
   departedUserIds: string[];
+  /** Derived: the roles in which it waits for one of `departedUserIds`. */
+  departedHolderRoles: HolderRole[];
   /** How many times it has been submitted. */
   round: number;
   everSubmitted: boolean;

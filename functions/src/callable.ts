@@ -43,7 +43,8 @@ export const callable = <Result>(handler: Handler<Result>, resources: CallableOp
       // A token without the claim predates the account's set-up, so it may belong to whoever signed up first.
       if (!auth || !Array.isArray(auth.token.roles)) throw new Refusal("no-access");
       if (equal(data, WARM_UP_INPUT)) return null;
-      return await handler(createContext(), auth.uid, data);
+      const signIn = { email: auth.token.email, authTimeSeconds: auth.token.auth_time };
+      return await handler({ ...createContext(), signIn }, auth.uid, data);
     } catch (error) {
       if (error instanceof Refusal) {
         const code = auth ? (ERROR_CODES[error.reason] ?? "failed-precondition") : "unauthenticated";

@@ -1,5 +1,5 @@
 import type * as z from "zod";
-import { hasAccess, hasAnyRole } from "../../domain/access";
+import { hasAccess, hasAnyRole, isSignInCurrent, type SignIn } from "../../domain/access";
 import type { User } from "../../domain/model";
 import type { FieldRefusals } from "../../domain/orderRules";
 import { Refusal } from "../../domain/refusals";
@@ -18,9 +18,10 @@ export function checkFieldRefusals(refusals: FieldRefusals<string>) {
 }
 
 /** A token outlives a loss of access by up to an hour, so every call reads the user's document. */
-export async function checkCaller(reader: Reader, callerId: string): Promise<User> {
+export async function checkCaller(reader: Reader, callerId: string, signIn: SignIn | undefined): Promise<User> {
   const user = await reader.user(callerId);
   if (!user || !hasAccess(user)) throw new Refusal("no-access");
+  if (signIn && !isSignInCurrent(user, signIn)) throw new Refusal("no-access");
   return user;
 }
 

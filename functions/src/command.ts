@@ -43,7 +43,7 @@ export function command<Name extends CommandName>(
 
     const result = await transact(context, async (store) => {
       const [actor, storedEvent] = await Promise.all([
-        checkCaller(store, callerId),
+        checkCaller(store, callerId, context.signIn),
         store.get("auditEvents", call.firstEventId),
         ...(definition.prefetch?.(input, store, { ...context, callerId }) ?? []),
       ]);

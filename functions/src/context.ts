@@ -1,5 +1,6 @@
 import type { Auth } from "firebase-admin/auth";
 import type { Firestore } from "firebase-admin/firestore";
+import type { SignIn } from "../../domain/access";
 import type { Instant } from "../../domain/model";
 
 /** A handler's dependencies. */
@@ -9,6 +10,8 @@ export interface Context {
   getNow: () => Instant;
   /** Entries hold IDs and counts, never text that a user wrote. */
   logger: Pick<Console, "info" | "warn" | "error">;
+  /** Absent where there is no ID token: in a scheduled job or an operator's script. */
+  signIn?: SignIn;
 }
 
 /** `data` is whatever the caller sent. */

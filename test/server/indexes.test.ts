@@ -38,15 +38,18 @@ function getRequiredIndexes({ collection, anyOf, orderBy: [sortField, direction]
 }
 
 const requiredIndexes = new Set(lookups.flatMap(getRequiredIndexes));
-const sortFields = new Set(lookups.map(({ orderBy }) => orderBy[0]));
 
-const declaredIndexes = indexes.map(({ collectionGroup, fields }) => {
-  const sortFieldIndex = fields.findIndex(({ fieldPath }) => sortFields.has(fieldPath));
-  return getIndexName(
-    collectionGroup,
-    fields.slice(0, sortFieldIndex).map((field) => field.fieldPath + ("arrayConfig" in field ? "[]" : "")),
-    fields.slice(sortFieldIndex).map((field) => `${field.fieldPath} ${field.order.toLowerCase()}`),
+/** An index does not say which of its fields are for equality, so each split is tried against the required names. */
+const declaredIndexes = indexes.flatMap(({ collectionGroup, fields }) => {
+  const names = fields.map((_, sortFieldIndex) =>
+    getIndexName(
+      collectionGroup,
+      fields.slice(0, sortFieldIndex).map((field) => field.fieldPath + ("arrayConfig" in field ? "[]" : "")),
+      fields.slice(sortFieldIndex).map((field) => `${field.fieldPath} ${field.order?.toLowerCase()}`),
+    ),
   );
+  const requiredNames = names.filter((name) => requiredIndexes.has(name));
+  return requiredNames.length > 0 ? requiredNames : names.slice(-1);
 });
 
 test("every export of domain/lookups/ is enumerated in test/support/everyLookup.ts", async () => {

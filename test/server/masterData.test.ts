@@ -143,11 +143,59 @@ test("nothing can refer to what does not exist, and a deactivated person cannot 
   });
 });
 
-test("saving a department grants the HOD role again to a head who has lost it", async () => {
+test("renaming a department does not restore the HOD role of a head who has lost it", async () => {
+  const { change, hod, department, tag } = await makeCompany(backend);
+  await change("users", hod, { roles: ["requester"] });
+
+  await change("departments", department, { name: `Research ${tag}` });
+
+  assertHas(await backend.read("users", hod.id), { roles: ["requester"] });
+});
+
+test("a save that does not increment the admin lock writes nothing", async () => {
   const { change, hod, department } = await makeCompany(backend);
   await change("users", hod, { roles: ["requester"] });
 
-  await change("departments", department, {});
+  await backend.assertUnchangedBy(() => change("departments", department, {}));
+});
 
-  assertHas(await backend.read("users", hod.id), { roles: ["requester", "hod"] });
+test("a new location cannot take a label that differs only in letter case", async () => {
+  await assert.rejects(company.addLocation("PUNE OFFICE"), { reason: "label-taken" });
+});
+
+test("a location cannot be renamed to another's label", async () => {
+  const renaming = company.change("deliveryLocations", await company.addLocation("Depot"), {
+    label: company.location.label,
+  });
+
+  await assert.rejects(renaming, { reason: "label-taken" });
+});
+
+test("of two simultaneous uses of a location label, one succeeds", async () => {
+  const outcomes = await countOutcomes(times(2, () => company.addLocation("Warehouse")));
+
+  assert.deepEqual(outcomes, { done: 1, "A delivery location with this label already exists": 1 });
+});
+
+/** Two locations with one label, which release 1.0.0 allowed. */
+async function addDuplicateLocations(label: string) {
+  const first = await company.addLocation(label);
+  const second = { ...first, id: newId() };
+  const snapshot = await backend.db.doc(`deliveryLocations/${first.id}`).get();
+  await backend.db.doc(`deliveryLocations/${second.id}`).set({ ...snapshot.data(), id: second.id });
+  return [first, second];
+}
+
+test("locations that already share a label can both be edited", async () => {
+  for (const location of await addDuplicateLocations("Plant")) {
+    assertHas(await company.change("deliveryLocations", location, { addressText: "Gate 4" }), { version: 2 });
+  }
+});
+
+test("a shared label stays taken after one of its locations is renamed", async () => {
+  const [first] = await addDuplicateLocations("Yard");
+
+  await company.change("deliveryLocations", first, { label: "North yard" });
+
+  await assert.rejects(company.addLocation("Yard"), { reason: "label-taken" });
 });

@@ -4,10 +4,10 @@ import type { Command } from "../../../domain/schemas/commands";
 import { findOwnerId, reserveValue } from "../reservations";
 import type { Store } from "../store/store";
 import type { CommandContext } from "../work";
-import { syncAccount } from "./accounts";
 import { defineAdminCommand } from "./adminCommand";
 import { saveAdministered } from "./administered";
 import { getItemToSave } from "./masters";
+import { syncUser } from "./syncUser";
 import { saveUser, addRole } from "./users";
 
 type Input = Command<"saveDepartment">;
@@ -48,12 +48,6 @@ async function moveHeadship({ id, fields }: Input, formerId: string | null, cont
   }
 }
 
-/** Grants `hod` again to an active head who has lost it since they were named. */
-async function restoreHodRole(hodUserId: string | null, context: CommandContext) {
-  const head = await context.store.get("users", hodUserId);
-  if (head?.active) await saveUser({ ...head, roles: addRole(head.roles, "hod") }, context);
-}
-
 export const saveDepartment = defineAdminCommand("saveDepartment", {
   prefetch: ({ id, fields }, store) => [
     store.get("departments", id),
@@ -82,10 +76,9 @@ export const saveDepartment = defineAdminCommand("saveDepartment", {
 
     const formerId = before?.hodUserId ?? null;
     if (formerId !== fields.hodUserId) await moveHeadship(input, formerId, context);
-    else await restoreHodRole(formerId, context);
     return receipt;
   },
   afterCommit: async ({ fields }, _receipt, context) => {
-    if (fields.hodUserId) await syncAccount(fields.hodUserId, context);
+    if (fields.hodUserId) await syncUser(fields.hodUserId, context);
   },
 });

@@ -1,6 +1,10 @@
 import { getFieldChanges } from "../../../domain/changes";
-import type { AdministeredCollection } from "../../../domain/lookups/administered";
+import { getLocationsByLabelLookup, type AdministeredCollection } from "../../../domain/lookups/administered";
+import { Refusal } from "../../../domain/refusals";
 import type { Receipt } from "../../../domain/schemas/commands";
+import { textTerms } from "../../../domain/search";
+import { foldText } from "../../../domain/text";
+import { formatCostCentre } from "../../../domain/words/labels";
 import { checkAdmin, checkVersion } from "../checks";
 import { findOwnerId, reserveValue } from "../reservations";
 import type { CommandContext } from "../work";
@@ -34,14 +38,22 @@ export const saveCostCentre = defineAdminCommand("saveCostCentre", {
       await addDepartmentName(fields, store),
       ["code", "name", "departmentId", "active"],
     );
-    return saveAdministered("costCentres", { id, values: fields, subject: fields.code, changes }, context);
+    const values = { ...fields, searchTerms: textTerms(formatCostCentre(fields)) };
+    return saveAdministered("costCentres", { id, values, subject: fields.code, changes }, context);
   },
 });
+
+/** A query under the admin lock. A reservation has one owner, and locations from release 1.0.0 can share a label. */
+async function checkLabelIsFree(label: string, { store }: CommandContext) {
+  const locations = await store.find(getLocationsByLabelLookup(label), 1);
+  if (locations.length > 0) throw new Refusal("label-taken");
+}
 
 export const saveLocation = defineAdminCommand("saveLocation", {
   prefetch: ({ id }, store) => [store.get("deliveryLocations", id)],
   change: async ({ id, version, fields }, context) => {
     const before = await getItemToSave("deliveryLocations", { id, version }, context);
+    if (foldText(fields.label) !== before?.sortKey) await checkLabelIsFree(fields.label, context);
     const changes = getFieldChanges<typeof fields>(before ?? {}, fields, ["label", "addressText", "active"]);
     return saveAdministered("deliveryLocations", { id, values: fields, subject: fields.label, changes }, context);
   },

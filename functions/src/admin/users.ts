@@ -3,7 +3,7 @@ import { hasAnyRole } from "../../../domain/access";
 import { getFieldChanges } from "../../../domain/changes";
 import { getDay } from "../../../domain/days";
 import { getActiveUsersLookup } from "../../../domain/lookups/administered";
-import { ROLES, type Role, type User } from "../../../domain/model";
+import { ROLES, type Role } from "../../../domain/model";
 import { Refusal } from "../../../domain/refusals";
 import { userFields } from "../../../domain/schemas/admin";
 import type { Command } from "../../../domain/schemas/commands";
@@ -13,10 +13,11 @@ import { runAsSystem } from "../command";
 import type { Context } from "../context";
 import { findOwnerId, reserveValue } from "../reservations";
 import type { Actor, CommandContext } from "../work";
-import { findAccountByEmail, openAccount, syncAccount } from "./accounts";
+import { checkAccountEmail } from "./accounts";
 import { defineAdminCommand, incrementAdminLock } from "./adminCommand";
 import { saveAdministered, addDepartmentName, type SaveOptions, type ItemValues } from "./administered";
 import { getItemToSave } from "./masters";
+import { syncUser } from "./syncUser";
 
 type UserFields = Command<"setUpUser">["fields"];
 
@@ -24,7 +25,7 @@ const AUDITED_FIELDS = ["email", "displayName", "roles", "departmentId", "active
 
 export const addRole = (roles: Role[], role: Role) => ROLES.filter((each) => each === role || roles.includes(each));
 
-/** Every change to a user's document goes through here. `syncAccount` follows once it is committed. */
+/** Every change to a user's document goes through here. `syncUser` follows once it is committed. */
 export async function saveUser(
   { id, ...fields }: UserFields & Partial<ItemValues<"users">> & { id: string },
   context: CommandContext<Actor>,
@@ -33,12 +34,17 @@ export async function saveUser(
   const { store } = context;
   const before = await store.user(id);
   await reserveValue(store, "userEmails", { ownerId: id, value: fields.email, previousValue: before?.email });
+  const hasNewEmail = fields.email !== before?.email;
+  if (hasNewEmail) await checkAccountEmail({ id, email: fields.email }, context.auth, store);
+
   const values = {
     headedDepartmentIds: [],
     awayUntil: null,
     updatesSeenAt: null,
+    emailChangedAt: null,
     ...before,
     ...fields,
+    ...(before && hasNewEmail && { emailChangedAt: context.now }),
     searchTerms: textTerms(`${fields.displayName} ${fields.email}`),
   };
   const changes = [
@@ -54,13 +60,9 @@ export async function saveUser(
 
 const isActiveAdmin = (user: UserFields) => user.active && hasAnyRole(user, "admin");
 
-async function checkEdit(before: User, fields: UserFields, { store, auth }: CommandContext) {
-  if (isActiveAdmin(before) && !isActiveAdmin(fields)) {
-    const admins = await store.find(getActiveUsersLookup("admin"), 2);
-    if (admins.length < 2) throw new Refusal("last-admin");
-  }
-  const holder = fields.email === before.email ? undefined : await findAccountByEmail(fields.email, auth);
-  if (holder && holder.uid !== before.id) throw new Refusal("email-taken");
+async function checkNotLastAdmin({ store }: CommandContext) {
+  const admins = await store.find(getActiveUsersLookup("admin"), 2);
+  if (admins.length < 2) throw new Refusal("last-admin");
 }
 
 export const setUpUser = defineAdminCommand("setUpUser", {
@@ -70,15 +72,11 @@ export const setUpUser = defineAdminCommand("setUpUser", {
     store.get("departments", fields.departmentId),
   ],
   change: async ({ id, version, fields }, context) => {
-    // Every check precedes `openAccount`, whose writes to Auth a refusal would not undo.
     const before = await getItemToSave("users", { id, version }, context);
-    await context.store.referred("departments", fields.departmentId);
-    const emailOwnerId = await findOwnerId(context.store, "userEmails", fields.email);
-    if (emailOwnerId !== null && emailOwnerId !== id) throw new Refusal("email-taken");
-    if (before) await checkEdit(before, fields, context);
-    return saveUser({ ...fields, id: before?.id ?? (await openAccount(id, fields.email, context)) }, context);
+    if (before && isActiveAdmin(before) && !isActiveAdmin(fields)) await checkNotLastAdmin(context);
+    return saveUser({ ...fields, id }, context);
   },
-  afterCommit: (_input, { id }, context) => syncAccount(id, context),
+  afterCommit: (_input, { id }, context) => syncUser(id, context),
 });
 
 export const setAway = defineAdminCommand("setAway", {
@@ -105,8 +103,8 @@ export async function makeAdmin(context: Context, person: { email: unknown; disp
     const user = await context.store.get("users", await findOwnerId(context.store, "userEmails", fields.email));
     return user
       ? saveUser({ ...user, roles: addRole(user.roles, "admin"), active: true }, context)
-      : saveUser({ ...fields, id: await openAccount(randomUUID(), fields.email, context) }, context);
+      : saveUser({ ...fields, id: randomUUID() }, context);
   });
-  await syncAccount(id, context);
+  await syncUser(id, context);
   return { id, email: fields.email };
 }

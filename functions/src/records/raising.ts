@@ -39,6 +39,7 @@ async function createCommonFields(kind: Kind, id: string, context: CommandContex
     hodName: null,
     approverIds: [],
     departedUserIds: [],
+    departedHolderRoles: [],
     ...NO_DECISION,
     sentBack: null,
     previousSentBack: null,

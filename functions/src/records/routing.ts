@@ -29,11 +29,11 @@ export const rerouteApproval = defineRecordCommand("rerouteApproval", {
   },
 });
 
-export const previewApprover: Handler<Route> = async ({ db, getNow }, callerId, data) => {
+export const previewApprover: Handler<Route> = async ({ db, getNow, signIn }, callerId, data) => {
   const { departmentId, requesterId } = checkInput(approverQuestion, data);
   const reader = new Reader(db);
   const [, route] = await Promise.all([
-    checkCaller(reader, callerId),
+    checkCaller(reader, callerId, signIn),
     findApprovalRoute({ departmentId, requesterId: requesterId ?? callerId }, reader, getDay(getNow())),
   ]);
   if (!route) throw new Refusal("no-approver");

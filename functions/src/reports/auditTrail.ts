@@ -1,4 +1,4 @@
-import { FieldPath, type Firestore } from "firebase-admin/firestore";
+import { FieldPath } from "firebase-admin/firestore";
 import type * as z from "zod";
 import { canReadRecord, isAuditor } from "../../../domain/access";
 import type { AuditEvent } from "../../../domain/events";
@@ -12,7 +12,7 @@ import type { TrailPage, TrailRow } from "../../../domain/reports/model";
 import { MAX_PAGE_SIZE, purchaseTrailQuery, rangeTrailQuery } from "../../../domain/schemas/reports";
 import { fromStored, recordCollections } from "../../../domain/stored";
 import { checkCaller, checkInput } from "../checks";
-import type { Handler } from "../context";
+import type { Context, Handler } from "../context";
 import { toQuery } from "../store/queries";
 import { Reader } from "../store/reader";
 import { checkExportSize, checkReportCaller } from "./checks";
@@ -32,10 +32,10 @@ const readEventRecord = async (reader: Reader, { entityType, entityId }: AuditEv
   entityType === "nfa" || entityType === "pr" ? reader.get(recordCollections[entityType], entityId) : null;
 
 /** Events do not name their department, so each page is read whole and then filtered by its records. */
-async function readRangeTrail(db: Firestore, callerId: string, input: z.output<typeof rangeTrailQuery>) {
+async function readRangeTrail({ db, signIn }: Context, callerId: string, input: z.output<typeof rangeTrailQuery>) {
   const { cursor, departmentId, ...range } = input;
   const reader = new Reader(db);
-  const caller = await checkReportCaller(reader, callerId);
+  const caller = await checkReportCaller(reader, callerId, signIn);
   const query = toQuery(db, getEventRangeLookup(range)).orderBy(FieldPath.documentId());
   if (!cursor) {
     const countQuery = query.limit(MAX_EXPORT_ROWS + 1).count();
@@ -67,10 +67,14 @@ async function readRelatedRecords(reader: Reader, caller: User, record: AnyRecor
   return [...new Map(requests.map((request) => [request.id, request])).values()];
 }
 
-async function readPurchaseTrail(db: Firestore, callerId: string, input: z.output<typeof purchaseTrailQuery>) {
+async function readPurchaseTrail(
+  { db, signIn }: Context,
+  callerId: string,
+  input: z.output<typeof purchaseTrailQuery>,
+) {
   const reader = new Reader(db);
   const [caller, record] = await Promise.all([
-    checkCaller(reader, callerId),
+    checkCaller(reader, callerId, signIn),
     reader.get(recordCollections[input.entityType], input.id),
   ]);
   if (!record || !canReadRecord(caller, record)) throw new Refusal("not-found");
@@ -90,10 +94,10 @@ const compareRows = ({ event: a }: TrailRow, { event: b }: TrailRow) =>
   a.at - b.at || a.subject.localeCompare(b.subject) || a.seq - b.seq;
 
 /** The events of one purchase if the input has `entityType`, otherwise those of a date range. Oldest first. */
-export const getAuditTrail: Handler<TrailPage> = async ({ db }, callerId, data) => {
+export const getAuditTrail: Handler<TrailPage> = async (context, callerId, data) => {
   const { rows, nextCursor } =
     typeof data === "object" && data !== null && "entityType" in data
-      ? await readPurchaseTrail(db, callerId, checkInput(purchaseTrailQuery, data))
-      : await readRangeTrail(db, callerId, checkInput(rangeTrailQuery, data));
+      ? await readPurchaseTrail(context, callerId, checkInput(purchaseTrailQuery, data))
+      : await readRangeTrail(context, callerId, checkInput(rangeTrailQuery, data));
   return { rows: rows.sort(compareRows), nextCursor };
 };

@@ -1,4 +1,4 @@
-import { canViewReports } from "../../../domain/access";
+import { canViewReports, type SignIn } from "../../../domain/access";
 import { MAX_EXPORT_ROWS } from "../../../domain/limits";
 import type { User } from "../../../domain/model";
 import { Refusal } from "../../../domain/refusals";
@@ -6,8 +6,8 @@ import { checkCaller } from "../checks";
 import type { Reader } from "../store/reader";
 
 /** Returns the caller's live user document, which scopes every report. Refuses a caller without a reporting role. */
-export async function checkReportCaller(reader: Reader, callerId: string): Promise<User> {
-  const caller = await checkCaller(reader, callerId);
+export async function checkReportCaller(reader: Reader, callerId: string, signIn: SignIn | undefined): Promise<User> {
+  const caller = await checkCaller(reader, callerId, signIn);
   if (!canViewReports(caller)) throw new Refusal("not-allowed");
   return caller;
 }

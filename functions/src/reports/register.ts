@@ -51,11 +51,11 @@ function buildPage(groups: { entry: DatedEntry; rows: RegisterRow[] }[], pageSiz
   return { rows, nextCursor: null };
 }
 
-export const getRegister: Handler<RegisterPage> = async ({ db }, callerId, data) => {
+export const getRegister: Handler<RegisterPage> = async ({ db, signIn }, callerId, data) => {
   const { cursor, pageSize: requestedPageSize, ...filters } = checkInput(registerQuery, data);
   const pageSize = requestedPageSize ?? MAX_PAGE_SIZE;
   const reader = new Reader(db);
-  const caller = await checkReportCaller(reader, callerId);
+  const caller = await checkReportCaller(reader, callerId, signIn);
 
   const totals = cursor ? null : addSubtotals(await readSubtotals(db, caller, filters));
   if (totals && requestedPageSize === null) {

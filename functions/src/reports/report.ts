@@ -51,10 +51,10 @@ async function readLargestOverruns(reader: Reader, caller: Person, filters: Repo
   return overruns.sort((a, b) => b.overrunPaise - a.overrunPaise).slice(0, MAX_FLAGGED_ROWS);
 }
 
-export const getReport: Handler<Report> = async ({ db }, callerId, data) => {
+export const getReport: Handler<Report> = async ({ db, signIn }, callerId, data) => {
   const filters = checkInput(reportFilters, data);
   const reader = new Reader(db);
-  const caller = await checkReportCaller(reader, callerId);
+  const caller = await checkReportCaller(reader, callerId, signIn);
   const [subtotals, overruns] = await Promise.all([
     readSubtotals(db, caller, filters),
     readLargestOverruns(reader, caller, filters),

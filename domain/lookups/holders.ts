@@ -1,0 +1,69 @@
+import type { Person } from "../access";
+import { KINDS, type AnyRecord, type HolderRole, type Kind } from "../model";
+import { recordCollections } from "../stored";
+import { OPEN_ORDER, OPEN_REQUEST } from "../workflow";
+import { is, type Condition, type Lookup } from "./lookup";
+import type { RecordLookups } from "./records";
+
+// Firestore allows a query 100 parts, and an `in` filter multiplies the others.
+const MAX_DEPARTMENTS_PER_LOOKUP = 20;
+
+const OPEN_NFA = ["draft", "submitted", "sent_back", "approved"];
+/** An approved NFA never closes. Once it has a live request, that request is what its requester holds. */
+const NO_LIVE_REQUEST = is("liveRequestCount", 0);
+
+const createLookup = (kind: Kind, ...conditions: Condition[]): Lookup<AnyRecord> => ({
+  collection: recordCollections[kind],
+  anyOf: [conditions],
+  orderBy: ["createdAt", "desc"],
+});
+
+const getHeadedDepartmentConditions = ({ headedDepartmentIds: ids }: Person) =>
+  Array.from({ length: Math.ceil(ids.length / MAX_DEPARTMENTS_PER_LOOKUP) }, (_, index): Condition => {
+    const start = index * MAX_DEPARTMENTS_PER_LOOKUP;
+    return ["departmentId", "in", ids.slice(start, start + MAX_DEPARTMENTS_PER_LOOKUP)];
+  });
+
+function createHolderLookups(userId: string, role: HolderRole, ...nfaConditions: Condition[]): RecordLookups {
+  switch (role) {
+    case "requester":
+      return [
+        createLookup("nfa", is("requesterId", userId), ["status", "in", OPEN_NFA], ...nfaConditions),
+        createLookup("pr", is("requesterId", userId), ["status", "in", ["draft", ...OPEN_REQUEST]]),
+      ];
+    case "hod":
+      return KINDS.map((kind) => createLookup(kind, is("hodId", userId), is("status", "submitted")));
+    case "buyer":
+      return [createLookup("pr", is("buyerId", userId), ["status", "in", OPEN_ORDER])];
+  }
+}
+
+/** The unfinished records that the user holds in `role`. */
+export const getHeldRecordLookups = (userId: string, role: HolderRole) =>
+  createHolderLookups(userId, role, NO_LIVE_REQUEST);
+
+/** The records to mark when the user leaves `role`. Unlike the held ones, they include NFAs with a live request. */
+export const getDepartureTargetLookups = (userId: string, role: HolderRole) => createHolderLookups(userId, role);
+
+export const getDepartureMarkLookups = (userId: string): RecordLookups =>
+  KINDS.map((kind) => createLookup(kind, ["departedUserIds", "array-contains", userId]));
+
+/** The records that wait for someone who has left `role`. */
+export function getDepartedHolderLookups(role: HolderRole, ...scope: Condition[]): RecordLookups {
+  const conditions: Condition[] = [["departedHolderRoles", "array-contains", role], ...scope];
+  const requestLookup = createLookup("pr", ...conditions);
+  return role === "buyer" ? [requestLookup] : [createLookup("nfa", ...conditions, NO_LIVE_REQUEST), requestLookup];
+}
+
+/** The records of the HOD's departments that wait for a requester who has left. */
+export const getDepartedRequesterLookups = (hod: Person) =>
+  getHeadedDepartmentConditions(hod).flatMap((scope) => getDepartedHolderLookups("requester", scope));
+
+/** The submitted records of the HOD's departments that are with another approver. */
+export const getPendingElsewhereLookups = (hod: Person): RecordLookups =>
+  getHeadedDepartmentConditions(hod).flatMap((scope) =>
+    KINDS.map((kind) => ({
+      ...createLookup(kind, scope, is("status", "submitted"), ["hodId", "!=", hod.id]),
+      orderBy: ["hodId", "asc"],
+    })),
+  );

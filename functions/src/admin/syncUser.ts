@@ -1,0 +1,60 @@
+import equal from "fast-deep-equal";
+import { applyDerivedFields } from "../../../domain/derivedFields";
+import { canHoldAs, HOLDER_ROLES } from "../../../domain/holders";
+import { getDepartureMarkLookups, getDepartureTargetLookups } from "../../../domain/lookups/holders";
+import type { AnyRecord } from "../../../domain/model";
+import { recordCollections } from "../../../domain/stored";
+import type { Context } from "../context";
+import { findDepartedUserIds } from "../records/departures";
+import { pagesOf, toQuery } from "../store/queries";
+import { Reader } from "../store/reader";
+import type { Store } from "../store/store";
+import { transact } from "../store/transact";
+import { syncAccount } from "./accounts";
+
+const RECORDS_PER_COMMIT = 25;
+
+type RecordKey = Pick<AnyRecord, "kind" | "id">;
+
+/** Leaves the record's version and timeline alone. */
+async function updateDepartedUserIds({ kind, id }: RecordKey, store: Store) {
+  const record = await store.get(recordCollections[kind], id);
+  if (!record) return;
+  const departedUserIds = await findDepartedUserIds(record, store);
+  if (equal(departedUserIds, record.departedUserIds)) return;
+  await store.put(recordCollections[kind], applyDerivedFields({ ...record, departedUserIds }));
+}
+
+/** Marks the records that the user holds in a role that they have left, and unmarks the others. */
+async function syncDepartures(userId: string, context: Context): Promise<void> {
+  const user = await new Reader(context.db).user(userId);
+  // A user who has never been edited cannot have left a role.
+  if (!user || user.version === 1) return;
+
+  const absentRoles = HOLDER_ROLES.filter((role) => !canHoldAs(user, role));
+  const lookups = [
+    ...getDepartureMarkLookups(userId),
+    ...absentRoles.flatMap((role) => getDepartureTargetLookups(userId, role)),
+  ];
+  await Promise.all(
+    lookups.map(async (lookup) => {
+      for await (const page of pagesOf(toQuery(context.db, lookup), RECORDS_PER_COMMIT)) {
+        const keys = page.map((snapshot) => snapshot.data() as RecordKey);
+        if (keys.length === 0) return;
+        await transact(context, (store) => Promise.all(keys.map((key) => updateDepartedUserIds(key, store))));
+      }
+    }),
+  );
+
+  // A newer change's queries may have run before these commits, and so have missed their records.
+  if ((await new Reader(context.db).user(userId))?.version !== user.version) await syncDepartures(userId, context);
+}
+
+/** Brings what follows from a user's document, outside its commit, into agreement with it. It is idempotent. */
+export async function syncUser(userId: string, context: Context): Promise<void> {
+  try {
+    await syncAccount(userId, context);
+  } finally {
+    await syncDepartures(userId, context);
+  }
+}
