@@ -88,6 +88,9 @@ export function SignInScreen({ stage }: { stage: "signed-out" | "checking" | "de
             loading={waiting && !mailing && !slow}
             onPress={slow && mailing ? mailLink : signIn}
           />
+          <Txt as="detail" centred style={styles.invitation}>
+            New here, or has your link expired?
+          </Txt>
           <ActionButton
             online
             variant="link"
@@ -106,4 +109,5 @@ const styles = StyleSheet.create({
   brand: { flexGrow: 1, alignItems: "center", justifyContent: "center", paddingVertical: space.xl },
   seal: { width: 72, height: 72, marginBottom: space.s },
   buttons: { marginTop: space.s },
+  invitation: { marginTop: space.m },
 });
