@@ -8,7 +8,7 @@ import { useCount, type QueryResult } from "../../lib/reading/hooks";
 import { useView } from "../../lib/reading/useView";
 import { useViewer } from "../../lib/session/viewer";
 import { space, textStyles } from "../../lib/tokens";
-import { Icon } from "../kit/Icon";
+import { Icon, type IconName } from "../kit/Icon";
 import { HStack, Caption, VStack, surfaces } from "../kit/layout";
 import { Staleness } from "../kit/Loaded";
 import { Tappable } from "../kit/Tappable";
@@ -22,13 +22,18 @@ function formatCountResult({ data, isError, fetchStatus }: QueryResult<number>):
   return isError ? "Could not load" : "Loading…";
 }
 
-function CountCard({ view }: { view: ViewName }) {
-  const count = useCount(useView(view));
-  const { title, icon } = viewDefinitions[view];
+interface CountTileProps {
+  title: string;
+  icon: IconName;
+  count: QueryResult<number>;
+  onPress: () => void;
+}
+
+export function CountTile({ title, icon, count, onPress }: CountTileProps) {
   return (
     <Tappable
       aria-label={`${title}: ${formatCountResult(count)}`}
-      onPress={() => router.navigate(paths.view(view))}
+      onPress={onPress}
       style={[surfaces.card, styles.card]}
     >
       <Icon name={icon} />
@@ -38,6 +43,12 @@ function CountCard({ view }: { view: ViewName }) {
       <Txt as="label">{title}</Txt>
     </Tappable>
   );
+}
+
+function CountCard({ view }: { view: ViewName }) {
+  const { title, icon } = viewDefinitions[view];
+  const count = useCount(useView(view));
+  return <CountTile title={title} icon={icon} count={count} onPress={() => router.navigate(paths.view(view))} />;
 }
 
 export function CountCards({ caption, views }: { caption: string; views: ViewName[] }) {
