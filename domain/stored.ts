@@ -32,6 +32,12 @@ export type Collection = keyof Documents;
 
 export const recordCollections = { nfa: "nfas", pr: "purchaseRequests" } as const;
 
+export const isRecordCollection = (collection: Collection) =>
+  collection === "nfas" || collection === "purchaseRequests";
+
+/** Firestore's own time of the latest write to a record, which open apps listen by. It is not part of the model. */
+export const WRITE_TIME_FIELD = "writtenAt";
+
 /** Code holds times as numbers and Firestore as timestamps. A time is any field named `at` or `…At`. */
 const isTime = (field: string) => field === "at" || field.endsWith("At");
 
@@ -47,5 +53,8 @@ export const toStoredValue = (field: string, value: unknown) => mapTimes(field, 
 
 export const toStored = (document: object) => toStoredValue("", document) as Record<string, unknown>;
 
-export const fromStored = <T>(data: object) =>
-  mapTimes("", data, (time: { toMillis(): number }) => time.toMillis()) as T;
+export function fromStored<T>(data: object): T {
+  const document = mapTimes("", data, (time: { toMillis(): number }) => time.toMillis()) as Record<string, unknown>;
+  delete document[WRITE_TIME_FIELD];
+  return document as T;
+}

@@ -6,6 +6,7 @@ import { joinWithDots } from "../../domain/text";
 import { roleLabels } from "../../domain/words/labels";
 import { useList, useOne } from "../../lib/reading/hooks";
 import { useHasUnseenUpdates } from "../../lib/reading/updates";
+import { PinnedCopiesContext } from "../../lib/reading/useScreenOptions";
 import { useViewer } from "../../lib/session/viewer";
 import { space } from "../../lib/tokens";
 import { useSearch } from "../../lib/useSearch";
@@ -72,19 +73,21 @@ export function HomeScreen() {
       {search ? (
         <Matches search={search} />
       ) : (
-        <Scroller refreshable>
-          <HomeStaleness />
-          {hasAnyRole(viewer, "hod") && <PendingCard />}
-          {hasAnyRole(viewer, "buyer") && <BuyerCards />}
-          {hasAnyRole(viewer, "finance") && (
-            <CountCards caption="Across the company" views={["all-open", "closed-this-month"]} />
-          )}
-          {hasAnyRole(viewer, "requester") && (
-            <CountCards caption="Raised by you" views={["my-nfas", "my-requests", "sent-back"]} />
-          )}
-          {hasAnyRole(viewer, "requester") && <NextSteps />}
-          {isAuditor(viewer) && <OversightCard />}
-        </Scroller>
+        <PinnedCopiesContext value={true}>
+          <Scroller refreshable>
+            <HomeStaleness />
+            {hasAnyRole(viewer, "hod") && <PendingCard />}
+            {hasAnyRole(viewer, "buyer") && <BuyerCards />}
+            {hasAnyRole(viewer, "finance") && (
+              <CountCards caption="Across the company" views={["all-open", "closed-this-month"]} />
+            )}
+            {hasAnyRole(viewer, "requester") && (
+              <CountCards caption="Raised by you" views={["my-nfas", "my-requests", "sent-back"]} />
+            )}
+            {hasAnyRole(viewer, "requester") && <NextSteps />}
+            {isAuditor(viewer) && <OversightCard />}
+          </Scroller>
+        </PinnedCopiesContext>
       )}
     </TabPage>
   );

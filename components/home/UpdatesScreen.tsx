@@ -1,5 +1,4 @@
 import { router } from "expo-router";
-import { useState } from "react";
 import { formatMoment } from "../../domain/days";
 import type { RecordEvent } from "../../domain/events";
 import { getUpdatesLookup } from "../../domain/lookups/events";
@@ -20,9 +19,6 @@ import { PagedList } from "../kit/PagedList";
 import { Tappable } from "../kit/Tappable";
 import { Txt } from "../kit/Txt";
 import { actionIcons } from "../actions/actionIcons";
-
-// Smaller than other lists' pages, because marking the updates as seen costs a read too.
-const UPDATES_PAGE_SIZE = 20;
 
 function UpdateRow({ event, unseen }: { event: RecordEvent; unseen: boolean }) {
   const now = useNow();
@@ -50,17 +46,15 @@ function UpdateRow({ event, unseen }: { event: RecordEvent; unseen: boolean }) {
 
 export function UpdatesScreen() {
   const viewer = useViewer();
-  const list = useList([getUpdatesLookup(viewer.id)], UPDATES_PAGE_SIZE);
-  // As it was on arrival, so that what is new stays marked while it is being read.
-  const [seenAt] = useState(viewer.updatesSeenAt ?? 0);
-  useMarkUpdatesSeen(list.data?.[0]?.at);
+  const list = useList([getUpdatesLookup(viewer.id)]);
+  const isUnseen = useMarkUpdatesSeen(list.data?.[0]?.at);
 
   return (
     <Page title="Updates">
       <PagedList
         list={list}
         what="your updates"
-        row={(event) => <UpdateRow event={event} unseen={event.at > seenAt} />}
+        row={(event) => <UpdateRow event={event} unseen={isUnseen(event)} />}
         empty={
           <EmptyState icon="bell" message="Nothing here yet" help="What others do on your records appears here." />
         }

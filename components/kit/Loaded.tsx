@@ -1,6 +1,7 @@
 import type { ReactNode } from "react";
 import { formatMoment } from "../../domain/days";
 import { useOnline } from "../../lib/device/useOnline";
+import { useHasFeedFailed } from "../../lib/reading/ChangeFeedProvider";
 import type { ListQueryResult, QueryResult } from "../../lib/reading/hooks";
 import type { Listed } from "../../lib/reading/paging";
 import { useNow } from "../../lib/useNow";
@@ -22,7 +23,7 @@ export function RetryButton({ query }: { query: QueryResult<unknown> }) {
 }
 
 export function LoadMoreButton<T extends Listed>({ list }: { list: ListQueryResult<T> }) {
-  const load = () => void list.fetchNextPage();
+  const load = () => void list.fetchNextPage({ cancelRefetch: false });
   return (
     list.hasNextPage && (
       <ActionButton online variant="link" label="Load more" loading={list.isFetchingNextPage} onPress={load} />
@@ -50,7 +51,8 @@ export function Loaded<T>({ query, what, children }: Props<T> & { children: (dat
 export function Staleness({ query }: { query: QueryResult<unknown> }) {
   const online = useOnline();
   const now = useNow();
-  if (query.data === undefined || (online && !query.isError)) return null;
+  const hasFeedFailed = useHasFeedFailed();
+  if (query.data === undefined || (online && !query.isError && !hasFeedFailed)) return null;
   return (
     <HStack>
       <Icon name="clock" size={14} />

@@ -7,16 +7,16 @@ import { palette } from "../../lib/tokens";
 /** For a `refreshControl` prop. Android and the web hand it the scroll view as its child, hence the props. */
 export function PullToRefresh(props: Partial<RefreshControlProps>) {
   const client = useQueryClient();
-  const [pulled, setPulled] = useState(false);
-  function pull() {
-    setPulled(true);
-    void refresh(client).finally(() => setPulled(false));
+  const [isRefreshing, setIsRefreshing] = useState(false);
+  function handleRefresh() {
+    setIsRefreshing(true);
+    void refresh(client).finally(() => setIsRefreshing(false));
   }
   return (
     <RefreshControl
       {...props}
-      refreshing={pulled}
-      onRefresh={pull}
+      refreshing={isRefreshing}
+      onRefresh={handleRefresh}
       tintColor={palette.hint}
       colors={[palette.action]}
     />

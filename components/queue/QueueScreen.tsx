@@ -1,35 +1,82 @@
 import { router } from "expo-router";
-import type { AnyRecord } from "../../domain/model";
-import { goBack, type RecordRef } from "../../lib/paths";
+import { useEffect } from "react";
+import { formatCount } from "../../domain/text";
+import { goHome, type RecordRef } from "../../lib/paths";
+import { usePrefetchRecord } from "../../lib/reading/prefetching";
 import { useQueue } from "../../lib/reading/useQueue";
 import { space } from "../../lib/tokens";
+import { ActionButton } from "../kit/ActionButton";
 import { Icon } from "../kit/Icon";
-import { HStack } from "../kit/layout";
+import { HStack, VStack } from "../kit/layout";
+import { NotLoaded, Staleness } from "../kit/Loaded";
+import { Page } from "../kit/Page";
+import { Scroller } from "../kit/Scroller";
 import { Tappable } from "../kit/Tappable";
 import { Txt } from "../kit/Txt";
+import { viewDefinitions } from "../lists/viewDefinitions";
 import { RecordScreen } from "../record/RecordScreen";
+import { Seal } from "../record/Seal";
 
-/** A waiting record that gives way to the next one once it is decided. */
-export function QueueScreen({ kind, id }: RecordRef) {
-  const { positionLabel, next, markDecided } = useQueue(id);
-  const moveOn = () => (next ? router.setParams({ kind: next.kind, id: next.id }) : goBack());
+const openInQueue = ({ kind, id }: RecordRef) => router.setParams({ kind, id });
 
-  const position = (
+function QueuePosition({ label, next }: { label: string | null; next?: RecordRef }) {
+  const content = (
     <HStack gap="xs" style={{ paddingHorizontal: space.m }}>
-      <Txt as="detail">{positionLabel ?? (next && "Next")}</Txt>
+      <Txt as="detail">{label ?? (next && "Next")}</Txt>
       {next && <Icon name="chevrons-right" size={16} />}
     </HStack>
   );
-  const skip = (
-    <Tappable aria-label={`${positionLabel ?? "Next"}. Skip to the next record`} onPress={moveOn}>
-      {position}
+  if (!next) return content;
+  return (
+    <Tappable aria-label={`${label ?? "Next"}. Skip to the next record`} onPress={() => openInQueue(next)}>
+      {content}
     </Tappable>
   );
+}
 
-  function onDecided(record: AnyRecord) {
-    markDecided(record);
-    moveOn();
-  }
+function QueueEnd({ queue: { list, decidedCount } }: { queue: ReturnType<typeof useQueue> }) {
+  const isFullyLoaded = list.data !== undefined && !list.hasNextPage;
+  return (
+    <Page title={viewDefinitions.pending.title}>
+      {isFullyLoaded ? (
+        <Scroller style={{ justifyContent: "center" }}>
+          <VStack gap="l" style={{ alignItems: "center" }}>
+            <Seal size={72} />
+            <VStack gap="xs">
+              <Txt as="title" role="heading" aria-level={2} centred>
+                All done
+              </Txt>
+              <Txt centred>You decided {formatCount(decidedCount, "record")}. Nothing else is waiting for you.</Txt>
+            </VStack>
+            <ActionButton variant="primary" label="Go to Home" onPress={goHome} />
+          </VStack>
+          <Staleness query={list} />
+        </Scroller>
+      ) : (
+        <NotLoaded query={list} what="the rest of your queue" />
+      )}
+    </Page>
+  );
+}
 
-  return <RecordScreen key={id} kind={kind} id={id} trailing={next ? skip : position} onDecided={onDecided} />;
+/** A pending record that is replaced by the next one once it is decided. */
+export function QueueScreen(opened: RecordRef) {
+  const queue = useQueue(opened);
+  const { current, next, positionLabel, markDecided } = queue;
+  usePrefetchRecord(next);
+
+  useEffect(() => {
+    if (current && current.id !== opened.id) openInQueue(current);
+  }, [current, opened.id]);
+
+  if (!current) return <QueueEnd queue={queue} />;
+  return (
+    <RecordScreen
+      key={current.id}
+      kind={current.kind}
+      id={current.id}
+      trailing={<QueuePosition label={positionLabel} next={next} />}
+      onDecided={markDecided}
+    />
+  );
 }

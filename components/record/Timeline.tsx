@@ -2,20 +2,22 @@ import { StyleSheet, View } from "react-native";
 import { formatMoment } from "../../domain/days";
 import type { RecordEvent } from "../../domain/events";
 import type { Instant, Line } from "../../domain/model";
-import { joinWithDots } from "../../domain/text";
+import { formatCount, joinWithDots } from "../../domain/text";
 import { getLineName } from "../../domain/words/changes";
 import { describeEvent, describeStatusChange } from "../../domain/words/events";
 import { roleLabels } from "../../domain/words/labels";
-import type { QueryResult } from "../../lib/reading/hooks";
+import { useMarkTimelineSeen } from "../../lib/reading/updates";
+import type { TimelineQueryResult } from "../../lib/reading/useTimeline";
 import { corners, palette, space } from "../../lib/tokens";
 import { useNow } from "../../lib/useNow";
 import { actionIcons } from "../actions/actionIcons";
+import { ActionButton } from "../kit/ActionButton";
 import { Avatar } from "../kit/Avatar";
 import { ChangeList } from "../kit/ChangeList";
 import { IconCircle } from "../kit/IconCircle";
 import { HStack, Caption, Card, VStack } from "../kit/layout";
 import { LinkedText } from "../kit/LinkedText";
-import { Loaded } from "../kit/Loaded";
+import { Loaded, Staleness } from "../kit/Loaded";
 import { Txt } from "../kit/Txt";
 import { Seal } from "./Seal";
 
@@ -67,12 +69,23 @@ function TimelineEntry({ event, lines, isLast, now }: EntryProps) {
   );
 }
 
-export function Timeline({ timeline, lines }: { timeline: QueryResult<RecordEvent[]>; lines: Line[] }) {
+export function Timeline({ timeline, lines }: { timeline: TimelineQueryResult; lines: Line[] }) {
   const now = useNow();
+  const { earlierCount, isIncomplete } = timeline;
+  useMarkTimelineSeen(timeline.data);
   return (
     <>
       <Caption>Timeline</Caption>
-      <Card>
+      <Card gap="s">
+        {earlierCount > 0 && (
+          <ActionButton
+            online
+            variant="link"
+            label={`Show ${formatCount(earlierCount, "earlier event")}`}
+            loading={timeline.fetchStatus === "fetching"}
+            onPress={timeline.showEarlier}
+          />
+        )}
         <Loaded query={timeline} what="the timeline">
           {(events) => (
             <View role="list" aria-label="Timeline">
@@ -82,6 +95,7 @@ export function Timeline({ timeline, lines }: { timeline: QueryResult<RecordEven
             </View>
           )}
         </Loaded>
+        {isIncomplete && <Staleness query={timeline} />}
       </Card>
     </>
   );

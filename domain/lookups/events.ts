@@ -1,10 +1,22 @@
 import type { AdminEvent, AuditEvent, RecordEvent } from "../events";
-import type { Kind } from "../model";
-import { is, type Lookup } from "./lookup";
+import type { Instant, Kind } from "../model";
+import { given, is, type Lookup } from "./lookup";
 
-export const getTimelineLookup = (kind: Kind, id: string): Lookup<RecordEvent> => ({
+/** `seqRange` includes both of its ends. */
+export const getTimelineLookup = (
+  kind: Kind,
+  id: string,
+  seqRange?: { from: number; to: number },
+): Lookup<RecordEvent> => ({
   collection: "auditEvents",
-  anyOf: [[is("entityType", kind), is("entityId", id)]],
+  anyOf: [
+    given(
+      is("entityType", kind),
+      is("entityId", id),
+      seqRange && ["seq", ">=", seqRange.from],
+      seqRange && ["seq", "<=", seqRange.to],
+    ),
+  ],
   orderBy: ["seq", "asc"],
 });
 
@@ -12,6 +24,16 @@ export const getUpdatesLookup = (userId: string): Lookup<RecordEvent> => ({
   collection: "auditEvents",
   anyOf: [[["recipientIds", "array-contains", userId]]],
   orderBy: ["at", "desc"],
+});
+
+export const getUnseenUpdatesLookup = (userId: string, seenAt: Instant): Lookup<RecordEvent> => ({
+  ...getUpdatesLookup(userId),
+  anyOf: [
+    [
+      ["recipientIds", "array-contains", userId],
+      ["at", ">=", seenAt + 1],
+    ],
+  ],
 });
 
 export const getAdminEventsLookup = (): Lookup<AdminEvent> => ({

@@ -25,6 +25,15 @@ export interface Lookup<T> {
 
 export const is = (field: string, value: unknown): Condition => [field, "==", value];
 
+// Firestore allows a query 30 branches and 100 parts in all; someone who heads more departments gets several queries.
+const MAX_BRANCHES = 14;
+
+/** Splits `branches` into groups that each fit in one query. */
+export const splitBranches = (branches: Condition[][]) =>
+  Array.from({ length: Math.ceil(branches.length / MAX_BRANCHES) }, (_, group) =>
+    branches.slice(group * MAX_BRANCHES, (group + 1) * MAX_BRANCHES),
+  );
+
 /** The conditions of the filters that are set. */
 export const given = (...conditions: (Condition | false | "" | null | undefined)[]) =>
   conditions.filter((condition): condition is Condition => Boolean(condition));

@@ -4,7 +4,7 @@ import { KINDS, type AnyRecord, type Day, type Instant, type Kind, type Status }
 import type { Search } from "../search";
 import { recordCollections } from "../stored";
 import { CLOSE_AFTER_MS, IN_TRANSIT, OPEN_ORDER, OPEN_REQUEST } from "../workflow";
-import { getDayRangeConditions, given, is, type Condition, type Lookup } from "./lookup";
+import { getDayRangeConditions, given, is, splitBranches, type Condition, type Lookup } from "./lookup";
 
 export type RecordLookups = Lookup<AnyRecord>[];
 
@@ -16,8 +16,6 @@ export interface ListFilters {
   mine?: boolean;
 }
 
-// Firestore allows a query 30 branches and 100 parts in all; someone who heads more departments gets several queries.
-const MAX_BRANCHES = 14;
 const NEWEST_FIRST = ["createdAt", "desc"] as const;
 const UNCONFIRMED = [is("status", "delivered"), is("order.deliveredConfirmedBy", null)];
 
@@ -26,10 +24,9 @@ function createLookups(
   branches: Condition[][],
   orderBy: Lookup<AnyRecord>["orderBy"] = NEWEST_FIRST,
 ): RecordLookups {
-  const groups = Array.from({ length: Math.ceil(branches.length / MAX_BRANCHES) }, (_, group) =>
-    branches.slice(group * MAX_BRANCHES, (group + 1) * MAX_BRANCHES),
+  return kinds.flatMap((kind) =>
+    splitBranches(branches).map((anyOf) => ({ collection: recordCollections[kind], anyOf, orderBy })),
   );
-  return kinds.flatMap((kind) => groups.map((anyOf) => ({ collection: recordCollections[kind], anyOf, orderBy })));
 }
 
 /**
@@ -74,13 +71,6 @@ export const getApproverPendingLookups = (hodId: string) => getPendingLookups(is
 export const getDepartmentPendingLookups = (departmentId: string) =>
   getPendingLookups(is("departmentId", departmentId));
 
-/** Approved requests without an order. Every approval and every assignment puts its request first. */
-export const getUnorderedRequestsLookup = (): Lookup<AnyRecord> => ({
-  collection: recordCollections.pr,
-  anyOf: [[["status", "in", ["hod_approved", "with_buyer"]]]],
-  orderBy: ["movedAt", "desc"],
-});
-
 export const getOverdueDeliveriesLookup = (now: Instant): Lookup<AnyRecord> => ({
   collection: recordCollections.pr,
   anyOf: [[...UNCONFIRMED, ["order.deliveredAt", "<=", now - CLOSE_AFTER_MS]]],
@@ -105,7 +95,7 @@ export const views = {
   drafts: (viewer) => getOwnLookups(KINDS, viewer, is("status", "draft")),
   "sent-back": (viewer) => getOwnLookups(KINDS, viewer, is("status", "sent_back")),
   "approved-nfas": (viewer) => getOwnLookups(["nfa"], viewer, is("status", "approved")),
-  "unused-nfas": (viewer) => getOwnLookups(["nfa"], viewer, is("status", "approved"), is("requestCount", 0)),
+  "unused-nfas": (viewer) => getOwnLookups(["nfa"], viewer, is("status", "approved"), is("liveRequestCount", 0)),
   "ready-to-order": () => createLookups(["pr"], [[is("status", "hod_approved")]], ["approvedAt", "asc"]),
   "open-orders": () => getOpenOrderLookups(["status", "in", OPEN_ORDER]),
   "problem-orders": () => getOpenOrderLookups(is("hasProblem", true)),

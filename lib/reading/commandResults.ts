@@ -1,13 +1,28 @@
 import type { QueryClient } from "@tanstack/react-query";
-import type { Receipt } from "../../domain/schemas/commands";
-import { refresh } from "./refresh";
+import type { AnyRecord } from "../../domain/model";
+import type { Receipt, RecordReceipt } from "../../domain/schemas/commands";
+import { recordCollections } from "../../domain/stored";
+import { isAffectedByAdminChange } from "./affectedQueries";
+import { appendToTimeline, cacheRecords, patchLists } from "./cacheUpdates";
+import { keys } from "./keys";
+import { refreshQueries } from "./refresh";
 
-/** Refetches what a command on the document `targetId` can have changed, or have been refused for. */
+/** Refetches the document `targetId`, and the users and master data that a command can change or be refused for. */
 export function refreshAfterCommand(client: QueryClient, targetId: string): void {
-  void refresh(client, { predicate: ({ queryKey: [name, , id] }) => name !== "one" || id === targetId });
+  refreshQueries(client, (key) => isAffectedByAdminChange(key) || (key[0] === "document" && key[2] === targetId));
 }
 
-/** Brings the cache up to date with a command that the server has stored. */
-export function applyCommandResult(client: QueryClient, result: Receipt): void {
-  refreshAfterCommand(client, result.id);
+/** Shows a stored command's result without a read. Counts follow when the change feed delivers the same record. */
+export function applyCommandResult(client: QueryClient, result: Receipt | RecordReceipt): void {
+  if (!("record" in result)) return refreshAfterCommand(client, result.id);
+
+  const { record, events } = result;
+  const collection = recordCollections[record.kind];
+  for (const event of events) appendToTimeline(client, event);
+
+  // At an equal `lastSeq`, a copy that the change feed has delivered can have newer derived fields.
+  const cached = client.getQueryData<AnyRecord | null>(keys.document(collection, record.id));
+  if (cached && cached.lastSeq >= record.lastSeq) return;
+  cacheRecords(client, [record]);
+  patchLists(client, collection, [record]);
 }

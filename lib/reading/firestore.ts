@@ -4,6 +4,7 @@ import {
   collection,
   doc,
   documentId,
+  endBefore,
   getCountFromServer,
   getDocFromServer,
   getDocsFromServer,
@@ -16,9 +17,12 @@ import {
   where,
   type DocumentSnapshot,
   type Firestore,
+  type QuerySnapshot,
+  type Timestamp,
 } from "firebase/firestore";
 import pTimeout from "p-timeout";
 import type { Condition, Lookup } from "../../domain/lookups/lookup";
+import type { Instant } from "../../domain/model";
 import { fromStored, toStoredValue, type Collection, type Documents } from "../../domain/stored";
 import type { Cursor } from "./paging";
 
@@ -28,7 +32,10 @@ type DocumentPath<C extends Collection> = readonly [collection: C, id: string];
 // So reads insist on the server, and listeners pass on only what it has confirmed.
 const WITH_METADATA = { includeMetadataChanges: true };
 
-const inTime = <T>(read: Promise<T>) => pTimeout(read, { milliseconds: 12_000 });
+// A listener keeps its results in memory, and reads them all again after a long disconnection.
+const MAX_WATCHED_DOCUMENTS = 200;
+
+const withTimeout = <T>(read: Promise<T>) => pTimeout(read, { milliseconds: 12_000 });
 
 const toFilter = ([field, op, value]: Condition) => where(field, op, toStoredValue(field, value));
 
@@ -38,19 +45,20 @@ function toQuery(db: Firestore, lookup: Lookup<unknown>) {
   return query(collection(db, lookup.collection), filter, orderBy(field, direction), orderBy(documentId(), direction));
 }
 
-const contentsOf = <T>(snapshot: DocumentSnapshot) => (snapshot.exists() ? fromStored<T>(snapshot.data()) : null);
+const getContents = <T>(snapshot: DocumentSnapshot) => (snapshot.exists() ? fromStored<T>(snapshot.data()) : null);
 
-/** The rules cannot tell a missing document from a forbidden one, and neither does the app. */
-const isDenied = (error: unknown) => error instanceof FirebaseError && error.code === "permission-denied";
+export const isPermissionDenied = (error: unknown) =>
+  error instanceof FirebaseError && error.code === "permission-denied";
 
+/** Null for a missing or a forbidden document: the rules cannot tell them apart. */
 export async function readOne<C extends Collection>(
   db: Firestore,
   path: DocumentPath<C>,
 ): Promise<Documents[C] | null> {
   try {
-    return contentsOf(await inTime(getDocFromServer(doc(db, ...path))));
+    return getContents(await withTimeout(getDocFromServer(doc(db, ...path))));
   } catch (error) {
-    if (isDenied(error)) return null;
+    if (isPermissionDenied(error)) return null;
     throw error;
   }
 }
@@ -58,47 +66,78 @@ export async function readOne<C extends Collection>(
 export async function readMany<T>(
   db: Firestore,
   lookup: Lookup<T>,
-  most?: number,
+  maxCount?: number,
   after?: Cursor | null,
 ): Promise<T[]> {
   const bounded = query(
     toQuery(db, lookup),
     ...(after ? [startAfter(toStoredValue(lookup.orderBy[0], after.value), after.id)] : []),
-    ...(most ? [limit(most)] : []),
+    ...(maxCount ? [limit(maxCount)] : []),
   );
-  return (await inTime(getDocsFromServer(bounded))).docs.map((snapshot) => fromStored<T>(snapshot.data()));
+  return (await withTimeout(getDocsFromServer(bounded))).docs.map((snapshot) => fromStored<T>(snapshot.data()));
 }
 
 export const readCount = async (db: Firestore, lookup: Lookup<unknown>) =>
-  (await inTime(getCountFromServer(toQuery(db, lookup)))).data().count;
+  (await withTimeout(getCountFromServer(toQuery(db, lookup)))).data().count;
 
 export const watchOne = <C extends Collection>(
   db: Firestore,
   path: DocumentPath<C>,
   onDocument: (document: Documents[C] | null) => void,
-  onFailure: () => void,
+  onFailure: (error: unknown) => void,
 ) =>
   onSnapshot(
     doc(db, ...path),
     WITH_METADATA,
     (snapshot) => {
-      if (!snapshot.metadata.fromCache) onDocument(contentsOf(snapshot));
+      if (!snapshot.metadata.fromCache) onDocument(getContents(snapshot));
     },
     onFailure,
   );
 
-export const watchQuery = <T>(
-  db: Firestore,
-  lookup: Lookup<T>,
-  maxCount: number,
-  onDocuments: (documents: T[]) => void,
-  onFailure: () => void,
-) =>
-  onSnapshot(
-    query(toQuery(db, lookup), limit(maxCount)),
-    WITH_METADATA,
-    ({ metadata, docs }) => {
-      if (!metadata.fromCache) onDocuments(docs.map((snapshot) => fromStored<T>(snapshot.data())));
-    },
-    onFailure,
-  );
+/** The first document of a lookup that sorts by a time, newest first. */
+export interface Head<T> {
+  lookup: Lookup<T>;
+  snapshot: DocumentSnapshot | undefined;
+  document: T | null;
+  /** The document's sort value; 0 if there is no document. */
+  time: Instant;
+}
+
+export async function readHead<T>(db: Firestore, lookup: Lookup<T>): Promise<Head<T>> {
+  const [snapshot] = (await withTimeout(getDocsFromServer(query(toQuery(db, lookup), limit(1))))).docs;
+  const timestamp = snapshot?.get(lookup.orderBy[0]) as Timestamp | undefined;
+  return { lookup, snapshot, document: snapshot ? getContents(snapshot) : null, time: timestamp?.toMillis() ?? 0 };
+}
+
+/**
+ * Reports each write to a document that is newer than `head`. `ended` resolves on `stop`, on a lost connection and at
+ * `MAX_WATCHED_DOCUMENTS`, after which writes can be missed; it rejects if the listener fails.
+ */
+export function watchWritesAfter<T>(db: Firestore, head: Head<T>, onWrites: (documents: T[]) => void) {
+  const bounds = [...(head.snapshot ? [endBefore(head.snapshot)] : []), limit(MAX_WATCHED_DOCUMENTS)];
+  let stop = () => {};
+  let wasConnected = false;
+
+  const ended = new Promise<void>((resolve, reject) => {
+    function handleSnapshot(snapshot: QuerySnapshot) {
+      if (snapshot.metadata.fromCache) {
+        // The first snapshot can also be local because another listener holds some of its documents.
+        if (wasConnected || snapshot.empty) resolve();
+        return;
+      }
+      const changes = snapshot.docChanges().filter(({ type }) => type !== "removed");
+      const written = wasConnected ? changes.map((change) => change.doc) : snapshot.docs;
+      wasConnected = true;
+      if (written.length > 0) onWrites(written.map((document) => fromStored<T>(document.data())));
+      if (snapshot.size === MAX_WATCHED_DOCUMENTS) resolve();
+    }
+
+    const unsubscribe = onSnapshot(query(toQuery(db, head.lookup), ...bounds), WITH_METADATA, handleSnapshot, reject);
+    stop = () => {
+      unsubscribe();
+      resolve();
+    };
+  });
+  return { ended, stop };
+}

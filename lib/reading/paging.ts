@@ -1,43 +1,62 @@
 import type { Lookup } from "../../domain/lookups/lookup";
+import { getField, type SortValue } from "./matching";
+
+export const PAGE_SIZE = 25;
 
 export interface Listed {
   id: string;
+  lastSeq?: number;
   searchTerms?: string[];
 }
 
+/** A position in a lookup's order. */
 export interface Cursor {
-  value: string | number;
+  value: SortValue | null;
   id: string;
 }
 
 export interface ListPage<T> {
   rows: T[];
+  /** The position at which this page ends, inclusive; null for the last page. */
   next: Cursor | null;
 }
 
-const ascending = (a: string | number, b: string | number) => Number(a > b) - Number(a < b);
+type SortOrder = Lookup<unknown>["orderBy"];
+
+/** As in Firestore, null sorts before every other value. */
+const compareValues = (a: Cursor["value"], b: Cursor["value"]) =>
+  a === null || b === null ? Number(b === null) - Number(a === null) : Number(a > b) - Number(a < b);
+
+export const getCursor = (row: Listed, [field]: SortOrder): Cursor => ({
+  value: getField(row, field) as Cursor["value"],
+  id: row.id,
+});
+
+export const compareCursors = (a: Cursor, b: Cursor, [, direction]: SortOrder) =>
+  (direction === "asc" ? 1 : -1) * (compareValues(a.value, b.value) || compareValues(a.id, b.id));
+
+export const sortRows = <T extends Listed>(rows: T[], order: SortOrder) =>
+  [...rows].sort((a, b) => compareCursors(getCursor(a, order), getCursor(b, order), order));
+
+/** Search terms would be most of what the phone saves, and no screen shows them. */
+export const removeSearchTerms = <T extends Listed>(row: T): T => (row.searchTerms ? { ...row, searchTerms: [] } : row);
 
 /**
  * One page from several lookups that share an order. Each must have been read from the same cursor, to one more than
- * `size`; the one more tells whether another page follows.
+ * `size`; the extra row tells whether another page follows.
  */
 export function mergePage<T extends Listed>(
-  found: T[][],
+  results: T[][],
   { orderBy, alsoTerms = [] }: Lookup<T>,
   size: number,
 ): ListPage<T> {
-  const [field, direction] = orderBy;
-  const valueOf = (row: T) => row[field as keyof T] as Cursor["value"];
-  const sign = direction === "asc" ? 1 : -1;
+  const uniqueRows = [...new Map(results.flat().map((row) => [row.id, row])).values()];
+  const sortedRows = results.length > 1 ? sortRows(uniqueRows, orderBy) : uniqueRows;
 
-  const merged = [...new Map(found.flat().map((row) => [row.id, row])).values()];
-  if (found.length > 1) merged.sort((a, b) => sign * (ascending(valueOf(a), valueOf(b)) || ascending(a.id, b.id)));
-
-  const last = merged.length > size ? merged[size - 1] : undefined;
-  const rows = merged
+  const lastRow = sortedRows.length > size ? sortedRows[size - 1] : undefined;
+  const rows = sortedRows
     .slice(0, size)
     .filter((row) => alsoTerms.every((term) => row.searchTerms?.includes(term)))
-    // The terms have done their work, and would be most of what the phone saves.
-    .map((row) => (row.searchTerms ? { ...row, searchTerms: [] } : row));
-  return { rows, next: last ? { value: valueOf(last), id: last.id } : null };
+    .map(removeSearchTerms);
+  return { rows, next: lastRow ? getCursor(lastRow, orderBy) : null };
 }

@@ -1,52 +1,43 @@
-import { QueryClient, QueryClientProvider } from "@tanstack/react-query";
+import { QueryClientProvider, type QueryClient } from "@tanstack/react-query";
 import { useEffect, useRef, useState, type PropsWithChildren } from "react";
 import type { User } from "../../domain/model";
 import { AttemptsProvider } from "../commands/AttemptsProvider";
-import { NewestUpdateContext, useLiveUpdates } from "../reading/updates";
-import { forgetCopies, keepCopies } from "../storage/copies";
+import { ChangeFeedProvider } from "../reading/ChangeFeedProvider";
+import { createQueryClient } from "../reading/queryClient";
+import { createCopyStore, forgetCopies } from "../storage/copies";
 import { useFromStorage } from "../storage/useFromStorage";
 import { ViewerContext } from "./viewer";
-
-const KEPT_IN_MEMORY_MS = 24 * 60 * 60 * 1000;
-
-function openCache(userId: string) {
-  const client = new QueryClient({
-    defaultOptions: {
-      queries: { retry: 1, gcTime: KEPT_IN_MEMORY_MS },
-      // By default a change made offline is sent when the connection returns, long after its user has moved on.
-      mutations: { networkMode: "always" },
-    },
-  });
-  return { client, copies: keepCopies(client, userId) };
-}
 
 /** Someone who loses a role or a department also loses what they had read with it. */
 function useForgetOnLostAccess({ roles, headedDepartmentIds }: User, client: QueryClient) {
   const previousGrants = useRef<string[]>([]);
   useEffect(() => {
     const grants = [...roles, ...headedDepartmentIds];
-    if (previousGrants.current.some((each) => !grants.includes(each)))
-      void forgetCopies().then(() => client.resetQueries());
+    if (previousGrants.current.some((grant) => !grants.includes(grant))) {
+      // In this order, so that nothing from the cache is saved again meanwhile.
+      void client.resetQueries();
+      void forgetCopies();
+    }
     previousGrants.current = grants;
   }, [roles, headedDepartmentIds, client]);
 }
 
 /** Everything that belongs to one signed-in user. Give it their ID as its key, so that none of it outlives them. */
 export function ViewerScope({ viewer, children }: PropsWithChildren<{ viewer: User }>) {
-  const [{ client, copies }] = useState(() => openCache(viewer.id));
-  const restored = useFromStorage(() => Promise.allSettled([copies.restore()]));
-  const newestUpdateAt = useLiveUpdates(viewer, client);
+  const [client] = useState(createQueryClient);
+  const [copyStore] = useState(() => createCopyStore(client, viewer.id));
+  const isRestored = useFromStorage(() => Promise.allSettled([copyStore.restore()])) !== undefined;
 
-  useEffect(() => restored && copies.follow(), [restored, copies]);
+  useEffect(() => (isRestored ? copyStore.startSaving() : undefined), [isRestored, copyStore]);
   useEffect(() => () => client.clear(), [client]);
   useForgetOnLostAccess(viewer, client);
 
   return (
     <ViewerContext value={viewer}>
       <QueryClientProvider client={client}>
-        <NewestUpdateContext value={newestUpdateAt}>
-          {restored && <AttemptsProvider userId={viewer.id}>{children}</AttemptsProvider>}
-        </NewestUpdateContext>
+        <ChangeFeedProvider>
+          {isRestored && <AttemptsProvider userId={viewer.id}>{children}</AttemptsProvider>}
+        </ChangeFeedProvider>
       </QueryClientProvider>
     </ViewerContext>
   );

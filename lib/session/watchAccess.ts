@@ -3,7 +3,7 @@ import type { Firestore } from "firebase/firestore";
 import pRetry from "p-retry";
 import { hasAccess } from "../../domain/access";
 import type { User } from "../../domain/model";
-import { watchOne } from "../reading/firestore";
+import { isPermissionDenied, watchOne } from "../reading/firestore";
 
 interface Watcher {
   onViewer: (viewer: User) => void;
@@ -35,7 +35,10 @@ export function watchAccess(db: Firestore, account: Account, watcher: Watcher): 
     });
   }
 
-  const stop = watchOne(db, ["users", account.uid], follow, watcher.onFailure);
+  // The rules deny a user their own document once their sign-in has been ended.
+  const handleFailure = (error: unknown) => (isPermissionDenied(error) ? watcher.onDenied() : watcher.onFailure());
+
+  const stop = watchOne(db, ["users", account.uid], follow, handleFailure);
   return () => {
     latest.abort();
     stop();

@@ -1,69 +1,114 @@
-import { hashKey, type InfiniteData, type QueryClient } from "@tanstack/react-query";
+import { hashKey, type InfiniteData, type Query, type QueryClient } from "@tanstack/react-query";
 import * as z from "zod";
+import { cacheRecords, isRecord } from "../reading/cacheUpdates";
+import type { ListPage } from "../reading/paging";
 import { createJsonStore } from "./jsonStore";
 
+const COPY_FORMAT = 2;
+const SAVED_PAGE_COUNT = 2;
+
 // Android gives an app 6 MB in all and about 2 MB a key, and a character takes up to three bytes.
-const MAX_CHARACTERS = 1_000_000;
-const MAX_CHARACTERS_EACH = 400_000;
-const MAX_COPIES = 120;
-const PAGES_KEPT = 2;
+const PINNED_LIMITS = { maxCount: 60, maxLength: 300_000 };
+const UNPINNED_LIMITS = { maxCount: 120, maxLength: 700_000 };
 
 const copySchema = z.object({
-  format: z.literal(1),
+  format: z.literal(COPY_FORMAT),
   key: z.array(z.unknown()),
+  /** Orders the copies by when they were saved. `loadedAt` cannot, since it is the phone's time. */
+  sequence: z.number(),
+  isPinned: z.boolean(),
   loadedAt: z.number(),
   data: z.unknown(),
 });
 type Copy = z.output<typeof copySchema>;
 
 const ROOT = "mohar/copy/";
-const copiesOf = (userId: string) => createJsonStore(`${ROOT}${userId}/`, copySchema);
 
 export const forgetCopies = () => createJsonStore(ROOT, copySchema).clear();
 
-function firstPages(data: unknown) {
-  const paged = data as Partial<InfiniteData<unknown>> | null;
-  return paged?.pages
-    ? { pages: paged.pages.slice(0, PAGES_KEPT), pageParams: paged.pageParams?.slice(0, PAGES_KEPT) }
+const isPaged = (data: unknown): data is InfiniteData<ListPage<object>> =>
+  typeof data === "object" && data !== null && "pages" in data;
+
+const truncatePages = (data: unknown) =>
+  isPaged(data)
+    ? { pages: data.pages.slice(0, SAVED_PAGE_COUNT), pageParams: data.pageParams.slice(0, SAVED_PAGE_COUNT) }
     : data;
+
+/** Tracks the lengths of saved copies by name, and evicts the least recently saved past either limit. */
+function createPool({ maxCount, maxLength }: typeof PINNED_LIMITS, onEvict: (name: string) => void) {
+  const lengths = new Map<string, number>();
+  const isOverfull = () => lengths.size > maxCount || [...lengths.values()].reduce((a, b) => a + b, 0) > maxLength;
+
+  function evict(name: string) {
+    lengths.delete(name);
+    onEvict(name);
+  }
+
+  function add(name: string, length: number) {
+    // Such a copy would evict most of the others.
+    if (length > maxLength / 2) return evict(name);
+    lengths.delete(name);
+    lengths.set(name, length);
+    for (const oldestName of lengths.keys()) if (isOverfull()) evict(oldestName);
+  }
+
+  return { add, evict, has: (name: string) => lengths.has(name), release: (name: string) => lengths.delete(name) };
 }
 
-/** Keeps what the user last read on the phone, dropping the oldest when there is too much. */
-export function keepCopies(client: QueryClient, userId: string) {
-  const copies = copiesOf(userId);
-  /** Oldest first. */
-  const sizes = new Map<string, number>();
-  const isOverfull = () => sizes.size > MAX_COPIES || [...sizes.values()].reduce((a, b) => a + b, 0) > MAX_CHARACTERS;
+/** Keeps the results that the user's screens have shown on the phone, for offline use and for the next launch. */
+export function createCopyStore(client: QueryClient, userId: string) {
+  const store = createJsonStore(`${ROOT}${userId}/`, copySchema);
+  const pinned = createPool(PINNED_LIMITS, (name) => void store.remove(name));
+  const unpinned = createPool(UNPINNED_LIMITS, (name) => void store.remove(name));
+  let lastSequence = 0;
 
-  function drop(name: string) {
-    sizes.delete(name);
-    void copies.remove(name);
+  function addToPool(name: string, copy: Copy) {
+    const pool = copy.isPinned ? pinned : unpinned;
+    if (copy.isPinned) unpinned.release(name);
+    pool.add(name, JSON.stringify(copy).length);
+    lastSequence = copy.sequence;
+    return pool;
   }
 
-  function makeRoom(name: string, copy: Copy): boolean {
-    const size = JSON.stringify(copy).length;
-    sizes.delete(name);
-    if (size > MAX_CHARACTERS_EACH) drop(name);
-    else sizes.set(name, size);
-    for (const oldest of sizes.keys()) if (isOverfull()) drop(oldest);
-    return sizes.has(name);
+  function saveQuery({ queryHash: name, queryKey, meta, state }: Query) {
+    const copy: Copy = {
+      format: COPY_FORMAT,
+      key: [...queryKey],
+      sequence: lastSequence + 1,
+      isPinned: meta?.isPinned === true || pinned.has(name),
+      loadedAt: state.dataUpdatedAt,
+      data: truncatePages(state.data),
+    };
+    const pool = addToPool(name, copy);
+    if (pool.has(name)) store.put(name, copy).catch(() => pool.evict(name));
   }
 
+  /** Puts the saved copies in the cache, as stale. */
   async function restore() {
-    for (const copy of (await copies.all()).sort((a, b) => a.loadedAt - b.loadedAt)) {
-      makeRoom(hashKey(copy.key), copy);
+    const copies = (await store.all()).sort((a, b) => a.sequence - b.sequence);
+    // Whatever is stored then is unreadable, as the copies of an older format are.
+    if (copies.length === 0) return forgetCopies();
+
+    for (const copy of copies) {
+      addToPool(hashKey(copy.key), copy);
       client.setQueryData(copy.key, copy.data, { updatedAt: copy.loadedAt });
+    }
+    for (const { data, loadedAt } of copies) {
+      if (isPaged(data)) cacheRecords(client, data.pages.flatMap(({ rows }) => rows).filter(isRecord), loadedAt);
     }
   }
 
-  const follow = () =>
+  /** Saves results as they change, until the returned function is called. */
+  const startSaving = () =>
     client.getQueryCache().subscribe((event) => {
-      if (event.type !== "updated" || event.action.type !== "success") return;
-      const { queryHash, state } = event.query;
-      const key = event.query.queryKey as unknown[];
-      const copy: Copy = { format: 1, key, loadedAt: state.dataUpdatedAt, data: firstPages(state.data) };
-      if (makeRoom(queryHash, copy)) copies.put(queryHash, copy).catch(() => drop(queryHash));
+      const query = event.query as Query;
+      if (query.state.data === undefined) return;
+      const isSaved = pinned.has(query.queryHash) || unpinned.has(query.queryHash);
+      const hasNewData = event.type === "updated" && ["success", "setState"].includes(event.action.type);
+      // The cache also holds records that no screen has shown: a list's rows, and whatever the change feed delivers.
+      const isInUse = query.getObserversCount() > 0 || query.meta?.isPinned === true;
+      if (isSaved ? hasNewData : isInUse && (hasNewData || event.type === "observerAdded")) saveQuery(query);
     });
 
-  return { restore, follow };
+  return { restore: () => restore().finally(() => client.invalidateQueries()), startSaving };
 }

@@ -215,8 +215,15 @@ test("a crash on a corrupt saved copy offers a retry that recovers", async ({
   const nfa = await company.nfaIn("submitted");
   const page = await openAs(company.requester, getRecordPath(nfa));
   await expect(getTimelineEvents(page)).toHaveCount(1);
-  const key = ["one", "nfas", nfa.id];
-  const corruptCopy = { format: 1, key, loadedAt: Date.now(), data: { kind: "pr" } };
+  const key = ["document", "nfas", nfa.id];
+  const corruptCopy = {
+    format: 2,
+    key,
+    sequence: 1,
+    isPinned: false,
+    loadedAt: Date.now(),
+    data: { kind: "pr", lastSeq: nfa.lastSeq + 1 },
+  };
   await overwriteStorage(page, JSON.stringify(key), JSON.stringify(corruptCopy));
 
   await page.reload();

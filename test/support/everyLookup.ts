@@ -1,5 +1,6 @@
 import { hasAnyRole, type Person } from "../../domain/access";
 import * as administered from "../../domain/lookups/administered";
+import { getChangeLookups } from "../../domain/lookups/changes";
 import * as events from "../../domain/lookups/events";
 import type { Lookup } from "../../domain/lookups/lookup";
 import * as records from "../../domain/lookups/records";
@@ -65,11 +66,15 @@ export const uses: Record<string, Use[]> = {
   getTimelineLookup: [
     [
       ROLES,
-      (_, { nfaId, requestId }) => [events.getTimelineLookup("nfa", nfaId), events.getTimelineLookup("pr", requestId)],
+      (_, { nfaId, requestId }) => [
+        events.getTimelineLookup("nfa", nfaId),
+        events.getTimelineLookup("pr", requestId, { from: 1, to: 30 }),
+      ],
     ],
   ],
   getUpdatesLookup: [[ROLES, (viewer) => events.getUpdatesLookup(viewer.id)]],
   getCallEventsLookup: [[ROLES, (viewer) => events.getCallEventsLookup(viewer.id, "any-op-id")]],
+  getUnseenUpdatesLookup: [[ROLES, (viewer) => events.getUnseenUpdatesLookup(viewer.id, 0)]],
   getAdminEventsLookup: [[["admin", "finance"], events.getAdminEventsLookup]],
 
   getRecordListLookups: KINDS.map((kind) => [
@@ -88,7 +93,7 @@ export const uses: Record<string, Use[]> = {
     [["hod"], (viewer) => viewer.headedDepartmentIds.slice(-1).flatMap(records.getDepartmentPendingLookups)],
     [["admin"], (_, { departmentIds }) => departmentIds.flatMap(records.getDepartmentPendingLookups)],
   ],
-  getUnorderedRequestsLookup: [[["buyer"], records.getUnorderedRequestsLookup]],
+  getChangeLookups: [[ROLES, getChangeLookups]],
   getOverdueDeliveriesLookup: [[SERVER, () => records.getOverdueDeliveriesLookup(Date.parse(DAY))]],
   getReportLookups: [[SERVER, listReportLookups]],
   views: Object.entries(records.views).map(([name, view]) => [

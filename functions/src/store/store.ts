@@ -1,9 +1,19 @@
 import equal from "fast-deep-equal";
-import type { Transaction } from "firebase-admin/firestore";
-import { toStored, type Collection, type Documents } from "../../../domain/stored";
+import { FieldValue, type Transaction } from "firebase-admin/firestore";
+import {
+  isRecordCollection,
+  toStored,
+  WRITE_TIME_FIELD,
+  type Collection,
+  type Documents,
+} from "../../../domain/stored";
 import { Reader } from "./reader";
 
 type Write = (transaction: Transaction) => unknown;
+
+/** Open apps see a write to a record only if it has a write time. */
+const addWriteTime = (collection: Collection, fields: object) =>
+  isRecordCollection(collection) ? { ...fields, [WRITE_TIME_FIELD]: FieldValue.serverTimestamp() } : fields;
 
 /**
  * One attempt at one atomic change. Nothing is written until the attempt ends.
@@ -28,7 +38,8 @@ export class Store extends Reader {
   /** Adds a document; the commit fails if it exists by then. */
   add<C extends Collection>(collection: C, document: Documents[C]) {
     const path = `${collection}/${document.id}`;
-    const write: Write = (transaction) => transaction.create(this.db.doc(path), toStored(document));
+    const fields = addWriteTime(collection, toStored(document));
+    const write: Write = (transaction) => transaction.create(this.db.doc(path), fields);
     this.documentWrites.set(path, { document, write });
     this.guardedPaths.add(path);
   }
@@ -42,7 +53,7 @@ export class Store extends Reader {
     const storedValues = new Map(Object.entries(snapshot.document));
     const changedEntries = Object.entries(document).filter(([field, value]) => !equal(value, storedValues.get(field)));
     // Firestore rejects an empty update, so `id` is always in it.
-    const fields = toStored({ id: document.id, ...Object.fromEntries(changedEntries) });
+    const fields = addWriteTime(collection, toStored({ id: document.id, ...Object.fromEntries(changedEntries) }));
     const precondition = { lastUpdateTime: snapshot.updateTime };
     const write: Write = (transaction) => transaction.update(this.db.doc(path), fields, precondition);
     this.documentWrites.set(path, { document, write });
@@ -52,7 +63,8 @@ export class Store extends Reader {
   /** Creates or replaces a document, with no read and no precondition. */
   set<C extends Collection>(collection: C, document: Documents[C]) {
     const path = `${collection}/${document.id}`;
-    const write: Write = (transaction) => transaction.set(this.db.doc(path), toStored(document));
+    const fields = addWriteTime(collection, toStored(document));
+    const write: Write = (transaction) => transaction.set(this.db.doc(path), fields);
     this.documentWrites.set(path, { document, write });
   }
 
@@ -66,7 +78,8 @@ export class Store extends Reader {
     const path = `${collection}/${id}`;
     const snapshot = ifUnchanged ? await this.snapshots.load(path) : null;
     const precondition = snapshot ? { lastUpdateTime: snapshot.updateTime } : { exists: true };
-    this.transformWrites.push((transaction) => transaction.update(this.db.doc(path), transforms, precondition));
+    const fields = addWriteTime(collection, transforms);
+    this.transformWrites.push((transaction) => transaction.update(this.db.doc(path), fields, precondition));
     if (snapshot) this.guardedPaths.add(path);
   }
 

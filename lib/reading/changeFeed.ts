@@ -1,0 +1,74 @@
+import type { QueryClient } from "@tanstack/react-query";
+import type { Firestore } from "firebase/firestore";
+import type { AuditEvent, RecordEvent } from "../../domain/events";
+import type { Lookup } from "../../domain/lookups/lookup";
+import type { AnyRecord, Instant } from "../../domain/model";
+import { isAffectedByAdminChange, isAffectedByRecord } from "./affectedQueries";
+import { appendToTimeline, cacheRecords, isRecord, patchLists } from "./cacheUpdates";
+import { readHead, watchWritesAfter, type Head } from "./firestore";
+import { refreshQueries } from "./refresh";
+
+type FeedDocument = AnyRecord | AuditEvent;
+
+interface FeedObserver {
+  /** Every write from now on will be delivered. */
+  onStart: () => void;
+  /** Called with the newest event that is addressed to the viewer, and then with each new one. */
+  onUpdate: (event: RecordEvent) => void;
+}
+
+const isRecordEvent = (document: FeedDocument): document is RecordEvent =>
+  !isRecord(document) && (document.entityType === "nfa" || document.entityType === "pr");
+
+/** Returns the function that applies one lookup's written documents to the cache. */
+function createWriteHandler(client: QueryClient, { lookup, time }: Head<FeedDocument>, observer: FeedObserver) {
+  const deliveredUpdateTimes = new Map<string, Instant>();
+
+  // A comment leaves `updatedAt` alone.
+  const hasOnlyNewComments = ({ id, updatedAt, latestComment }: AnyRecord) =>
+    latestComment !== null && latestComment.at > time && updatedAt <= (deliveredUpdateTimes.get(id) ?? time);
+
+  function handleRecords(records: AnyRecord[]) {
+    const changedRecords = records.filter((record) => !hasOnlyNewComments(record));
+    for (const { id, updatedAt } of records) deliveredUpdateTimes.set(id, updatedAt);
+    cacheRecords(client, records);
+    refreshQueries(client, (key) => changedRecords.some((record) => isAffectedByRecord(key, record)));
+  }
+
+  function handleUpdates(events: RecordEvent[]) {
+    for (const event of [...events].sort((a, b) => a.seq - b.seq)) {
+      appendToTimeline(client, event);
+      observer.onUpdate(event);
+    }
+  }
+
+  return (documents: FeedDocument[]) => {
+    patchLists(client, lookup.collection, documents);
+    if (documents.every(isRecord)) handleRecords(documents);
+    else if (documents.every(isRecordEvent)) handleUpdates(documents);
+    else refreshQueries(client, isAffectedByAdminChange);
+  };
+}
+
+/**
+ * Keeps the cache current with every write to the documents of `lookups`, at one read each. Resolves when the feed has
+ * to be started again or `signal` aborts; rejects if Firestore cannot be reached or refuses.
+ */
+export async function runChangeFeed(
+  db: Firestore,
+  client: QueryClient,
+  lookups: Lookup<FeedDocument>[],
+  observer: FeedObserver,
+  signal: AbortSignal,
+): Promise<void> {
+  const heads = await Promise.all(lookups.map((lookup) => readHead(db, lookup)));
+  if (signal.aborted) return;
+
+  const watches = heads.map((head) => watchWritesAfter(db, head, createWriteHandler(client, head, observer)));
+  const stopWatches = () => watches.forEach(({ stop }) => stop());
+  signal.addEventListener("abort", stopWatches);
+
+  for (const { document } of heads) if (document && isRecordEvent(document)) observer.onUpdate(document);
+  observer.onStart();
+  await Promise.race(watches.map(({ ended }) => ended)).finally(stopWatches);
+}

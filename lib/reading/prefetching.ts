@@ -1,0 +1,50 @@
+import { useQueryClient, type QueryClient } from "@tanstack/react-query";
+import { useEffect, useEffectEvent } from "react";
+import { hasAnyRole } from "../../domain/access";
+import { getAllItemsLookup, getCostCentresLookup } from "../../domain/lookups/administered";
+import type { AnyRecord, User } from "../../domain/model";
+import { useServices, type Services } from "../backend/services";
+import { useViewer } from "../session/viewer";
+import { getDocumentOptions, getDocumentsOptions } from "./hooks";
+import { getApprovalRouteOptions } from "./useApprovalRoute";
+import { getTimelineOptions } from "./useTimeline";
+
+/**
+ * Reads what the screen of `record` shows its approver. Each query here needs `LIVE_STALE_TIME_MS`, or that screen
+ * reads it again.
+ */
+function prefetchRecordScreen(client: QueryClient, { db }: Services, record: AnyRecord) {
+  void client.prefetchQuery(getTimelineOptions(db, record));
+  if (record.kind === "pr") void client.prefetchQuery(getDocumentOptions(db, "nfas", record.nfaId));
+}
+
+/** Reads what a new NFA or request needs in the viewer's own department. */
+function prefetchForms(client: QueryClient, { db, functions }: Services, { id, departmentId }: User) {
+  const meta = { isPinned: true };
+  void client.prefetchQuery({ ...getDocumentsOptions(db, getAllItemsLookup("departments")), meta });
+  void client.prefetchQuery({ ...getDocumentsOptions(db, getAllItemsLookup("deliveryLocations")), meta });
+  if (departmentId === null) return;
+  void client.prefetchQuery({ ...getDocumentsOptions(db, getCostCentresLookup(departmentId)), meta });
+  void client.prefetchQuery({ ...getApprovalRouteOptions(functions, departmentId, id), meta });
+}
+
+/** Lets the screen of `record` open complete, with no round trip. */
+export function usePrefetchRecord(record: AnyRecord | undefined) {
+  const services = useServices();
+  const client = useQueryClient();
+  useEffect(() => {
+    if (record) prefetchRecordScreen(client, services, record);
+  }, [client, services, record]);
+}
+
+/** Lets a requester's forms open usable, with no round trip and offline. */
+export function usePrefetchForms() {
+  const services = useServices();
+  const client = useQueryClient();
+  const viewer = useViewer();
+  const isRequester = hasAnyRole(viewer, "requester");
+  const prefetch = useEffectEvent(() => prefetchForms(client, services, viewer));
+  useEffect(() => {
+    if (isRequester) prefetch();
+  }, [isRequester, viewer.departmentId]);
+}
