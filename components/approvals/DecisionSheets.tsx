@@ -1,7 +1,9 @@
+import { useState } from "react";
 import type { Kind } from "../../domain/model";
 import { formatRupees } from "../../domain/money";
 import { kindNouns } from "../../domain/words/labels";
 import { NoteSheet, type SheetProps } from "../actions/NoteSheet";
+import { formatUndoSuccess, useDecisionProps } from "./useDecisionProps";
 
 const commonReasons: Record<"send_back" | "reject", Record<Kind, string[]>> = {
   send_back: {
@@ -14,45 +16,20 @@ const commonReasons: Record<"send_back" | "reject", Record<Kind, string[]>> = {
   },
 };
 
-function deciding(action: "approve" | "send_back" | "reject", { record, onClose, onDecided }: SheetProps) {
-  const name = record.kind === "nfa" ? "decideNfa" : "decideRequest";
-  const intent = (remarks: string | null) => ({ name, decision: action, remarks }) as const;
-  return {
-    record,
-    action,
-    callable: name,
-    label: "Remarks",
-    intent,
-    onClose,
-    onDone: () => onDecided?.(record),
-  } as const;
-}
-
-export function ApproveSheet(props: SheetProps) {
+function useRemarksSheetProps(action: "send_back" | "reject", props: SheetProps) {
   const { record } = props;
-  return (
-    <NoteSheet
-      {...deciding("approve", props)}
-      title={record.kind === "pr" ? `Approve ${formatRupees(record.estimatedTotalPaise)}?` : "Approve this NFA?"}
-      intro={
-        record.kind === "pr"
-          ? `${record.number} from ${record.requesterName} goes to the buying team.`
-          : `${record.requesterName} can then raise purchase requests on ${record.number}.`
-      }
-      confirm="Approve"
-      success={`${record.number} approved`}
-    />
-  );
+  const decisionProps = useDecisionProps(action, props);
+  const intent = (remarks: string | null) => ({ name: decisionProps.callable, decision: action, remarks });
+  return { ...decisionProps, record, action, label: "Remarks", reasons: commonReasons[action][record.kind], intent };
 }
 
 export function SendBackSheet(props: SheetProps) {
   const { record } = props;
   return (
     <NoteSheet
-      {...deciding("send_back", props)}
+      {...useRemarksSheetProps("send_back", props)}
       title="Send back for corrections"
       intro={`${record.requesterName} can edit ${record.number} and resubmit it.`}
-      reasons={commonReasons.send_back[record.kind]}
       confirm="Send back"
       success={`${record.number} sent back`}
     />
@@ -63,13 +40,30 @@ export function RejectSheet(props: SheetProps) {
   const { record } = props;
   return (
     <NoteSheet
-      {...deciding("reject", props)}
+      {...useRemarksSheetProps("reject", props)}
       title={`Reject this ${kindNouns[record.kind]}`}
       intro={`This is final: ${record.number} cannot be resubmitted. To ask for changes, send it back instead.`}
-      reasons={commonReasons.reject[record.kind]}
       variant="destructiveSolid"
       confirm="Reject"
       success={`${record.number} rejected`}
+    />
+  );
+}
+
+export function UndoDecisionSheet({ record, onClose }: SheetProps) {
+  const [decisionName] = useState(record.status === "sent_back" ? "send-back" : "approval");
+  return (
+    <NoteSheet
+      {...{ record, onClose }}
+      action="undo_decision"
+      callable="undoDecision"
+      title={`Undo your ${decisionName}?`}
+      intro={`${record.number} returns to its place in your queue. The timeline keeps both steps.`}
+      label="Remarks"
+      reasons={["Wrong button", "I need another look"]}
+      intent={(remarks) => ({ name: "undoDecision", entityType: record.kind, remarks })}
+      confirm={`Undo ${decisionName}`}
+      success={formatUndoSuccess(record.number)}
     />
   );
 }

@@ -16,6 +16,7 @@ export function CommentSheet({ record, label, onClose, readyMade }: SheetProps &
   );
 }
 
-export function AskToSendBackSheet(props: SheetProps) {
-  return <CommentSheet {...props} readyMade="Please send this back to me. I need to correct it." />;
+export function AskBuyerToStopSheet(props: SheetProps) {
+  const request = props.record.status === "with_buyer" ? "do not order this" : "cancel the order if you still can";
+  return <CommentSheet {...props} readyMade={`Please ${request}. It is no longer needed.`} />;
 }

@@ -1,20 +1,35 @@
 import { router } from "expo-router";
 import type { AnyRecord } from "../../domain/model";
-import { isRecordRequester, canCreateRequest } from "../../domain/workflow";
+import { canCreateRequest, getBuyerId, IN_TRANSIT, isLive, isRecordRequester } from "../../domain/workflow";
 import { paths } from "../../lib/paths";
 import { remind } from "../../lib/remind";
 import { can, not, type ActionPredicate, type ActionRule, type MenuAction } from "../actions/actionRules";
-import { ApproveSheet, RejectSheet, SendBackSheet } from "../approvals/DecisionSheets";
+import { ApproveSheet } from "../approvals/ApproveSheet";
+import { RejectSheet, SendBackSheet, UndoDecisionSheet } from "../approvals/DecisionSheets";
 import { rerouteRules } from "../approvals/rerouteActions";
 import { orderFooterRules, orderMenuRules } from "../orders/orderActions";
 import { CancelSheet } from "../raising/CancelSheet";
 import { SubmitSheet } from "../raising/SubmitSheet";
-import { AskToSendBackSheet, CommentSheet } from "./CommentSheets";
+import { AskBuyerToStopSheet, CommentSheet } from "./CommentSheets";
+import {
+  CannotBeBoughtSheet,
+  NoLongerNeededSheet,
+  ReturnSheet,
+  VoidForRequesterSheet,
+  WithdrawSheet,
+} from "./CorrectionSheets";
 
 const isRequester: ActionPredicate = ({ viewer, record }) => isRecordRequester(viewer, record);
 const canRequest: ActionPredicate = ({ viewer, record }) => canCreateRequest(viewer, record);
 const isSubmitted: ActionPredicate = ({ record }) => record.status === "submitted";
 const isSentBack: ActionPredicate = ({ record }) => record.status === "sent_back";
+
+const isBeingBought: ActionPredicate = ({ record }) =>
+  record.status === "with_buyer" || IN_TRANSIT.some((status) => status === record.status);
+const isAssignedBuyer: ActionPredicate = ({ viewer, record }) => getBuyerId(record) === viewer.id;
+const canRaiseAgain: ActionPredicate = (context) => isRequester(context) && !can("edit", "withdraw")(context);
+const mayNeedRaisingAgain: ActionPredicate = ({ record }) =>
+  !isLive(record.status) || record.status === "closed" || (record.kind === "pr" && record.declinedLineIds.length > 0);
 
 const openEditForm = (record: AnyRecord) => router.navigate(paths.edit(record));
 const openCopyForm = (record: AnyRecord) => router.navigate(paths.copy(record));
@@ -34,19 +49,61 @@ export const footerRules: ActionRule[] = [
   ...orderFooterRules,
 ];
 
-export const menuRules: ActionRule<MenuAction>[] = [...orderMenuRules];
+const raiseAgain = { label: "Raise again", icon: "copy", run: openCopyForm } as const;
+const noLongerNeeded = {
+  label: "No longer needed",
+  detail: "Cancel it for good",
+  icon: "slash",
+  variant: "destructive",
+} as const;
+const voidForRequester = {
+  ...noLongerNeeded,
+  when: [can("void_for_requester")],
+  SheetComponent: VoidForRequesterSheet,
+};
+
+export const menuRules: ActionRule<MenuAction>[] = [
+  {
+    label: "Withdraw",
+    detail: "Take it back, to change or cancel it",
+    icon: "corner-down-left",
+    when: [can("withdraw")],
+    SheetComponent: WithdrawSheet,
+  },
+  {
+    label: "Undo",
+    detail: "Take back your decision",
+    icon: "rotate-ccw",
+    when: [can("undo_decision")],
+    SheetComponent: UndoDecisionSheet,
+  },
+  {
+    label: "Ask the buyer to stop",
+    detail: "Only they can cancel it now",
+    icon: "message-circle",
+    when: [isRequester, isBeingBought, can("comment"), not(isAssignedBuyer)],
+    SheetComponent: AskBuyerToStopSheet,
+  },
+  {
+    label: "Return to requester",
+    detail: "For a change and a new approval",
+    icon: "corner-up-left",
+    when: [can("return")],
+    SheetComponent: ReturnSheet,
+  },
+  ...orderMenuRules,
+  { ...raiseAgain, detail: "Start a new one from a copy", when: [canRaiseAgain, not(mayNeedRaisingAgain)] },
+  { ...noLongerNeeded, when: [can("void")], SheetComponent: NoLongerNeededSheet },
+  voidForRequester,
+  { ...noLongerNeeded, label: "Cannot be bought", when: [can("void_by_buyer")], SheetComponent: CannotBeBoughtSheet },
+];
 
 /** The buttons in the card that says who has the record. */
 export const standingRules: ActionRule[] = [
   { label: "Remind", icon: "share", when: [isRequester, isSubmitted], run: remind },
-  {
-    label: "Ask to send back",
-    icon: "corner-up-left",
-    when: [isRequester, isSubmitted],
-    SheetComponent: AskToSendBackSheet,
-  },
   { label: "Submit as it is", icon: "send", when: [can("submit"), isSentBack], SheetComponent: SubmitSheet },
-  { label: "Raise again", icon: "copy", when: [isRequester, not(can("edit")), not(isSubmitted)], run: openCopyForm },
+  { ...raiseAgain, when: [canRaiseAgain, mayNeedRaisingAgain] },
+  voidForRequester,
   ...rerouteRules,
 ];
 

@@ -208,12 +208,13 @@ test("an HOD who is back takes a record over from the backup", async ({ company,
   await expect(getButton(page, "Approve")).toBeVisible();
 });
 
-test("the queue marks a record whose requester asks to have it sent back", async ({ company, openAs }) => {
+test("the queue marks a record on which its requester has commented", async ({ company, openAs }) => {
   const requesterPage = await openAs(company.requester, getRecordPath(await company.nfaIn("submitted")));
   const hodPage = await openAs(company.hod);
   await expect(getRecordRows(hodPage)).toHaveCount(1);
 
-  await tapButton(requesterPage, "Ask to send back");
+  await tapButton(requesterPage, "Add a comment");
+  await getField(requesterPage, "Comment").fill("It is needed by Friday");
   await confirmSheet(requesterPage, "Post comment");
 
   await expect(getRecordRows(hodPage)).toContainText("Commented");

@@ -14,6 +14,11 @@ jest.mock("expo-constants", () => ({
 
 jest.mock("expo-crypto", () => ({ randomUUID: jest.requireActual("node:crypto").randomUUID }));
 
+jest.mock("expo-haptics", () => ({
+  ...jest.requireActual("expo-haptics"),
+  impactAsync: jest.fn(async () => undefined),
+}));
+
 jest.mock("expo-sharing", () => ({ shareAsync: jest.fn(async () => undefined) }));
 
 const createDialogModule = () => ({ open: jest.fn(), dismiss: jest.fn() });
