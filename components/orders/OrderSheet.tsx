@@ -129,6 +129,7 @@ const invoiceSchema = z.object({ invoiceRef: requiredText(lengths.invoiceRef, "E
 export function AddInvoiceSheet({ record, order, orderIndex, label, onClose }: OrderSheetProps) {
   const form = useValidatedForm({ invoiceRef: "" }, invoiceSchema);
   const replacesOrderId = order.marketplaceOrderId;
+  const unavailableReason = useUnavailableReason(record, "correct_order");
   return (
     <CommandSheet
       title={label}
@@ -136,7 +137,7 @@ export function AddInvoiceSheet({ record, order, orderIndex, label, onClose }: O
       name={getOrderSheetName("add_invoice", orderIndex)}
       callable="recordOrder"
       form={form}
-      unavailableReason={useUnavailableReason(record, "correct_order")}
+      unavailableReason={order.invoiceRef ? `This order now has invoice ${order.invoiceRef}.` : unavailableReason}
       intent={() =>
         form.whenValid((fields) => ({ name: "recordOrder", order: { ...order, ...fields }, replacesOrderId }))
       }

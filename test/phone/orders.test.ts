@@ -72,6 +72,17 @@ test("an invoice reference is added to the second order, without a note", async 
   expect(orders.map(({ invoiceRef }) => invoiceRef)).toEqual([null, "INV/26-27/0042"]);
 });
 
+test("the invoice sheet says when the reference was added elsewhere meanwhile", async () => {
+  const request = await company.requestIn("placed");
+  await launchAppAs(company.buyer, paths.record(request));
+  await selectOrderAction(request.order, "Add invoice reference");
+  await screen.findAllByTestId("timeline-event");
+
+  await company.act("recordOrder", company.buyer, request, { order: { ...request.order, invoiceRef: "INV-7" } });
+
+  expect(await screen.findByText("This order now has invoice INV-7.")).toBeOnTheScreen();
+});
+
 test("the second of two refunds is removed", async () => {
   const request = await recordRefund(await recordRefund(await company.requestIn("closed"), "first"), "second");
   await launchAppAs(company.buyer, paths.record(request));
