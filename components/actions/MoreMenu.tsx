@@ -1,4 +1,4 @@
-import { useOnline } from "../../lib/device/useOnline";
+import { useCanReachServer } from "../../lib/device/ReachabilityProvider";
 import { BottomSheet } from "../kit/BottomSheet";
 import { IconButton } from "../kit/IconButton";
 import { VStack } from "../kit/layout";
@@ -9,7 +9,7 @@ import { useRecordSheets } from "./RecordSheets";
 
 function MenuSheet({ record, label, actions, onClose }: SheetProps & { actions: MenuAction[] }) {
   const { openSheet } = useRecordSheets();
-  const isOnline = useOnline();
+  const isOnline = useCanReachServer();
 
   function selectAction(action: MenuAction) {
     if ("SheetComponent" in action) return openSheet(action);

@@ -1,5 +1,5 @@
 import { ActivityIndicator, StyleSheet } from "react-native";
-import { useOnline } from "../../lib/device/useOnline";
+import { useCanReachServer } from "../../lib/device/ReachabilityProvider";
 import { corners, palette, sizes, space } from "../../lib/tokens";
 import { Icon, type IconName } from "./Icon";
 import { HStack } from "./layout";
@@ -35,7 +35,7 @@ export interface ActionButtonProps {
 }
 
 export function ActionButton({ label, onPress, variant = "plain", icon, small, fill, ...state }: ActionButtonProps) {
-  const connected = useOnline();
+  const connected = useCanReachServer();
   const unavailable = Boolean(state.disabled) || (Boolean(state.online) && !connected);
   const { ink, background, edge } = variants[variant];
   return (

@@ -1,15 +1,16 @@
 import { StyleSheet } from "react-native";
-import { useOnline } from "../../lib/device/useOnline";
+import { useCanReachServer } from "../../lib/device/ReachabilityProvider";
+import { OFFLINE_MESSAGE } from "../../lib/device/useOnline";
 import { palette, space } from "../../lib/tokens";
 import { Icon } from "./Icon";
 import { HStack } from "./layout";
 import { Txt } from "./Txt";
 
-export const OFFLINE_MESSAGE = "You are offline. Connect to continue";
+export { OFFLINE_MESSAGE };
 
 /** `stalled` shows it although the phone believes that it is connected. */
 export function OfflineBanner({ stalled }: { stalled?: boolean }) {
-  if (useOnline() && !stalled) return null;
+  if (useCanReachServer() && !stalled) return null;
   return (
     <HStack role="alert" style={styles.banner}>
       <Icon name="wifi-off" size={14} color={palette.onDark} />

@@ -3,6 +3,7 @@ import { randomUUID } from "expo-crypto";
 import { useEffect, useState, type PropsWithChildren } from "react";
 import { announce } from "../announce";
 import { useServices } from "../backend/services";
+import { ReachabilityProvider, useProbeServer } from "../device/ReachabilityProvider";
 import { requiredContext } from "../requiredContext";
 import { createAttemptStorage, loadAttempts } from "../storage/attemptStorage";
 import { createAttemptManager, type AttemptManager, type Outcome } from "./attemptManager";
@@ -23,9 +24,10 @@ function announceOutcome(outcome: Outcome) {
 }
 
 /** Loads `userId`'s stored attempts, and finds out the outcome of each call that has had no reply. */
-export function AttemptsProvider({ userId, children }: PropsWithChildren<{ userId: string }>) {
+function ManagerProvider({ userId, children }: PropsWithChildren<{ userId: string }>) {
   const services = useServices();
   const client = useQueryClient();
+  const probeServer = useProbeServer();
   const [manager, setManager] = useState<AttemptManager>();
 
   useEffect(() => {
@@ -35,14 +37,14 @@ export function AttemptsProvider({ userId, children }: PropsWithChildren<{ userI
       .then((storedAttempts) =>
         createAttemptManager(storedAttempts, {
           storage: createAttemptStorage(userId),
-          server: createCommandServer(services, client, userId),
+          server: createCommandServer(services, client, userId, probeServer),
           createOpId: randomUUID,
           onUnhandledOutcome: announceOutcome,
         }),
       );
     void managerPromise.then(setManager);
     return () => void managerPromise.then(({ stop }) => stop());
-  }, [services, client, userId]);
+  }, [services, client, userId, probeServer]);
 
   useEffect(() => {
     if (!manager) return;
@@ -52,4 +54,12 @@ export function AttemptsProvider({ userId, children }: PropsWithChildren<{ userI
   }, [manager]);
 
   return manager && <AttemptManagerContext value={manager}>{children}</AttemptManagerContext>;
+}
+
+export function AttemptsProvider({ userId, children }: PropsWithChildren<{ userId: string }>) {
+  return (
+    <ReachabilityProvider userId={userId}>
+      <ManagerProvider userId={userId}>{children}</ManagerProvider>
+    </ReachabilityProvider>
+  );
 }

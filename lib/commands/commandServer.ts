@@ -6,9 +6,15 @@ import { applyCommandResult, refreshAfterCommand } from "../reading/commandResul
 import { readMany } from "../reading/firestore";
 import type { CommandServer } from "./attemptManager";
 import { call } from "./call";
+import { toFailure, UNCONFIRMED } from "./failure";
 
 /** Sends `userId`'s calls to the callables, reads their outcomes from Firestore, and updates `client` with both. */
-export function createCommandServer({ db, functions }: Services, client: QueryClient, userId: string): CommandServer {
+export function createCommandServer(
+  { db, functions }: Services,
+  client: QueryClient,
+  userId: string,
+  onNoReply: () => void,
+): CommandServer {
   return {
     async sendCall({ name, ...input }, { id, version }, opId) {
       try {
@@ -17,6 +23,7 @@ export function createCommandServer({ db, functions }: Services, client: QueryCl
         return { id: result.id, version: result.version };
       } catch (error) {
         refreshAfterCommand(client, id);
+        if (toFailure(error) === UNCONFIRMED) onNoReply();
         throw error;
       }
     },

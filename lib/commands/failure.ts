@@ -22,13 +22,13 @@ export const UNCONFIRMED: Failure = {
 
 export const NOT_RECEIVED: Failure = {
   ...UNCONFIRMED,
-  help: "It has not reached the server. Try again: it cannot be recorded twice.",
+  help: "The server does not have it yet. Try again: it cannot be recorded twice.",
 };
 
 export const NOT_SAVED: Failure = {
   reason: "unconfirmed",
   message: "This was not saved",
-  help: "It never reached the server. Try again.",
+  help: "Check your connection and try again.",
 };
 
 export const SUPERSEDED: Failure = {

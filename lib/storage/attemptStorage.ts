@@ -2,7 +2,7 @@ import * as z from "zod";
 import type { AttemptStorage, StoredAttempt } from "../commands/attemptManager";
 import type { Intent } from "../commands/intent";
 import { forgetCopies } from "./copies";
-import { format1FormSchema, format1SheetSchema, migrateForm, migrateSheet } from "./format1";
+import { format1FormSchema, format1SheetSchema, migrateForms, migrateSheets } from "./format1";
 import { createJsonStore, type JsonStore } from "./jsonStore";
 
 const callSchema = z.object({
@@ -34,26 +34,30 @@ export function createAttemptStorage(userId: string): AttemptStorage {
   };
 }
 
-/** An old value is removed only once its replacement is stored. If that fails, the next launch migrates it again. */
+/** Old values are removed only once their replacements are stored. If that fails, the next launch migrates again. */
 async function migrateStore<T>(
   oldStore: JsonStore<T>,
-  migrate: (value: T, name: string) => StoredAttempt,
-  attempts: Map<string, StoredAttempt>,
+  migrate: (entries: [string, T][]) => StoredAttempt[],
+  currentAttempts: StoredAttempt[],
   storage: AttemptStorage,
-) {
-  for (const [name, value] of await oldStore.entries()) {
-    const migrated = migrate(value, name);
-    const attempt = attempts.get(migrated.key) ?? migrated;
-    attempts.set(attempt.key, attempt);
-    await Promise.allSettled([storage.put(attempt.key, attempt).then(() => oldStore.remove(name))]);
-  }
+): Promise<StoredAttempt[]> {
+  const entries = await oldStore.entries();
+  const attempts = migrate(entries).filter(({ key }) => !currentAttempts.some((current) => current.key === key));
+  const writes = await Promise.allSettled(attempts.map((attempt) => storage.put(attempt.key, attempt)));
+  if (writes.every(({ status }) => status === "fulfilled"))
+    await Promise.allSettled(entries.map(([name]) => oldStore.remove(name)));
+  return attempts;
 }
 
 /** The user's stored attempts, including the forms and sheets that format 1 stored. */
 export async function loadAttempts(userId: string): Promise<StoredAttempt[]> {
   const storage = createAttemptStorage(userId);
-  const attempts = new Map(await getAttemptStore(userId).entries());
-  await migrateStore(createJsonStore(`mohar/form/${userId}/`, format1FormSchema), migrateForm, attempts, storage);
-  await migrateStore(createJsonStore(`mohar/sheet/${userId}/`, format1SheetSchema), migrateSheet, attempts, storage);
-  return [...attempts.values()];
+  const formStore = createJsonStore(`mohar/form/${userId}/`, format1FormSchema);
+  const sheetStore = createJsonStore(`mohar/sheet/${userId}/`, format1SheetSchema);
+  const attempts = await getAttemptStore(userId).all();
+  return [
+    ...attempts,
+    ...(await migrateStore(formStore, migrateForms, attempts, storage)),
+    ...(await migrateStore(sheetStore, migrateSheets, attempts, storage)),
+  ];
 }

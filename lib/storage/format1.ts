@@ -22,6 +22,9 @@ export const format1SheetSchema = z.object({
   editedFields: z.record(z.string(), z.string().nullish()),
 });
 
+type Format1Form = z.output<typeof format1FormSchema>;
+type Format1Sheet = z.output<typeof format1SheetSchema>;
+
 const SUCCESS_BY_OP_ID_SUFFIX = { create: "Draft saved", edit: "Draft saved", submit: "Submitted for approval" };
 
 const RENAMED_SHEETS: Partial<Record<string, string>> = {
@@ -29,7 +32,7 @@ const RENAMED_SHEETS: Partial<Record<string, string>> = {
   correct_invoice: "correct_order",
 };
 
-export function migrateForm(form: z.output<typeof format1FormSchema>): StoredAttempt {
+function migrateForm(form: Format1Form): StoredAttempt {
   const { id, version, title } = form;
   const kind = form.path.startsWith("/nfa/") ? "nfa" : "pr";
   const path = form.path.endsWith("/edit") ? form.path : getNewFormPath(form.path, id);
@@ -46,11 +49,29 @@ export function migrateForm(form: z.output<typeof format1FormSchema>): StoredAtt
   return { format: 2, key: getFormKey(path), input, editedAt: form.savedAt, calls };
 }
 
-/** `storageName` is the record's ID and the sheet's name, joined by a slash. */
-export function migrateSheet(sheet: z.output<typeof format1SheetSchema>, storageName: string): StoredAttempt {
-  const [id = "", sheetName = ""] = storageName.split("/");
-  const input: SheetInput = { attemptId: sheet.opId, initialValues: {}, values: sheet.editedFields };
-  const success = sheetName.endsWith("comment") ? "Comment posted" : "Your last change was saved";
-  const call = { opId: sheet.opId, target: { id, version: 0 }, intent: null, input, success };
-  return { format: 2, key: getSheetKey(id, RENAMED_SHEETS[sheetName] ?? sheetName), input, editedAt: 0, calls: [call] };
+export const migrateForms = (entries: [path: string, form: Format1Form][]) =>
+  entries.map(([, form]) => migrateForm(form));
+
+/** Two sheets of format 1 can map to one name. Both notes are kept. */
+function mergeSheets(first: Format1Sheet | undefined, second: Format1Sheet): Format1Sheet {
+  if (!first) return second;
+  const note = [first.editedFields.note, second.editedFields.note].filter(Boolean).join("\n");
+  return { ...second, editedFields: { ...first.editedFields, ...second.editedFields, note } };
+}
+
+/** Each `storageName` is a record's ID and a sheet's name, joined by a slash. */
+export function migrateSheets(entries: [storageName: string, sheet: Format1Sheet][]): StoredAttempt[] {
+  const sheetsByKey = new Map<string, Format1Sheet & { id: string; success: string }>();
+  for (const [storageName, sheet] of entries) {
+    const [id = "", sheetName = ""] = storageName.split("/");
+    const key = getSheetKey(id, RENAMED_SHEETS[sheetName] ?? sheetName);
+    const success = sheetName.endsWith("comment") ? "Comment posted" : "Your last change was saved";
+    sheetsByKey.set(key, { ...mergeSheets(sheetsByKey.get(key), sheet), id, success });
+  }
+
+  return [...sheetsByKey].map(([key, { id, opId, editedFields, success }]) => {
+    const input: SheetInput = { attemptId: opId, initialValues: {}, values: editedFields };
+    const call = { opId, target: { id, version: 0 }, intent: null, input, success };
+    return { format: 2, key, input, editedAt: 0, calls: [call] };
+  });
 }

@@ -63,7 +63,7 @@ describe("an unconfirmed comment", () => {
   test("is announced when its request arrives late", async () => {
     const request = delayNextRequest("addComment");
     await postUnconfirmedComment();
-    await screen.findByText(/^It has not reached the server/);
+    await screen.findByText(/^The server does not have it yet/);
 
     const deliverRequest = await request;
     await deliverRequest();
@@ -79,7 +79,7 @@ describe("an unconfirmed comment", () => {
     launchApp(paths.record(nfa));
     await pressButton("Add a comment");
 
-    await screen.findByText(/^It has not reached the server/);
+    await screen.findByText(/^The server does not have it yet/);
     expect(await listActions(nfa)).toEqual(["submit"]);
   });
 });
