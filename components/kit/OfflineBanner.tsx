@@ -6,8 +6,6 @@ import { Icon } from "./Icon";
 import { HStack } from "./layout";
 import { Txt } from "./Txt";
 
-export { OFFLINE_MESSAGE };
-
 /** `stalled` shows it although the phone believes that it is connected. */
 export function OfflineBanner({ stalled }: { stalled?: boolean }) {
   if (useCanReachServer() && !stalled) return null;

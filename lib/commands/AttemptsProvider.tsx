@@ -3,8 +3,9 @@ import { randomUUID } from "expo-crypto";
 import { useEffect, useState, type PropsWithChildren } from "react";
 import { announce } from "../announce";
 import { useServices } from "../backend/services";
-import { ReachabilityProvider, useProbeServer } from "../device/ReachabilityProvider";
+import { useProbeServer } from "../device/ReachabilityProvider";
 import { requiredContext } from "../requiredContext";
+import { useViewer } from "../session/viewer";
 import { createAttemptStorage, loadAttempts } from "../storage/attemptStorage";
 import { createAttemptManager, type AttemptManager, type Outcome } from "./attemptManager";
 import { createCommandServer } from "./commandServer";
@@ -23,8 +24,10 @@ function announceOutcome(outcome: Outcome) {
   announce(needsSubject ? `${subject}: ${message}` : message, "failure" in outcome ? "error" : "success");
 }
 
-/** Loads `userId`'s stored attempts, and finds out the outcome of each call that has had no reply. */
-function ManagerProvider({ userId, children }: PropsWithChildren<{ userId: string }>) {
+/** Loads the viewer's stored attempts, and finds out the outcome of each call that has had no reply. */
+export function AttemptsProvider({ children }: PropsWithChildren) {
+  const viewer = useViewer();
+  const userId = viewer.id;
   const services = useServices();
   const client = useQueryClient();
   const probeServer = useProbeServer();
@@ -54,12 +57,4 @@ function ManagerProvider({ userId, children }: PropsWithChildren<{ userId: strin
   }, [manager]);
 
   return manager && <AttemptManagerContext value={manager}>{children}</AttemptManagerContext>;
-}
-
-export function AttemptsProvider({ userId, children }: PropsWithChildren<{ userId: string }>) {
-  return (
-    <ReachabilityProvider userId={userId}>
-      <ManagerProvider userId={userId}>{children}</ManagerProvider>
-    </ReachabilityProvider>
-  );
 }

@@ -7,6 +7,7 @@ import { useScreenReaderAnnouncement } from "../announce";
 import { useServices } from "../backend/services";
 import { call } from "../commands/call";
 import { toFailure, UNCONFIRMED } from "../commands/failure";
+import { useViewer } from "../session/viewer";
 import { OFFLINE_MESSAGE, useOnline } from "./useOnline";
 
 const PROBE_TIMEOUT_MS = 10_000;
@@ -32,7 +33,8 @@ const sendProbe = (functions: Functions) =>
   );
 
 /** Probes the server at any sign that the connection does not reach it, and then repeatedly until it replies. */
-export function ReachabilityProvider({ userId, children }: PropsWithChildren<{ userId: string }>) {
+export function ReachabilityProvider({ children }: PropsWithChildren) {
+  const userId = useViewer().id;
   const { db, functions } = useServices();
   const client = useQueryClient();
   const [isReachable, setIsReachable] = useState(true);

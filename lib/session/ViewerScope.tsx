@@ -2,6 +2,7 @@ import { QueryClientProvider, type QueryClient } from "@tanstack/react-query";
 import { useEffect, useRef, useState, type PropsWithChildren } from "react";
 import type { User } from "../../domain/model";
 import { AttemptsProvider } from "../commands/AttemptsProvider";
+import { ReachabilityProvider } from "../device/ReachabilityProvider";
 import { ChangeFeedProvider } from "../reading/ChangeFeedProvider";
 import { createQueryClient } from "../reading/queryClient";
 import { createCopyStore, forgetCopies } from "../storage/copies";
@@ -36,7 +37,7 @@ export function ViewerScope({ viewer, children }: PropsWithChildren<{ viewer: Us
     <ViewerContext value={viewer}>
       <QueryClientProvider client={client}>
         <ChangeFeedProvider>
-          {isRestored && <AttemptsProvider userId={viewer.id}>{children}</AttemptsProvider>}
+          <ReachabilityProvider>{isRestored && <AttemptsProvider>{children}</AttemptsProvider>}</ReachabilityProvider>
         </ChangeFeedProvider>
       </QueryClientProvider>
     </ViewerContext>

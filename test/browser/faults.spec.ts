@@ -1,8 +1,16 @@
-import type { Page, Route } from "@playwright/test";
+import type { Page } from "@playwright/test";
 import type { Company } from "../support/company";
 import { expect, FIRESTORE_UNREACHABLE, test } from "./support/fixtures";
 import { fillNfaForm, NFA_TITLE } from "./support/forms";
-import { dropResponse, hangRequest, interceptNextCall, matchEmulators, restartOffline } from "./support/network";
+import {
+  delayNextRequest,
+  dropResponse,
+  hangRequest,
+  interceptNextCall,
+  matchEmulators,
+  restartOffline,
+  waitForCall,
+} from "./support/network";
 import {
   confirmSheet,
   getButton,
@@ -22,11 +30,13 @@ async function countRequesterEvents({ backend, requester }: Company) {
   return (await backend.db.collection("auditEvents").where("actorId", "==", requester.id).get()).size;
 }
 
-async function submitUnconfirmedNfa(page: Page, company: Company, failCall: (route: Route) => unknown) {
+/** Returns the function that delivers the request to the server. */
+async function submitUnconfirmedNfa(page: Page, company: Company) {
   await fillNfaForm(page, company.costCentre.code);
-  await interceptNextCall(page, "submitNfa", failCall);
+  const deliverRequest = await delayNextRequest(page, "submitNfa");
   await tapButton(page, "Submit");
   await expect(page.getByRole("alert")).toContainText(UNCONFIRMED);
+  return deliverRequest;
 }
 
 /** Replaces each value that the app has stored under a key containing `keyPart`, from the next start on. */
@@ -48,34 +58,46 @@ test("three taps on Submit create one event", async ({ company, openAs }) => {
   expect(await countRequesterEvents(company)).toBe(1);
 });
 
-for (const [timing, handler] of Object.entries({ before: (route) => route.abort(), after: dropResponse })) {
-  test(`a submit dropped ${timing} the commit acts once when retried`, async ({ company, openAs }) => {
-    const page = await openAs(company.requester, "/nfa/new");
-    await submitUnconfirmedNfa(page, company, handler);
-
-    await tapButton(page, "Submit");
-
-    await expect(getRecordHeading(page)).toContainText(NFA_TITLE);
-    expect(await countRequesterEvents(company)).toBe(1);
-  });
-}
-
-test("a submit whose response was lost acts once when retried after a restart", async ({ company, openAs }) => {
+test("a submit whose response is lost leads to its record", async ({ company, openAs }) => {
   const page = await openAs(company.requester, "/nfa/new");
-  await submitUnconfirmedNfa(page, company, dropResponse);
+  await fillNfaForm(page, company.costCentre.code);
+  await interceptNextCall(page, "submitNfa", dropResponse);
 
-  await page.reload();
   await tapButton(page, "Submit");
 
   await expect(getRecordHeading(page)).toContainText(NFA_TITLE);
   expect(await countRequesterEvents(company)).toBe(1);
 });
 
-test("a form discarded after a lost response creates a separate record", async ({ company, openAs }) => {
+test("an unconfirmed submit acts once when retried", async ({ company, openAs }) => {
   const page = await openAs(company.requester, "/nfa/new");
-  await submitUnconfirmedNfa(page, company, dropResponse);
+  const deliverRequest = await submitUnconfirmedNfa(page, company);
+
+  await tapButton(page, "Submit");
+  await expect(getRecordHeading(page)).toContainText(NFA_TITLE);
+  await deliverRequest();
+
+  expect(await countRequesterEvents(company)).toBe(1);
+});
+
+test("an unconfirmed submit acts once when retried after a restart", async ({ company, openAs }) => {
+  const page = await openAs(company.requester, "/nfa/new");
+  const deliverRequest = await submitUnconfirmedNfa(page, company);
+
+  await page.reload();
+  await tapButton(page, "Submit");
+  await expect(getRecordHeading(page)).toContainText(NFA_TITLE);
+  await deliverRequest();
+
+  expect(await countRequesterEvents(company)).toBe(1);
+});
+
+test("a form discarded after an unconfirmed submit creates a separate record", async ({ company, openAs }) => {
+  const page = await openAs(company.requester, "/nfa/new");
+  const deliverRequest = await submitUnconfirmedNfa(page, company);
   await tapButton(page, "Discard");
   await confirmSheet(page, "Discard");
+  await deliverRequest();
 
   await getField(page, "Title").fill("Something else");
   await tapButton(page, "Save draft");
@@ -84,11 +106,11 @@ test("a form discarded after a lost response creates a separate record", async (
   expect(await countRequesterEvents(company)).toBe(2);
 });
 
-test("input changed after a lost response can be submitted as a new record", async ({ company, openAs }) => {
+test("input changed after an unconfirmed submit can be submitted as a new record", async ({ company, openAs }) => {
   const page = await openAs(company.requester, "/nfa/new");
-  await submitUnconfirmedNfa(page, company, dropResponse);
+  const deliverRequest = await submitUnconfirmedNfa(page, company);
   await getField(page, "Title").fill("Something else");
-  await tapButton(page, "Submit");
+  await deliverRequest();
 
   await tapButton(page, "Use this in a new one");
   await tapButton(page, "Submit");
@@ -96,16 +118,17 @@ test("input changed after a lost response can be submitted as a new record", asy
   await expect(getRecordHeading(page)).toContainText("Something else");
 });
 
-test("a comment whose response was lost is posted once when retried", async ({ company, openAs }) => {
+test("an unconfirmed comment is posted once when retried", async ({ company, openAs }) => {
   const nfa = await company.nfaIn("submitted");
   const page = await openAs(company.hod, getRecordPath(nfa));
-  await interceptNextCall(page, "addComment", dropResponse);
+  const deliverRequest = await delayNextRequest(page, "addComment");
   await tapButton(page, "Add a comment");
   await getField(page, "Comment").fill("Which lab?");
   await tapButton(page, "Post comment");
   await expect(getSheet(page)).toContainText(UNCONFIRMED);
 
   await confirmSheet(page, "Post comment");
+  await deliverRequest();
 
   expect((await company.backend.timeline(nfa)).map((event) => event.action)).toEqual(["submit", "comment"]);
 });
@@ -116,7 +139,7 @@ test("a call that hangs times out and keeps the remarks", async ({ company, open
   await interceptNextCall(page, "decideNfa", hangRequest);
   await tapButton(page, "Reject");
   await getField(page, "Remarks").fill("No budget left");
-  await Promise.all([page.waitForRequest("**/decideNfa"), tapButton(getSheet(page), "Reject")]);
+  await Promise.all([waitForCall(page, "decideNfa"), tapButton(getSheet(page), "Reject")]);
 
   await page.clock.fastForward(20_000);
 
@@ -178,6 +201,26 @@ test("with the back end down, an unsaved count is never zero", async ({ company,
   await page.goto("/");
 
   await expect(getButton(page, "My NFAs: Could not load")).toBeVisible();
+});
+
+test("with the back end down, Home shows the offline banner", async ({ company, openAs, allowedConsoleErrors }) => {
+  allowedConsoleErrors.push(FIRESTORE_UNREACHABLE);
+  const page = await openAs(company.requester);
+
+  await page.route(matchEmulators("auth", "firestore", "functions"), (route) => route.abort());
+  await page.reload();
+
+  await expect(getScreen(page)).toContainText("You are offline. Connect to continue");
+});
+
+test("a submitted record and its timeline show without a read", async ({ company, openAs }) => {
+  const page = await openAs(company.requester, "/nfa/new");
+  await fillNfaForm(page, company.costCentre.code);
+  await page.route(matchEmulators("firestore"), hangRequest);
+
+  await tapButton(page, "Submit");
+
+  await expect(getTimelineEvents(page)).toHaveCount(1);
 });
 
 test("with storage full, a form says so and can still be submitted", async ({ company, openAs }) => {

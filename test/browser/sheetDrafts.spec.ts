@@ -1,6 +1,6 @@
 import type { Page } from "@playwright/test";
 import { expect, test } from "./support/fixtures";
-import { dropResponse, interceptNextCall } from "./support/network";
+import { delayNextRequest } from "./support/network";
 import { selectOrderAction } from "./support/orders";
 import { confirmSheet, fillFields, getField, getRecordPath, getSheet, readStorage, tapButton } from "./support/ui";
 
@@ -22,17 +22,18 @@ test("a typed comment is restored after the app is killed", async ({ company, op
   await expect(getField(page, "Comment")).toHaveValue(COMMENT);
 });
 
-test("a comment whose response was lost is posted once when retried after a restart", async ({ company, openAs }) => {
+test("an unconfirmed comment is posted once when retried after a restart", async ({ company, openAs }) => {
   const nfa = await company.nfaIn("submitted");
   const page = await openAs(company.hod, getRecordPath(nfa));
   await typeStoredComment(page);
-  await interceptNextCall(page, "addComment", dropResponse);
+  const deliverRequest = await delayNextRequest(page, "addComment");
   await tapButton(page, "Post comment");
   await expect(getSheet(page)).toContainText("Could not confirm that this was saved");
 
   await page.reload();
   await tapButton(page, "Add a comment");
   await confirmSheet(page, "Post comment");
+  await deliverRequest();
 
   expect((await company.backend.timeline(nfa)).map((event) => event.action)).toEqual(["submit", "comment"]);
 });
@@ -59,7 +60,7 @@ test("posting a comment deletes its draft", async ({ company, openAs }) => {
 
   await confirmSheet(page, "Post comment");
 
-  await expect.poll(() => readStorage(page)).not.toContain("mohar/sheet/");
+  await expect.poll(() => readStorage(page)).not.toContain("mohar/attempt/");
 });
 
 test("discarding a comment deletes its draft", async ({ company, openAs }) => {
@@ -72,11 +73,12 @@ test("discarding a comment deletes its draft", async ({ company, openAs }) => {
   await expect.poll(() => readStorage(page)).not.toContain(COMMENT);
 });
 
-test("deactivation deletes the user's sheet drafts", async ({ company, openAs }) => {
+test("deactivation keeps the user's sheet drafts", async ({ company, openAs }) => {
   const page = await openAs(company.hod, getRecordPath(await company.nfaIn("submitted")));
   await typeStoredComment(page);
 
   await company.change("users", company.hod, { active: false });
 
-  await expect.poll(() => readStorage(page)).not.toContain(COMMENT);
+  await expect.poll(() => readStorage(page)).not.toContain("mohar/viewer");
+  expect(await readStorage(page)).toContain(COMMENT);
 });

@@ -61,7 +61,7 @@ test("a request form stored in format 1 is submitted whole", async ({ company, o
 });
 
 test("an order sheet stored in format 1 is saved whole", async ({ company, openAs }) => {
-  const request = await company.requestIn("with_buyer");
+  const request = await company.requestIn("with_buyer", { now: Date.parse("2025-01-05T06:00:00Z") });
   const order = {
     marketplaceOrderId: newOrderId(),
     orderDate: "2025-01-05",
@@ -76,9 +76,24 @@ test("an order sheet stored in format 1 is saved whole", async ({ company, openA
   };
   const page = await openAs(company.buyer, getRecordPath(request));
   await writeStorage(page, `mohar/sheet/${company.buyer.id}/${request.id}/record_order`, draft);
+  await page.reload();
 
   await tapButton(page, "Record order");
   await confirmSheet(page, "Save order");
 
   expect((await company.reload(request)).order).toMatchObject({ ...order, actualAmountPaise: 250_000 });
+});
+
+test("text stored in format 1 for Ask to send back becomes the remarks of Withdraw", async ({ company, openAs }) => {
+  const nfa = await company.nfaIn("submitted");
+  const draft = { format: 1, opId: newId(), editedFields: { note: "Please send this back. The budget is wrong." } };
+  const page = await openAs(company.requester, getRecordPath(nfa));
+  await writeStorage(page, `mohar/sheet/${company.requester.id}/${nfa.id}/ready_made_comment`, draft);
+  await page.reload();
+
+  await tapButton(page, /^More/);
+  await tapButton(page, "Withdraw");
+  await confirmSheet(page, "Withdraw");
+
+  expect((await company.backend.timeline(nfa)).at(-1).remarks).toBe(draft.editedFields.note);
 });

@@ -1,7 +1,7 @@
 import { getDay } from "../../../domain/days";
 import { connect } from "../../support/backend";
 import { expect, test } from "../support/fixtures";
-import { dropResponse, interceptNextCall } from "../support/network";
+import { delayNextRequest } from "../support/network";
 import { confirmSheet, getButton, getField, getScreen, getSheet, tapButton } from "../support/ui";
 
 // Admin screens list the whole project, so each test needs exclusive access to it.
@@ -118,14 +118,16 @@ test("a department whose head is deactivated shows No approver", async ({ compan
 
 test("an Add that is corrected after a lost response stores one department", async ({ company, openAs }) => {
   const page = await openAs(company.admin, "/admin/departments");
-  await interceptNextCall(page, "saveDepartment", dropResponse);
+  const deliverRequest = await delayNextRequest(page, "saveDepartment");
   await tapButton(page, "Add department");
   await getField(page, "Name").fill("Legl");
   await tapButton(page, "Save");
   await expect(getSheet(page)).toContainText("Could not confirm that this was saved");
+  await getField(page, "Name").fill("Legal");
+  await deliverRequest();
+  await expect(getSheet(page)).toContainText("Your earlier attempt went through");
   await expect(getButton(page, /^Legl/)).toBeVisible();
 
-  await getField(page, "Name").fill("Legal");
   await tapButton(page, "Save");
   await expect(getSheet(page)).toContainText("This record changed; reloaded");
   await confirmSheet(page, "Save");

@@ -18,6 +18,16 @@ export async function interceptNextCall(page: Page, callableName: string, handle
   });
 }
 
+/** Fails the next call in the app but keeps its request in flight. Returns the function that delivers it. */
+export async function delayNextRequest(page: Page, callableName: string) {
+  let request: Request;
+  await interceptNextCall(page, callableName, (route) => {
+    request = route.request();
+    return route.abort();
+  });
+  return () => page.request.fetch(request);
+}
+
 export const waitForCall = (page: Page, callableName: string) =>
   page.waitForRequest((request) => request.url().endsWith(`/${callableName}`) && !isWarmUp(request));
 
