@@ -15,7 +15,9 @@ export interface Columns {
 
 const SERIAL_HEADING = /^(?:#|(?:s|sl|sr|si|serial)(?: ?(?:no|n|number))?|no)$/;
 const TOTAL_HEADING = /\b(?:total|amount|amt|value)\b/;
-const FOREIGN_CURRENCY = /[$€£]|\b(?:usd|eur|gbp|aed|lakhs?|paise)\b/;
+const FOREIGN_CURRENCY = /[$€£]|\b(?:usd|eur|gbp|aed|lakhs?|paise)\b/i;
+// Not the 18 of "Rate with 18% GST".
+const FIGURE = /\d(?!\d?%)/;
 
 // From the most specific to the least.
 const NAME_HEADINGS = [
@@ -31,7 +33,7 @@ const PRICE_HEADINGS = [
 const normalizeHeading = (cell: string) =>
   cell
     .toLowerCase()
-    .replace(/[^a-z\d#$€£]+/g, " ")
+    .replace(/[^a-z\d#]+/g, " ")
     .trim();
 
 export const isNumeric = (cell: string) =>
@@ -51,7 +53,7 @@ function findColumn(headings: string[], patterns: RegExp[]): number | undefined 
 /** The columns that `row` names, or null if it is not a row of headings. */
 export function parseHeadings(row: Row): Columns | null {
   if (row.length < 2 || row.some(isNumeric)) return null;
-  const headings = row.map(normalizeHeading).map((heading) => (FOREIGN_CURRENCY.test(heading) ? "" : heading));
+  const headings = row.map((cell) => (FOREIGN_CURRENCY.test(cell) || FIGURE.test(cell) ? "" : normalizeHeading(cell)));
   const columns = {
     serial: findColumn(headings, [SERIAL_HEADING]),
     name: findColumn(headings, NAME_HEADINGS),
@@ -61,7 +63,9 @@ export function parseHeadings(row: Row): Columns | null {
     link: findColumn(headings, [/^(?:\w+ )?(?:link|url)$/]),
   };
   const indexes = new Set(Object.values(columns).filter((index) => index !== undefined));
-  return indexes.size >= 2 ? columns : null;
+  // "Rate" and "value" also occur in product names, so they alone do not make a row of headings.
+  const namesItems = (columns.name ?? columns.quantity ?? columns.link) !== undefined;
+  return namesItems && indexes.size >= 2 ? columns : null;
 }
 
 const getCells = (rows: Row[], index: number) => rows.map((row) => row[index] ?? "").filter(Boolean);

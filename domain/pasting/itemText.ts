@@ -12,22 +12,24 @@ const UNIT_PRICES = [
   new RegExp(String.raw`@ ?(?:${CURRENCY})?${NUMBER}(?:\/-| ?rs\.?)?(?:${EACH})?${PRICE_END}`, "i"),
   new RegExp(String.raw`(?:\bat )?${CURRENCY}${NUMBER}(?:\/-)?${EACH}${PRICE_END}`, "i"),
   new RegExp(String.raw`(?:\bat)? ${NUMBER}(?:\/-| ?rs\.?)${EACH}${PRICE_END}`, "i"),
+  new RegExp(String.raw`(?:\bat|,| [-–—]) ${NUMBER} each${PRICE_END}`, "i"),
 ];
 
-/** "Mouse - ₹899". Beside a quantity above 1, it may be the unit price or the line's total. */
+/** "Mouse - ₹899". Beside a quantity above 1 or another number, it may be the unit price or the line's total. */
 const UNLABELLED_PRICES = [
   new RegExp(String.raw`(?:(?<!\d)[-–—:=]|,| [-–—=]) ?(?:price:? ?)?${CURRENCY}${NUMBER}(?:\/-)?$`, "i"),
   new RegExp(String.raw`(?:,| [-–—=]|:) ${NUMBER}\/-$`),
 ];
+const OTHER_NUMBER = /[₹@]|(?:^| )\d[\d,.]*(?: |$)/;
 
 const QUANTITIES = [
   new RegExp(String.raw`\(?\b(?:qty|quantity) ?[.:=-]? ?${NUMBER}(?: ?(?:nos?|pcs?))?\.?\)?$`, "i"),
   new RegExp(String.raw`(?: |\(|(?<=[a-z])[-:])${NUMBER} ?(?:nos|units?|qty)\.?\)?$`, "i"),
   // "10 no." is a size, as in "stapler pins 10 no."
   / (1) ?no\.?$/i,
-  // Not a model ("Poco X5", "x360"), a bus ("PCIe x16") or a dimension ("4 x 3", "2m x 3").
-  new RegExp(String.raw`(?<!(?:^| )[\d.,"'/]+|PCI-?[eE]) \(?[x×](?!(?:64|86|360)$)${NUMBER}\)?$`),
-  new RegExp(String.raw`(?<!(?:^| )\(?\d\S*) [xX×] ${NUMBER}$`),
+  // Not a model ("Poco X5", "x360"), a bus ("PCIe x16") or a dimension ("4 x 3", "2m x 3", "M3 x 10").
+  new RegExp(String.raw`(?<!(?:^| )[\d.,"'/]+|PCI-?[eE]| M\d\d?) \(?[x×](?!(?:64|86|360)$)${NUMBER}\)?$`),
+  new RegExp(String.raw`(?<!(?:^| )\(?\d\S*| M\d\d?) [xX×] ${NUMBER}$`),
   new RegExp(String.raw`^${NUMBER} ?(?:nos|units)\.? (?:of )?`, "i"),
 ];
 
@@ -42,13 +44,15 @@ const NUMBER_RANGE = /\b\d+ (?:to|or) \d|(?:^| )\d+ [-–—] \d+ ?(?:nos|pcs|un
 
 const trimSeparators = (text: string) => text.replace(/^[ ,;:]+|[ ,;:=(–—-]+$/g, "");
 
-/** The value of the first of `patterns` that matches with a valid figure, and `text` without that match. */
+/** The first match of `patterns` that has a valid figure, its value, and `text` without it. */
 function extractFigure(text: string, patterns: RegExp[], parse: (figure: string) => number | null) {
   for (const pattern of patterns) {
-    const value = parse(pattern.exec(text)?.[1] ?? "");
-    if (value !== null) return { value, rest: trimSeparators(text.replace(pattern, "").replace(/ (?= )|\(\)/g, "")) };
+    const [match = "", figure = ""] = pattern.exec(text) ?? [];
+    const value = parse(figure);
+    if (value === null) continue;
+    return { value, match, rest: trimSeparators(text.replace(pattern, "").replace(/ (?= )|\(\)/g, "")) };
   }
-  return { value: null, rest: text };
+  return { value: null, match: "", rest: text };
 }
 
 /** Reads "5 x A4 paper @ ₹320". `isProductTitle` is for text that a marketplace wrote, and not the requester. */
@@ -61,12 +65,10 @@ export function parseItemText(text: string, isProductTitle: boolean): Omit<Paste
   const price = unitPrice.value === null ? extractFigure(text, UNLABELLED_PRICES, parsePrice) : unitPrice;
   const quantity = extractFigure(price.rest, NUMBER_RANGE.test(text) ? [] : quantityPatterns, parseQuantity);
 
-  const isPriceAmbiguous = unitPrice.value === null && price.value !== null && (quantity.value ?? 1) > 1;
-  return {
-    description: isPriceAmbiguous
-      ? quantity.rest + text.slice(text.indexOf(price.rest) + price.rest.length)
-      : quantity.rest,
-    quantity: quantity.value,
-    unitEstimatePaise: isPriceAmbiguous ? null : price.value,
-  };
+  const isUnlabelled = unitPrice.value === null && price.value !== null;
+  const hasOtherNumber = isProductTitle ? quantity.rest.includes("₹") : OTHER_NUMBER.test(quantity.rest);
+  if (isUnlabelled && (hasOtherNumber || (quantity.value ?? 1) > 1)) {
+    return { description: quantity.rest + price.match, quantity: quantity.value, unitEstimatePaise: null };
+  }
+  return { description: quantity.rest, quantity: quantity.value, unitEstimatePaise: price.value };
 }

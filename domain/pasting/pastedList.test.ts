@@ -65,6 +65,14 @@ describe("spreadsheet cells", () => {
     }
   });
 
+  test("in two tables are each read by their own headings", () => {
+    assertLines("Item\tQty\tRate\nPens\t10\t12.50\n\nItem\tRate\tQty\nStapler\t180\t2", PENS_AND_STAPLER);
+  });
+
+  test("are read when their tabs have become runs of spaces", () => {
+    assertLines("Pens       10    12.50\nStapler    2     180", PENS_AND_STAPLER);
+  });
+
   test("without headings lose their serial numbers and line totals", () => {
     assertLines("1\tPens\t10\t12.50\t125\n2\tStapler\t2\t180\t360", PENS_AND_STAPLER);
   });
@@ -141,6 +149,11 @@ describe("delimited text", () => {
     assertLines("Item,Qty,Rate\nMonitor,2,12,500", [createLine("Monitor, 2, 12, 500")]);
   });
 
+  test("is not found in prose that has the words of headings", () => {
+    assertKeptWhole(["Monitor, high refresh rate, value pack"]);
+    assertKeptWhole(["Pens qty 10 or so, rate 12 or so"]);
+  });
+
   test("is not found in the commas of prose or of amounts", () => {
     assertKeptWhole(["Gel pens, blue, fine tip", "Stapler, metal, large"]);
     assertKeptWhole(["Laptop under ₹1,20,000", "Server under ₹2,50,000"]);
@@ -173,6 +186,7 @@ describe("a chat message", () => {
   test("gives a unit price in its usual forms", () => {
     for (const text of [
       "Pens x10 @12.50",
+      "Pens - 10 nos - 12.50 each",
       "Pens x10 at Rs. 12.50 each",
       "Pens @ ₹12.50/- x10",
       "Pens x10 (₹12.50/pc)",
@@ -186,6 +200,18 @@ describe("a chat message", () => {
   test("keeps an amount that may be the line's total in the description", () => {
     assertLines("Pens x10 - ₹125", [createLine("Pens - ₹125", 10)]);
   });
+
+  test("keeps an amount beside another number or amount in the description", () => {
+    assertKeptWhole(["A4 paper 5 reams - ₹1,600", "Pens 10 x ₹12.50 = ₹125", "Mouse, ₹799, M.R.P.: ₹995"]);
+  });
+
+  test("on one row is split where each part has a quantity", () => {
+    for (const text of ["Pens x10, Stapler x2", "10 x Pens; 2 x Stapler", "Pens 10 nos and Stapler 2 nos"]) {
+      assertLines(text, [createLine("Pens", 10), createLine("Stapler", 2)]);
+    }
+  });
+
+  test("gives no quantity for a screw's length", () => assertKeptWhole(["Screw M3 x 10", "Bolt M8 x25"]));
 
   test("keeps part numbers whole", () => assertKeptWhole(["AA-4410", "RC-0805-10K", "1N4007", "RS 232 cable"]));
 
@@ -269,6 +295,10 @@ describe("links", () => {
     for (const text of [`Check this out on Amazon\nMouse\n${LINK}`, `Take a look at this Mouse on Flipkart\n${LINK}`]) {
       assert.deepEqual(parsePastedList(text), { lines: [createLinkedLine("Mouse")], skippedRows: [] });
     }
+  });
+
+  test("belong to a name that the seller's row follows", () => {
+    assertLines(`Mouse\nby Acme\nLearn more: ${LINK}`, [createLinkedLine("Mouse, by Acme")]);
   });
 
   test("give no quantity from the product's title", () => {

@@ -27,21 +27,18 @@ function hasFigureColumns(rows: Row[]): boolean {
   return quantity !== undefined && price !== undefined;
 }
 
-/** The non-empty rows of `text`, or null if it is neither spreadsheet cells nor CSV. */
+/** The non-empty rows of `text`, or null if it is neither spreadsheet cells, CSV nor columns aligned with spaces. */
 export function splitTable(text: string): Row[] | null {
-  const tables = ["\t", "|", ";", ","]
-    .filter((delimiter) => text.includes(delimiter))
-    .map((delimiter) => ({ delimiter, rows: splitRows(text, delimiter) }));
+  const tabRows = splitRows(text, "\t");
+  const commaRows = splitRows(text, ",");
+  const otherTables = [splitRows(text, "|"), splitRows(text, ";"), splitRows(text.replace(/ {2,}/g, "\t"), "\t")];
+  const tableWithHeadings = [tabRows, commaRows, ...otherTables].find((rows) => rows.some(parseHeadings));
+  if (tableWithHeadings) return tableWithHeadings;
 
-  const tableWithHeadings = tables.find(({ rows }) => rows.some(parseHeadings));
-  const table =
-    tableWithHeadings ??
-    tables.find(({ delimiter, rows }) => {
-      // A word processor puts a tab after each bullet.
-      if (delimiter === "\t") return text.split("\n").some((row) => removeListMarker(row.trim()).includes("\t"));
-      return hasFigureColumns(rows) && !(delimiter === "," && GROUPED_AMOUNT.test(text));
-    });
-  return table?.rows ?? null;
+  // A word processor puts a tab after each bullet.
+  if (text.split("\n").some((row) => removeListMarker(row.trim()).includes("\t"))) return tabRows;
+  const candidates = GROUPED_AMOUNT.test(text) ? otherTables : [commaRows, ...otherTables];
+  return candidates.find(hasFigureColumns) ?? null;
 }
 
 function parseRow(row: Row, columns: Columns, headings: Row): PastedLine {
@@ -71,31 +68,39 @@ function parseRow(row: Row, columns: Columns, headings: Row): PastedLine {
 
 const formatRow = (row: Row) => row.filter(Boolean).join(" · ");
 
-export function parseTable(rows: Row[]): PastedList {
-  const headingIndex = rows.findIndex(parseHeadings);
-  const headings = rows[headingIndex] ?? [];
-  // Without headings, the rows of a single cell at the top are the table's title.
-  const bodyIndex =
-    headingIndex >= 0
-      ? headingIndex + 1
-      : Math.max(
-          0,
-          rows.findIndex((row) => row.filter(Boolean).length > 1),
-        );
-  const body = rows.slice(bodyIndex);
+/** `headings` is empty for a table without any. */
+function parseSection(headings: Row, body: Row[]): PastedList {
   const columns = parseHeadings(headings) ?? inferColumns(body.filter((row) => !row.some(isTotalLabel)));
   const totalIndex = body.findIndex((row) => row.some(isTotalLabel));
 
-  const list: PastedList = { lines: [], skippedRows: rows.slice(0, bodyIndex).map(formatRow) };
+  const list: PastedList = { lines: [], skippedRows: headings.length > 0 ? [formatRow(headings)] : [] };
   body.forEach((row, index) => {
     // An unquoted delimiter in a cell moves the cells after it, so the headings do not apply to such a row.
-    const isMisaligned = headingIndex >= 0 && row.slice(headings.length).some(Boolean);
+    const isMisaligned = headings.length > 0 && row.slice(headings.length).some(Boolean);
     const line = isMisaligned ? parseRow(row, {}, []) : parseRow(row, columns, headings);
     const isFootnote = totalIndex >= 0 && index > totalIndex && !line.quantity && !line.unitEstimatePaise;
-    const isRepeatedHeading = row.every((cell, cellIndex) => cell === headings[cellIndex]);
     const hasItem = line.description !== "" || line.itemUrl !== null;
-    if (hasItem && !isFootnote && !isRepeatedHeading && !row.some(isTotalLabel)) list.lines.push(line);
+    if (hasItem && !isFootnote && !row.some(isTotalLabel)) list.lines.push(line);
     else list.skippedRows.push(formatRow(row));
   });
   return list;
+}
+
+export function parseTable(rows: Row[]): PastedList {
+  const headingIndexes = rows.flatMap((row, index) => (parseHeadings(row) ? [index] : []));
+  const firstMultiCellIndex = rows.findIndex((row) => row.filter(Boolean).length > 1);
+  const titleRowCount = headingIndexes[0] ?? Math.max(0, firstMultiCellIndex);
+
+  const sections = headingIndexes.map((start, index) =>
+    parseSection(rows[start] ?? [], rows.slice(start + 1, headingIndexes[index + 1])),
+  );
+  if (sections.length === 0) sections.push(parseSection([], rows.slice(titleRowCount)));
+
+  return {
+    lines: sections.flatMap(({ lines }) => lines),
+    skippedRows: [
+      ...rows.slice(0, titleRowCount).map(formatRow),
+      ...sections.flatMap(({ skippedRows }) => skippedRows),
+    ],
+  };
 }

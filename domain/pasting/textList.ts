@@ -1,3 +1,4 @@
+import { MAX_LINES } from "../limits";
 import { getNameFromLink, removeSharePhrases, splitShareText } from "../links";
 import { trimText } from "../text";
 import { isTotalLabel } from "./figures";
@@ -20,6 +21,7 @@ const CHAT_PREFIX = /^(?:\[\d[\d/.,: apm]{6,26}\]|[\d/]{6,10}, [\d: apm]{4,11} -
 const CHAT_BOLD = /(?<=^| )\*{1,2}([^* ](?:[^*]{0,200}[^* ])?)\*{1,2}(?=$|[ ,:])/g;
 const FIGURE = String.raw`(?:(?:(?:qty|quantity|price) ?[.:=-]? ?|(?:[₹@]|rs\.?|inr) ?){1,3}[\d,.]+(?:\/-| each| nos| pcs)?|\d+ ?nos\.?)`;
 const FIGURES_ROW = new RegExp(`^${FIGURE}(?:,? ${FIGURE})?$`, "i");
+const LISTING_DETAIL = /^(?:by |M\.?R\.?P\b)/;
 const LINK_AND_SPACE = /(?<![=/])https:\/\/\S+ /gi;
 
 export const removeListMarker = (row: string) => row.replace(LIST_MARKER, "");
@@ -31,19 +33,31 @@ function splitAfterLinks(row: string): string[] {
   return starts.map((start, index) => row.slice(start, starts[index + 1]).replace(/[,;]? $/, ""));
 }
 
+/** Splits "Pens x10, Stapler x2", but not "Pens, blue x10". */
+function splitAtItems(row: string): string[] {
+  const parts = row.split(/[,;] (?:and )?| and /, MAX_LINES + 1);
+  const isItem = (part: string) => {
+    const { description, quantity } = parseItemText(part, false);
+    return description !== "" && quantity !== null;
+  };
+  return parts.length <= MAX_LINES && parts.every(isItem) ? parts : [row];
+}
+
 function parseRow(row: string): Entry[] {
   const content = removeListMarker(row);
-  return splitAfterLinks(content).map((text) => {
-    const { words, link } = splitShareText(text) ?? { words: text, link: null };
-    return { words: removeSharePhrases(words), link, hasMarker: content !== row };
-  });
+  return splitAfterLinks(content)
+    .flatMap(splitAtItems)
+    .map((text) => {
+      const { words, link } = splitShareText(text) ?? { words: text, link: null };
+      return { words: removeSharePhrases(words), link, hasMarker: content !== row };
+    });
 }
 
 /** Whether `entry` is a link, a name or figures that belong to the item in `previous`. */
 function continuesEntry(previous: Entry, entry: Entry, areLinksFirst: boolean): boolean {
   if (entry.hasMarker) return false;
   if (entry.link) return !areLinksFirst && !previous.link && entry.words === "";
-  return FIGURES_ROW.test(entry.words) || (areLinksFirst && previous.words === "");
+  return FIGURES_ROW.test(entry.words) || LISTING_DETAIL.test(entry.words) || (areLinksFirst && previous.words === "");
 }
 
 function groupEntries(rowEntries: Entry[]): Entry[] {
