@@ -13,6 +13,9 @@ const wallClock = (at: Instant) => new Date(at + IST_OFFSET_MS).toISOString();
 
 export const getDay = (at: Instant): Day => wallClock(at).slice(0, 10);
 
+/** "09:05:30" */
+export const getTimeOfDay = (at: Instant) => wallClock(at).slice(11, 19);
+
 export const getYear = (at: Instant) => wallClock(at).slice(0, 4);
 
 export const getDayStart = (day: Day): Instant => Date.parse(day) - IST_OFFSET_MS;

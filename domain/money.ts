@@ -15,6 +15,19 @@ export function formatPaise(paise: number): string {
 /** "₹1,23,456.50" */
 export const formatRupees = (paise: number) => `${paise < 0 ? "-" : ""}₹${formatPaise(Math.abs(paise))}`;
 
+const SHORT_UNITS = [
+  { suffix: "Cr", paise: 1e9 },
+  { suffix: "L", paise: 1e7 },
+  { suffix: "K", paise: 1e5 },
+];
+
+/** "₹2.5L", for the axis of a chart. */
+export function formatShortRupees(paise: number): string {
+  if (paise < 0) return `-${formatShortRupees(-paise)}`;
+  const unit = SHORT_UNITS.find((candidate) => paise >= candidate.paise) ?? { suffix: "", paise: 100 };
+  return `₹${Number((paise / unit.paise).toFixed(2))}${unit.suffix}`;
+}
+
 export function addPaise(a: number, b: number): number {
   if (!Number.isSafeInteger(a + b)) throw new Refusal("sum-too-large");
   return a + b;

@@ -54,7 +54,9 @@ export const toStoredValue = (field: string, value: unknown) => mapTimes(field, 
 export const toStored = (document: object) => toStoredValue("", document) as Record<string, unknown>;
 
 export function fromStored<T>(data: object): T {
-  const document = mapTimes("", data, (time: { toMillis(): number }) => time.toMillis()) as Record<string, unknown>;
+  // The keys of report totals are IDs, which can end in "At" without holding a time.
+  const toMillis = (value: { toMillis?: () => number }) => value.toMillis?.() ?? value;
+  const document = mapTimes("", data, toMillis) as Record<string, unknown>;
   delete document[WRITE_TIME_FIELD];
   return document as T;
 }

@@ -1,7 +1,8 @@
 import { formatMoment } from "../../domain/days";
-import type { AdminAction, AdminEvent } from "../../domain/events";
+import type { AdminEvent } from "../../domain/events";
 import { getAdminEventsLookup } from "../../domain/lookups/events";
 import { joinWithDots } from "../../domain/text";
+import { adminActionLabels } from "../../domain/words/events";
 import { useList } from "../../lib/reading/hooks";
 import { space } from "../../lib/tokens";
 import { useNow } from "../../lib/useNow";
@@ -12,14 +13,6 @@ import { PagedList } from "../kit/PagedList";
 import { Txt } from "../kit/Txt";
 import { ChangeList } from "../kit/ChangeList";
 
-const actionLabels: Record<AdminAction, string> = {
-  create: "Added",
-  edit: "Edited",
-  deactivate: "Deactivated",
-  reactivate: "Reactivated",
-  set_away: "Time away changed",
-};
-
 function AdminEventRow({ event }: { event: AdminEvent }) {
   const now = useNow();
   return (
@@ -29,7 +22,7 @@ function AdminEventRow({ event }: { event: AdminEvent }) {
         <Txt as="fine">
           {joinWithDots(
             event.title,
-            `${actionLabels[event.action]} by ${event.actorName}`,
+            `${adminActionLabels[event.action]} by ${event.actorName}`,
             formatMoment(event.at, now),
           )}
         </Txt>

@@ -15,11 +15,15 @@ import { Tappable } from "../kit/Tappable";
 import { Txt } from "../kit/Txt";
 import { viewDefinitions } from "../lists/viewDefinitions";
 
-/** A count that could not be read never shows as zero. */
-function formatCountResult({ data, isError, fetchStatus }: QueryResult<number>): string {
-  if (data !== undefined) return data === 0 ? "Nothing here yet" : groupDigits(data);
+/** A figure that could not be read never shows as zero. */
+export function describeMissingFigure({ isError, fetchStatus }: QueryResult<number>): string {
   if (fetchStatus === "paused") return "Not loaded";
   return isError ? "Could not load" : "Loading…";
+}
+
+function formatCountResult(count: QueryResult<number>): string {
+  if (count.data === undefined) return describeMissingFigure(count);
+  return count.data === 0 ? "Nothing here yet" : groupDigits(count.data);
 }
 
 interface CountTileProps {
@@ -51,10 +55,10 @@ function CountCard({ view }: { view: ViewName }) {
   return <CountTile title={title} icon={icon} count={count} onPress={() => router.navigate(paths.view(view))} />;
 }
 
-export function CountCards({ caption, views }: { caption: string; views: ViewName[] }) {
+export function CountCards({ caption, views }: { caption?: string; views: ViewName[] }) {
   return (
     <>
-      <Caption>{caption}</Caption>
+      {caption !== undefined && <Caption>{caption}</Caption>}
       <HStack align="stretch">
         {views.map((view) => (
           <CountCard key={view} view={view} />

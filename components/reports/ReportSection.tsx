@@ -1,28 +1,32 @@
-import { useMutation } from "@tanstack/react-query";
 import type { PropsWithChildren } from "react";
+import { formatReportFileName } from "../../domain/reports/fileNames";
+import type { Report } from "../../domain/reports/model";
 import type { ReportFilters } from "../../domain/schemas/reports";
-import { announce } from "../../lib/announce";
-import { shareCsv } from "../../lib/device/sharing";
+import { useCsvExport } from "../../lib/reports/useCsvExport";
 import { ActionButton } from "../kit/ActionButton";
 import { HStack, Card } from "../kit/layout";
 import { Txt } from "../kit/Txt";
+
+export interface LoadedReport {
+  report: Report;
+  filters: ReportFilters;
+  /** Also updates the screen. */
+  refetchReport: () => Promise<Report>;
+}
 
 interface Props extends PropsWithChildren {
   title: string;
   /** How the section's figures are calculated. */
   definition?: string;
-  filters: ReportFilters;
-  createCsv: () => string | Promise<string>;
-  /** True if `createCsv` calls the server. */
-  requiresNetwork?: boolean;
+  source: LoadedReport;
+  createCsv: (report: Report) => string | Promise<string>;
 }
 
-/** One report, with the button that exports it. */
-export function ReportSection({ title, definition, filters, createCsv, requiresNetwork, children }: Props) {
-  const fileName = `${title.toLowerCase().replace(/\W+/g, "-")}_${filters.from}_${filters.to}.csv`;
-  const csvExport = useMutation({
-    mutationFn: async () => shareCsv(fileName, await createCsv()),
-    onError: () => announce("Could not export the file. Try again.", "error"),
+/** One report and its export. Every export loads the report again, so that the files and the screen agree. */
+export function ReportSection({ title, definition, source, createCsv, children }: Props) {
+  const { exportFile, isPending } = useCsvExport(async () => {
+    const report = await source.refetchReport();
+    return { name: formatReportFileName(title, report.departmentName, source.filters), csv: await createCsv(report) };
   });
 
   return (
@@ -33,12 +37,12 @@ export function ReportSection({ title, definition, filters, createCsv, requiresN
         </Txt>
         <ActionButton
           small
+          online
           icon="share"
           label="CSV"
           accessibilityLabel={`Export ${title.toLowerCase()} as CSV`}
-          online={requiresNetwork}
-          loading={csvExport.isPending}
-          onPress={() => csvExport.mutate()}
+          loading={isPending}
+          onPress={exportFile}
         />
       </HStack>
       {children}

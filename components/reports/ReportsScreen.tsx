@@ -1,22 +1,25 @@
 import { useDebounce } from "use-debounce";
-import { getDay, formatDay } from "../../domain/days";
+import { getDay } from "../../domain/days";
 import { getFinancialYearRange } from "../../domain/reports/periods";
 import { reportFilters, type ReportFilters } from "../../domain/schemas/reports";
-import { formatCount } from "../../domain/text";
-import { fieldLabels } from "../../domain/words/labels";
 import { toFailure } from "../../lib/commands/failure";
 import { useValidatedForm } from "../../lib/forms/useValidatedForm";
 import { useReport } from "../../lib/reports/useReport";
 import { useNow } from "../../lib/useNow";
 import { FailureCallout } from "../kit/Callout";
-import { HeadlineAmount } from "../kit/HeadlineAmount";
-import { Card } from "../kit/layout";
 import { NotLoaded, Staleness } from "../kit/Loaded";
 import { TabPage } from "../kit/Page";
 import { Scroller } from "../kit/Scroller";
-import { Txt } from "../kit/Txt";
+import { LoadedTime } from "./LoadedTime";
 import { ReportFilterForm, type FilterValues } from "./ReportFilterForm";
-import { ApprovalTimeSection, FlaggedSection, RegisterSection, SpendSection, StatusSection } from "./ReportSections";
+import {
+  ApprovalTimeSection,
+  AuditTrailSection,
+  FlaggedSection,
+  RegisterSection,
+  StatusSection,
+} from "./ReportSections";
+import { GroupSpendSection, MonthSpendSection, TotalSpendCard } from "./SpendSections";
 
 // The iOS calendar reports every turn of its month wheel as a change.
 const FILTER_DEBOUNCE_MS = 300;
@@ -29,35 +32,26 @@ function ReportResults({ filters }: { filters: ReportFilters }) {
   if (failure && failure.reason !== "unconfirmed") return <FailureCallout failure={failure} />;
   if (!report) return <NotLoaded query={query} what="the report" />;
 
+  async function refetchReport() {
+    const result = await query.refetch();
+    if (!result.isSuccess) throw result.error ?? new Error("The report's refetch was cancelled");
+    return result.data;
+  }
+
+  const source = { report, filters, refetchReport };
   return (
     <>
       <Staleness query={query} />
-      <Card gap="xs" role="region" aria-label="Total spend">
-        <Txt as="detail">
-          Spend, {formatDay(filters.from)} to {formatDay(filters.to)}
-        </Txt>
-        <HeadlineAmount paise={report.totalSpendPaise} />
-        <Txt as="fine">
-          Paid for {formatCount(report.orderCount, "order")}, from placed to closed, including GST and delivery. Counted
-          by order date, the first and last day included.
-        </Txt>
-      </Card>
-      <SpendSection
-        report={report}
-        filters={filters}
-        groupLabel={fieldLabels.departmentId}
-        rows={report.spendByDepartment}
-      />
-      <SpendSection
-        report={report}
-        filters={filters}
-        groupLabel={fieldLabels.costCentreId}
-        rows={report.spendByCostCentre}
-      />
-      <StatusSection report={report} filters={filters} />
-      <ApprovalTimeSection report={report} filters={filters} />
-      <FlaggedSection report={report} filters={filters} />
-      <RegisterSection filters={filters} refetchReport={query.refetch} />
+      <LoadedTime query={query} />
+      <TotalSpendCard source={source} />
+      <GroupSpendSection source={source} groupField="departmentId" />
+      <GroupSpendSection source={source} groupField="costCentreId" />
+      <MonthSpendSection source={source} />
+      <StatusSection source={source} />
+      <ApprovalTimeSection source={source} />
+      <FlaggedSection source={source} />
+      <RegisterSection source={source} />
+      <AuditTrailSection source={source} />
     </>
   );
 }

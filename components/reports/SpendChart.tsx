@@ -1,13 +1,11 @@
 import { useState } from "react";
 import { View } from "react-native";
 import { BarChart } from "react-native-chart-kit/v2";
-import type { SpendRow } from "../../domain/reports/model";
-import { truncateText } from "../../domain/words/excerpts";
+import { formatRupees, formatShortRupees } from "../../domain/money";
+import { formatMonth, type Month } from "../../domain/reports/periods";
 import { palette, space, textStyles } from "../../lib/tokens";
 
-const MAX_BARS = 6;
-const MAX_LABEL_LENGTH = 15;
-const BAR_HEIGHT = 32;
+const HEIGHT = 150;
 
 const chartTheme = {
   background: palette.card,
@@ -17,37 +15,49 @@ const chartTheme = {
   text: palette.ink,
   mutedText: palette.second,
   series: [palette.action],
-  typography: { fontFamily: textStyles.fine.fontFamily, axisLabelSize: textStyles.fine.fontSize },
+  // Twelve month names fit a 360-point screen at this size.
+  typography: { fontFamily: textStyles.fine.fontFamily, axisLabelSize: 10 },
 };
 
-/** The largest `rows` as percentages of `totalPaise`. */
-export function SpendChart({ rows, totalPaise }: { rows: SpendRow[]; totalPaise: number }) {
-  const [width, setWidth] = useState(0);
-  const bars = rows.slice(0, MAX_BARS).map(({ id, name, spendPaise }) => ({
-    id,
-    name,
-    percent: (100 * spendPaise) / totalPaise,
-  }));
-  const height = bars.length * BAR_HEIGHT + 2 * space.xl;
-  const description = bars.map(({ name, percent }) => `${name} ${Math.round(percent)}%`).join(", ");
+interface Props {
+  /** Consecutive, and at most 12. */
+  months: { month: Month; spendPaise: number }[];
+  selection?: { month: Month; onChange: (month: Month) => void };
+}
 
+/** Spend by month. It is left out unless at least two months have a bar. */
+export function SpendChart({ months, selection }: Props) {
+  const [width, setWidth] = useState(0);
+  const bars = months.filter(({ spendPaise }) => spendPaise !== 0);
+  if (bars.length < 2) return null;
+
+  const description = bars.map(({ month, spendPaise }) => `${formatMonth(month, "long")} ${formatRupees(spendPaise)}`);
+  const dataIndex = months.findIndex(({ month }) => month === selection?.month);
   return (
-    <View style={{ height }} onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}>
+    // The negative margin offsets the chart's own padding.
+    <View
+      testID="spend-chart"
+      style={{ height: HEIGHT, marginHorizontal: -space.m }}
+      onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}
+    >
       {width > 0 && (
         <BarChart
-          accessibilityLabel={`Share of spend: ${description}`}
-          orientation="horizontal"
-          data={bars}
-          xKey="id"
-          yKey="percent"
-          formatXLabel={(_id, index) => truncateText(bars[index]?.name ?? "", MAX_LABEL_LENGTH)}
-          formatYLabel={(percent) => `${Math.round(percent)}%`}
+          accessibilityLabel={`Spend by month: ${description.join(", ")}`}
+          data={months}
+          xKey="month"
+          yKey="spendPaise"
+          formatXLabel={(month) => formatMonth(String(month), "short")}
+          formatYLabel={formatShortRupees}
+          yTickCount={3}
           labelStrategy="show"
           barRadius={space.xs}
+          barWidthRatio={0.9}
+          selectedBar={selection && { dataIndex, seriesKey: "spendPaise" }}
+          interaction={selection && { mode: "tap", onSelect: ({ raw }) => raw && selection.onChange(raw.month) }}
           legend={false}
           theme={chartTheme}
           width={width}
-          height={height}
+          height={HEIGHT}
         />
       )}
     </View>

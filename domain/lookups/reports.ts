@@ -1,12 +1,14 @@
 import { isAuditor, type Person } from "../access";
 import type { AuditEvent } from "../events";
-import type { DatedEntry, DepartmentTotals, OverrunEntry } from "../reports/documents";
-import { getMonth, type DateRange } from "../reports/periods";
-import type { RegisterFilters, ReportFilters } from "../schemas/reports";
+import type { PurchaseRequest, Status } from "../model";
+import type { DatedEntry, DepartmentTotals, MonthlySpend, OverrunEntry } from "../reports/documents";
+import { getMonth, type DateRange, type Month } from "../reports/periods";
+import type { CountFilters, RegisterFilters, ReportFilters } from "../schemas/reports";
 import { getDayRangeConditions, given, is, type Condition, type Lookup } from "./lookup";
 
 // Firestore expands `in` to one branch per value, and allows a query 100 filters and sort orders in total.
 const MAX_IN_VALUES = 24;
+const UNORDERED: Status[] = ["hod_approved", "with_buyer"];
 
 /**
  * The department conditions for the caller, one list per query; the queries' results are disjoint.
@@ -56,4 +58,34 @@ export const getEventRangeLookup = ({ from, to }: DateRange): Lookup<AuditEvent>
   collection: "auditEvents",
   anyOf: [getDayRangeConditions("at", from, to)],
   orderBy: ["at", "asc"],
+});
+
+/** The requests created in the range that have `status`, or without one, those approved in the range. */
+export function getCountedRequestLookups(viewer: Person, { from, to, departmentId, status }: CountFilters) {
+  const timeField = status ? "createdAt" : "approvedAt";
+  return getScopes(viewer, departmentId).map((scope): Lookup<PurchaseRequest> => ({
+    collection: "purchaseRequests",
+    anyOf: [given(...scope, status && is("status", status), ...getDayRangeConditions(timeField, from, to))],
+    orderBy: [timeField, "desc"],
+  }));
+}
+
+export const getMonthlySpendLookup = ({ from, to }: DateRange): Lookup<MonthlySpend> => ({
+  collection: "monthlySpend",
+  anyOf: [getRangeConditions("month", { from: getMonth(from), to: getMonth(to) })],
+  orderBy: ["month", "asc"],
+});
+
+/** A query and not a read by ID, because the rules deny a read of a missing document. */
+export const getDepartmentMonthLookup = (departmentId: string, month: Month): Lookup<DepartmentTotals> => ({
+  collection: "reportTotals",
+  anyOf: [[is("departmentId", departmentId), ...getRangeConditions("month", { from: month, to: month })]],
+  orderBy: ["month", "asc"],
+});
+
+/** For a sum of its sort field. `departmentId` is null for the whole company. */
+export const getUnorderedAmountLookup = (departmentId: string | null): Lookup<PurchaseRequest> => ({
+  collection: "purchaseRequests",
+  anyOf: [given(departmentId && is("departmentId", departmentId), ["status", "in", UNORDERED])],
+  orderBy: ["approvedTotalPaise", "asc"],
 });

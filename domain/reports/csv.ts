@@ -1,5 +1,5 @@
 import { unparse } from "papaparse";
-import { getDay } from "../days";
+import { getDay, getTimeOfDay } from "../days";
 import type { Day, Instant } from "../model";
 import { formatPaise } from "../money";
 
@@ -41,6 +41,9 @@ export function toDateCell(date: Day | Instant | null): Cell {
   if (date === null) return null;
   return { literal: typeof date === "number" ? getDay(date) : date };
 }
+
+/** The date and time in IST, as YYYY-MM-DD HH:MM:SS. */
+export const toTimeCell = (at: Instant): Cell => ({ literal: `${getDay(at)} ${getTimeOfDay(at)}` });
 
 export function buildCsv<Row>(columns: Columns<Row>, rows: Row[]): string {
   const body = rows.map((row) => Object.values(columns).map((getCell) => serializeCell(getCell(row))));

@@ -43,6 +43,8 @@ export interface RegisterRow extends OrderDetails {
 
 /** The response of `getReport`. */
 export interface Report {
+  /** The present name of the department that the report is filtered to. */
+  departmentName: string | null;
   totalSpendPaise: number;
   orderCount: number;
   /** In order. Months with neither an order nor a refund are omitted. */

@@ -1,6 +1,6 @@
 import assert from "node:assert/strict";
 import { test } from "node:test";
-import { getFinancialYearRange, getPresetPeriods, listMonths, listPartialMonthDays } from "./periods";
+import { getFinancialYearRange, getPresetPeriods, getRecentRange, listMonths, listPartialMonthDays } from "./periods";
 
 test("the financial year changes between 31 March and 1 April", () => {
   assert.deepEqual(getFinancialYearRange("2027-03-31"), { from: "2026-04-01", to: "2027-03-31" });
@@ -36,4 +36,12 @@ test("a range of whole months is not split into days", () => {
 
 test("a range inside one month lists each of its days once", () => {
   assert.deepEqual(listPartialMonthDays({ from: "2027-03-05", to: "2027-03-06" }), ["2027-03-05", "2027-03-06"]);
+});
+
+test("the recent range is the financial year so far", () => {
+  assert.deepEqual(getRecentRange("2027-01-09"), { from: "2026-04-01", to: "2027-01-09" });
+});
+
+test("early in a financial year the recent range has six months", () => {
+  assert.deepEqual(getRecentRange("2027-04-30"), { from: "2026-11-01", to: "2027-04-30" });
 });

@@ -1,6 +1,7 @@
+import { addMonths } from "date-fns/addMonths";
 import { format } from "date-fns/format";
 import { parseISO } from "date-fns/parseISO";
-import { addDays, getMonthStart } from "../days";
+import { addDays, formatDay, getMonthStart } from "../days";
 import type { Day } from "../model";
 
 /** A month in Indian Standard Time, as `YYYY-MM`. */
@@ -55,11 +56,25 @@ const MONTH_PATTERNS = { short: "MMM", long: "MMMM", withYear: "MMMM yyyy" };
 export const formatMonth = (month: Month, style: keyof typeof MONTH_PATTERNS) =>
   format(parseISO(month), MONTH_PATTERNS[style]);
 
+/** "January 2027" for exactly one month, otherwise "1 Apr 2026 to 31 Mar 2027" */
+export function formatRange({ from, to }: DateRange): string {
+  const month = getMonth(from);
+  const isOneMonth = month === getMonth(to) && containsMonth({ from, to }, month);
+  return isOneMonth ? formatMonth(month, "withYear") : `${formatDay(from)} to ${formatDay(to)}`;
+}
+
 /** The Indian financial year, 1 April to 31 March, that contains `day`. */
 export function getFinancialYearRange(day: Day): DateRange {
   const calendarYear = Number(day.slice(0, 4));
   const startYear = day >= `${calendarYear}-04-01` ? calendarYear : calendarYear - 1;
   return { from: `${startYear}-04-01`, to: `${startYear + 1}-03-31` };
+}
+
+/** The financial year so far, extended backwards to at least six months. */
+export function getRecentRange(today: Day): DateRange {
+  const sixMonthsStart = format(addMonths(parseISO(today), -5), "yyyy-MM-01");
+  const yearStart = getFinancialYearRange(today).from;
+  return { from: sixMonthsStart < yearStart ? sixMonthsStart : yearStart, to: today };
 }
 
 export function getPresetPeriods(today: Day): (DateRange & { label: string })[] {

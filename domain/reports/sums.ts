@@ -3,11 +3,13 @@ import { Refusal } from "../refusals";
 /** A tree whose leaves are integers. An absent leaf is 0. */
 export type Sums = { [key: string]: number | Sums | undefined };
 
-/** Firestore's integers have 64 bits, so an operand that was read from it can itself have been rounded. */
-function addExactly(a: number, b: number): number {
-  if (!Number.isSafeInteger(b) || !Number.isSafeInteger(a + b)) throw new Refusal("sum-too-large");
-  return a + b;
+/** Firestore's integers have 64 bits, so a sum that is read from it can have been rounded. */
+export function checkExact(sum: number): number {
+  if (!Number.isSafeInteger(sum)) throw new Refusal("sum-too-large");
+  return sum;
 }
+
+export const addExactly = (total: number, term: number) => checkExact(total + checkExact(term));
 
 /** Adds leaf by leaf. The result omits leaves that are 0, and branches without a leaf. */
 export function addSums<T extends Sums>(terms: T[]): T {

@@ -1,5 +1,5 @@
 import * as z from "zod";
-import { KINDS } from "../model";
+import { KINDS, STATUSES } from "../model";
 import { day, dayRangeCheck, id, orNull } from "./text";
 
 export const MAX_PAGE_SIZE = 1000;
@@ -8,8 +8,12 @@ export const reportFilters = z
   .object({ from: day("Choose the first day"), to: day("Choose the last day"), departmentId: orNull(id()) })
   .check(dayRangeCheck);
 
-const registerFilters = reportFilters
-  .safeExtend({ costCentreId: orNull(id()), flagged: orNull(z.boolean()) })
+export const spendFilters = reportFilters.safeExtend({ costCentreId: orNull(id()) });
+
+export const countFilters = reportFilters.safeExtend({ status: orNull(z.enum(STATUSES.pr)) });
+
+const registerFilters = spendFilters
+  .safeExtend({ flagged: orNull(z.boolean()) })
   .refine(({ costCentreId, flagged }) => !(costCentreId && flagged), {
     path: ["flagged"],
     error: "Cannot be combined with costCentreId",
@@ -24,6 +28,8 @@ export const registerQuery = registerFilters.safeExtend({
 });
 
 export type ReportFilters = z.output<typeof reportFilters>;
+export type SpendFilters = z.output<typeof spendFilters>;
+export type CountFilters = z.output<typeof countFilters>;
 export type RegisterFilters = z.output<typeof registerFilters>;
 export type RegisterCursor = z.output<typeof registerCursor>;
 

@@ -1,7 +1,15 @@
-import type { RecordEvent } from "../events";
+import type { AdminAction, RecordEvent } from "../events";
 import type { Action } from "../model";
 import { formatCount } from "../text";
 import { statusLabels } from "./labels";
+
+export const adminActionLabels: Record<AdminAction, string> = {
+  create: "Added",
+  edit: "Edited",
+  deactivate: "Deactivated",
+  reactivate: "Reactivated",
+  set_away: "Time away changed",
+};
 
 const actionPhrases: Record<Action, string> = {
   create: "saved a draft",

@@ -5,6 +5,7 @@ import {
   doc,
   documentId,
   endBefore,
+  getAggregateFromServer,
   getCountFromServer,
   getDocFromServer,
   getDocsFromServer,
@@ -14,6 +15,7 @@ import {
   orderBy,
   query,
   startAfter,
+  sum,
   where,
   type DocumentSnapshot,
   type Firestore,
@@ -79,6 +81,12 @@ export async function readMany<T>(
 
 export const readCount = async (db: Firestore, lookup: Lookup<unknown>) =>
   (await withTimeout(getCountFromServer(toQuery(db, lookup)))).data().count;
+
+/** The sum of the lookup's sort field, which the lookup's own index can serve. */
+export async function readSum(db: Firestore, lookup: Lookup<unknown>): Promise<number> {
+  const aggregate = getAggregateFromServer(toQuery(db, lookup), { total: sum(lookup.orderBy[0]) });
+  return (await withTimeout(aggregate)).data().total;
+}
 
 export const watchOne = <C extends Collection>(
   db: Firestore,

@@ -1,5 +1,5 @@
 import { expect, test } from "./support/fixtures";
-import { exportCsv, fillFields, getSheet, tapButton } from "./support/ui";
+import { exportCsv, fillFields, getScreen, getSheet, selectOption, tapButton } from "./support/ui";
 
 test("each report exports its figures as CSV", async ({ company, openAs }) => {
   await company.requestIn("closed");
@@ -24,8 +24,11 @@ test("each report exports its figures as CSV", async ({ company, openAs }) => {
 });
 
 test("a custom range counts only its own orders", async ({ company, openAs }) => {
-  await company.requestIn("placed", { order: { orderDate: "2025-03-05", actualAmountPaise: 100_000 } });
-  await company.requestIn("placed", { order: { orderDate: "2025-03-06" } });
+  await company.requestIn("placed", {
+    now: Date.parse("2025-03-05T23:59:59+05:30"),
+    order: { actualAmountPaise: 100_000 },
+  });
+  await company.requestIn("placed", { now: Date.parse("2025-03-06T00:00:00+05:30") });
   const page = await openAs(company.hod, "/reports");
 
   await page.getByRole("radio", { name: "Other dates" }).click();
@@ -40,4 +43,35 @@ test("an HOD can filter only by the departments that they head", async ({ compan
   await tapButton(page, "Department: All my departments");
 
   await expect(getSheet(page).getByRole("radio")).toHaveText([/All my departments/, company.department.name]);
+});
+
+test("exports agree with each other and with the screen after a correction", async ({ company, openAs }) => {
+  const request = await company.requestIn("placed");
+  const page = await openAs(company.hod, "/reports");
+  const totalSpend = page.getByRole("region", { name: "Total spend" });
+  await expect(totalSpend).toContainText("₹1,949.50");
+  const order = { ...request.orders[0], actualAmountPaise: 61_250 };
+  await company.act("recordOrder", company.buyer, request, { order, note: "Mistyped amount" });
+
+  expect(await exportCsv(page, "spend by department")).toMatchObject([{ "Spend (INR)": "612.50" }]);
+  expect(await exportCsv(page, "order register")).toMatchObject([{ "Paid (INR)": "612.50" }]);
+  await expect(totalSpend).toContainText("₹612.50");
+});
+
+test("Reports says when it was loaded", async ({ company, openAs }) => {
+  const page = await openAs(company.hod, "/reports");
+
+  await expect(getScreen(page).getByText(/^Loaded \d+ \w+, \d\d:\d\d$/)).toBeVisible();
+});
+
+test("a file's name has the department that it is filtered to", async ({ company, openAs }) => {
+  const page = await openAs(company.hod, "/reports");
+  await selectOption(page, "Department", company.department.name);
+
+  const [download] = await Promise.all([
+    page.waitForEvent("download"),
+    tapButton(page, "Export order register as CSV"),
+  ]);
+
+  expect(download.suggestedFilename()).toContain(`order-register_engineering-${company.tag.toLowerCase()}_20`);
 });

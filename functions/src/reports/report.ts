@@ -63,15 +63,17 @@ export const getReport: Handler<Report> = async ({ db, signIn }, callerId, data)
   const byMonth = groupSpend(subtotals.map(({ month, totals }) => ({ [month]: getSpend(totals) })));
   const byDepartment = groupSpend(subtotals.map(({ departmentId, totals }) => ({ [departmentId]: getSpend(totals) })));
   const byCostCentre = groupSpend(subtotals.map(({ totals }) => totals.spendByCostCentreId ?? {}));
-  const [spendByDepartment, spendByCostCentre, flaggedRequests] = await Promise.all([
+  const [spendByDepartment, spendByCostCentre, flaggedRequests, department] = await Promise.all([
     buildSpendRows(reader, "departments", byDepartment),
     buildSpendRows(reader, "costCentres", byCostCentre),
     Promise.all(overruns.map((entry) => readEntryRequest(reader, entry))),
+    reader.get("departments", filters.departmentId),
   ]);
 
   const totals = addSubtotals(subtotals);
   const { spendPaise, orderCount } = getSpend(totals);
   return {
+    departmentName: department?.name ?? null,
     totalSpendPaise: spendPaise,
     orderCount,
     spendByMonth: byMonth.sort((a, b) => a.id.localeCompare(b.id)).map(({ id, ...spend }) => ({ month: id, ...spend })),

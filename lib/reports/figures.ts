@@ -1,0 +1,18 @@
+import type { Firestore } from "firebase/firestore";
+import { getDepartmentMonthLookup, getUnorderedAmountLookup } from "../../domain/lookups/reports";
+import { getSpend } from "../../domain/reports/documents";
+import type { Month } from "../../domain/reports/periods";
+import { checkExact } from "../../domain/reports/sums";
+import { readMany, readSum } from "../reading/firestore";
+
+/** What is approved and has no order yet, whenever it was approved. `departmentId` is null for the whole company. */
+export const readUnorderedPaise = async (db: Firestore, departmentId: string | null) =>
+  checkExact(await readSum(db, getUnorderedAmountLookup(departmentId)));
+
+export async function readDepartmentMonth(db: Firestore, departmentId: string, month: Month) {
+  const [[totals], unorderedPaise] = await Promise.all([
+    readMany(db, getDepartmentMonthLookup(departmentId, month)),
+    readUnorderedPaise(db, departmentId),
+  ]);
+  return { month, spendPaise: getSpend(totals?.sums.wholeMonth ?? {}).spendPaise, unorderedPaise };
+}
