@@ -1,3 +1,4 @@
+import { router } from "expo-router";
 import { useState, type ReactElement, type ReactNode } from "react";
 import { getAllItemsLookup, type AdministeredCollection } from "../../domain/lookups/administered";
 import type { Lookup } from "../../domain/lookups/lookup";
@@ -8,7 +9,7 @@ import { space } from "../../lib/tokens";
 import { ActionButton } from "../kit/ActionButton";
 import { SheetHost } from "../kit/BottomSheet";
 import { EmptyState } from "../kit/EmptyState";
-import { VStack } from "../kit/layout";
+import { HStack, VStack } from "../kit/layout";
 import { Page } from "../kit/Page";
 import { PagedList } from "../kit/PagedList";
 import { adminCollections } from "./collections";
@@ -19,6 +20,10 @@ interface Props<C extends AdministeredCollection> {
   collection: C;
   /** Replaces the full list while a search is active. */
   searchLookup?: Lookup<Documents[C]> | null;
+  /** Shown when `searchLookup` finds nothing. */
+  searchHelp?: string;
+  /** The route of the screen that imports this collection. */
+  importPath?: string;
   header?: ReactNode;
   renderRow: (props: ItemRowProps<Documents[C]>) => ReactElement;
   renderEditor: (props: EditorProps<Documents[C]>) => ReactNode;
@@ -27,7 +32,7 @@ interface Props<C extends AdministeredCollection> {
 }
 
 export function AdminList<C extends AdministeredCollection>(props: Props<C>) {
-  const { collection, searchLookup, header, renderRow, renderEditor } = props;
+  const { collection, searchLookup, searchHelp, importPath, header, renderRow, renderEditor } = props;
   const { title, description, icon } = adminCollections[collection];
   const list = useList([searchLookup ?? getAllItemsLookup(collection)]);
   const [editor, setEditor] = useState<{ item: Documents[C] | null } | null>(null);
@@ -37,18 +42,22 @@ export function AdminList<C extends AdministeredCollection>(props: Props<C>) {
   // After a version conflict the editor needs the refetched item, not the one that it was opened with.
   const refetchedItem = list.data?.find(({ id }) => id === editor?.item?.id);
 
-  const addButton = (
-    <ActionButton
-      online
-      variant="primary"
-      icon="plus"
-      label={`Add ${administeredLabels[collection].toLowerCase()}`}
-      onPress={() => openEditor(null)}
-    />
+  const footer = (
+    <HStack wrap>
+      {importPath && <ActionButton fill icon="upload" label="Import" onPress={() => router.navigate(importPath)} />}
+      <ActionButton
+        online
+        fill
+        variant="primary"
+        icon="plus"
+        label={`Add ${administeredLabels[collection].toLowerCase()}`}
+        onPress={() => openEditor(null)}
+      />
+    </HStack>
   );
 
   return (
-    <Page title={title} footer={addButton}>
+    <Page title={title} footer={footer}>
       <PagedList
         list={list}
         what={`the ${title.toLowerCase()}`}
@@ -62,7 +71,7 @@ export function AdminList<C extends AdministeredCollection>(props: Props<C>) {
         row={(item) => renderRow({ item, onPress: () => openItem(item) })}
         empty={
           searchLookup ? (
-            <EmptyState icon="search" message="Nothing matches" help="Try the start of a name or an e-mail address." />
+            <EmptyState icon="search" message="Nothing matches" help={searchHelp} />
           ) : (
             <EmptyState icon={icon} message="Nothing here yet" help={`${description}.`} />
           )

@@ -1,13 +1,18 @@
 import { lengths } from "../../domain/limits";
+import { getCostCentreSearchLookup } from "../../domain/lookups/administered";
 import type { CostCentre } from "../../domain/model";
 import { costCentreFields } from "../../domain/schemas/admin";
+import { wordSearch } from "../../domain/search";
 import { formatCostCentre, fieldLabels } from "../../domain/words/labels";
 import { useEditForm } from "../../lib/forms/useEditForm";
 import { useOne } from "../../lib/reading/hooks";
+import { useSearch } from "../../lib/useSearch";
 import { DepartmentField } from "../kit/DepartmentField";
+import { SearchField } from "../kit/SearchField";
 import { TextField } from "../kit/TextField";
 import { AdminList } from "./AdminList";
 import { EditorSheet, type EditorProps } from "./EditorSheet";
+import { importDefinitions } from "./import/importDefinitions";
 import { ItemRow, type ItemRowProps } from "./ItemRow";
 
 function CostCentreEditor({ item, onClose }: EditorProps<CostCentre>) {
@@ -47,9 +52,14 @@ function CostCentreRow({ item, onPress }: ItemRowProps<CostCentre>) {
 }
 
 export function CostCentresScreen() {
+  const { entry, search } = useSearch(wordSearch);
   return (
     <AdminList
       collection="costCentres"
+      searchLookup={search && getCostCentreSearchLookup(search)}
+      header={<SearchField label="Search cost centres" placeholder="Code or name" {...entry} />}
+      searchHelp="Try the start of a code or a name."
+      importPath={importDefinitions.costCentres.path}
       renderRow={(props) => <CostCentreRow {...props} />}
       renderEditor={(props) => <CostCentreEditor {...props} />}
     />
