@@ -23,19 +23,28 @@ export interface Route {
 export const getAwayEndDay = ({ awayUntil }: Pick<User, "awayUntil">, today: Day) =>
   awayUntil !== null && awayUntil >= today ? awayUntil : null;
 
-export async function findHead(
-  department: Department | null,
-  directory: Directory,
-  today: Day,
-): Promise<Approver | null> {
-  const user = department?.hodUserId ? await directory.user(department.hodUserId) : null;
-  if (!user || !isActiveHod(user)) return null;
-  return { id: user.id, name: user.displayName, awayUntil: getAwayEndDay(user, today) };
+/** Null unless `user` can decide records. */
+export const toApprover = (user: User | null, today: Day): Approver | null =>
+  user && isActiveHod(user) ? { id: user.id, name: user.displayName, awayUntil: getAwayEndDay(user, today) } : null;
+
+/** A department's head and its parent's head. `headId` is set even if that user cannot decide. */
+export interface RouteCandidates {
+  headId: string | null;
+  head: Approver | null;
+  backup: Approver | null;
 }
 
-export async function findBackup(department: Department, directory: Directory, today: Day): Promise<Approver | null> {
-  const parent = department.parentDepartmentId ? await directory.department(department.parentDepartmentId) : null;
-  return findHead(parent, directory, today);
+export function chooseRoute(requesterId: string, { headId, head, backup }: RouteCandidates): Route | null {
+  const usableBackup = backup?.id === requesterId ? null : backup;
+  const primary = headId === requesterId ? usableBackup : head;
+  if (!primary) return null;
+  return primary.awayUntil && usableBackup && !usableBackup.awayUntil
+    ? { approver: usableBackup, standsInFor: primary }
+    : { approver: primary, standsInFor: null };
+}
+
+async function findHead(department: Department | null, directory: Directory, today: Day) {
+  return toApprover(department?.hodUserId ? await directory.user(department.hodUserId) : null, today);
 }
 
 /** Who decides this requester's record in this department today, or null if nobody can. */
@@ -47,17 +56,9 @@ export async function findApprovalRoute(
   const department = departmentId ? await directory.department(departmentId) : null;
   if (!department) return null;
 
-  const usableBackup = async () => {
-    const backup = await findBackup(department, directory, today);
-    return backup?.id === requesterId ? null : backup;
-  };
-
-  const first =
-    department.hodUserId === requesterId ? await usableBackup() : await findHead(department, directory, today);
-  if (!first) return null;
-
-  const standIn = first.awayUntil ? await usableBackup() : null;
-  return standIn && !standIn.awayUntil
-    ? { approver: standIn, standsInFor: first }
-    : { approver: first, standsInFor: null };
+  const { hodUserId: headId, parentDepartmentId } = department;
+  const head = await findHead(department, directory, today);
+  const needsBackup = headId === requesterId || Boolean(head?.awayUntil);
+  const parent = needsBackup && parentDepartmentId ? await directory.department(parentDepartmentId) : null;
+  return chooseRoute(requesterId, { headId, head, backup: await findHead(parent, directory, today) });
 }

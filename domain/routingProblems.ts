@@ -1,15 +1,12 @@
+import { hasAnyRole } from "./access";
 import type { AnyRecord, Day, Department, User } from "./model";
-import { findBackup, findHead, findApprovalRoute, type Directory } from "./routing";
+import { isRerouteHelpful, type RoutedRecord } from "./rerouting";
+import { chooseRoute, toApprover, type RouteCandidates } from "./routing";
 
 export interface DepartmentProblem {
   department: Department;
-  missingRole: "approver" | "backup";
-}
-
-export interface MisroutedRecord {
-  record: AnyRecord;
-  /** Who would get the record if it were rerouted now; null if nobody can decide it. */
-  approverName: string | null;
+  /** A missing backup matters only while the head is away, or if they can raise purchases of their own. */
+  cause: "no-head" | "no-backup-for-absence" | "no-backup-for-own-purchases";
 }
 
 interface RoutingData {
@@ -18,26 +15,34 @@ interface RoutingData {
   submittedRecords: AnyRecord[];
 }
 
-/** Active departments that cannot route every submission, and submitted records whose route has changed. */
-export async function findRoutingProblems({ departments, hods, submittedRecords }: RoutingData, today: Day) {
-  const directory: Directory = {
-    user: (id) => Promise.resolve(hods.find((hod) => hod.id === id) ?? null),
-    department: (id) => Promise.resolve(departments.find((department) => department.id === id) ?? null),
-  };
+/** Active departments that cannot route every submission, and submitted records that rerouting would help. */
+export function findRoutingProblems({ departments, hods, submittedRecords }: RoutingData, today: Day) {
+  const getDepartment = (departmentId?: string | null) => departments.find(({ id }) => id === departmentId);
+  const getHead = (department?: Department) => hods.find(({ id }) => id === department?.hodUserId) ?? null;
 
-  const departmentProblems: DepartmentProblem[] = [];
-  for (const department of departments.filter(({ active }) => active)) {
-    const head = await findHead(department, directory, today);
-    const backup = await findBackup(department, directory, today);
-    if (!head) departmentProblems.push({ department, missingRole: "approver" });
-    else if (!backup || backup.id === head.id) departmentProblems.push({ department, missingRole: "backup" });
+  const getCandidates = (department: Department): RouteCandidates => ({
+    headId: department.hodUserId,
+    head: toApprover(getHead(department), today),
+    backup: toApprover(getHead(getDepartment(department.parentDepartmentId)), today),
+  });
+
+  function findCause(department: Department): DepartmentProblem["cause"] | null {
+    const headUser = getHead(department);
+    const { head, backup } = getCandidates(department);
+    if (!headUser || !head) return "no-head";
+    if (backup && backup.id !== head.id) return null;
+    if (head.awayUntil) return "no-backup-for-absence";
+    return hasAnyRole(headUser, "requester") ? "no-backup-for-own-purchases" : null;
   }
 
-  const misroutedRecords: MisroutedRecord[] = [];
-  for (const record of submittedRecords) {
-    const approver = (await findApprovalRoute(record, directory, today))?.approver;
-    if (approver?.id !== record.hodId) misroutedRecords.push({ record, approverName: approver?.name ?? null });
+  function addRoute(record: AnyRecord): RoutedRecord {
+    const department = getDepartment(record.departmentId);
+    return { record, route: department ? chooseRoute(record.requesterId, getCandidates(department)) : null };
   }
 
-  return { departmentProblems, misroutedRecords };
+  const departmentProblems = departments.flatMap((department): DepartmentProblem[] => {
+    const cause = department.active && findCause(department);
+    return cause ? [{ department, cause }] : [];
+  });
+  return { departmentProblems, misroutedRecords: submittedRecords.map(addRoute).filter(isRerouteHelpful) };
 }

@@ -1,5 +1,5 @@
 import { randomUUID } from "expo-crypto";
-import { useState, type PropsWithChildren } from "react";
+import { useState, type PropsWithChildren, type ReactNode } from "react";
 import type { AdministeredCollection } from "../../domain/lookups/administered";
 import type { Receipt } from "../../domain/schemas/commands";
 import { administeredLabels } from "../../domain/words/labels";
@@ -29,12 +29,14 @@ interface Props<Values extends object> extends PropsWithChildren, EditorProps<Re
   buildIntent: () => Intent | null;
   form: ValidatedForm<Values>;
   activeField: Binding<boolean>;
+  /** Shown below the Status field. */
+  notice?: ReactNode;
   onSaved?: (receipt: Receipt) => void;
 }
 
 /** The sheet that creates or edits a user or a master item. `children` are the item's own fields. */
 export function EditorSheet<Values extends object>(props: Props<Values>) {
-  const { collection, item, buildIntent, form, activeField, children, ...callbacks } = props;
+  const { collection, item, buildIntent, form, activeField, notice, children, ...callbacks } = props;
   const [newId] = useState(randomUUID);
   // A create whose response was lost has stored the item. A corrected retry must then edit it.
   const createdItem = useOne(collection, item ? null : newId).data;
@@ -66,6 +68,7 @@ export function EditorSheet<Values extends object>(props: Props<Values>) {
           </ChipGroup>
         </FieldFrame>
       )}
+      {notice}
     </CommandSheet>
   );
 }

@@ -1,6 +1,8 @@
+import { getLostRoles } from "../../domain/holders";
 import { lengths } from "../../domain/limits";
 import { ROLES, type Role, type User } from "../../domain/model";
 import { userFields } from "../../domain/schemas/admin";
+import { PASSWORD_LINK_HELP } from "../../domain/words/invitation";
 import { fieldLabels, roleLabels } from "../../domain/words/labels";
 import { usePasswordLink } from "../../lib/admin/usePasswordLink";
 import type { Binding } from "../../lib/forms/useValidatedForm";
@@ -12,10 +14,11 @@ import { DepartmentField } from "../kit/DepartmentField";
 import { FieldFrame } from "../kit/FieldFrame";
 import { TextField } from "../kit/TextField";
 import { EditorSheet, type EditorProps } from "./EditorSheet";
+import { DepartureNotice } from "./HeldRecords";
 
 const DEFAULT_ROLES: Role[] = ["requester"];
 
-function RolesEntry({ value: roles, onChange }: Binding<Role[]>) {
+function RolesField({ value: roles, onChange }: Binding<Role[]>) {
   const toggleRole = (role: Role) =>
     onChange(roles.includes(role) ? roles.filter((other) => other !== role) : [...roles, role]);
 
@@ -36,6 +39,12 @@ function RolesEntry({ value: roles, onChange }: Binding<Role[]>) {
   );
 }
 
+function getEmailHint(user: User | null, hasNewEmail: boolean) {
+  if (!user) return `They get a link here to set their own password. ${PASSWORD_LINK_HELP}`;
+  if (!hasNewEmail) return undefined;
+  return `Saving signs them out, replaces their password and mails a link to this address. ${PASSWORD_LINK_HELP}`;
+}
+
 export function UserEditor({ item, onClose }: EditorProps<User>) {
   const passwordLink = usePasswordLink();
   const storedValues = {
@@ -47,6 +56,8 @@ export function UserEditor({ item, onClose }: EditorProps<User>) {
   };
   const form = useEditForm(storedValues, userFields);
   const removesOwnAdminRole = useViewer().id === item?.id && !form.values.roles.includes("admin");
+  const hasNewEmail = userFields.shape.email.safeParse(form.values.email).data !== item?.email;
+  const lostRoles = item ? getLostRoles(item, form.values) : [];
   const sendInvitation = () => passwordLink.mutate(userFields.parse(form.values).email);
 
   return (
@@ -57,11 +68,12 @@ export function UserEditor({ item, onClose }: EditorProps<User>) {
       form={form}
       activeField={form.bind("active")}
       onClose={onClose}
-      onSaved={item ? undefined : sendInvitation}
+      onSaved={hasNewEmail ? sendInvitation : undefined}
+      notice={item && lostRoles.length > 0 && <DepartureNotice user={item} lostRoles={lostRoles} />}
     >
       <TextField
         label={fieldLabels.email}
-        hint={item ? undefined : "They get a link here to set their own password."}
+        hint={getEmailHint(item, hasNewEmail)}
         inputMode="email"
         autoCapitalize="none"
         autoCorrect={false}
@@ -73,7 +85,7 @@ export function UserEditor({ item, onClose }: EditorProps<User>) {
         autoCapitalize="words"
         {...form.bind("displayName")}
       />
-      <RolesEntry {...form.bind("roles")} />
+      <RolesField {...form.bind("roles")} />
       {removesOwnAdminRole && (
         <Callout role="alert" message="You will lose access to Admin" help="Only another admin can give it back." />
       )}

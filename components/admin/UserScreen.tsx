@@ -1,19 +1,21 @@
 import { useState } from "react";
 import { isActiveHod } from "../../domain/access";
-import { getApproverPendingLookups } from "../../domain/lookups/records";
 import type { User } from "../../domain/model";
+import { PASSWORD_LINK_HELP } from "../../domain/words/invitation";
 import { usePasswordLink } from "../../lib/admin/usePasswordLink";
 import { useOne } from "../../lib/reading/hooks";
 import { AwayCard } from "../approvals/AwayCard";
-import { RerouteOffer } from "../approvals/RerouteOffer";
 import { ActionButton } from "../kit/ActionButton";
 import { SheetHost } from "../kit/BottomSheet";
 import { HStack } from "../kit/layout";
 import { Loaded, Staleness } from "../kit/Loaded";
 import { Page } from "../kit/Page";
 import { Scroller } from "../kit/Scroller";
+import { Txt } from "../kit/Txt";
 import { ProfileCard } from "../session/ProfileCard";
 import { UnavailableRecord } from "../shell/Unavailable";
+import { FormerApproverOffer } from "./FormerApproverOffer";
+import { HeldRecordsCard } from "./HeldRecords";
 import { UserEditor } from "./UserEditor";
 
 function UserDetails({ user }: { user: User }) {
@@ -35,12 +37,10 @@ function UserDetails({ user }: { user: User }) {
             />
           )}
         </HStack>
+        {user.active && <Txt as="fine">{PASSWORD_LINK_HELP}</Txt>}
       </ProfileCard>
-      {isActiveHod(user) ? (
-        <AwayCard hod={user} />
-      ) : (
-        <RerouteOffer waiting={getApproverPendingLookups(user.id)} where={`with ${user.displayName}`} label="Reroute" />
-      )}
+      {isActiveHod(user) ? <AwayCard hod={user} /> : <FormerApproverOffer user={user} />}
+      <HeldRecordsCard user={user} />
       {isEditing && (
         <SheetHost>
           <UserEditor item={user} onClose={() => setIsEditing(false)} />

@@ -1,16 +1,19 @@
 import { useState } from "react";
 import * as z from "zod";
 import { getDay, formatDay } from "../../domain/days";
+import { getPendingElsewhereLookups } from "../../domain/lookups/holders";
 import { getApproverPendingLookups } from "../../domain/lookups/records";
-import type { Day, User } from "../../domain/model";
+import type { AnyRecord, Day, User } from "../../domain/model";
 import { getAwayEndDay } from "../../domain/routing";
 import { day } from "../../domain/schemas/text";
+import { formatCount } from "../../domain/text";
 import { useValidatedForm } from "../../lib/forms/useValidatedForm";
 import { useApprovalRoute } from "../../lib/reading/useApprovalRoute";
 import { useViewer } from "../../lib/session/viewer";
 import { useNow } from "../../lib/useNow";
 import { ActionButton } from "../kit/ActionButton";
 import { SheetHost } from "../kit/BottomSheet";
+import { Callout } from "../kit/Callout";
 import { CommandButton } from "../kit/CommandButton";
 import { CommandSheet } from "../kit/CommandSheet";
 import { DateField } from "../kit/DateField";
@@ -29,7 +32,7 @@ function useAwayExplanation(hod: User): string {
 
 const lastDay = z.object({ until: day("Choose the last day away") });
 
-function AwayPanel({ hod, today, onClose }: { hod: User; today: Day; onClose: () => void }) {
+function AwaySheet({ hod, today, onClose }: { hod: User; today: Day; onClose: () => void }) {
   const form = useValidatedForm({ until: getAwayEndDay(hod, today) }, lastDay);
   const explanation = useAwayExplanation(hod);
   return (
@@ -53,11 +56,22 @@ function AwayPanel({ hod, today, onClose }: { hod: User; today: Day; onClose: ()
 
 /** An HOD's time away, as they or an admin set it. */
 export function AwayCard({ hod }: { hod: User }) {
-  const own = useViewer().id === hod.id;
+  const isViewer = useViewer().id === hod.id;
   const today = getDay(useNow());
   const until = getAwayEndDay(hod, today);
   const explanation = useAwayExplanation(hod);
-  const [setting, setSetting] = useState(false);
+  const [isSheetOpen, setIsSheetOpen] = useState(false);
+
+  const renderRemaining = (records: AnyRecord[]) => (
+    <Callout
+      message={`${formatCount(records.length, "record stays", "records stay")} with ${isViewer ? "you" : hod.displayName}`}
+      help={
+        isViewer
+          ? "No backup is present. You can still decide while away, or ask your administrator to name a backup."
+          : "No backup is present. Put the department under one whose head is here, or name another head."
+      }
+    />
+  );
 
   return (
     <Card gap="m">
@@ -65,12 +79,10 @@ export function AwayCard({ hod }: { hod: User }) {
         <Txt as="strong">{until ? `Away through ${formatDay(until)}` : "Time away"}</Txt>
         <Txt as="detail">{until ? explanation : "Keep approvals moving during leave or travel."}</Txt>
       </VStack>
-      {until && (
-        <RerouteOffer
-          waiting={getApproverPendingLookups(hod.id)}
-          where={`with ${own ? "you" : hod.displayName}`}
-          label={own ? "Hand over" : "Reroute"}
-        />
+      {until ? (
+        <RerouteOffer lookups={getApproverPendingLookups(hod.id)} renderRemaining={renderRemaining} />
+      ) : (
+        <RerouteOffer lookups={getPendingElsewhereLookups(hod)} />
       )}
       <HStack wrap>
         <ActionButton
@@ -78,7 +90,7 @@ export function AwayCard({ hod }: { hod: User }) {
           online
           icon="calendar"
           label={until ? "Change last day" : "Set time away"}
-          onPress={() => setSetting(true)}
+          onPress={() => setIsSheetOpen(true)}
         />
         {until && (
           <CommandButton
@@ -90,9 +102,9 @@ export function AwayCard({ hod }: { hod: User }) {
           />
         )}
       </HStack>
-      {setting && (
+      {isSheetOpen && (
         <SheetHost>
-          <AwayPanel hod={hod} today={today} onClose={() => setSetting(false)} />
+          <AwaySheet hod={hod} today={today} onClose={() => setIsSheetOpen(false)} />
         </SheetHost>
       )}
     </Card>

@@ -5,7 +5,7 @@ import {
 } from "../../domain/lookups/administered";
 import { useAll, useCount } from "../reading/hooks";
 
-export interface ChecklistItem {
+interface ChecklistItem {
   title: string;
   /** The admin list on which the step is done. */
   collection: AdministeredCollection;

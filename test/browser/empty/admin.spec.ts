@@ -46,10 +46,11 @@ test("changing a department's HOD offers to reroute its waiting records", async 
   await page.getByRole("searchbox").fill("leela");
   await tapButton(page, new RegExp(company.otherBuyer.displayName));
   await confirmSheet(page, "Save");
+  await expect(getScreen(page)).toContainText(`1 record can go to ${company.otherBuyer.displayName}`);
 
   await tapButton(page, "Reroute");
 
-  await expect(getScreen(page)).toContainText("1 record rerouted");
+  await expect(page.getByText(`1 record rerouted to ${company.otherBuyer.displayName}`)).toBeVisible();
   expect((await company.reload(nfa)).hodId).toBe(company.otherBuyer.id);
 });
 
@@ -61,7 +62,7 @@ test("deactivating an HOD shows how many records wait with them", async ({ compa
   await page.getByRole("radio", { name: "Deactivated" }).click();
   await confirmSheet(page, "Save");
 
-  await expect(getScreen(page)).toContainText(`1 record is waiting with ${company.hod.displayName}`);
+  await expect(getScreen(page)).toContainText("1 record has no approver");
 });
 
 test("an admin sets time away for an HOD", async ({ company, openAs }) => {

@@ -1,0 +1,8 @@
+import type { HolderRole } from "../../domain/model";
+
+/** What the holder of a record is called, and what becomes of the record once they have left. */
+export const holderWords: Record<HolderRole, { noun: string; nextStep: string }> = {
+  requester: { noun: "requester", nextStep: "The department's HOD can cancel or confirm delivery" },
+  hod: { noun: "approver", nextStep: "Name a new head of department, then reroute" },
+  buyer: { noun: "buyer", nextStep: "Another buyer can take over" },
+};
