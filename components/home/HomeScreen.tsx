@@ -20,6 +20,7 @@ import { SearchField } from "../kit/SearchField";
 import { RecordRow } from "../lists/RecordRow";
 import { BuyerCards } from "./BuyerCards";
 import { CountCards, HomeStaleness } from "./CountCards";
+import { DecidedCard } from "./DecidedCard";
 import { NextSteps } from "./NextSteps";
 import { OversightCard } from "./OversightCard";
 import { PendingCard } from "./PendingCard";
@@ -85,6 +86,7 @@ export function HomeScreen() {
               <CountCards caption="Raised by you" views={["my-nfas", "my-requests", "sent-back"]} />
             )}
             {hasAnyRole(viewer, "requester") && <NextSteps />}
+            {hasAnyRole(viewer, "hod") && <DecidedCard />}
             {isAuditor(viewer) && <OversightCard />}
           </Scroller>
         </PinnedCopiesContext>

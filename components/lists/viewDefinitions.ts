@@ -29,6 +29,13 @@ export const viewDefinitions: Record<ViewName, ViewDefinition> = {
     rowContext: "queue",
     emptyHelp: "NFAs and requests appear here as soon as they are submitted to you.",
   },
+  decided: {
+    title: "Decided by me",
+    icon: "check-square",
+    role: "hod",
+    rowContext: "decided",
+    emptyHelp: "What you approve, reject or send back appears here.",
+  },
   "my-nfas": {
     title: "My NFAs",
     icon: "file-text",

@@ -69,6 +69,11 @@ export function QueueScreen(opened: RecordRef) {
     if (current && current.id !== opened.id) openInQueue(current);
   }, [current, opened.id]);
 
+  const { kind: undoneKind, id: undoneId } = queue.undone ?? {};
+  useEffect(() => {
+    if (undoneKind && undoneId) openInQueue({ kind: undoneKind, id: undoneId });
+  }, [undoneKind, undoneId]);
+
   if (!current) return <QueueEnd queue={queue} />;
   return (
     <RecordScreen

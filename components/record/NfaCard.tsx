@@ -1,4 +1,5 @@
 import { router } from "expo-router";
+import type { PropsWithChildren } from "react";
 import { StyleSheet, View } from "react-native";
 import type { Nfa, PurchaseRequest } from "../../domain/model";
 import { formatRupees } from "../../domain/money";
@@ -7,6 +8,8 @@ import { isCountedOnNfa } from "../../domain/workflow";
 import { paths } from "../../lib/paths";
 import { useOne } from "../../lib/reading/hooks";
 import { corners, palette, space } from "../../lib/tokens";
+import { AmountPair } from "../kit/AmountPair";
+import { Badge } from "../kit/Badge";
 import { Icon } from "../kit/Icon";
 import { Card, Divider, HStack, VStack } from "../kit/layout";
 import { LinkedText } from "../kit/LinkedText";
@@ -29,27 +32,25 @@ function CostMeter({ nfa: { estimatedTotalPaise: expectedPaise, requestedPaise }
 /** Its height is the same before `nfa` has loaded, so that nothing below it moves. */
 function NfaAmounts({ nfa, request }: { nfa: Nfa | null | undefined; request: PurchaseRequest }) {
   const hasItems = Boolean(nfa?.lines.length);
+  const formatAmount = (paise?: number) => (paise === undefined ? "…" : formatRupees(paise));
   return (
-    <VStack gap="xs" testID="nfa-amounts">
+    <VStack gap="xs" testID="nfa-amounts" style={styles.amounts}>
       <View style={styles.meterSlot}>{nfa && hasItems ? <CostMeter nfa={nfa} /> : <Divider />}</View>
-      <HStack spaceBetween align="flex-end">
-        <VStack style={styles.requested}>
-          <Txt as="detail">Requested, {isCountedOnNfa(request.status) ? "with" : "without"} this one</Txt>
-          <Txt as="amount">{nfa ? formatRupees(nfa.requestedPaise) : "…"}</Txt>
-        </VStack>
-        {nfa && hasItems && (
-          <VStack fill style={styles.expected}>
-            <Txt as="detail">Expected</Txt>
-            <Txt as="amount">{formatRupees(nfa.estimatedTotalPaise)}</Txt>
-          </VStack>
-        )}
-      </HStack>
+      <AmountPair
+        left={{ label: "Expected", value: nfa && !hasItems ? "Not given" : formatAmount(nfa?.estimatedTotalPaise) }}
+        right={{
+          label: `Requested, ${isCountedOnNfa(request.status) ? "with" : "without"} this one`,
+          value: formatAmount(nfa?.requestedPaise),
+        }}
+      />
     </VStack>
   );
 }
 
+type Props = PropsWithChildren<{ request: PurchaseRequest; matchesNfa?: boolean }>;
+
 /** The NFA behind `request`. */
-export function NfaCard({ request }: { request: PurchaseRequest }) {
+export function NfaCard({ request, matchesNfa, children }: Props) {
   const nfa = useOne("nfas", request.nfaId).data;
   const openNfa = () => router.navigate(paths.record({ kind: "nfa", id: request.nfaId }));
   return (
@@ -59,6 +60,7 @@ export function NfaCard({ request }: { request: PurchaseRequest }) {
           <Txt as="strong" fill>
             {request.nfaNumber}
           </Txt>
+          {matchesNfa && <Badge tone="good" label="All lines match" />}
           <Icon name="chevron-right" />
         </HStack>
       </Tappable>
@@ -67,6 +69,7 @@ export function NfaCard({ request }: { request: PurchaseRequest }) {
       </LinkedText>
       <Txt as="detail">{joinWithDots(`Budget ${request.budgetRef}`, request.departmentName)}</Txt>
       <NfaAmounts nfa={nfa} request={request} />
+      {children}
     </Card>
   );
 }
@@ -75,7 +78,8 @@ const METER_HEIGHT = 6;
 
 const styles = StyleSheet.create({
   header: { marginTop: -space.m, marginBottom: -space.s },
-  meterSlot: { height: METER_HEIGHT, marginTop: space.xs, justifyContent: "center" },
+  amounts: { marginVertical: space.xs },
+  meterSlot: { height: METER_HEIGHT, justifyContent: "center" },
   meter: {
     height: METER_HEIGHT,
     flexDirection: "row",
@@ -83,6 +87,4 @@ const styles = StyleSheet.create({
     overflow: "hidden",
     backgroundColor: palette.inset,
   },
-  requested: { width: "55%" },
-  expected: { alignItems: "flex-end" },
 });

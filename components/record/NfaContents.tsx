@@ -1,3 +1,4 @@
+import type { ReactNode } from "react";
 import { getNfaRequestLookups } from "../../domain/lookups/records";
 import type { Nfa } from "../../domain/model";
 import { fieldLabels } from "../../domain/words/labels";
@@ -38,7 +39,8 @@ function NfaRequests({ nfa }: { nfa: Nfa }) {
   );
 }
 
-export function NfaContents({ nfa }: { nfa: Nfa }) {
+/** `footnote` is shown below the fields. */
+export function NfaContents({ nfa, footnote }: { nfa: Nfa; footnote?: ReactNode }) {
   const hasItems = nfa.lines.length > 0;
   return (
     <>
@@ -49,6 +51,7 @@ export function NfaContents({ nfa }: { nfa: Nfa }) {
         )}
         <Fact label={fieldLabels.budgetRef} value={nfa.budgetRef} />
         <Fact label={fieldLabels.costCentreId} value={nfa.costCentreName} />
+        {footnote}
       </Card>
       {hasItems && (
         <>

@@ -18,6 +18,7 @@ import { Scroller } from "../kit/Scroller";
 import { OrdersCard } from "../orders/OrdersCard";
 import { ProblemCallout } from "../orders/ProblemCallout";
 import { UnavailableRecord } from "../shell/Unavailable";
+import { DecisionContents } from "./DecisionContents";
 import { LatestComment } from "./LatestComment";
 import { NfaContents } from "./NfaContents";
 import { footerRules, menuRules, replyRules, standingRules, timelineRules } from "./recordActions";
@@ -63,10 +64,16 @@ function OpenRecord({
 
   // An approver wants first what is asked for; everyone else, where it has got to.
   const isDeciding = canPerformAction(viewer, "approve", record, now);
-  const standing = (
+  const standingCard = (
     <StandingCard record={record} route={route}>
       {renderButtons(standingRules)}
     </StandingCard>
+  );
+  const history = (
+    <>
+      <Timeline timeline={timeline} lines={record.lines} />
+      {renderButtons(timelineRules)}
+    </>
   );
 
   return (
@@ -80,12 +87,19 @@ function OpenRecord({
           )}
           {record.kind === "pr" && record.problem && <ProblemCallout problem={record.problem} />}
           <RecordNotices record={record} isDeciding={isDeciding} />
-          {!isDeciding && standing}
-          {record.kind === "pr" && <OrdersCard request={record} />}
-          {record.kind === "nfa" ? <NfaContents nfa={record} /> : <RequestContents request={record} />}
-          {isDeciding && standing}
-          <Timeline timeline={timeline} lines={record.lines} />
-          {renderButtons(timelineRules)}
+          {isDeciding ? (
+            <DecisionContents record={record}>
+              {standingCard}
+              {history}
+            </DecisionContents>
+          ) : (
+            <>
+              {standingCard}
+              {record.kind === "pr" && <OrdersCard request={record} />}
+              {record.kind === "nfa" ? <NfaContents nfa={record} /> : <RequestContents request={record} />}
+              {history}
+            </>
+          )}
         </Scroller>
       </Page>
     </RecordSheetsProvider>

@@ -90,6 +90,9 @@ export const getBuyerRequestLookups = (buyerId: string) =>
 /** What Home counts. A card and the list that it opens run the same lookups, so they cannot disagree. */
 export const views = {
   pending: (viewer) => getApproverPendingLookups(viewer.id),
+  // `hodId` is what proves to the rules that the viewer may read them.
+  decided: (viewer) =>
+    createLookups(KINDS, [[is("hodId", viewer.id), is("decidedById", viewer.id)]], ["decidedAt", "desc"]),
   "my-nfas": (viewer) => getOwnLookups(["nfa"], viewer),
   "my-requests": (viewer) => getOwnLookups(["pr"], viewer),
   drafts: (viewer) => getOwnLookups(KINDS, viewer, is("status", "draft")),

@@ -12,7 +12,8 @@ import type { Tone } from "../tokens";
 const LONG_WAIT_MS = 3 * DAY_MS;
 
 /** The kind of list that holds a row. The row shows that list's sort date, and omits what its title already says. */
-export type RowContext = "default" | "one-status" | "nfa" | "queue" | "ready" | "order" | "own-order" | "closed";
+export type RowContext =
+  "default" | "one-status" | "nfa" | "queue" | "decided" | "ready" | "order" | "own-order" | "closed";
 
 /** Plain text without a `tone`, and a badge with one. Only what needs attention has a tone other than `quiet`. */
 export interface RowTag {
@@ -119,6 +120,7 @@ export function getRowContent(context: RowContext, input: RowInput): RowContent 
   const { record, now } = input;
   if (context === "queue") return getQueueContent(input);
   const content = getDefaultContent(input);
+  if (context === "decided") return { ...content, date: formatLabelledDay("Decided", record.decidedAt, now) };
   if (context === "one-status") return { ...content, tag: null };
   if (context === "default" || record.kind === "nfa") return content;
 

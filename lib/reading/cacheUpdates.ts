@@ -2,6 +2,7 @@ import { replaceEqualDeep, type InfiniteData, type Query, type QueryClient } fro
 import type { RecordEvent } from "../../domain/events";
 import type { AnyRecord } from "../../domain/model";
 import { recordCollections, type Collection } from "../../domain/stored";
+import { updateItemHistory, type ItemHistory } from "./itemHistory";
 import { keys, type AppQueryKey } from "./keys";
 import { removeSearchTerms, type Listed, type ListPage } from "./paging";
 import { isOlderCopy, patchPages } from "./patching";
@@ -28,7 +29,11 @@ export function appendToTimeline(client: QueryClient, event: RecordEvent): void 
 }
 
 function getPatchedData(key: AppQueryKey, data: unknown, collection: Collection, document: Listed): unknown {
-  if (data === undefined || (key[0] !== "list" && key[0] !== "documents")) return data;
+  if (data === undefined) return data;
+  if (key[0] === "itemHistory" && isRecord(document) && document.kind === "pr") {
+    return updateItemHistory(data as ItemHistory, document);
+  }
+  if (key[0] !== "list" && key[0] !== "documents") return data;
   const lookups = [...key[1]].filter((lookup) => lookup.collection === collection);
   if (key[0] === "documents") {
     return patchPages([{ rows: data as Listed[], next: null }], lookups, Infinity, document)[0]?.rows;

@@ -11,6 +11,7 @@ export const keys = {
   timeline: (kind: Kind, id: string) => ["timeline", kind, id] as const,
   approvalRoute: (departmentId: string | null, requesterId: string) =>
     ["approvalRoute", departmentId, requesterId] as const,
+  itemHistory: (recordId: string, round: number) => ["itemHistory", recordId, round] as const,
   /** Anything else that is computed from records. */
   answer: (name: string, question: object | null) => ["answer", name, question] as const,
   shownUpdates: () => ["shownUpdates"] as const,

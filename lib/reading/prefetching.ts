@@ -7,15 +7,17 @@ import { useServices, type Services } from "../backend/services";
 import { useViewer } from "../session/viewer";
 import { getDocumentOptions, getDocumentsOptions } from "./hooks";
 import { getApprovalRouteOptions } from "./useApprovalRoute";
+import { canReadItemHistory, getItemHistoryOptions } from "./useItemHistory";
 import { getTimelineOptions } from "./useTimeline";
 
 /**
  * Reads what the screen of `record` shows its approver. Each query here needs `LIVE_STALE_TIME_MS`, or that screen
  * reads it again.
  */
-function prefetchRecordScreen(client: QueryClient, { db }: Services, record: AnyRecord) {
+function prefetchRecordScreen(client: QueryClient, { db }: Services, viewer: User, record: AnyRecord) {
   void client.prefetchQuery(getTimelineOptions(db, record));
   if (record.kind === "pr") void client.prefetchQuery(getDocumentOptions(db, "nfas", record.nfaId));
+  if (canReadItemHistory(viewer, record)) void client.prefetchQuery(getItemHistoryOptions(db, record));
 }
 
 /** Reads what a new NFA or request needs in the viewer's own department. */
@@ -32,9 +34,10 @@ function prefetchForms(client: QueryClient, { db, functions }: Services, { id, d
 export function usePrefetchRecord(record: AnyRecord | undefined) {
   const services = useServices();
   const client = useQueryClient();
+  const viewer = useViewer();
   useEffect(() => {
-    if (record) prefetchRecordScreen(client, services, record);
-  }, [client, services, record]);
+    if (record) prefetchRecordScreen(client, services, viewer, record);
+  }, [client, services, viewer, record]);
 }
 
 /** Lets a requester's forms open usable, with no round trip and offline. */

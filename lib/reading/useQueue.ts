@@ -53,6 +53,10 @@ export function useQueue(opened: RecordRef) {
     current: isOpenedDecided ? (currentRecord ?? undefined) : opened,
     next,
     positionLabel: index < 0 ? null : `${earlierDecidedCount + index + 1} of ${totalCount}`,
+    /** The record of the latest decision, once that decision is undone. */
+    undone: pendingRecords.find(
+      ({ id, lastChange }) => id === decisions.at(-1)?.id && lastChange.action === "undo_decision",
+    ),
     decidedCount: decidedRecords.length,
     markDecided: (record: AnyRecord) =>
       setDecisions((records) => [

@@ -75,3 +75,30 @@ test("a buyer sees a declined line struck through, under the approved total", as
     "line-through",
   );
 });
+
+test("the HOD cancels the sent-back record of a requester who has left", async ({ company, openAs }) => {
+  const nfa = await company.nfaIn("sent_back");
+  await company.change("users", company.requester, { active: false });
+  const page = await openAs(company.hod, getRecordPath(nfa));
+  await expect(getScreen(page)).toContainText(`${nfa.requesterName} has left or changed role`);
+
+  await tapButton(page, "No longer needed");
+  await toggleCheckbox(page, "The requester has left");
+  await confirmSheet(page, "Cancel NFA");
+
+  await expect(getScreen(page)).toContainText("Cancelled by you");
+});
+
+test("Undo in the toast returns the queue to the record", async ({ company, openAs }) => {
+  const nfa = await company.nfaIn("submitted");
+  await company.nfaIn("submitted");
+  const page = await openAs(company.hod, `/queue?kind=nfa&id=${nfa.id}`);
+  await expect(getScreen(page)).toContainText("1 of 2");
+  await tapButton(page, "Approve");
+  await confirmSheet(page, "Approve");
+  await expect(getScreen(page)).toContainText("2 of 2");
+
+  await tapButton(page, "Undo");
+
+  await expect(getScreen(page)).toContainText(`${nfa.number}1 of 2`);
+});

@@ -24,11 +24,12 @@ const getIndexName = (collection: string, equalityFields: string[], orderedField
 /**
  * Firestore runs each branch separately. Its index holds the equality fields, the sort field, then any other range
  * field in the same direction. A branch that uses one field needs no composite index.
+ * Every index ends with the document key, `__name__`.
  */
 function getRequiredIndexes({ collection, anyOf, orderBy: [sortField, direction] }: Lookup<unknown>) {
   return anyOf.flatMap((branch) => {
     const equalityFields = branch
-      .filter((condition) => !isRange(condition))
+      .filter((condition) => !isRange(condition) && condition[0] !== "__name__")
       .map(([name, op]) => (op.startsWith("array-contains") ? `${name}[]` : name));
     const rangeFields = branch.filter(isRange).map(([name]) => name);
     const orderedFields = Array.from(new Set([sortField, ...rangeFields]), (name) => `${name} ${direction}ending`);

@@ -2,10 +2,12 @@ import { hasAnyRole, type Person } from "../../domain/access";
 import * as administered from "../../domain/lookups/administered";
 import { getChangeLookups } from "../../domain/lookups/changes";
 import * as events from "../../domain/lookups/events";
+import * as itemHistory from "../../domain/lookups/itemHistory";
 import type { Lookup } from "../../domain/lookups/lookup";
 import * as records from "../../domain/lookups/records";
 import { getReportLookups } from "../../domain/lookups/reports";
 import { KINDS, ROLES, type Role } from "../../domain/model";
+import { MAX_LINES_PER_QUERY } from "../../lib/reading/itemHistory";
 
 /** What the lookups are asked about. The viewer must be able to open both records. */
 export interface Subjects {
@@ -34,6 +36,7 @@ const listFilters = ({ departmentIds }: Subjects) =>
 
 const VIEW_ROLES: Record<records.ViewName, Role> = {
   pending: "hod",
+  decided: "hod",
   "my-nfas": "requester",
   "my-requests": "requester",
   drafts: "requester",
@@ -51,6 +54,22 @@ function listReportLookups(caller: Person, { departmentIds }: Subjects) {
   return [null, ...departmentIds].flatMap((departmentId) =>
     Object.values(getReportLookups(caller, { from: DAY, to: DAY, departmentId })).flat(),
   );
+}
+
+function listItemHistoryUses(getLookup: typeof itemHistory.getRecentItemsLookup): Use[] {
+  const lines = Array.from({ length: MAX_LINES_PER_QUERY }, (_, index) => ({
+    id: `line-${index}`,
+    description: `Item ${index}`,
+    quantity: 1,
+    unitEstimatePaise: 100,
+    itemUrl: `https://shop.example.com/${index}`,
+  }));
+  const listLookups = (departmentIds: string[]) =>
+    departmentIds.map((departmentId) => getLookup({ id: "request", departmentId }, lines, Date.parse(DAY)));
+  return [
+    [["hod"], (viewer) => listLookups(viewer.headedDepartmentIds.slice(-1))],
+    [["buyer", "finance", "admin"], (_, { departmentIds }) => listLookups(departmentIds)],
+  ];
 }
 
 /** By the name under which `domain/lookups/` exports it. */
@@ -82,6 +101,8 @@ export const uses: Record<string, Use[]> = {
     (viewer, subjects) =>
       listFilters(subjects).flatMap((filters) => records.getRecordListLookups(kind, viewer, filters)),
   ]),
+  getApprovedItemsLookup: listItemHistoryUses(itemHistory.getApprovedItemsLookup),
+  getRecentItemsLookup: listItemHistoryUses(itemHistory.getRecentItemsLookup),
   getNfaRequestLookups: [[ROLES, (viewer, { nfaId }) => records.getNfaRequestLookups(nfaId, viewer)]],
   getRecordSearchLookups: [[ROLES, (viewer) => records.getRecordSearchLookups({ terms: ["keyb"] }, viewer)]],
   getAllPendingLookups: [[["admin"], records.getAllPendingLookups]],
