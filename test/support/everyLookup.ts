@@ -46,6 +46,10 @@ const VIEW_ROLES: Record<records.ViewName, Role> = {
   "to-confirm": "requester",
   "ready-to-order": "buyer",
   "open-orders": "buyer",
+  "problem-orders": "buyer",
+  "late-orders": "buyer",
+  "orders-to-close": "buyer",
+  "my-orders": "buyer",
   "all-open": "finance",
   "closed-this-month": "finance",
 };
@@ -115,6 +119,7 @@ export const uses: Record<string, Use[]> = {
     [["admin"], (_, { departmentIds }) => departmentIds.flatMap(records.getDepartmentPendingLookups)],
   ],
   getChangeLookups: [[ROLES, getChangeLookups]],
+  getBuyerRequestLookups: [[["buyer"], (viewer) => records.getBuyerRequestLookups(viewer.id)]],
   getOverdueDeliveriesLookup: [[SERVER, () => records.getOverdueDeliveriesLookup(Date.parse(DAY))]],
   getReportLookups: [[SERVER, listReportLookups]],
   views: Object.entries(records.views).map(([name, view]) => [
