@@ -28,7 +28,7 @@ function MenuSheet({ record, label, actions, onClose }: SheetProps & { actions: 
             detail={action.detail}
             icon={action.icon}
             tone={action.variant === "destructive" ? "bad" : "quiet"}
-            disabled={"SheetComponent" in action && !isOnline}
+            disabled={!isOnline && ("SheetComponent" in action || action.needsConnection)}
             onPress={() => selectAction(action)}
           />
         ))}

@@ -12,7 +12,7 @@ interface ActionAppearance extends Pick<ActionButtonProps, "label" | "variant" |
 }
 
 export type SheetAction = ActionAppearance & { SheetComponent: ComponentType<SheetProps> };
-type LocalAction = ActionAppearance & { run: (record: AnyRecord) => void };
+type LocalAction = ActionAppearance & { run: (record: AnyRecord) => void; needsConnection?: boolean };
 type CommandAction = ActionAppearance & { intent: Intent; success: string };
 
 /** A menu sends no command without a confirmation. */

@@ -3,6 +3,7 @@ import type { AnyRecord } from "../../domain/model";
 import { getLineLabels } from "../../domain/words/decisionFacts";
 import { useDecisionFacts } from "../../lib/reading/useDecisionFacts";
 import { useElapsed } from "../../lib/useElapsed";
+import { DepartmentMonth } from "../approvals/DepartmentMonth";
 import { FactsCard, getFactRows } from "../approvals/FactsCard";
 import { Spinner } from "../kit/EmptyState";
 import { VStack } from "../kit/layout";
@@ -33,7 +34,7 @@ export function DecisionContents({ record, children }: PropsWithChildren<{ recor
 
   const { nfaComparison } = facts;
   const lineLabels = nfaComparison ? getLineLabels(nfaComparison) : undefined;
-  const departmentMonth = null;
+  const departmentMonth = <DepartmentMonth record={record} />;
 
   return (
     <>

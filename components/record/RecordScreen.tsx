@@ -9,7 +9,6 @@ import { useViewer } from "../../lib/session/viewer";
 import { useNow } from "../../lib/useNow";
 import { canPerformAction } from "../../domain/workflow";
 import { selectActions, type ActionRule } from "../actions/actionRules";
-import { MoreMenu } from "../actions/MoreMenu";
 import { RecordActionButtons } from "../actions/RecordActionButtons";
 import { RecordSheetsProvider } from "../actions/RecordSheets";
 import { NotLoaded, Staleness } from "../kit/Loaded";
@@ -21,8 +20,9 @@ import { UnavailableRecord } from "../shell/Unavailable";
 import { DecisionContents } from "./DecisionContents";
 import { LatestComment } from "./LatestComment";
 import { NfaContents } from "./NfaContents";
-import { footerRules, menuRules, replyRules, standingRules, timelineRules } from "./recordActions";
+import { footerRules, replyRules, standingRules, timelineRules } from "./recordActions";
 import { RecordHeading } from "./RecordHeading";
+import { RecordMenu } from "./RecordMenu";
 import { RecordNotices } from "./RecordNotices";
 import { RequestContents } from "./RequestContents";
 import { StandingCard } from "./StandingCard";
@@ -58,7 +58,7 @@ function OpenRecord({
   const headerActions = (
     <>
       {trailing}
-      <MoreMenu label="More" title={record.number} actions={selectActions(menuRules, context)} />
+      <RecordMenu context={context} />
     </>
   );
 
