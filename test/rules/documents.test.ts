@@ -32,7 +32,7 @@ let request: PurchaseRequest;
 before(async () => {
   [clients, company] = await Promise.all([createClients(backend), makeCompany(backend)]);
   const { requester, hod, parentHod, buyer, finance, admin, department, addPerson, change } = company;
-  request = await company.requestIn("placed");
+  request = await company.requestIn("placed", { order: { actualAmountPaise: 300_000 }, note: "The price rose" });
 
   const roles = [...ROLES];
   const people = {
@@ -82,6 +82,10 @@ const DOCUMENTS: [
   ["a request's event", "auditEvents", () => firstEventOf(request), INVOLVED, AUDITORS],
   ["a user's event", "auditEvents", () => firstEventOf(company.requester), AUDITORS, AUDITORS],
   ["a department's event", "auditEvents", () => firstEventOf(company.department), AUDITORS, AUDITORS],
+  ["a department's totals", "reportTotals", () => getFirstId("reportTotals"), ["hod", ...AUDITORS], AUDITORS],
+  ["the company's monthly spend", "monthlySpend", () => getFirstId("monthlySpend"), AUDITORS, AUDITORS],
+  ["an entry of the register", "registerEntries", () => getFirstId("registerEntries"), [], []],
+  ["a flagged request's overrun", "overruns", () => getFirstId("overruns"), [], []],
   ["the admin lock", "locks", () => "admin", [], []],
   ["a counter", "counters", () => request.number.slice(0, 7), [], []],
   ["an order ID's reservation", "orderIds", () => request.order.marketplaceOrderId, [], []],
