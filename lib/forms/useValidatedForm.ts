@@ -14,7 +14,7 @@ export interface Binding<Value> {
   focusRequest?: number;
 }
 
-export interface FocusRequest {
+interface FocusRequest {
   field: string;
   count: number;
 }

@@ -1,6 +1,7 @@
 import { hasAnyRole, type Person } from "../../domain/access";
 import * as administered from "../../domain/lookups/administered";
 import { getChangeLookups } from "../../domain/lookups/changes";
+import { getOwnDuplicateLookups } from "../../domain/lookups/duplicates";
 import * as events from "../../domain/lookups/events";
 import * as itemHistory from "../../domain/lookups/itemHistory";
 import type { Lookup } from "../../domain/lookups/lookup";
@@ -22,6 +23,7 @@ type Use = [readonly Role[], (viewer: Person, subjects: Subjects) => Found];
 
 const SERVER = [] as const;
 const DAY = "2027-03-05";
+const MANY_ITEM_KEYS = Array.from({ length: 31 }, (_, index) => `key-${index}`);
 const MASTERS = ["departments", "costCentres", "deliveryLocations"] as const;
 
 /** Each field left out, and with each of its values. */
@@ -109,6 +111,7 @@ export const uses: Record<string, Use[]> = {
   getRecentItemsLookup: listItemHistoryUses(itemHistory.getRecentItemsLookup),
   getNfaRequestLookups: [[ROLES, (viewer, { nfaId }) => records.getNfaRequestLookups(nfaId, viewer)]],
   getRecordSearchLookups: [[ROLES, (viewer) => records.getRecordSearchLookups({ terms: ["keyb"] }, viewer)]],
+  getOwnDuplicateLookups: [[["requester"], (viewer) => getOwnDuplicateLookups(KINDS, viewer.id, MANY_ITEM_KEYS, DAY)]],
   getAllPendingLookups: [[["admin"], records.getAllPendingLookups]],
   getApproverPendingLookups: [
     [["hod"], (viewer) => records.getApproverPendingLookups(viewer.id)],
