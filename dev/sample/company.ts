@@ -10,7 +10,12 @@ interface SampleDepartment {
 /** A maker of measuring instruments. A parent comes before the departments under it. */
 export const departments: Record<string, SampleDepartment> = {
   operations: { name: "Operations", head: "vikram", members: ["imran", "gurpreet", "lakshmi"] },
-  engineering: { name: "Engineering", head: "meera", members: ["asha", "rohan", "divya"], parent: "operations" },
+  engineering: {
+    name: "Engineering",
+    head: "meera",
+    members: ["asha", "rohan", "divya", "kiran"],
+    parent: "operations",
+  },
   quality: { name: "Quality", head: "joseph", members: ["tanvi"], parent: "operations" },
   marketing: { name: "Marketing", head: "farah", members: ["arjun"] },
 };

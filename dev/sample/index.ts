@@ -5,6 +5,8 @@ import { DAY_MS } from "../../domain/days";
 import type { Context } from "../../functions/src/context";
 import { approvals } from "./approvals";
 import { closedOrders } from "./closedOrders";
+import { corrections } from "./corrections";
+import { itemisedNeeds } from "./itemisedNeeds";
 import { openOrders } from "./openOrders";
 import { setUpAdmin, setUpCompany } from "./setUpCompany";
 import { takeTurn } from "./takeTurn";
@@ -30,7 +32,10 @@ export const addFirstAdmin = () => onEmulators(setUpAdmin);
 /** Fills an empty project by playing more than a year of work through the command handlers. */
 export const fillSampleCompany = () =>
   onEmulators(async (context) => {
-    const turns = timetable([...closedOrders, ...openOrders, ...approvals], context.getNow());
+    const turns = timetable(
+      [...closedOrders, ...openOrders, ...approvals, ...itemisedNeeds, ...corrections],
+      context.getNow(),
+    );
     await setUpCompany({ ...context, getNow: () => Math.min(...turns.map(({ at }) => at)) - DAY_MS });
     for (const turn of turns) await takeTurn(turn, { ...context, getNow: () => turn.at });
   });

@@ -19,6 +19,7 @@ export const staff = {
   vikram: login("director", "Vikram Menon", "hod"),
   rohan: login("engineer", "Rohan Deshpande", "requester"),
   divya: login("designer", "Divya Krishnan", "requester"),
+  kiran: login("leaver", "Kiran Patil", "requester"),
   gurpreet: login("stores", "Gurpreet Singh", "requester", "buyer"),
   joseph: login("quality.head", "Joseph Mathew", "hod"),
   tanvi: login("inspector", "Tanvi Joshi", "requester"),
@@ -28,4 +29,5 @@ export const staff = {
 
 export type StaffId = keyof typeof staff;
 
-export const sampleLogins = [...Object.values(staff), firstAdmin];
+/** Without Kiran, whom the sample deactivates. */
+export const sampleLogins = [...Object.values(staff), firstAdmin].filter((person) => person !== staff.kiran);

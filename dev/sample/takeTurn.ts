@@ -3,42 +3,45 @@ import { getDay, addDays } from "../../domain/days";
 import type { CommandName } from "../../domain/schemas/commands";
 import type { NfaFields, RequestFields } from "../../domain/schemas/records";
 import { recordCollections } from "../../domain/stored";
-import { getBuyerId } from "../../domain/workflow";
 import type { Context } from "../../functions/src/context";
 import { handlers } from "../../functions/src/handlers";
 import { closeOverdue } from "../../functions/src/records/closeOverdue";
 import { Reader } from "../../functions/src/store/reader";
 import { costCentres } from "./company";
+import { firstAdmin } from "./logins";
+import type { SampleLine } from "./story";
 import type { Turn } from "./timetable";
 
 const DAYS_TO_DELIVER = 5;
 const DAYS_OF_LEAVE = 8;
 
-const paiseIn = (rupees: number) => Math.round(rupees * 100);
+const toPaise = (rupees: number) => Math.round(rupees * 100);
 
-function fieldsOf({ story, request, nfaId }: Turn, quantities: number[] = []): NfaFields | RequestFields {
-  if (!request) {
-    const [title, , costCentreId, budgetRef] = story.need;
-    const { departmentId } = costCentres[costCentreId];
-    return {
-      title,
-      justification: story.why,
-      requirementDetails: story.what,
-      budgetRef,
-      departmentId,
-      costCentreId,
-      lines: [],
-    };
-  }
-  const lines = request.lines.map(([quantity, description, unitRupees], index) => ({
-    id: `line-${index + 1}`,
+const getLineId = (index: number) => `line-${index + 1}`;
+
+const buildLines = (lines: SampleLine[], quantities: number[]) =>
+  lines.map(([quantity, description, unitRupees], index) => ({
+    id: getLineId(index),
     description,
     // A search opens a real page, which an invented product number would not.
     itemUrl: `https://www.amazon.in/s?k=${encodeURIComponent(description)}`,
     quantity: quantities[index] ?? quantity,
-    unitEstimatePaise: paiseIn(unitRupees),
+    unitEstimatePaise: toPaise(unitRupees),
   }));
-  return { nfaId, deliveryLocationId: request.to, lines };
+
+function buildFields({ story, request, nfaId }: Turn, quantities: number[] = []): NfaFields | RequestFields {
+  if (request) return { nfaId, deliveryLocationId: request.to, lines: buildLines(request.lines, quantities) };
+
+  const [title, , costCentreId, budgetRef] = story.need;
+  return {
+    title,
+    justification: story.why,
+    requirementDetails: story.what,
+    budgetRef,
+    departmentId: costCentres[costCentreId].departmentId,
+    costCentreId,
+    lines: buildLines(story.items ?? [], quantities),
+  };
 }
 
 /** Calls the step's handler as the person whose turn it is. */
@@ -50,7 +53,8 @@ export async function takeTurn(turn: Turn, context: Context): Promise<unknown> {
   const record = await reader.get(recordCollections[entityType], id);
   const [, requester] = turn.story.need;
   const approver = record?.hodId;
-  const buyer = record && getBuyerId(record);
+  const request = record?.kind === "pr" ? record : null;
+  const buyer = request?.buyerId;
   const today = getDay(context.getNow());
 
   const call = (name: CommandName, callerId: string | null | undefined, input: object = {}) => {
@@ -60,34 +64,70 @@ export async function takeTurn(turn: Turn, context: Context): Promise<unknown> {
 
   switch (step.action) {
     case "draft":
-      return call(`create${noun}`, requester, { fields: fieldsOf(turn) });
+      return call(`create${noun}`, requester, { fields: buildFields(turn) });
     case "submit":
-      return call(`submit${noun}`, requester, { fields: fieldsOf(turn, step.quantities) });
+      return call(`submit${noun}`, requester, { fields: buildFields(turn, step.quantities) });
     case "cancel":
       return call(`cancel${noun}`, requester);
     case "comment":
       return call("addComment", requester, { entityType, text: note });
     case "decide":
-      return call(`decide${noun}`, approver, { decision: step.decision, remarks: note });
+      return call(`decide${noun}`, approver, {
+        decision: step.decision,
+        remarks: note,
+        declinedLineIds: step.declinedLineIndexes?.map(getLineId),
+      });
+    case "withdraw":
+      return call("withdrawRecord", requester, { entityType, remarks: note });
+    case "undo_decision":
+      return call("undoDecision", approver, { entityType, remarks: note });
+    case "void": {
+      const isRequesterActive = (await reader.get("users", requester))?.active;
+      return call("voidRecord", buyer ?? (isRequesterActive ? requester : approver), { entityType, remarks: note });
+    }
+    case "deactivate_requester": {
+      const user = await reader.get("users", requester);
+      const admin = await context.auth.getUserByEmail(firstAdmin.email);
+      return call("setUpUser", admin.uid, {
+        id: requester,
+        version: user?.version,
+        fields: { ...user, active: false },
+      });
+    }
     case "hand_over": {
       const user = await reader.get("users", approver);
       await call("setAway", approver, { id: approver, version: user?.version, until: addDays(today, DAYS_OF_LEAVE) });
       return call("rerouteApproval", approver, { entityType });
     }
     case "assign":
-      return call("assignBuyer", step.buyer);
-    case "order": {
-      const orderDate = (record?.kind === "pr" && record.order?.orderDate) || today;
+      return call("assignBuyer", step.buyer, { note });
+    case "return":
+      return call("returnRequest", buyer, { remarks: note });
+    case "order":
+    case "add_order": {
+      const orderDate = (step.action === "order" && request?.order?.orderDate) || today;
       const order = {
         marketplaceOrderId: step.order.id,
         orderDate,
         sellerName: step.order.seller,
         expectedDeliveryDate: addDays(orderDate, DAYS_TO_DELIVER),
         invoiceRef: step.order.invoice,
-        actualAmountPaise: paiseIn(step.order.rupees),
+        actualAmountPaise: toPaise(step.order.rupees),
       };
-      return call("recordOrder", buyer, { order, note });
+      return call(step.action === "order" ? "recordOrder" : "addOrder", buyer, { order, note });
     }
+    case "cancel_order":
+      return call("cancelOrder", buyer, { marketplaceOrderId: step.orderId, note });
+    case "refund": {
+      const refund = { refundId: randomUUID(), amountPaise: toPaise(step.rupees), refundDate: today };
+      return call("recordRefund", buyer, { ...refund, marketplaceOrderId: step.orderId, note });
+    }
+    case "remove_refund":
+      return call("removeRefund", buyer, { refundId: request?.refunds.at(-1)?.refundId, note });
+    case "undo_status":
+      return call("undoStatus", buyer, { note });
+    case "report_problem":
+      return call("reportProblem", requester, { note });
     case "track":
       return call("updateStatus", buyer, { status: step.status, note });
     case "confirm":
