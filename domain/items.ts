@@ -8,7 +8,7 @@ const PRODUCT_ID = /^[^?#]*\/(?:dp|gp\/product|gp\/aw\/d)\/([a-z\d]{10})(?:[/?#]
 // A point or a slash between digits stays, so that "1.5 m" differs from "15 m".
 const SPACING_AND_PUNCTUATION = /(?!(?<=\d)[./]\d)[\p{P}\s|]/gu;
 
-function getProductId(itemUrl: string | null): string | null {
+export function getProductId(itemUrl: string | null): string | null {
   const match = PRODUCT_ID.exec(itemUrl ?? "");
   return (match?.[1] ?? match?.[2])?.toUpperCase() ?? null;
 }

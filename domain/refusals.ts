@@ -81,6 +81,10 @@ export const refusals = {
   "parent-cycle": { message: "A department cannot be under itself", help: "Choose a parent that is not below it." },
   "user-inactive": { message: "This person is deactivated", help: "Choose someone else, or reactivate them first." },
   "last-admin": { message: "The last active admin cannot be removed", help: "Make someone else an admin first." },
+  "upgrade-pending": {
+    message: "Mohar is being upgraded",
+    help: "It works again once your administrator has migrated the data. Nothing is lost.",
+  },
   busy: { message: "Too many changes at once", help: "Nothing was saved. Try again in a moment." },
 } as const satisfies Record<string, UserMessage>;
 

@@ -1,6 +1,8 @@
+import type { FormatDocument } from "./dataFormat";
 import type { AuditEvent } from "./events";
 import type { CostCentre, Day, DeliveryLocation, Department, Nfa, PurchaseRequest, User } from "./model";
 import type { ReportDocuments } from "./reports/documents";
+import type { SearchEntry } from "./search/entries";
 
 /** Marks a unique value as used by the document `ownerId`. */
 interface Reservation {
@@ -21,6 +23,9 @@ export interface Documents extends ReportDocuments {
   counters: { id: string; next: number };
   /** By user ID: how many records the user created on `day`. */
   dailyQuotas: { id: string; day: Day; recordCount: number };
+  settings: FormatDocument;
+  recordSearch: SearchEntry;
+  directorySearch: SearchEntry;
   locks: { id: string; revision: number };
   orderIds: Reservation;
   userEmails: Reservation;

@@ -3,6 +3,7 @@ import { hasAccess, hasAnyRole, isSignInCurrent, type SignIn } from "../../domai
 import type { User } from "../../domain/model";
 import type { FieldRefusals } from "../../domain/orderRules";
 import { Refusal } from "../../domain/refusals";
+import { checkDataFormat } from "./dataFormat";
 import type { Reader } from "./store/reader";
 
 export function checkInput<Schema extends z.ZodType>(schema: Schema, data: unknown): z.output<Schema> {
@@ -17,9 +18,9 @@ export function checkFieldRefusals(refusals: FieldRefusals<string>) {
   if (refusal) throw refusal;
 }
 
-/** A token outlives a loss of access by up to an hour, so every call reads the user's document. */
+/** Every call starts here. It reads the user's document, because a token outlives a loss of access by up to an hour. */
 export async function checkCaller(reader: Reader, callerId: string, signIn: SignIn | undefined): Promise<User> {
-  const user = await reader.user(callerId);
+  const [user] = await Promise.all([reader.user(callerId), checkDataFormat(reader)]);
   if (!user || !hasAccess(user)) throw new Refusal("no-access");
   if (signIn && !isSignInCurrent(user, signIn)) throw new Refusal("no-access");
   return user;

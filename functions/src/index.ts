@@ -5,6 +5,7 @@ import { closeOverdue } from "./records/closeOverdue";
 import * as auditTrail from "./reports/auditTrail";
 import * as register from "./reports/register";
 import * as report from "./reports/report";
+import * as search from "./search/search";
 
 export const createNfa = callable(handlers.createNfa);
 export const editNfa = callable(handlers.editNfa);
@@ -37,6 +38,9 @@ export const undoStatus = callable(handlers.undoStatus);
 export const confirmDelivery = callable(handlers.confirmDelivery);
 export const reportProblem = callable(handlers.reportProblem);
 export const closeOverdueRequests = scheduleHourly(closeOverdue);
+
+export const searchRecords = callable(search.searchRecords, FULL_CPU);
+export const searchDirectory = callable(search.searchDirectory);
 
 export const getReport = callable(report.getReport, FULL_CPU);
 export const getRegister = callable(register.getRegister, FULL_CPU);

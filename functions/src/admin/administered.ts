@@ -1,12 +1,13 @@
 import type { FieldChange } from "../../../domain/changes";
 import type { AdminAction } from "../../../domain/events";
 import type { AdministeredCollection } from "../../../domain/lookups/administered";
-import type { ActorRole, Administered } from "../../../domain/model";
+import type { ActorRole, Administered, CostCentre, User } from "../../../domain/model";
 import type { Receipt } from "../../../domain/schemas/commands";
 import type { Documents } from "../../../domain/stored";
 import { foldText } from "../../../domain/text";
 import { administeredLabels } from "../../../domain/words/labels";
 import { SYSTEM } from "../../../domain/workflow";
+import { updateDirectorySearchEntry } from "../search/entries";
 import type { Store } from "../store/store";
 import type { Actor, CommandContext } from "../work";
 
@@ -28,13 +29,16 @@ function getAdminAction(before: Administered | null, active: boolean): AdminActi
   return active ? "reactivate" : "deactivate";
 }
 
+const isSearchable = (item: Administered | null): item is User | CostCentre =>
+  item !== null && ("email" in item || "code" in item);
+
 /** Stores a user or a master item with its event, unless nothing changed. */
 export async function saveAdministered<C extends AdministeredCollection>(
   collection: C,
   { id, values, subject, changes, action, actorRole }: SaveOptions<C>,
   { store, actor, now, log }: CommandContext<Actor>,
 ): Promise<Receipt> {
-  const before: Administered | null = await store.get(collection, id);
+  const before: Documents[AdministeredCollection] | null = await store.get(collection, id);
   if (before && changes.length === 0) return { id, version: before.version };
 
   const commonFields: Administered = {
@@ -46,7 +50,9 @@ export async function saveAdministered<C extends AdministeredCollection>(
     createdAt: before?.createdAt ?? now,
     updatedAt: now,
   };
-  await store.put(collection, { ...values, ...commonFields } as Administered as Documents[C]);
+  const item = { ...values, ...commonFields } as Administered as Documents[C];
+  await store.put(collection, item);
+  if (isSearchable(item)) updateDirectorySearchEntry(store, isSearchable(before) ? before : null, item);
   log({
     entityType: collection === "users" ? "user" : "master",
     entityId: id,

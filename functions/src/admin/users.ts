@@ -11,6 +11,7 @@ import { textTerms } from "../../../domain/search";
 import { checkAdmin, checkInput, checkVersion } from "../checks";
 import { runAsSystem } from "../command";
 import type { Context } from "../context";
+import { initialiseDataFormat } from "../dataFormat";
 import { findOwnerId, reserveValue } from "../reservations";
 import type { Actor, CommandContext } from "../work";
 import { checkAccountEmail } from "./accounts";
@@ -99,6 +100,7 @@ export const setAway = defineAdminCommand("setAway", {
 export async function makeAdmin(context: Context, person: { email: unknown; displayName: unknown }) {
   const fields = checkInput(userFields, { ...person, roles: ["admin"], active: true });
   const { id } = await runAsSystem(context, async (context) => {
+    await initialiseDataFormat(context.store);
     await incrementAdminLock(context.store);
     const user = await context.store.get("users", await findOwnerId(context.store, "userEmails", fields.email));
     return user

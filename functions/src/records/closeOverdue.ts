@@ -2,7 +2,9 @@ import { getOverdueDeliveriesLookup } from "../../../domain/lookups/records";
 import { canPerformAction, SYSTEM } from "../../../domain/workflow";
 import { runAsSystem } from "../command";
 import type { Context } from "../context";
+import { checkDataFormat } from "../dataFormat";
 import { pagesOf, toQuery } from "../store/queries";
+import { Reader } from "../store/reader";
 import { clampTime } from "./recordCommand";
 import { authoriseAction, saveAction } from "./transitions";
 
@@ -26,6 +28,7 @@ const closeIfOverdue = (jobContext: Context, requestId: string) =>
  */
 export async function closeOverdue(context: Context): Promise<number> {
   const { db, getNow, logger } = context;
+  await checkDataFormat(new Reader(db));
   const lookup = getOverdueDeliveriesLookup(getNow());
   let closedCount = 0;
   for await (const page of pagesOf(toQuery(db, lookup).select(lookup.orderBy[0]), PAGE_SIZE)) {

@@ -1,27 +1,24 @@
 import assert from "node:assert/strict";
-import { readFileSync } from "node:fs";
 import { after, afterEach, before, test } from "node:test";
 import type { CommandName } from "../../../domain/schemas/commands";
 import { assertHas } from "../../support/assertHas";
 import { ownBackend } from "../../support/backend";
 import { checkInvariants } from "../model/invariants";
+import { migrate, readDocuments, writeDocuments } from "./fixtures";
 
-// Companies hold documents like these for good. When this fails, change the code and leave the file as it is.
-const AS_FIRST_RELEASED = "test/server/stored/1.0.0.json";
 const now = Date.parse("2027-01-20T05:00:00Z");
 
 const backend = ownBackend();
 
 before(async () => {
-  const withTimes = (_key: string, value) => (value?.timestamp ? new Date(value.timestamp) : value);
-  const documents: Record<string, object> = JSON.parse(readFileSync(AS_FIRST_RELEASED, "utf8"), withTimes);
-  await Promise.all(Object.entries(documents).map(([path, data]) => backend.db.doc(path).create(data)));
+  await writeDocuments(backend, readDocuments("1.0.0.json"));
+  await migrate(backend);
 });
 afterEach(() => checkInvariants(backend));
 after(backend.wipe);
 
-/** Takes the steps in turn, each by the person whose ID is their role, and returns the document afterwards. */
-async function carry(path: string, ...steps: [CommandName, role: string, input?: object][]) {
+/** Runs the steps in order, each by the person whose ID is their role, and returns the document afterwards. */
+async function runSteps(path: string, ...steps: [CommandName, role: string, input?: object][]) {
   const document = backend.db.doc(path);
   for (const [name, role, input] of steps) {
     const version = (await document.get()).get("version") ?? 0;
@@ -38,7 +35,7 @@ const requestFields = {
 
 test("a stored draft can be completed, submitted and approved", async () => {
   const fields = { ...(await backend.read("nfas", "approved-nfa")), title: "UPS" };
-  const nfa = await carry(
+  const nfa = await runSteps(
     "nfas/draft-nfa",
     ["submitNfa", "requester", { fields }],
     ["decideNfa", "hod", { decision: "approve" }],
@@ -48,12 +45,12 @@ test("a stored draft can be completed, submitted and approved", async () => {
 });
 
 test("a stored NFA backs a new request, which takes the next number", async () => {
-  const request = await carry("purchaseRequests/new", ["submitRequest", "requester", { fields: requestFields }]);
+  const request = await runSteps("purchaseRequests/new", ["submitRequest", "requester", { fields: requestFields }]);
   assertHas(request, { number: "PR-2027-00003", hodId: "hod" });
 });
 
 test("a stored send-back can be corrected and approved", async () => {
-  const request = await carry(
+  const request = await runSteps(
     "purchaseRequests/sent-back-request",
     ["submitRequest", "requester", { fields: requestFields }],
     ["decideRequest", "hod", { decision: "approve" }],
@@ -65,7 +62,7 @@ test("a stored send-back can be corrected and approved", async () => {
 test("a stored order ID stays reserved", async () => {
   const { order } = await backend.read("purchaseRequests", "placed-request");
 
-  const duplicateOrder = carry(
+  const duplicateOrder = runSteps(
     "purchaseRequests/duplicate",
     ["submitRequest", "requester", { fields: requestFields }],
     ["decideRequest", "hod", { decision: "approve" }],
@@ -84,12 +81,12 @@ for (const [collection, id, commandName, reason] of [
   test(`a copy of the stored ${collection}/${id} is refused with ${reason}`, async () => {
     const fields = await backend.read(collection, id);
 
-    await assert.rejects(carry(`${collection}/duplicate`, [commandName, "admin", { fields }]), { reason });
+    await assert.rejects(runSteps(`${collection}/duplicate`, [commandName, "admin", { fields }]), { reason });
   });
 }
 
 test("a stored order can be delivered, confirmed and closed", async () => {
-  const request = await carry(
+  const request = await runSteps(
     "purchaseRequests/placed-request",
     ["updateStatus", "buyer", { status: "delivered", note: "Came by hand" }],
     ["confirmDelivery", "requester"],
@@ -110,7 +107,7 @@ test("stored people and master data can be saved again", async () => {
     ["costCentres/tools", "saveCostCentre"],
     ["deliveryLocations/pune", "saveLocation"],
   ] as const) {
-    const fields = { ...(await carry(path)), active: false };
-    assertHas(await carry(path, [name, "admin", { fields }]), { active: false });
+    const fields = { ...(await runSteps(path)), active: false };
+    assertHas(await runSteps(path, [name, "admin", { fields }]), { active: false });
   }
 });

@@ -1,0 +1,3 @@
+/** Splits `items` into consecutive groups of at most `size`. */
+export const splitIntoChunks = <T>(items: readonly T[], size: number): T[][] =>
+  Array.from({ length: Math.ceil(items.length / size) }, (_, index) => items.slice(index * size, (index + 1) * size));
