@@ -58,6 +58,10 @@ service cloud.firestore {
         && request.resource.data.updatesSeenAt is timestamp;
     }
 
+    match /settings/format {
+      allow get: if hasAccess();
+    }
+
     match /departments/{id} {
       allow read: if hasAccess();
     }

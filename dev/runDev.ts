@@ -3,7 +3,7 @@ import { APP_PORT, serveApp } from "./runner/appServer";
 import { CommandError, runCommand } from "./runner/command";
 import { withPeriodicExport } from "./runner/periodicExport";
 import { requireFreePorts } from "./runner/prerequisites";
-import { unlessInterrupted } from "./runner/processes";
+import { runScript, unlessInterrupted } from "./runner/processes";
 import { withEmulators } from "./runner/withEmulators";
 import { addFirstAdmin, fillSampleCompany } from "./sample";
 import { firstAdmin, SAMPLE_PASSWORD, sampleLogins } from "./sample/logins";
@@ -38,7 +38,9 @@ async function runWithKeptData(lan: boolean) {
   let filled = existsSync(`${DATA_DIR}/firebase-export-metadata.json`);
   try {
     await withEmulators({ lan, dataDir: DATA_DIR }, async () => {
-      if (!filled) {
+      if (filled) {
+        await runScript("migrate");
+      } else {
         console.log("Filling the sample company…");
         await unlessInterrupted(fillSampleCompany());
         filled = true;

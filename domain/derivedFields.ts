@@ -4,7 +4,6 @@ import { getDepartedHolderRoles } from "./holders";
 import type { AnyRecord, Day, DerivedRequestFields, Line, OrderInfo, PurchaseRequest } from "./model";
 import { totalPaise } from "./money";
 import { getOrderedPaise, getStandingOrders, NOT_DELIVERED, sumRefunds } from "./orders";
-import { recordTerms } from "./search";
 import { CLOSE_AFTER_MS, isCountedOnNfa, isDeliveryConfirmed, isLive } from "./workflow";
 
 /** The lines that the approver did not leave out: all of them, before an approval. */
@@ -58,6 +57,5 @@ export function applyDerivedFields<R extends AnyRecord>(record: R): R {
     departedHolderRoles: getDepartedHolderRoles(record),
     previousSentBack: record.lastChange.action === "send_back" ? record.previousSentBack : null,
     itemKeys: getItemKeys(getHeldLines(record)),
-    searchTerms: recordTerms(record),
   };
 }

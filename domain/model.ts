@@ -93,7 +93,6 @@ export interface User extends Administered {
   updatesSeenAt: Instant | null;
   /** When an admin last changed `email`, which ends every earlier sign-in. */
   emailChangedAt: Instant | null;
-  searchTerms: string[];
 }
 
 export interface Department extends Administered {
@@ -106,7 +105,6 @@ export interface CostCentre extends Administered {
   code: string;
   name: string;
   departmentId: string;
-  searchTerms: string[];
 }
 
 export interface DeliveryLocation extends Administered {
@@ -222,7 +220,6 @@ export interface Approvable extends Versioned {
   approvedAt: Instant | null;
   /** The keys of its held lines, by which a query finds the same item on other records: see `items.ts`. */
   itemKeys: string[];
-  searchTerms: string[];
 }
 
 export interface Nfa extends Approvable, NfaContent {

@@ -1,10 +1,9 @@
 import { router } from "expo-router";
 import { useState, type ReactElement, type ReactNode } from "react";
 import { getAllItemsLookup, type AdministeredCollection } from "../../domain/lookups/administered";
-import type { Lookup } from "../../domain/lookups/lookup";
 import type { Documents } from "../../domain/stored";
 import { administeredLabels } from "../../domain/words/labels";
-import { useList } from "../../lib/reading/hooks";
+import { useList, type ListQueryResult } from "../../lib/reading/hooks";
 import { space } from "../../lib/tokens";
 import { ActionButton } from "../kit/ActionButton";
 import { SheetHost } from "../kit/BottomSheet";
@@ -19,8 +18,8 @@ import type { ItemRowProps } from "./ItemRow";
 interface Props<C extends AdministeredCollection> {
   collection: C;
   /** Replaces the full list while a search is active. */
-  searchLookup?: Lookup<Documents[C]> | null;
-  /** Shown when `searchLookup` finds nothing. */
+  searchResults?: ListQueryResult<Documents[C]> | null;
+  /** Shown when `searchResults` is empty. */
   searchHelp?: string;
   /** The route of the screen that imports this collection. */
   importPath?: string;
@@ -32,9 +31,10 @@ interface Props<C extends AdministeredCollection> {
 }
 
 export function AdminList<C extends AdministeredCollection>(props: Props<C>) {
-  const { collection, searchLookup, searchHelp, importPath, header, renderRow, renderEditor } = props;
+  const { collection, searchResults, searchHelp, importPath, header, renderRow, renderEditor } = props;
   const { title, description, icon } = adminCollections[collection];
-  const list = useList([searchLookup ?? getAllItemsLookup(collection)]);
+  const allItems = useList([getAllItemsLookup(collection)]);
+  const list = searchResults ?? allItems;
   const [editor, setEditor] = useState<{ item: Documents[C] | null } | null>(null);
 
   const openEditor = (item: Documents[C] | null) => setEditor({ item });
@@ -70,7 +70,7 @@ export function AdminList<C extends AdministeredCollection>(props: Props<C>) {
         }
         row={(item) => renderRow({ item, onPress: () => openItem(item) })}
         empty={
-          searchLookup ? (
+          searchResults ? (
             <EmptyState icon="search" message="Nothing matches" help={searchHelp} />
           ) : (
             <EmptyState icon={icon} message="Nothing here yet" help={`${description}.`} />

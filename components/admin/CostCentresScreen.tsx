@@ -1,12 +1,12 @@
+import { useState } from "react";
 import { lengths } from "../../domain/limits";
-import { getCostCentreSearchLookup } from "../../domain/lookups/administered";
 import type { CostCentre } from "../../domain/model";
 import { costCentreFields } from "../../domain/schemas/admin";
-import { wordSearch } from "../../domain/search";
 import { formatCostCentre, fieldLabels } from "../../domain/words/labels";
+import { useWarmUpCallback } from "../../lib/commands/useWarmUp";
 import { useEditForm } from "../../lib/forms/useEditForm";
 import { useOne } from "../../lib/reading/hooks";
-import { useSearch } from "../../lib/useSearch";
+import { useDirectorySearch } from "../../lib/search/useSearch";
 import { DepartmentField } from "../kit/DepartmentField";
 import { SearchField } from "../kit/SearchField";
 import { TextField } from "../kit/TextField";
@@ -52,12 +52,22 @@ function CostCentreRow({ item, onPress }: ItemRowProps<CostCentre>) {
 }
 
 export function CostCentresScreen() {
-  const { entry, search } = useSearch(wordSearch);
+  const [searchText, setSearchText] = useState("");
+  const searchResults = useDirectorySearch("costCentres", searchText);
+  const warmUpSearch = useWarmUpCallback("searchDirectory");
   return (
     <AdminList
       collection="costCentres"
-      searchLookup={search && getCostCentreSearchLookup(search)}
-      header={<SearchField label="Search cost centres" placeholder="Code or name" {...entry} />}
+      searchResults={searchResults}
+      header={
+        <SearchField
+          label="Search cost centres"
+          placeholder="Code or name"
+          value={searchText}
+          onChange={setSearchText}
+          onFocus={warmUpSearch}
+        />
+      }
       searchHelp="Try the start of a code or a name."
       importPath={importDefinitions.costCentres.path}
       renderRow={(props) => <CostCentreRow {...props} />}

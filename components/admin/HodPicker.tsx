@@ -1,9 +1,8 @@
-import { getAllItemsLookup, getUserSearchLookup } from "../../domain/lookups/administered";
-import { wordSearch } from "../../domain/search";
+import { getAllItemsLookup } from "../../domain/lookups/administered";
 import { fieldLabels } from "../../domain/words/labels";
 import type { Binding } from "../../lib/forms/useValidatedForm";
 import { useList, useOne } from "../../lib/reading/hooks";
-import { useDebouncedSearch } from "../../lib/useSearch";
+import { useDirectorySearch } from "../../lib/search/useSearch";
 import { ActionButton } from "../kit/ActionButton";
 import { FieldFrame, fieldStyles } from "../kit/FieldFrame";
 import { HStack, VStack } from "../kit/layout";
@@ -15,8 +14,8 @@ import { Txt } from "../kit/Txt";
 const RESULTS_PAGE_SIZE = 4;
 
 function UserResults({ searchText, onSelect }: { searchText: string; onSelect: (userId: string) => void }) {
-  const search = useDebouncedSearch(searchText, wordSearch);
-  const results = useList([search ? getUserSearchLookup(search) : getAllItemsLookup("users")], RESULTS_PAGE_SIZE);
+  const firstUsers = useList([getAllItemsLookup("users")], RESULTS_PAGE_SIZE);
+  const results = useDirectorySearch("users", searchText) ?? firstUsers;
   return (
     <VStack>
       <Loaded query={results} what="the users">

@@ -1,11 +1,11 @@
 import { router } from "expo-router";
-import { getUserSearchLookup } from "../../domain/lookups/administered";
+import { useState } from "react";
 import type { User } from "../../domain/model";
-import { wordSearch } from "../../domain/search";
 import { joinWithDots } from "../../domain/text";
 import { formatRoles } from "../../domain/words/labels";
+import { useWarmUpCallback } from "../../lib/commands/useWarmUp";
 import { useOne } from "../../lib/reading/hooks";
-import { useSearch } from "../../lib/useSearch";
+import { useDirectorySearch } from "../../lib/search/useSearch";
 import { SearchField } from "../kit/SearchField";
 import { AdminList } from "./AdminList";
 import { adminCollections } from "./collections";
@@ -20,12 +20,22 @@ function UserRow({ item, onPress }: ItemRowProps<User>) {
 }
 
 export function UsersScreen() {
-  const { entry, search } = useSearch(wordSearch);
+  const [searchText, setSearchText] = useState("");
+  const searchResults = useDirectorySearch("users", searchText);
+  const warmUpSearch = useWarmUpCallback("searchDirectory");
   return (
     <AdminList
       collection="users"
-      searchLookup={search && getUserSearchLookup(search)}
-      header={<SearchField label="Search users" placeholder="Name or e-mail" {...entry} />}
+      searchResults={searchResults}
+      header={
+        <SearchField
+          label="Search users"
+          placeholder="Name or e-mail"
+          value={searchText}
+          onChange={setSearchText}
+          onFocus={warmUpSearch}
+        />
+      }
       searchHelp="Try the start of a name or an e-mail address."
       importPath={importDefinitions.users.path}
       renderRow={(props) => <UserRow {...props} />}

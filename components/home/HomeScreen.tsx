@@ -1,52 +1,35 @@
 import { router } from "expo-router";
+import { useState } from "react";
 import { hasAnyRole, isAuditor } from "../../domain/access";
-import { getRecordSearchLookups } from "../../domain/lookups/records";
-import { recordSearch, type Search } from "../../domain/search";
 import { joinWithDots } from "../../domain/text";
 import { roleLabels } from "../../domain/words/labels";
-import { useList, useOne } from "../../lib/reading/hooks";
+import { useWarmUpCallback } from "../../lib/commands/useWarmUp";
+import { useOne } from "../../lib/reading/hooks";
 import { useHasUnseenUpdates } from "../../lib/reading/updates";
 import { PinnedCopiesContext } from "../../lib/reading/useScreenOptions";
+import { useSearchText } from "../../lib/search/useSearch";
 import { useViewer } from "../../lib/session/viewer";
 import { space } from "../../lib/tokens";
-import { useSearch } from "../../lib/useSearch";
-import { EmptyState } from "../kit/EmptyState";
 import { IconButton } from "../kit/IconButton";
 import { VStack, surfaces } from "../kit/layout";
 import { TabPage } from "../kit/Page";
-import { PagedList } from "../kit/PagedList";
 import { Scroller } from "../kit/Scroller";
 import { SearchField } from "../kit/SearchField";
-import { RecordRow } from "../lists/RecordRow";
 import { BuyerCards } from "./BuyerCards";
 import { CountCards, HomeStaleness } from "./CountCards";
 import { DecidedCard } from "./DecidedCard";
 import { NextSteps } from "./NextSteps";
 import { OversightCard } from "./OversightCard";
 import { PendingCard } from "./PendingCard";
-
-function Matches({ search }: { search: Search }) {
-  return (
-    <PagedList
-      list={useList(getRecordSearchLookups(search, useViewer()))}
-      what="the search results"
-      row={(record) => <RecordRow record={record} />}
-      empty={
-        <EmptyState
-          icon="search"
-          message="Nothing matches"
-          help="Try a number, an order ID, or the start of a word in the title or a line."
-        />
-      }
-    />
-  );
-}
+import { SearchResults } from "./SearchResults";
 
 export function HomeScreen() {
   const viewer = useViewer();
   const department = useOne("departments", viewer.departmentId).data;
   const unseen = useHasUnseenUpdates();
-  const { entry, search } = useSearch(recordSearch);
+  const [typedText, setTypedText] = useState("");
+  const searchText = useSearchText(typedText);
+  const warmUpSearch = useWarmUpCallback("searchRecords");
 
   const buttons = (
     <>
@@ -69,10 +52,16 @@ export function HomeScreen() {
       trailing={buttons}
     >
       <VStack style={[surfaces.column, { paddingBottom: space.xs }]}>
-        <SearchField label="Search" placeholder="Number, title or order ID" {...entry} />
+        <SearchField
+          label="Search"
+          placeholder="Number, item, person or order ID"
+          value={typedText}
+          onChange={setTypedText}
+          onFocus={warmUpSearch}
+        />
       </VStack>
-      {search ? (
-        <Matches search={search} />
+      {searchText ? (
+        <SearchResults text={searchText} />
       ) : (
         <PinnedCopiesContext value={true}>
           <Scroller refreshable>

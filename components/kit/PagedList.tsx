@@ -8,7 +8,6 @@ import { corners, palette, space } from "../../lib/tokens";
 import { VStack, Divider, surfaces } from "./layout";
 import { LoadMoreButton, NotLoaded, Staleness } from "./Loaded";
 import { PullToRefresh } from "./PullToRefresh";
-import { Txt } from "./Txt";
 
 interface Props<T extends Listed> {
   list: ListQueryResult<T>;
@@ -24,13 +23,6 @@ export function PagedList<T extends Listed>({ list, what, row, header, empty }: 
   const { bottom } = useSafeAreaInsets();
   const { data: rows, hasNextPage } = list;
   const handleEndReached = useAutoPaging(list);
-  const emptyState = hasNextPage ? (
-    <Txt as="detail" centred>
-      No matches so far
-    </Txt>
-  ) : (
-    empty
-  );
 
   return (
     <FlatList
@@ -48,7 +40,7 @@ export function PagedList<T extends Listed>({ list, what, row, header, empty }: 
           <Staleness query={list} />
         </VStack>
       }
-      ListEmptyComponent={rows ? emptyState : <NotLoaded query={list} what={what} />}
+      ListEmptyComponent={rows && !hasNextPage ? empty : <NotLoaded query={list} what={what} />}
       ListFooterComponent={<LoadMoreButton list={list} />}
       onEndReached={handleEndReached}
       onEndReachedThreshold={0.5}

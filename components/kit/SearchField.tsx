@@ -10,9 +10,10 @@ interface Props {
   placeholder?: string;
   value: string;
   onChange: (text: string) => void;
+  onFocus?: () => void;
 }
 
-export function SearchField({ label, placeholder = label, value, onChange }: Props) {
+export function SearchField({ label, placeholder = label, value, onChange, onFocus }: Props) {
   return (
     <HStack>
       <TextInput
@@ -25,6 +26,7 @@ export function SearchField({ label, placeholder = label, value, onChange }: Pro
         enterKeyHint="search"
         value={value}
         onChangeText={onChange}
+        onFocus={onFocus}
         style={[fieldStyles.box, fieldStyles.text, styles.input]}
       />
       <VStack style={styles.lens}>

@@ -14,6 +14,7 @@ import { useSession } from "../../lib/session/useSession";
 import { ViewerScope } from "../../lib/session/ViewerScope";
 import { Toasts } from "../kit/Toasts";
 import { SignInScreen } from "../session/SignInScreen";
+import { DataFormatGate } from "./DataFormatGate";
 import { PendingLinkOpener, usePendingLink } from "./pendingLink";
 
 void SplashScreen.preventAutoHideAsync();
@@ -40,11 +41,13 @@ export function AppShell({ children }: PropsWithChildren) {
     <>
       <StatusBar style="dark" />
       {session.stage === "signed-in" ? (
-        <ViewerScope key={session.viewer.id} viewer={session.viewer}>
-          {children}
-          <PendingLinkOpener pathRef={pendingPathRef} />
-          <Toasts />
-        </ViewerScope>
+        <DataFormatGate key={session.viewer.id}>
+          <ViewerScope viewer={session.viewer}>
+            {children}
+            <PendingLinkOpener pathRef={pendingPathRef} />
+            <Toasts />
+          </ViewerScope>
+        </DataFormatGate>
       ) : (
         <SignInScreen stage={session.stage} />
       )}

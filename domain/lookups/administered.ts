@@ -1,5 +1,4 @@
-import type { CostCentre, Role, User } from "../model";
-import type { Search } from "../search";
+import type { Role } from "../model";
 import type { Documents } from "../stored";
 import { foldText } from "../text";
 import { is, type Condition, type Lookup } from "./lookup";
@@ -20,15 +19,5 @@ export const getCostCentresLookup = (departmentId: string) => byName("costCentre
 export const getLocationsByLabelLookup = (label: string) =>
   byName("deliveryLocations", ["sortKey", ">=", foldText(label)], ["sortKey", "<=", foldText(label)]);
 
-export const getCostCentreSearchLookup = ({ terms: [term, ...alsoTerms] }: Search): Lookup<CostCentre> => ({
-  ...byName("costCentres", ["searchTerms", "array-contains", term]),
-  alsoTerms,
-});
-
 export const getActiveUsersLookup = (role: Role) =>
   byName("users", ["roles", "array-contains", role], is("active", true));
-
-export const getUserSearchLookup = ({ terms: [term, ...alsoTerms] }: Search): Lookup<User> => ({
-  ...byName("users", ["searchTerms", "array-contains", term]),
-  alsoTerms,
-});

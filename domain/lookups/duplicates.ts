@@ -1,3 +1,4 @@
+import { splitIntoChunks } from "../chunk";
 import { addDays, getDayStart } from "../days";
 import { DUPLICATE_WINDOW_DAYS } from "../duplicates";
 import type { Day, Kind } from "../model";
@@ -16,9 +17,7 @@ export function getOwnDuplicateLookups(
   today: Day,
 ): RecordLookups {
   const windowStart = getDayStart(addDays(today, -DUPLICATE_WINDOW_DAYS));
-  const keyGroups = Array.from({ length: Math.ceil(itemKeys.length / MAX_KEYS_PER_QUERY) }, (_, index) =>
-    itemKeys.slice(index * MAX_KEYS_PER_QUERY, (index + 1) * MAX_KEYS_PER_QUERY),
-  );
+  const keyGroups = splitIntoChunks(itemKeys, MAX_KEYS_PER_QUERY);
   return kinds.flatMap((kind) =>
     keyGroups.map((keys) => ({
       collection: recordCollections[kind],

@@ -1,4 +1,5 @@
 import type { Person } from "../access";
+import { splitIntoChunks } from "../chunk";
 import { KINDS, type AnyRecord, type HolderRole, type Kind } from "../model";
 import { recordCollections } from "../stored";
 import { OPEN_ORDER, OPEN_REQUEST } from "../workflow";
@@ -18,11 +19,8 @@ const createLookup = (kind: Kind, ...conditions: Condition[]): Lookup<AnyRecord>
   orderBy: ["createdAt", "desc"],
 });
 
-const getHeadedDepartmentConditions = ({ headedDepartmentIds: ids }: Person) =>
-  Array.from({ length: Math.ceil(ids.length / MAX_DEPARTMENTS_PER_LOOKUP) }, (_, index): Condition => {
-    const start = index * MAX_DEPARTMENTS_PER_LOOKUP;
-    return ["departmentId", "in", ids.slice(start, start + MAX_DEPARTMENTS_PER_LOOKUP)];
-  });
+const getHeadedDepartmentConditions = ({ headedDepartmentIds }: Person) =>
+  splitIntoChunks(headedDepartmentIds, MAX_DEPARTMENTS_PER_LOOKUP).map((ids): Condition => ["departmentId", "in", ids]);
 
 function createHolderLookups(userId: string, role: HolderRole, ...nfaConditions: Condition[]): RecordLookups {
   switch (role) {

@@ -1,3 +1,4 @@
+import { splitIntoChunks } from "../chunk";
 import { getDayEnd, getDayStart } from "../days";
 import type { Day } from "../model";
 import type { Collection } from "../stored";
@@ -17,8 +18,6 @@ export interface Lookup<T> {
   /** A document matches when it meets every condition of at least one branch. */
   anyOf: Condition[][];
   orderBy: readonly [field: string, direction: "asc" | "desc"];
-  /** Search terms beyond the one that Firestore can test; the reader checks them. */
-  alsoTerms?: string[];
   /** Never set: it only carries the type. */
   found?: T;
 }
@@ -29,10 +28,7 @@ export const is = (field: string, value: unknown): Condition => [field, "==", va
 const MAX_BRANCHES = 14;
 
 /** Splits `branches` into groups that each fit in one query. */
-export const splitBranches = (branches: Condition[][]) =>
-  Array.from({ length: Math.ceil(branches.length / MAX_BRANCHES) }, (_, group) =>
-    branches.slice(group * MAX_BRANCHES, (group + 1) * MAX_BRANCHES),
-  );
+export const splitBranches = (branches: Condition[][]) => splitIntoChunks(branches, MAX_BRANCHES);
 
 /** The conditions of the filters that are set. */
 export const given = (...conditions: (Condition | false | "" | null | undefined)[]) =>

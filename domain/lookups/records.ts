@@ -1,7 +1,6 @@
 import { hasAnyRole, canReadAllRecords, type Person } from "../access";
 import { getDayStart, getMonthStart } from "../days";
 import { KINDS, type AnyRecord, type Day, type Instant, type Kind, type Status } from "../model";
-import type { Search } from "../search";
 import { recordCollections } from "../stored";
 import { CLOSE_AFTER_MS, IN_TRANSIT, OPEN_ORDER, OPEN_REQUEST } from "../workflow";
 import { getDayRangeConditions, given, is, splitBranches, type Condition, type Lookup } from "./lookup";
@@ -57,11 +56,6 @@ export const getRecordListLookups = (kind: Kind, viewer: Person, filters: ListFi
 
 export const getNfaRequestLookups = (nfaId: string, viewer: Person) =>
   createLookups(["pr"], getReadableBranches(viewer, {}, is("nfaId", nfaId)));
-
-export function getRecordSearchLookups({ kind, terms: [term, ...alsoTerms] }: Search, viewer: Person): RecordLookups {
-  const branches = getReadableBranches(viewer, {}, ["searchTerms", "array-contains", term]);
-  return createLookups(kind ? [kind] : KINDS, branches).map((lookup) => ({ ...lookup, alsoTerms }));
-}
 
 const getPendingLookups = (...conditions: Condition[]) =>
   createLookups(KINDS, [[...conditions, is("status", "submitted")]], ["lastSubmittedAt", "asc"]);

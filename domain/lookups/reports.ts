@@ -1,4 +1,5 @@
 import { isAuditor, type Person } from "../access";
+import { splitIntoChunks } from "../chunk";
 import type { AuditEvent } from "../events";
 import type { PurchaseRequest, Status } from "../model";
 import type { DatedEntry, DepartmentTotals, MonthlySpend, OverrunEntry } from "../reports/documents";
@@ -18,11 +19,7 @@ function getScopes(caller: Person, departmentId: string | null): Condition[][] {
   if (isAuditor(caller)) return [departmentId ? [is("departmentId", departmentId)] : []];
 
   const departmentIds = caller.headedDepartmentIds.filter((id) => departmentId === null || id === departmentId);
-  const scopes: Condition[][] = [];
-  for (let start = 0; start < departmentIds.length; start += MAX_IN_VALUES) {
-    scopes.push([["departmentId", "in", departmentIds.slice(start, start + MAX_IN_VALUES)]]);
-  }
-  return scopes;
+  return splitIntoChunks(departmentIds, MAX_IN_VALUES).map((ids) => [["departmentId", "in", ids]]);
 }
 
 const getRangeConditions = (field: string, { from, to }: DateRange): Condition[] => [

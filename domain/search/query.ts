@@ -45,7 +45,10 @@ export function parseWords(text: string): string[] {
 
 /** What to send for a search box's text, or null if it has no letter or digit. */
 export function toSearchText(typedText: string): string | null {
-  const text = Array.from(typedText).slice(0, MAX_TEXT_LENGTH).join("").trim();
+  const text = Array.from(typedText.slice(0, 2 * MAX_TEXT_LENGTH))
+    .slice(0, MAX_TEXT_LENGTH)
+    .join("")
+    .trim();
   return parseWords(text).length > 0 ? text : null;
 }
 

@@ -4,7 +4,7 @@ import type { AnyRecord } from "../../domain/model";
 import { recordCollections, type Collection } from "../../domain/stored";
 import { updateItemHistory, type ItemHistory } from "./itemHistory";
 import { keys, type AppQueryKey } from "./keys";
-import { removeSearchTerms, type Listed, type ListPage } from "./paging";
+import type { Listed, ListPage } from "./paging";
 import { isOlderCopy, patchPages } from "./patching";
 import { waitForFetch } from "./refresh";
 
@@ -15,7 +15,7 @@ export function cacheRecords(client: QueryClient, records: AnyRecord[], loadedAt
   for (const record of records) {
     client.setQueryData<AnyRecord | null>(
       keys.document(recordCollections[record.kind], record.id),
-      (cached) => (isOlderCopy(record, cached) ? undefined : removeSearchTerms(record)),
+      (cached) => (isOlderCopy(record, cached) ? undefined : record),
       { updatedAt: loadedAt },
     );
   }

@@ -89,9 +89,9 @@ export function useList<T extends Listed>(lookups: Lookup<T>[], pageSize = PAGE_
     ...useScreenOptions(),
   });
 
-  // Replaces rows that have left the list. Pages that `alsoTerms` filters are short from the start.
+  // Replaces rows that have left the list.
   const { fetchNextPage } = list;
-  const hasLostRows = pageSize === PAGE_SIZE && !lookups[0]?.alsoTerms?.length && (list.data?.length ?? 0) < pageSize;
+  const hasLostRows = pageSize === PAGE_SIZE && (list.data?.length ?? 0) < pageSize;
   const needsNextPage = hasLostRows && canFetchNextPage(list);
   useEffect(() => {
     if (needsNextPage) void fetchNextPage({ cancelRefetch: false });

@@ -1,3 +1,4 @@
+import { splitIntoChunks } from "../../domain/chunk";
 import { getItemFacts } from "../../domain/decisionFacts";
 import { getHeldLines } from "../../domain/derivedFields";
 import { getItemQueryKeys, isSameItem } from "../../domain/items";
@@ -16,9 +17,6 @@ export interface ItemHistory {
 // A line has up to 3 keys, each key makes a branch of 4 filters, and Firestore allows a query 100 filters and sorts.
 export const MAX_LINES_PER_QUERY = 8;
 const PARALLEL_QUERY_COUNT = 4;
-
-const chunkLines = (lines: Line[], size: number) =>
-  Array.from({ length: Math.ceil(lines.length / size) }, (_, index) => lines.slice(index * size, (index + 1) * size));
 
 const holdsItem = (request: PurchaseRequest, line: Line) =>
   getHeldLines(request).some((heldLine) => isSameItem(line, heldLine));
@@ -42,7 +40,7 @@ async function findFirstHolders(
     return [request, ...(await findFirstHolders(remainingLines, readFirstHolder, nextChunkSize))];
   }
 
-  return (await Promise.all(chunkLines(lines, chunkSize).map(searchChunk))).flat();
+  return (await Promise.all(splitIntoChunks(lines, chunkSize).map(searchChunk))).flat();
 }
 
 export async function readItemHistory(

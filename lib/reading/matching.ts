@@ -30,7 +30,6 @@ function meetsCondition(document: object, [field, operator, operand]: Condition)
 }
 
 /** Whether reading `lookup` from Firestore would find `document`, which must be of the lookup's collection. */
-export const matchesLookup = (document: object, { anyOf, orderBy, alsoTerms = [] }: Lookup<unknown>) =>
+export const matchesLookup = (document: object, { anyOf, orderBy }: Lookup<unknown>) =>
   getField(document, orderBy[0]) !== undefined &&
-  anyOf.some((branch) => branch.every((condition) => meetsCondition(document, condition))) &&
-  alsoTerms.every((term) => meetsCondition(document, ["searchTerms", "array-contains", term]));
+  anyOf.some((branch) => branch.every((condition) => meetsCondition(document, condition)));

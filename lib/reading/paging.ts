@@ -6,7 +6,6 @@ export const PAGE_SIZE = 25;
 export interface Listed {
   id: string;
   lastSeq?: number;
-  searchTerms?: string[];
 }
 
 /** A position in a lookup's order. */
@@ -38,25 +37,15 @@ export const compareCursors = (a: Cursor, b: Cursor, [, direction]: SortOrder) =
 export const sortRows = <T extends Listed>(rows: T[], order: SortOrder) =>
   [...rows].sort((a, b) => compareCursors(getCursor(a, order), getCursor(b, order), order));
 
-/** Search terms would be most of what the phone saves, and no screen shows them. */
-export const removeSearchTerms = <T extends Listed>(row: T): T => (row.searchTerms ? { ...row, searchTerms: [] } : row);
-
 /**
  * One page from several lookups that share an order. Each must have been read from the same cursor, to one more than
  * `size`; the extra row tells whether another page follows.
  */
-export function mergePage<T extends Listed>(
-  results: T[][],
-  { orderBy, alsoTerms = [] }: Lookup<T>,
-  size: number,
-): ListPage<T> {
+export function mergePage<T extends Listed>(results: T[][], { orderBy }: Lookup<T>, size: number): ListPage<T> {
   const uniqueRows = [...new Map(results.flat().map((row) => [row.id, row])).values()];
   const sortedRows = results.length > 1 ? sortRows(uniqueRows, orderBy) : uniqueRows;
 
   const lastRow = sortedRows.length > size ? sortedRows[size - 1] : undefined;
-  const rows = sortedRows
-    .slice(0, size)
-    .filter((row) => alsoTerms.every((term) => row.searchTerms?.includes(term)))
-    .map(removeSearchTerms);
+  const rows = sortedRows.slice(0, size);
   return { rows, next: lastRow ? getCursor(lastRow, orderBy) : null };
 }

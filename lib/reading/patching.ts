@@ -1,6 +1,6 @@
 import type { Lookup } from "../../domain/lookups/lookup";
 import { matchesLookup } from "./matching";
-import { compareCursors, getCursor, removeSearchTerms, sortRows, type Listed, type ListPage } from "./paging";
+import { compareCursors, getCursor, sortRows, type Listed, type ListPage } from "./paging";
 
 /**
  * Whether `document` is known to predate `cached`. Derived fields, such as an NFA's sums, change without a new
@@ -32,7 +32,7 @@ export function patchPages<T extends Listed>(
     const otherRows = page.rows.filter((row) => row !== cachedRow);
     if (index !== targetIndex) return { ...page, rows: otherRows };
 
-    const rows = sortRows([...otherRows, removeSearchTerms(document)], order);
+    const rows = sortRows([...otherRows, document], order);
     // Only the last page can end earlier: every other page's end is where the next one starts.
     const lastRow = index === pages.length - 1 && rows.length > pageSize ? rows[pageSize - 1] : undefined;
     return lastRow ? { rows: rows.slice(0, pageSize), next: getCursor(lastRow, order) } : { ...page, rows };

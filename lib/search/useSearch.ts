@@ -41,6 +41,9 @@ function useSearchResults<T extends Listed>(callableName: string, input: object 
 
 export const useRecordSearch = (text: string) => useSearchResults<AnyRecord>("searchRecords", { text });
 
-/** Reads nothing while `text` is null. */
-export const useDirectorySearch = <C extends DirectoryCollection>(collection: C, text: string | null) =>
-  useSearchResults<Documents[C]>("searchDirectory", text === null ? null : { collection, text });
+/** Null while `typedText` holds nothing to search for. */
+export function useDirectorySearch<C extends DirectoryCollection>(collection: C, typedText: string) {
+  const text = useSearchText(typedText);
+  const results = useSearchResults<Documents[C]>("searchDirectory", text === null ? null : { collection, text });
+  return text === null ? null : results;
+}

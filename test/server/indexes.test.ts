@@ -28,6 +28,9 @@ const getIndexName = (collection: string, equalityFields: string[], orderedField
  */
 function getRequiredIndexes({ collection, anyOf, orderBy: [sortField, direction] }: Lookup<unknown>) {
   return anyOf.flatMap((branch) => {
+    // Firestore merges single-field indexes for these.
+    if (sortField === "__name__" && branch.every(([, op]) => op === "==")) return [];
+
     const equalityFields = branch
       .filter((condition) => !isRange(condition) && condition[0] !== "__name__")
       .map(([name, op]) => (op.startsWith("array-contains") ? `${name}[]` : name));

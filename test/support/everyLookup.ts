@@ -7,7 +7,9 @@ import * as itemHistory from "../../domain/lookups/itemHistory";
 import type { Lookup } from "../../domain/lookups/lookup";
 import * as records from "../../domain/lookups/records";
 import { getReportLookups } from "../../domain/lookups/reports";
+import * as search from "../../domain/lookups/search";
 import { KINDS, ROLES, type Role } from "../../domain/model";
+import { parseWords } from "../../domain/search/query";
 import { MAX_LINES_PER_QUERY } from "../../lib/reading/itemHistory";
 
 /** What the lookups are asked about. The viewer must be able to open both records. */
@@ -22,6 +24,7 @@ type Found = Lookup<unknown> | Lookup<unknown>[];
 type Use = [readonly Role[], (viewer: Person, subjects: Subjects) => Found];
 
 const SERVER = [] as const;
+const SEARCH_WORDS = parseWords("a b c d e f g h i j k");
 const DAY = "2027-03-05";
 const MANY_ITEM_KEYS = Array.from({ length: 31 }, (_, index) => `key-${index}`);
 const MASTERS = ["departments", "costCentres", "deliveryLocations"] as const;
@@ -86,7 +89,6 @@ export const uses: Record<string, Use[]> = {
   ],
   getCostCentresLookup: [[ROLES, (_, { departmentIds }) => departmentIds.map(administered.getCostCentresLookup)]],
   getActiveUsersLookup: [[["admin"], () => administered.getActiveUsersLookup("hod")]],
-  getUserSearchLookup: [[["admin"], () => administered.getUserSearchLookup({ terms: ["ravi"] })]],
 
   getTimelineLookup: [
     [
@@ -110,7 +112,10 @@ export const uses: Record<string, Use[]> = {
   getApprovedItemsLookup: listItemHistoryUses(itemHistory.getApprovedItemsLookup),
   getRecentItemsLookup: listItemHistoryUses(itemHistory.getRecentItemsLookup),
   getNfaRequestLookups: [[ROLES, (viewer, { nfaId }) => records.getNfaRequestLookups(nfaId, viewer)]],
-  getRecordSearchLookups: [[ROLES, (viewer) => records.getRecordSearchLookups({ terms: ["keyb"] }, viewer)]],
+  getRecordSearchLookups: [
+    [SERVER, (caller) => search.getRecordSearchLookups({ words: SEARCH_WORDS, number: "42" }, caller)],
+  ],
+  getDirectorySearchLookups: [[SERVER, () => search.getDirectorySearchLookups("users", SEARCH_WORDS)]],
   getOwnDuplicateLookups: [[["requester"], (viewer) => getOwnDuplicateLookups(KINDS, viewer.id, MANY_ITEM_KEYS, DAY)]],
   getAllPendingLookups: [[["admin"], records.getAllPendingLookups]],
   getApproverPendingLookups: [

@@ -2,9 +2,7 @@ import { getFieldChanges } from "../../../domain/changes";
 import { getLocationsByLabelLookup, type AdministeredCollection } from "../../../domain/lookups/administered";
 import { Refusal } from "../../../domain/refusals";
 import type { Receipt } from "../../../domain/schemas/commands";
-import { textTerms } from "../../../domain/search";
 import { foldText } from "../../../domain/text";
-import { formatCostCentre } from "../../../domain/words/labels";
 import { checkAdmin, checkVersion } from "../checks";
 import { findOwnerId, reserveValue } from "../reservations";
 import type { CommandContext } from "../work";
@@ -38,8 +36,7 @@ export const saveCostCentre = defineAdminCommand("saveCostCentre", {
       await addDepartmentName(fields, store),
       ["code", "name", "departmentId", "active"],
     );
-    const values = { ...fields, searchTerms: textTerms(formatCostCentre(fields)) };
-    return saveAdministered("costCentres", { id, values, subject: fields.code, changes }, context);
+    return saveAdministered("costCentres", { id, values: fields, subject: fields.code, changes }, context);
   },
 });
 

@@ -7,7 +7,6 @@ import { ROLES, type Role } from "../../../domain/model";
 import { Refusal } from "../../../domain/refusals";
 import { userFields } from "../../../domain/schemas/admin";
 import type { Command } from "../../../domain/schemas/commands";
-import { textTerms } from "../../../domain/search";
 import { checkAdmin, checkInput, checkVersion } from "../checks";
 import { runAsSystem } from "../command";
 import type { Context } from "../context";
@@ -46,7 +45,6 @@ export async function saveUser(
     ...before,
     ...fields,
     ...(before && hasNewEmail && { emailChangedAt: context.now }),
-    searchTerms: textTerms(`${fields.displayName} ${fields.email}`),
   };
   const changes = [
     ...getFieldChanges(

@@ -50,7 +50,6 @@ async function createCommonFields(kind: Kind, id: string, context: CommandContex
     commenterIds: [],
     requesterCommented: false,
     itemKeys: [],
-    searchTerms: [],
     createdAt: now,
     updatedAt: now,
     movedAt: now,
