@@ -15,9 +15,11 @@ import { VStack, surfaces } from "../kit/layout";
 import { TabPage } from "../kit/Page";
 import { Scroller } from "../kit/Scroller";
 import { SearchField } from "../kit/SearchField";
+import { AdminCards } from "./AdminCards";
 import { BuyerCards } from "./BuyerCards";
 import { CountCards, HomeStaleness } from "./CountCards";
 import { DecidedCard } from "./DecidedCard";
+import { DeparturesCard } from "./DeparturesCard";
 import { NextSteps } from "./NextSteps";
 import { OversightCard } from "./OversightCard";
 import { PendingCard } from "./PendingCard";
@@ -67,6 +69,7 @@ export function HomeScreen() {
           <Scroller refreshable>
             <HomeStaleness />
             {hasAnyRole(viewer, "hod") && <PendingCard />}
+            <DeparturesCard />
             {hasAnyRole(viewer, "buyer") && <BuyerCards />}
             {hasAnyRole(viewer, "finance") && (
               <CountCards caption="Across the company" views={["all-open", "closed-this-month"]} />
@@ -76,6 +79,7 @@ export function HomeScreen() {
             )}
             {hasAnyRole(viewer, "requester") && <NextSteps />}
             {hasAnyRole(viewer, "hod") && <DecidedCard />}
+            {hasAnyRole(viewer, "admin") && <AdminCards />}
             {isAuditor(viewer) && <OversightCard />}
           </Scroller>
         </PinnedCopiesContext>
