@@ -3,7 +3,6 @@ import * as z from "zod";
 import { lengths } from "../../domain/limits";
 import type { Department } from "../../domain/model";
 import { departmentFields } from "../../domain/schemas/admin";
-import type { Receipt } from "../../domain/schemas/commands";
 import { fieldLabels } from "../../domain/words/labels";
 import { useEditForm } from "../../lib/forms/useEditForm";
 import { useOne } from "../../lib/reading/hooks";
@@ -14,7 +13,8 @@ import { EditorSheet, type EditorProps } from "./EditorSheet";
 import { HodPicker } from "./HodPicker";
 
 interface DepartmentEditorProps extends EditorProps<Department> {
-  onHodChanged?: (department: Receipt) => void;
+  /** Called after a save that changed the head, with the department as it was before. */
+  onHodChanged?: (department: Department) => void;
 }
 
 const editorSchema = departmentFields.extend({
@@ -30,6 +30,9 @@ export function DepartmentEditor({ item, onClose, onHodChanged }: DepartmentEdit
     active: item?.active ?? true,
   };
   const form = useEditForm(storedValues, editorSchema);
+  // `item` can already hold the saved head by the time that `onSaved` is called.
+  const [initialItem] = useState(item);
+  const hasNewHod = initialItem !== null && form.values.hodUserId !== initialItem.hodUserId;
 
   return (
     <EditorSheet
@@ -41,7 +44,7 @@ export function DepartmentEditor({ item, onClose, onHodChanged }: DepartmentEdit
       form={form}
       activeField={form.bind("active")}
       onClose={onClose}
-      onSaved={form.values.hodUserId === storedValues.hodUserId ? undefined : onHodChanged}
+      onSaved={hasNewHod ? () => onHodChanged?.(initialItem) : undefined}
     >
       <TextField label={fieldLabels.name} limit={lengths.name.max} autoCapitalize="words" {...form.bind("name")} />
       <DepartmentField

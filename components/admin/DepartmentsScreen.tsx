@@ -34,11 +34,10 @@ export function DepartmentsScreen() {
       collection="departments"
       header={affectedLookups && <RerouteOffer lookups={affectedLookups} />}
       renderRow={(props) => <DepartmentRow {...props} />}
-      renderEditor={({ item, onClose }) => (
+      renderEditor={(props) => (
         <DepartmentEditor
-          item={item}
-          onClose={onClose}
-          onHodChanged={() => setAffectedLookups(item && getAffectedLookups(item))}
+          {...props}
+          onHodChanged={(department) => setAffectedLookups(getAffectedLookups(department))}
         />
       )}
     />

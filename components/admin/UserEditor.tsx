@@ -1,3 +1,4 @@
+import { useState } from "react";
 import { getLostRoles } from "../../domain/holders";
 import { lengths } from "../../domain/limits";
 import { ROLES, type Role, type User } from "../../domain/model";
@@ -56,9 +57,11 @@ export function UserEditor({ item, onClose }: EditorProps<User>) {
   };
   const form = useEditForm(storedValues, userFields);
   const removesOwnAdminRole = useViewer().id === item?.id && !form.values.roles.includes("admin");
-  const hasNewEmail = userFields.shape.email.safeParse(form.values.email).data !== item?.email;
+  // `item` can already hold the saved address by the time that `onSaved` is called.
+  const [initialEmail] = useState(item?.email);
+  const email = userFields.shape.email.safeParse(form.values.email).data ?? "";
+  const hasNewEmail = email !== initialEmail;
   const lostRoles = item ? getLostRoles(item, form.values) : [];
-  const sendInvitation = () => passwordLink.mutate(userFields.parse(form.values).email);
 
   return (
     <EditorSheet
@@ -68,7 +71,7 @@ export function UserEditor({ item, onClose }: EditorProps<User>) {
       form={form}
       activeField={form.bind("active")}
       onClose={onClose}
-      onSaved={hasNewEmail ? sendInvitation : undefined}
+      onSaved={hasNewEmail ? ({ id }) => passwordLink.mutate({ id, email }) : undefined}
       notice={item && lostRoles.length > 0 && <DepartureNotice user={item} lostRoles={lostRoles} />}
     >
       <TextField

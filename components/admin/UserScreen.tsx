@@ -33,7 +33,7 @@ function UserDetails({ user }: { user: User }) {
               icon="mail"
               label="Send password link"
               loading={passwordLink.isPending}
-              onPress={() => passwordLink.mutate(user.email)}
+              onPress={() => passwordLink.mutate(user)}
             />
           )}
         </HStack>

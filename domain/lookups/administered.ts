@@ -1,4 +1,4 @@
-import type { Role } from "../model";
+import type { Instant, Role, User } from "../model";
 import type { Documents } from "../stored";
 import { foldText } from "../text";
 import { is, type Condition, type Lookup } from "./lookup";
@@ -21,3 +21,9 @@ export const getLocationsByLabelLookup = (label: string) =>
 
 export const getActiveUsersLookup = (role: Role) =>
   byName("users", ["roles", "array-contains", role], is("active", true));
+
+export const getChangedUsersLookup = (since: Instant): Lookup<User> => ({
+  collection: "users",
+  anyOf: [[["updatedAt", ">=", since]]],
+  orderBy: ["updatedAt", "desc"],
+});

@@ -1,3 +1,4 @@
+import { resyncChangedUsers } from "./admin/syncUser";
 import { callable, FULL_CPU, scheduleHourly } from "./callable";
 import { handlers } from "./handlers";
 import * as routing from "./records/routing";
@@ -37,7 +38,10 @@ export const updateStatus = callable(handlers.updateStatus, FULL_CPU);
 export const undoStatus = callable(handlers.undoStatus);
 export const confirmDelivery = callable(handlers.confirmDelivery);
 export const reportProblem = callable(handlers.reportProblem);
-export const closeOverdueRequests = scheduleHourly(closeOverdue);
+// Both hourly jobs share one function, to keep a deploy within the CPU quota.
+export const closeOverdueRequests = scheduleHourly((context) =>
+  closeOverdue(context).finally(() => resyncChangedUsers(context)),
+);
 
 export const searchRecords = callable(search.searchRecords, FULL_CPU);
 export const searchDirectory = callable(search.searchDirectory);

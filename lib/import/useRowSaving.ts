@@ -3,11 +3,11 @@ import { useState } from "react";
 import type { PlannedRow, ValidRow } from "../../domain/import/plan";
 import { useServices } from "../backend/services";
 import { call } from "../commands/call";
-import { toFailure } from "../commands/failure";
+import { toFailure, type Failure } from "../commands/failure";
 import { useBatch } from "./useBatch";
 
-/** Failures that are not about one row, and so stop the import. */
-const STOPPING_REASONS = ["unconfirmed", "busy", "no-access", "not-allowed"];
+/** The refusals that concern one row. Any other failure stops the import. */
+const ROW_REASONS: Failure["reason"][] = ["invalid", "changed", "email-taken", "code-taken"];
 
 const CHANGED_CAUSE = "Someone changed this since the preview. Import the file again.";
 
@@ -25,7 +25,7 @@ export function useRowSaving() {
       return row;
     } catch (error) {
       const { reason, message } = toFailure(error);
-      if (STOPPING_REASONS.includes(reason)) throw error;
+      if (!ROW_REASONS.includes(reason)) throw error;
       return { rowNumber, labels, status: "faulty", cause: reason === "changed" ? CHANGED_CAUSE : message };
     }
   });

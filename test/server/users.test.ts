@@ -3,6 +3,7 @@ import { execFile } from "node:child_process";
 import { afterEach, test } from "node:test";
 import { promisify } from "node:util";
 import { Transaction } from "firebase-admin/firestore";
+import { resyncChangedUsers } from "../../functions/src/admin/syncUser";
 import { makeAdmin } from "../../functions/src/admin/users";
 import { assertHas } from "../support/assertHas";
 import { newId, ownBackend } from "../support/backend";
@@ -131,6 +132,17 @@ test("if Auth fails during a deactivation, access has already ended, and a retry
 
   await backend.call("setUpUser", admin, input);
   assertHas(await auth.getUser(leaver.id), { disabled: true });
+});
+
+test("the hourly job creates an account that a call failed to create after its commit", async (t) => {
+  const { admin } = await makeAdministration(backend);
+  const input = adding(BUYER);
+  t.mock.method(auth, "createUser", outage, ONCE);
+  await assert.rejects(backend.call("setUpUser", admin, input), /Outage/);
+
+  await resyncChangedUsers(backend.context());
+
+  assertHas(await claimsOf(input), { roles: ["buyer"] });
 });
 
 test("if Auth fails during a change of address, nobody else can be given it before the retry", async (t) => {

@@ -1,6 +1,7 @@
 import equal from "fast-deep-equal";
 import { applyDerivedFields } from "../../../domain/derivedFields";
 import { canHoldAs, HOLDER_ROLES } from "../../../domain/holders";
+import { getChangedUsersLookup } from "../../../domain/lookups/administered";
 import { getDepartureMarkLookups, getDepartureTargetLookups } from "../../../domain/lookups/holders";
 import type { AnyRecord } from "../../../domain/model";
 import { recordCollections } from "../../../domain/stored";
@@ -13,6 +14,9 @@ import { transact } from "../store/transact";
 import { syncAccount } from "./accounts";
 
 const RECORDS_PER_COMMIT = 25;
+const CONCURRENT_SYNC_COUNT = 10;
+/** Two hourly runs, so that one may fail. */
+const RESYNC_WINDOW_MS = 2 * 60 * 60 * 1000;
 
 type RecordKey = Pick<AnyRecord, "kind" | "id">;
 
@@ -57,4 +61,15 @@ export async function syncUser(userId: string, context: Context): Promise<void> 
   } finally {
     await syncDepartures(userId, context);
   }
+}
+
+/** Syncs each recently changed user again, because a call that fails after its commit may never be repeated. */
+export async function resyncChangedUsers(context: Context): Promise<void> {
+  const query = toQuery(context.db, getChangedUsersLookup(context.getNow() - RESYNC_WINDOW_MS));
+  const resyncUser = (userId: string) =>
+    syncUser(userId, context).catch((error: unknown) =>
+      context.logger.error("Could not sync a user", error, { userId }),
+    );
+  for await (const page of pagesOf(query, CONCURRENT_SYNC_COUNT))
+    await Promise.all(page.map(({ id }) => resyncUser(id)));
 }
