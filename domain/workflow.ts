@@ -12,6 +12,7 @@ const EDITABLE = ["draft", "sent_back"] as const;
 const APPROVED = ["approved", "hod_approved"] as const;
 export const IN_TRANSIT = ["placed", "shipped", "out_for_delivery"] as const;
 const ORDERED = [...IN_TRANSIT, "delivered", "closed"] as const;
+export const APPROVED_UNORDERED: readonly Status[] = ["hod_approved", "with_buyer"];
 export const OPEN_ORDER = ["with_buyer", ...IN_TRANSIT, "delivered"] as const;
 export const OPEN_REQUEST = ["submitted", "sent_back", "hod_approved", ...OPEN_ORDER] as const;
 

@@ -20,6 +20,7 @@ import { BuyerCards } from "./BuyerCards";
 import { CountCards, HomeStaleness } from "./CountCards";
 import { DecidedCard } from "./DecidedCard";
 import { DeparturesCard } from "./DeparturesCard";
+import { FinanceCards } from "./FinanceCards";
 import { NextSteps } from "./NextSteps";
 import { OversightCard } from "./OversightCard";
 import { PendingCard } from "./PendingCard";
@@ -71,9 +72,7 @@ export function HomeScreen() {
             {hasAnyRole(viewer, "hod") && <PendingCard />}
             <DeparturesCard />
             {hasAnyRole(viewer, "buyer") && <BuyerCards />}
-            {hasAnyRole(viewer, "finance") && (
-              <CountCards caption="Across the company" views={["all-open", "closed-this-month"]} />
-            )}
+            {hasAnyRole(viewer, "finance") && <FinanceCards />}
             {hasAnyRole(viewer, "requester") && (
               <CountCards caption="Raised by you" views={["my-nfas", "my-requests", "sent-back"]} />
             )}

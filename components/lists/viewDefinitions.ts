@@ -111,4 +111,18 @@ export const viewDefinitions: Record<ViewName, ViewDefinition> = {
     rowContext: "closed",
     emptyHelp: "Requests appear here as they are closed.",
   },
+  unordered: {
+    title: "Approved, not yet ordered",
+    icon: "shopping-cart",
+    role: "finance",
+    rowContext: "ready",
+    emptyHelp: "Requests stay here from approval until their first order.",
+  },
+  uninvoiced: {
+    title: "Delivered without an invoice",
+    icon: "file-minus",
+    role: "finance",
+    rowContext: "order",
+    emptyHelp: "A delivered request stays here until each of its paid orders has an invoice reference.",
+  },
 };

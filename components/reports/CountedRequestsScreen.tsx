@@ -24,7 +24,7 @@ export function CountedRequestsScreen({ filters }: { filters: CountFilters }) {
         list={list}
         what="these requests"
         header={<Txt as="detail">{joinWithDots(department?.name, dates)}</Txt>}
-        row={(request) => <RecordRow record={request} context={status ? "one-status" : "default"} />}
+        row={(request) => <RecordRow record={request} context={status ? "one-status" : "approved"} />}
         empty={<EmptyState icon="shopping-bag" message="No requests in these dates" />}
       />
     </Page>

@@ -2,7 +2,7 @@ import { hasAnyRole, canReadAllRecords, type Person } from "../access";
 import { getDayStart, getMonthStart } from "../days";
 import { KINDS, type AnyRecord, type Day, type Instant, type Kind, type Status } from "../model";
 import { recordCollections } from "../stored";
-import { CLOSE_AFTER_MS, IN_TRANSIT, OPEN_ORDER, OPEN_REQUEST } from "../workflow";
+import { APPROVED_UNORDERED, CLOSE_AFTER_MS, IN_TRANSIT, OPEN_ORDER, OPEN_REQUEST } from "../workflow";
 import { getDayRangeConditions, given, is, splitBranches, type Condition, type Lookup } from "./lookup";
 
 export type RecordLookups = Lookup<AnyRecord>[];
@@ -103,6 +103,8 @@ export const views = {
   "all-open": () => createLookups(["pr"], [[["status", "in", OPEN_REQUEST]]]),
   "closed-this-month": (_, today) =>
     createLookups(["pr"], [[["closedAt", ">=", getDayStart(getMonthStart(today))]]], ["closedAt", "desc"]),
+  unordered: () => createLookups(["pr"], [[["status", "in", APPROVED_UNORDERED]]], ["approvedAt", "asc"]),
+  uninvoiced: () => createLookups(["pr"], [[is("isInvoiceMissing", true)]], ["dueDate", "asc"]),
 } satisfies Record<string, (viewer: Person, today: Day) => RecordLookups>;
 
 export type ViewName = keyof typeof views;

@@ -1,15 +1,15 @@
 import { isAuditor, type Person } from "../access";
 import { splitIntoChunks } from "../chunk";
 import type { AuditEvent } from "../events";
-import type { PurchaseRequest, Status } from "../model";
+import type { PurchaseRequest } from "../model";
 import type { DatedEntry, DepartmentTotals, MonthlySpend, OverrunEntry } from "../reports/documents";
 import { getMonth, type DateRange, type Month } from "../reports/periods";
 import type { CountFilters, RegisterFilters, ReportFilters } from "../schemas/reports";
+import { APPROVED_UNORDERED } from "../workflow";
 import { getDayRangeConditions, given, is, type Condition, type Lookup } from "./lookup";
 
 // Firestore expands `in` to one branch per value, and allows a query 100 filters and sort orders in total.
 const MAX_IN_VALUES = 24;
-const UNORDERED: Status[] = ["hod_approved", "with_buyer"];
 
 /**
  * The department conditions for the caller, one list per query; the queries' results are disjoint.
@@ -83,6 +83,6 @@ export const getDepartmentMonthLookup = (departmentId: string, month: Month): Lo
 /** For a sum of its sort field. `departmentId` is null for the whole company. */
 export const getUnorderedAmountLookup = (departmentId: string | null): Lookup<PurchaseRequest> => ({
   collection: "purchaseRequests",
-  anyOf: [given(departmentId && is("departmentId", departmentId), ["status", "in", UNORDERED])],
+  anyOf: [given(departmentId && is("departmentId", departmentId), ["status", "in", APPROVED_UNORDERED])],
   orderBy: ["approvedTotalPaise", "asc"],
 });

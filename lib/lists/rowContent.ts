@@ -13,7 +13,7 @@ const LONG_WAIT_MS = 3 * DAY_MS;
 
 /** The kind of list that holds a row. The row shows that list's sort date, and omits what its title already says. */
 export type RowContext =
-  "default" | "one-status" | "nfa" | "queue" | "decided" | "ready" | "order" | "own-order" | "closed";
+  "default" | "one-status" | "nfa" | "queue" | "decided" | "approved" | "ready" | "order" | "own-order" | "closed";
 
 /** Plain text without a `tone`, and a badge with one. Only what needs attention has a tone other than `quiet`. */
 export interface RowTag {
@@ -128,6 +128,8 @@ export function getRowContent(context: RowContext, input: RowInput): RowContent 
   switch (context) {
     case "nfa":
       return { ...content, heading: items, summary: record.deliveryLocationName, reference: record.number };
+    case "approved":
+      return { ...content, date: formatLabelledDay("Approved", record.approvedAt, now) };
     case "ready": {
       const date = formatLabelledDay("Since", record.approvedAt, now);
       return { ...content, heading: items, summary: record.title, tag: getWaitTag(record.approvedAt, now), date };
