@@ -1,3 +1,4 @@
+import type { Person } from "../access";
 import type { AdminEvent, AuditEvent, RecordEvent } from "../events";
 import type { Instant, Kind } from "../model";
 import { given, is, type Lookup } from "./lookup";
@@ -42,9 +43,9 @@ export const getAdminEventsLookup = (): Lookup<AdminEvent> => ({
   orderBy: ["at", "desc"],
 });
 
-/** The events that `actorId` wrote in the call with `opId`. There are none unless that call was stored. */
-export const getCallEventsLookup = (actorId: string, opId: string): Lookup<AuditEvent> => ({
+/** The events that `actor` wrote in the call with `opId`. There are none unless that call was stored. */
+export const getCallEventsLookup = (actor: Person, opId: string): Lookup<AuditEvent> => ({
   collection: "auditEvents",
-  anyOf: [[is("actorId", actorId), is("opId", opId)]],
+  anyOf: [[is("actorId", actor.id), ["actorRole", "in", actor.roles], is("opId", opId)]],
   orderBy: ["seq", "asc"],
 });

@@ -1,6 +1,6 @@
 import { useQueryClient } from "@tanstack/react-query";
 import { randomUUID } from "expo-crypto";
-import { useEffect, useState, type PropsWithChildren } from "react";
+import { useEffect, useEffectEvent, useState, type PropsWithChildren } from "react";
 import { announce } from "../announce";
 import { useServices } from "../backend/services";
 import { useProbeServer } from "../device/ReachabilityProvider";
@@ -28,6 +28,7 @@ function announceOutcome(outcome: Outcome) {
 export function AttemptsProvider({ children }: PropsWithChildren) {
   const viewer = useViewer();
   const userId = viewer.id;
+  const getViewer = useEffectEvent(() => viewer);
   const services = useServices();
   const client = useQueryClient();
   const probeServer = useProbeServer();
@@ -40,7 +41,7 @@ export function AttemptsProvider({ children }: PropsWithChildren) {
       .then((storedAttempts) =>
         createAttemptManager(storedAttempts, {
           storage: createAttemptStorage(userId),
-          server: createCommandServer(services, client, userId, probeServer),
+          server: createCommandServer(services, client, () => getViewer(), probeServer),
           createOpId: randomUUID,
           onUnhandledOutcome: announceOutcome,
         }),

@@ -1,4 +1,5 @@
 import type { QueryClient } from "@tanstack/react-query";
+import type { Person } from "../../domain/access";
 import { getCallEventsLookup } from "../../domain/lookups/events";
 import type { Receipt } from "../../domain/schemas/commands";
 import type { Services } from "../backend/services";
@@ -8,11 +9,11 @@ import type { CommandServer } from "./attemptManager";
 import { call } from "./call";
 import { toFailure, UNCONFIRMED } from "./failure";
 
-/** Sends `userId`'s calls to the callables, reads their outcomes from Firestore, and updates `client` with both. */
+/** Sends the viewer's calls to the callables, reads their outcomes from Firestore, and updates `client` with both. */
 export function createCommandServer(
   { db, functions }: Services,
   client: QueryClient,
-  userId: string,
+  getViewer: () => Person,
   onNoReply: () => void,
 ): CommandServer {
   return {
@@ -29,7 +30,7 @@ export function createCommandServer(
     },
 
     async findReceipt(opId) {
-      const [event] = await readMany(db, getCallEventsLookup(userId, opId), 1);
+      const [event] = await readMany(db, getCallEventsLookup(getViewer(), opId), 1);
       if (!event) return null;
       refreshAfterCommand(client, event.entityId);
       return { id: event.entityId, version: event.version };

@@ -187,3 +187,17 @@ test("opening a sheet warms up its callable", async () => {
 
   await waitFor(() => expect(callableRequests).toContainEqual({ name: "decideNfa", isWarmUp: true }));
 });
+
+test("the Submit sheet keeps its Modal when its content is replaced", async () => {
+  const draft = await company.nfaIn("draft", { fields: { budgetRef: "" } });
+  await launchAppAs(company.requester, paths.record(draft));
+  await screen.findByTestId("timeline-event");
+  await pressButton("Submit");
+  await screen.findByText("Not ready to submit");
+  const modalInstance = getOpenModals()[0].instance;
+
+  await company.act("editNfa", company.requester, draft, { fields: company.nfaFields() });
+
+  await screen.findByText(`Submit ${draft.number}?`);
+  expect(getOpenModals().map(({ instance }) => instance === modalInstance)).toEqual([true]);
+});

@@ -100,7 +100,7 @@ export const uses: Record<string, Use[]> = {
     ],
   ],
   getUpdatesLookup: [[ROLES, (viewer) => events.getUpdatesLookup(viewer.id)]],
-  getCallEventsLookup: [[ROLES, (viewer) => events.getCallEventsLookup(viewer.id, "any-op-id")]],
+  getCallEventsLookup: [[ROLES, (viewer) => events.getCallEventsLookup(viewer, "any-op-id")]],
   getUnseenUpdatesLookup: [[ROLES, (viewer) => events.getUnseenUpdatesLookup(viewer.id, 0)]],
   getAdminEventsLookup: [[["admin", "finance"], events.getAdminEventsLookup]],
 
