@@ -38,13 +38,15 @@ export function ViewCard({ view, needsAction, priorityRecords = [], filters, chi
   const recordsById = new Map([...priorityRecords, ...(preview.data ?? [])].map((record) => [record.id, record]));
   const records = [...recordsById.values()].slice(0, PREVIEW_ROW_COUNT);
 
-  const emptyState = preview.data ? (
-    <Txt color={palette.second} style={styles.empty}>
-      Nothing here yet
-    </Txt>
-  ) : (
-    <NotLoaded query={preview} what="this list" />
-  );
+  // If every loaded row has left the view, the following ones are being read.
+  const emptyState =
+    preview.data && !preview.hasNextPage ? (
+      <Txt color={palette.second} style={styles.empty}>
+        Nothing here yet
+      </Txt>
+    ) : (
+      <NotLoaded query={preview} what="this list" />
+    );
 
   return (
     <RowsCard>

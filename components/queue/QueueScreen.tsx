@@ -46,7 +46,10 @@ function QueueEnd({ queue: { list, decidedCount } }: { queue: ReturnType<typeof 
               <Txt as="title" role="heading" aria-level={2} centred>
                 All done
               </Txt>
-              <Txt centred>You decided {formatCount(decidedCount, "record")}. Nothing else is waiting for you.</Txt>
+              <Txt centred>You decided {formatCount(decidedCount, "record")}.</Txt>
+              <Txt as="detail" centred>
+                Nothing else is waiting for you.
+              </Txt>
             </VStack>
             <ActionButton variant="primary" label="Go to Home" onPress={goHome} />
           </VStack>

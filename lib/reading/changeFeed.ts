@@ -22,15 +22,20 @@ const isRecordEvent = (document: FeedDocument): document is RecordEvent =>
 
 /** Returns the function that applies one lookup's written documents to the cache. */
 function createWriteHandler(client: QueryClient, { lookup, time }: Head<FeedDocument>, observer: FeedObserver) {
-  const deliveredUpdateTimes = new Map<string, Instant>();
+  /** By record ID: the time of its latest event when it was last delivered. */
+  const deliveredEventTimes = new Map<string, Instant>();
 
   // A comment leaves `updatedAt` alone.
-  const hasOnlyNewComments = ({ id, updatedAt, latestComment }: AnyRecord) =>
-    latestComment !== null && latestComment.at > time && updatedAt <= (deliveredUpdateTimes.get(id) ?? time);
+  function hasOnlyNewComments({ id, updatedAt, latestComment }: AnyRecord) {
+    const knownUntil = deliveredEventTimes.get(id) ?? time;
+    return updatedAt <= knownUntil && (latestComment?.at ?? 0) > knownUntil;
+  }
 
   function handleRecords(records: AnyRecord[]) {
     const changedRecords = records.filter((record) => !hasOnlyNewComments(record));
-    for (const { id, updatedAt } of records) deliveredUpdateTimes.set(id, updatedAt);
+    for (const { id, updatedAt, latestComment } of records) {
+      deliveredEventTimes.set(id, Math.max(updatedAt, latestComment?.at ?? 0));
+    }
     cacheRecords(client, records);
     refreshQueries(client, (key) => changedRecords.some((record) => isAffectedByRecord(key, record)));
   }

@@ -11,9 +11,11 @@ export const waitForFetch = (query: Query) => Promise.allSettled([query.promise]
 export function refreshQueries(client: QueryClient, isAffected: (key: AppQueryKey) => boolean): void {
   for (const query of client.getQueryCache().getAll()) {
     if (query.meta?.skipLiveRefresh || !isAffected(query.queryKey as AppQueryKey)) continue;
-    void waitForFetch(query).then(() =>
-      client.invalidateQueries({ predicate: (other) => other === query }, { cancelRefetch: false }),
-    );
+    void waitForFetch(query).then(() => {
+      query.invalidate();
+      if (query.isActive())
+        void client.refetchQueries({ predicate: (other) => other === query }, { cancelRefetch: false });
+    });
   }
 }
 

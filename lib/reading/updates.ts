@@ -1,4 +1,5 @@
 import { useQueryClient, type QueryClient } from "@tanstack/react-query";
+import { useIsFocused } from "expo-router";
 import { doc, updateDoc, type Firestore } from "firebase/firestore";
 import { createContext, use, useEffect, useState } from "react";
 import type { RecordEvent } from "../../domain/events";
@@ -47,11 +48,12 @@ export function useMarkTimelineSeen(events: RecordEvent[] | undefined) {
   const client = useQueryClient();
   const { id, updatesSeenAt } = useViewer();
   const newestUpdateAt = use(NewestUpdateContext);
+  const isFocused = useIsFocused();
 
   useEffect(() => {
     const seenAt = updatesSeenAt ?? 0;
     const updates = events?.filter(({ at, recipientIds }) => at > seenAt && recipientIds.includes(id)) ?? [];
-    if (updates.length === 0) return;
+    if (!isFocused || updates.length === 0) return;
 
     const shownTimes = new Map(Object.entries(getShownUpdates(client)).filter(([, at]) => at > seenAt));
     for (const update of updates) shownTimes.set(update.id, update.at);
@@ -61,5 +63,5 @@ export function useMarkTimelineSeen(events: RecordEvent[] | undefined) {
     readCount(db, getUnseenUpdatesLookup(id, seenAt))
       .then((unseenCount) => (unseenCount === shownTimes.size ? storeSeenTime(db, id, newestUpdateAt) : undefined))
       .catch(ignoreFailure);
-  }, [db, client, id, events, updatesSeenAt, newestUpdateAt]);
+  }, [db, client, id, events, updatesSeenAt, newestUpdateAt, isFocused]);
 }
