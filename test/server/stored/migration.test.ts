@@ -59,7 +59,7 @@ describe("the sample company of release 1.0.0", () => {
     assert.deepEqual(getEvents(migratedDocuments), getEvents(frozenDocuments));
   });
 
-  test("meets every invariant", () => checkInvariants(backend));
+  test("meets every invariant", () => checkInvariants({ backend, admin: { id: "lakshmi" } }));
 
   test("has the same fields as documents that this release writes", async (t) => {
     const company = await makeCompany(ownBackend());

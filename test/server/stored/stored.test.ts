@@ -14,7 +14,7 @@ before(async () => {
   await writeDocuments(backend, readDocuments("1.0.0.json"));
   await migrate(backend);
 });
-afterEach(() => checkInvariants(backend));
+afterEach(() => checkInvariants({ backend, admin: { id: "admin" } }));
 after(backend.wipe);
 
 /** Runs the steps in order, each by the person whose ID is their role, and returns the document afterwards. */
