@@ -15,7 +15,7 @@ const viewers = everySetOfRoles.flatMap((roles) =>
 );
 const lookups = viewers.flatMap((viewer) => [...appLookups(viewer, subjects), ...serverLookups(viewer, subjects)]);
 
-const isRange = ([, op]: Condition) => ["<", "<=", ">="].includes(op);
+const isRange = ([, op]: Condition) => ["!=", "<", "<=", ">="].includes(op);
 
 /** Equality fields are sorted because their order does not affect which queries an index serves. */
 const getIndexName = (collection: string, equalityFields: string[], orderedFields: string[]) =>

@@ -1,9 +1,11 @@
 import { hasAnyRole, type Person } from "../../domain/access";
+import { HOLDER_ROLES } from "../../domain/holders";
 import * as administered from "../../domain/lookups/administered";
 import { getChangeLookups } from "../../domain/lookups/changes";
 import { getOwnDuplicateLookups } from "../../domain/lookups/duplicates";
 import * as events from "../../domain/lookups/events";
 import * as itemHistory from "../../domain/lookups/itemHistory";
+import * as holders from "../../domain/lookups/holders";
 import type { Lookup } from "../../domain/lookups/lookup";
 import * as records from "../../domain/lookups/records";
 import { getReportLookups } from "../../domain/lookups/reports";
@@ -88,6 +90,8 @@ export const uses: Record<string, Use[]> = {
     [["admin", "finance"], () => administered.getAllItemsLookup("users")],
   ],
   getCostCentresLookup: [[ROLES, (_, { departmentIds }) => departmentIds.map(administered.getCostCentresLookup)]],
+  getChangedUsersLookup: [[SERVER, () => administered.getChangedUsersLookup(Date.parse(DAY))]],
+  getLocationsByLabelLookup: [[SERVER, () => administered.getLocationsByLabelLookup("Pune office")]],
   getActiveUsersLookup: [[["admin"], () => administered.getActiveUsersLookup("hod")]],
 
   getTimelineLookup: [
@@ -103,6 +107,20 @@ export const uses: Record<string, Use[]> = {
   getCallEventsLookup: [[ROLES, (viewer) => events.getCallEventsLookup(viewer, "any-op-id")]],
   getUnseenUpdatesLookup: [[ROLES, (viewer) => events.getUnseenUpdatesLookup(viewer.id, 0)]],
   getAdminEventsLookup: [[["admin", "finance"], events.getAdminEventsLookup]],
+
+  getHeldRecordLookups: [
+    [["admin"], () => HOLDER_ROLES.flatMap((role) => holders.getHeldRecordLookups("someone", role))],
+  ],
+  getDepartureTargetLookups: [
+    [SERVER, () => HOLDER_ROLES.flatMap((role) => holders.getDepartureTargetLookups("someone", role))],
+  ],
+  getDepartureMarkLookups: [[SERVER, () => holders.getDepartureMarkLookups("someone")]],
+  getDepartedHolderLookups: [
+    [["admin"], () => HOLDER_ROLES.flatMap((role) => holders.getDepartedHolderLookups(role))],
+    [["buyer"], () => holders.getDepartedHolderLookups("buyer")],
+  ],
+  getDepartedRequesterLookups: [[["hod"], holders.getDepartedRequesterLookups]],
+  getPendingElsewhereLookups: [[["hod", "admin"], holders.getPendingElsewhereLookups]],
 
   getRecordListLookups: KINDS.map((kind) => [
     ROLES,
