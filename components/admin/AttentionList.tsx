@@ -59,7 +59,9 @@ export function AttentionList({ maxRowCount = Infinity }: { maxRowCount?: number
       {planRerouting(items.misroutedRecords).groups.map((group) => (
         <RerouteCallout key={group.approver.id} group={group} />
       ))}
-      {rows.length === 0 && !pendingList.hasNextPage && <Callout tone="good" icon="check" message="Nothing is stuck" />}
+      {rows.length === 0 && !pendingList.hasNextPage && (
+        <Callout tone="good" icon="check" message="Nothing needs your attention" />
+      )}
       {rows.length > 0 && (
         <RowsCard>
           {rows.slice(0, maxRowCount)}

@@ -15,7 +15,7 @@ import { UserEditor } from "./UserEditor";
 
 function UserRow({ item, onPress }: ItemRowProps<User>) {
   const department = useOne("departments", item.departmentId).data;
-  const detail = `${joinWithDots(formatRoles(item.roles), department?.name)}\n${item.email}`;
+  const detail = `${item.email}\n${joinWithDots(department?.name, formatRoles(item.roles))}`;
   return <ItemRow item={item} title={item.displayName} detail={detail} onPress={onPress} />;
 }
 

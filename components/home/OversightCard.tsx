@@ -1,14 +1,15 @@
 import { router } from "expo-router";
 import { hasAnyRole } from "../../domain/access";
 import { useViewer } from "../../lib/session/viewer";
+import { importDefinitions } from "../admin/import/importDefinitions";
 import { RowsCard } from "../kit/layout";
 import { MenuRow } from "../kit/MenuRow";
 
 export function OversightCard() {
-  const viewer = useViewer();
+  const isAdmin = hasAnyRole(useViewer(), "admin");
   return (
     <RowsCard>
-      {hasAnyRole(viewer, "admin") && (
+      {isAdmin && (
         <MenuRow
           icon="settings"
           title="Admin"
@@ -16,6 +17,16 @@ export function OversightCard() {
           onPress={() => router.navigate("/admin")}
         />
       )}
+      {isAdmin &&
+        Object.values(importDefinitions).map(({ title, path }) => (
+          <MenuRow
+            key={path}
+            icon="upload"
+            title={title}
+            detail="From a CSV file or pasted cells"
+            onPress={() => router.navigate(path)}
+          />
+        ))}
       <MenuRow
         icon="list"
         title="Admin log"

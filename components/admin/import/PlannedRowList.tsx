@@ -1,10 +1,10 @@
 import type { ReactNode } from "react";
-import { FlatList, View } from "react-native";
+import { FlatList } from "react-native";
 import type { PlannedRow } from "../../../domain/import/plan";
 import { joinWithDots } from "../../../domain/text";
 import { palette, space, type Tone } from "../../../lib/tokens";
 import { Badge } from "../../kit/Badge";
-import { Divider, HStack, surfaces, VStack } from "../../kit/layout";
+import { Card, HStack, surfaces, VStack } from "../../kit/layout";
 import { Txt } from "../../kit/Txt";
 
 export const rowStatusBadges: Record<PlannedRow["status"], { label: string; tone: Tone }> = {
@@ -17,7 +17,7 @@ export const rowStatusBadges: Record<PlannedRow["status"], { label: string; tone
 function PlannedRowItem({ row }: { row: PlannedRow }) {
   const { name, key } = row.labels;
   return (
-    <View testID="import-row" style={{ paddingVertical: space.m }}>
+    <Card testID="import-row" style={{ paddingVertical: space.m, marginTop: space.s }}>
       <HStack align="flex-start">
         <Txt as="strong" fill numberOfLines={2}>
           {name || key}
@@ -43,7 +43,7 @@ function PlannedRowItem({ row }: { row: PlannedRow }) {
           )}
         </VStack>
       )}
-    </View>
+    </Card>
   );
 }
 
@@ -54,7 +54,6 @@ export function PlannedRowList({ rows, children }: { rows: PlannedRow[]; childre
       data={rows}
       keyExtractor={({ rowNumber }) => String(rowNumber)}
       renderItem={({ item }) => <PlannedRowItem row={item} />}
-      ItemSeparatorComponent={Divider}
       ListHeaderComponent={<VStack gap="m">{children}</VStack>}
       windowSize={7}
       contentContainerStyle={[surfaces.column, { paddingTop: space.s, paddingBottom: space.xl }]}
