@@ -1,6 +1,6 @@
 import type { AnyRecord } from "./model";
 
-export interface CurrentAmount {
+interface CurrentAmount {
   /** An NFA's amount is `expected`, then `requested`. A request's is `estimated`, `approved`, then `paid`. */
   basis: "expected" | "requested" | "estimated" | "approved" | "paid";
   paise: number;

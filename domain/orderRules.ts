@@ -45,7 +45,7 @@ export function getOrderNoteCause(request: PurchaseRequest, input: OrderInput): 
   return replacedOrder ? "correction" : null;
 }
 
-export const getEarliestOrderDate = ({ approvedAt }: PurchaseRequest, today: Day) =>
+const getEarliestOrderDate = ({ approvedAt }: PurchaseRequest, today: Day) =>
   addDays(approvedAt === null ? today : getDay(approvedAt), -MAX_DAYS_ORDERED_BEFORE_APPROVAL);
 
 function validateOrderDate(request: PurchaseRequest, { order, replacedOrder }: OrderInput, today: Day) {

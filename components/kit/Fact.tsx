@@ -1,4 +1,3 @@
-import { Children, type PropsWithChildren } from "react";
 import { formatRupees } from "../../domain/money";
 import { palette } from "../../lib/tokens";
 import { HStack, VStack, surfaces } from "./layout";
@@ -11,16 +10,6 @@ export function Fact({ label, value }: { label: string; value: string | null }) 
       <Txt as="detail">{label}</Txt>
       {value ? <LinkedText selectable>{value}</LinkedText> : <Txt color={palette.hint}>Not given</Txt>}
     </VStack>
-  );
-}
-
-export function FactPair({ children }: PropsWithChildren) {
-  return (
-    <HStack align="flex-start">
-      {Children.map(children, (fact) => (
-        <VStack fill>{fact}</VStack>
-      ))}
-    </HStack>
   );
 }
 
