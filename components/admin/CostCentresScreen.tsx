@@ -5,7 +5,7 @@ import { costCentreFields } from "../../domain/schemas/admin";
 import { formatCostCentre, fieldLabels } from "../../domain/words/labels";
 import { useWarmUpCallback } from "../../lib/commands/useWarmUp";
 import { useEditForm } from "../../lib/forms/useEditForm";
-import { useOne } from "../../lib/reading/hooks";
+import { useDepartment } from "../../lib/reading/masterData";
 import { useDirectorySearch } from "../../lib/search/useSearch";
 import { DepartmentField } from "../kit/DepartmentField";
 import { SearchField } from "../kit/SearchField";
@@ -47,7 +47,7 @@ function CostCentreEditor({ item, onClose }: EditorProps<CostCentre>) {
 }
 
 function CostCentreRow({ item, onPress }: ItemRowProps<CostCentre>) {
-  const department = useOne("departments", item.departmentId).data;
+  const department = useDepartment(item.departmentId).data;
   return <ItemRow item={item} title={formatCostCentre(item)} detail={department?.name ?? ""} onPress={onPress} />;
 }
 

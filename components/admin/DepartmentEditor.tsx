@@ -5,7 +5,7 @@ import type { Department } from "../../domain/model";
 import { departmentFields } from "../../domain/schemas/admin";
 import { fieldLabels } from "../../domain/words/labels";
 import { useEditForm } from "../../lib/forms/useEditForm";
-import { useOne } from "../../lib/reading/hooks";
+import { useDepartment } from "../../lib/reading/masterData";
 import { SheetHost } from "../kit/BottomSheet";
 import { DepartmentField } from "../kit/DepartmentField";
 import { TextField } from "../kit/TextField";
@@ -63,7 +63,7 @@ export function DepartmentEditor({ item, onClose, onHodChanged }: DepartmentEdit
 export function useDepartmentEditor() {
   const [openedDepartment, setOpenedDepartment] = useState<Department | null>(null);
   // After a version conflict the editor needs the refetched department.
-  const currentDepartment = useOne("departments", openedDepartment?.id ?? null).data;
+  const currentDepartment = useDepartment(openedDepartment?.id ?? null).data;
   return {
     editDepartment: (department: Department) => setOpenedDepartment(department),
     departmentEditor: openedDepartment && (

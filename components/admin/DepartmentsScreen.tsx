@@ -7,15 +7,15 @@ import {
 } from "../../domain/lookups/records";
 import type { Department } from "../../domain/model";
 import { joinWithDots } from "../../domain/text";
-import { useOne } from "../../lib/reading/hooks";
+import { useDepartment, useUser } from "../../lib/reading/masterData";
 import { RerouteOffer } from "../approvals/RerouteOffer";
 import { AdminList } from "./AdminList";
 import { DepartmentEditor } from "./DepartmentEditor";
 import { ItemRow, type ItemRowProps } from "./ItemRow";
 
 function DepartmentRow({ item, onPress }: ItemRowProps<Department>) {
-  const head = useOne("users", item.hodUserId).data;
-  const parent = useOne("departments", item.parentDepartmentId).data;
+  const head = useUser(item.hodUserId).data;
+  const parent = useDepartment(item.parentDepartmentId).data;
   const lacksApprover = item.hodUserId === null || (head && !isActiveHod(head));
   const detail = joinWithDots(lacksApprover ? "No approver" : head?.displayName, parent && `Under ${parent.name}`);
   return <ItemRow item={item} title={item.name} detail={detail} onPress={onPress} />;

@@ -1,7 +1,7 @@
 import { getApproverPendingLookups } from "../../domain/lookups/records";
 import type { AnyRecord, Department, User } from "../../domain/model";
 import { formatCount } from "../../domain/text";
-import { useOne } from "../../lib/reading/hooks";
+import { useDepartment } from "../../lib/reading/masterData";
 import { RerouteOffer } from "../approvals/RerouteOffer";
 import { ActionButton } from "../kit/ActionButton";
 import { Callout } from "../kit/Callout";
@@ -14,7 +14,7 @@ function EditDepartmentButton({
   departmentId: string;
   onPress: (department: Department) => void;
 }) {
-  const department = useOne("departments", departmentId).data;
+  const department = useDepartment(departmentId).data;
   return (
     department && <ActionButton small online label={`Edit ${department.name}`} onPress={() => onPress(department)} />
   );

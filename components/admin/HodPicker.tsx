@@ -1,7 +1,8 @@
 import { getAllItemsLookup } from "../../domain/lookups/administered";
 import { fieldLabels } from "../../domain/words/labels";
 import type { Binding } from "../../lib/forms/useValidatedForm";
-import { useList, useOne } from "../../lib/reading/hooks";
+import { useList } from "../../lib/reading/hooks";
+import { useUser } from "../../lib/reading/masterData";
 import { useDirectorySearch } from "../../lib/search/useSearch";
 import { ActionButton } from "../kit/ActionButton";
 import { FieldFrame, fieldStyles } from "../kit/FieldFrame";
@@ -40,7 +41,7 @@ interface Props {
 
 /** Searches on the server, because a dropdown would have to read every user. */
 export function HodPicker({ userIdField, searchField }: Props) {
-  const user = useOne("users", userIdField.value).data;
+  const user = useUser(userIdField.value).data;
 
   function selectUser(userId: string) {
     searchField.onChange("");

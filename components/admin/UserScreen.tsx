@@ -3,7 +3,7 @@ import { isActiveHod } from "../../domain/access";
 import type { User } from "../../domain/model";
 import { PASSWORD_LINK_HELP } from "../../domain/words/invitation";
 import { usePasswordLink } from "../../lib/admin/usePasswordLink";
-import { useOne } from "../../lib/reading/hooks";
+import { useUser } from "../../lib/reading/masterData";
 import { AwayCard } from "../approvals/AwayCard";
 import { ActionButton } from "../kit/ActionButton";
 import { SheetHost } from "../kit/BottomSheet";
@@ -51,7 +51,7 @@ function UserDetails({ user }: { user: User }) {
 }
 
 export function UserScreen({ userId }: { userId: string }) {
-  const query = useOne("users", userId);
+  const query = useUser(userId);
   return (
     <Page title="User">
       <Scroller refreshable>

@@ -4,7 +4,7 @@ import type { User } from "../../domain/model";
 import { joinWithDots } from "../../domain/text";
 import { formatRoles } from "../../domain/words/labels";
 import { useWarmUpCallback } from "../../lib/commands/useWarmUp";
-import { useOne } from "../../lib/reading/hooks";
+import { useDepartment } from "../../lib/reading/masterData";
 import { useDirectorySearch } from "../../lib/search/useSearch";
 import { SearchField } from "../kit/SearchField";
 import { AdminList } from "./AdminList";
@@ -14,7 +14,7 @@ import { ItemRow, type ItemRowProps } from "./ItemRow";
 import { UserEditor } from "./UserEditor";
 
 function UserRow({ item, onPress }: ItemRowProps<User>) {
-  const department = useOne("departments", item.departmentId).data;
+  const department = useDepartment(item.departmentId).data;
   const detail = `${item.email}\n${joinWithDots(department?.name, formatRoles(item.roles))}`;
   return <ItemRow item={item} title={item.displayName} detail={detail} onPress={onPress} />;
 }

@@ -4,7 +4,7 @@ import { hasAnyRole, isAuditor } from "../../domain/access";
 import { joinWithDots } from "../../domain/text";
 import { roleLabels } from "../../domain/words/labels";
 import { useWarmUpCallback } from "../../lib/commands/useWarmUp";
-import { useOne } from "../../lib/reading/hooks";
+import { useDepartment } from "../../lib/reading/masterData";
 import { useHasUnseenUpdates } from "../../lib/reading/updates";
 import { PinnedCopiesContext } from "../../lib/reading/useScreenOptions";
 import { useSearchText } from "../../lib/search/useSearch";
@@ -28,7 +28,7 @@ import { SearchResults } from "./SearchResults";
 
 export function HomeScreen() {
   const viewer = useViewer();
-  const department = useOne("departments", viewer.departmentId).data;
+  const department = useDepartment(viewer.departmentId).data;
   const unseen = useHasUnseenUpdates();
   const [typedText, setTypedText] = useState("");
   const searchText = useSearchText(typedText);

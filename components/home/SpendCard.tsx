@@ -1,6 +1,5 @@
 import { useState } from "react";
 import { getDay } from "../../domain/days";
-import { getAllItemsLookup } from "../../domain/lookups/administered";
 import { getMonthlySpendLookup } from "../../domain/lookups/reports";
 import type { Department } from "../../domain/model";
 import { refusals } from "../../domain/refusals";
@@ -15,6 +14,7 @@ import {
   type Month,
 } from "../../domain/reports/periods";
 import { useAll } from "../../lib/reading/hooks";
+import { useDepartments } from "../../lib/reading/masterData";
 import { openSpend } from "../../lib/reports/figureRoutes";
 import { useNow } from "../../lib/useNow";
 import { Card, Divider } from "../kit/layout";
@@ -64,7 +64,7 @@ function SpendFigures({ range, monthlySpend, departments }: Props) {
 export function SpendCard() {
   const range = getRecentRange(getDay(useNow()));
   const monthlySpend = useAll(getMonthlySpendLookup(range));
-  const departments = useAll(getAllItemsLookup("departments"));
+  const departments = useDepartments();
   return (
     <Card gap="xs" role="region" aria-label="Spend">
       {monthlySpend.data && departments.data ? (

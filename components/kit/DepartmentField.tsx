@@ -1,8 +1,7 @@
-import { getAllItemsLookup } from "../../domain/lookups/administered";
 import type { Department } from "../../domain/model";
 import { fieldLabels } from "../../domain/words/labels";
 import type { Binding } from "../../lib/forms/useValidatedForm";
-import { useAll } from "../../lib/reading/hooks";
+import { useDepartments } from "../../lib/reading/masterData";
 import { MasterDataField } from "./MasterDataField";
 
 interface Props extends Binding<string | null> {
@@ -15,6 +14,6 @@ interface Props extends Binding<string | null> {
 }
 
 export function DepartmentField({ label = fieldLabels.departmentId, filter, ...props }: Props) {
-  const departments = useAll(getAllItemsLookup("departments"));
+  const departments = useDepartments();
   return <MasterDataField label={label} query={departments} nameOf={({ name }) => name} offers={filter} {...props} />;
 }

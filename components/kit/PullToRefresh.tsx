@@ -1,7 +1,7 @@
 import { useQueryClient } from "@tanstack/react-query";
 import { useState } from "react";
 import { RefreshControl, type RefreshControlProps } from "react-native";
-import { refresh } from "../../lib/reading/refresh";
+import { refreshAllQueries } from "../../lib/reading/refresh";
 import { palette } from "../../lib/tokens";
 
 /** For a `refreshControl` prop. Android and the web hand it the scroll view as its child, hence the props. */
@@ -10,7 +10,7 @@ export function PullToRefresh(props: Partial<RefreshControlProps>) {
   const [isRefreshing, setIsRefreshing] = useState(false);
   function handleRefresh() {
     setIsRefreshing(true);
-    void refresh(client).finally(() => setIsRefreshing(false));
+    void refreshAllQueries(client).finally(() => setIsRefreshing(false));
   }
   return (
     <RefreshControl

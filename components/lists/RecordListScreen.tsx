@@ -6,7 +6,8 @@ import type { Kind } from "../../domain/model";
 import { joinWithDots } from "../../domain/text";
 import { statusLabels } from "../../domain/words/labels";
 import { useListFilters } from "../../lib/listFilters";
-import { useList, useOne } from "../../lib/reading/hooks";
+import { useList } from "../../lib/reading/hooks";
+import { useDepartment } from "../../lib/reading/masterData";
 import { useViewer } from "../../lib/session/viewer";
 import { ActionButton } from "../kit/ActionButton";
 import { SheetHost } from "../kit/BottomSheet";
@@ -39,7 +40,7 @@ export function RecordListScreen({ kind }: { kind: Kind }) {
   const [filters, setFilters] = useListFilters(kind);
   const [isFilterOpen, setIsFilterOpen] = useState(false);
   const list = useList(getRecordListLookups(kind, viewer, filters));
-  const department = useOne("departments", filters.departmentId ?? null).data;
+  const department = useDepartment(filters.departmentId ?? null).data;
 
   const { title, what, icon, emptyHelp } = listTexts[kind];
   const { status, departmentId, from, to, mine } = filters;

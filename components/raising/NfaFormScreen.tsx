@@ -1,5 +1,4 @@
 import { lengths } from "../../domain/limits";
-import { getAllItemsLookup, getCostCentresLookup } from "../../domain/lookups/administered";
 import { KINDS } from "../../domain/model";
 import { totalPaise } from "../../domain/money";
 import { trimText } from "../../domain/text";
@@ -12,7 +11,7 @@ import { usePreselection } from "../../lib/forms/usePreselection";
 import { useRecentNfas } from "../../lib/forms/useRecentRecords";
 import { useRecordForm } from "../../lib/forms/useRecordForm";
 import { paths } from "../../lib/paths";
-import { useAll } from "../../lib/reading/hooks";
+import { useCostCentres, useDeliveryLocations, useDepartments } from "../../lib/reading/masterData";
 import { useViewer } from "../../lib/session/viewer";
 import { DepartmentField } from "../kit/DepartmentField";
 import { Fact } from "../kit/Fact";
@@ -32,9 +31,9 @@ function NfaForm({ title, start }: { title: string; start: FormStart<TypedNfa> }
   const hasItems = lines.length > 0;
   const duplicates = useOwnDuplicates(KINDS, state.id, lines);
 
-  const departments = useAll(getAllItemsLookup("departments"));
-  const costCentres = useAll(departmentId ? getCostCentresLookup(departmentId) : null);
-  const locations = useAll(getAllItemsLookup("deliveryLocations")).data?.filter(({ active }) => active);
+  const departments = useDepartments();
+  const costCentres = useCostCentres(departmentId);
+  const locations = useDeliveryLocations().data?.filter(({ active }) => active);
   const recentNfas = useRecentNfas()?.filter((nfa) => nfa.departmentId === departmentId && nfa.costCentreId);
 
   usePreselection({

@@ -1,4 +1,3 @@
-import { getAllItemsLookup } from "../../domain/lookups/administered";
 import type { Line, Nfa } from "../../domain/model";
 import { formatRupees, totalPaise } from "../../domain/money";
 import { refusals } from "../../domain/refusals";
@@ -14,7 +13,7 @@ import { useRecentRequests } from "../../lib/forms/useRecentRecords";
 import { useRecordForm } from "../../lib/forms/useRecordForm";
 import { useUnrequestedLines } from "../../lib/forms/useUnrequestedLines";
 import { paths } from "../../lib/paths";
-import { useAll, useOne } from "../../lib/reading/hooks";
+import { useCostCentre, useDeliveryLocations, useDepartment } from "../../lib/reading/masterData";
 import { useRecord } from "../../lib/reading/useRecord";
 import { useViewer } from "../../lib/session/viewer";
 import { EmptyState, Spinner } from "../kit/EmptyState";
@@ -53,8 +52,8 @@ function NfaSummaryCard({ nfa }: { nfa?: Nfa }) {
 
 /** A request inherits its department and cost centre, so the requester cannot replace an inactive one in this form. */
 function InactivePayerNotice({ nfa }: { nfa: Nfa }) {
-  const department = useOne("departments", nfa.departmentId).data;
-  const costCentre = useOne("costCentres", nfa.costCentreId).data;
+  const department = useDepartment(nfa.departmentId).data;
+  const costCentre = useCostCentre(nfa.costCentreId).data;
   if (!department || !costCentre || (department.active && costCentre.active)) return null;
   return (
     <Callout
@@ -74,7 +73,7 @@ function RequestForm({ title, start, copyId }: { title: string; start: FormStart
   const { lines, deliveryLocationId } = form.values;
   const duplicates = useOwnDuplicates(["pr"], state.id, lines);
 
-  const locations = useAll(getAllItemsLookup("deliveryLocations"));
+  const locations = useDeliveryLocations();
   const recentRequests = useRecentRequests()?.filter((request) => request.deliveryLocationId);
   usePreselection({
     options: locations.data,

@@ -6,7 +6,7 @@ import { formatRupees } from "../../domain/money";
 import { joinWithDots } from "../../domain/text";
 import { isCountedOnNfa } from "../../domain/workflow";
 import { paths } from "../../lib/paths";
-import { useOne } from "../../lib/reading/hooks";
+import { useRecord } from "../../lib/reading/useRecord";
 import { corners, palette, space } from "../../lib/tokens";
 import { AmountPair } from "../kit/AmountPair";
 import { Badge } from "../kit/Badge";
@@ -51,7 +51,7 @@ type Props = PropsWithChildren<{ request: PurchaseRequest; matchesNfa?: boolean 
 
 /** The NFA behind `request`. */
 export function NfaCard({ request, matchesNfa, children }: Props) {
-  const nfa = useOne("nfas", request.nfaId).data;
+  const nfa = useRecord("nfa", request.nfaId).data;
   const openNfa = () => router.navigate(paths.record({ kind: "nfa", id: request.nfaId }));
   return (
     <Card gap="xs">

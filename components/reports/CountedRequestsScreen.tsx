@@ -3,7 +3,8 @@ import { formatRange } from "../../domain/reports/periods";
 import type { CountFilters } from "../../domain/schemas/reports";
 import { joinWithDots } from "../../domain/text";
 import { statusLabels } from "../../domain/words/labels";
-import { useList, useOne } from "../../lib/reading/hooks";
+import { useList } from "../../lib/reading/hooks";
+import { useDepartment } from "../../lib/reading/masterData";
 import { useViewer } from "../../lib/session/viewer";
 import { EmptyState } from "../kit/EmptyState";
 import { Page } from "../kit/Page";
@@ -14,7 +15,7 @@ import { RecordRow } from "../lists/RecordRow";
 /** The requests behind a report's count of one status, or without a status, behind its count of approvals. */
 export function CountedRequestsScreen({ filters }: { filters: CountFilters }) {
   const list = useList(getCountedRequestLookups(useViewer(), filters));
-  const department = useOne("departments", filters.departmentId).data;
+  const department = useDepartment(filters.departmentId).data;
   const { status } = filters;
   const dates = `${status ? "Created" : "Approved"}: ${formatRange(filters)}`;
 

@@ -8,7 +8,7 @@ import type { SpendFilters } from "../../domain/schemas/reports";
 import { joinWithDots } from "../../domain/text";
 import { formatCostCentre } from "../../domain/words/labels";
 import { paths } from "../../lib/paths";
-import { useOne } from "../../lib/reading/hooks";
+import { useCostCentre, useDepartment } from "../../lib/reading/masterData";
 import { useSpendRows } from "../../lib/reports/useSpendRows";
 import { space } from "../../lib/tokens";
 import { useNow } from "../../lib/useNow";
@@ -57,8 +57,8 @@ function SpendListRow({ row }: { row: RegisterRow }) {
 /** The orders and refunds that add up to one amount of Home or Reports. */
 export function SpendScreen({ filters }: { filters: SpendFilters }) {
   const { list, totalPaise } = useSpendRows(filters);
-  const department = useOne("departments", filters.departmentId).data;
-  const costCentre = useOne("costCentres", filters.costCentreId).data;
+  const department = useDepartment(filters.departmentId).data;
+  const costCentre = useCostCentre(filters.costCentreId).data;
 
   const header = (
     <VStack testID="spend-total">

@@ -1,14 +1,14 @@
 import type { PropsWithChildren } from "react";
 import type { User } from "../../domain/model";
 import { fieldLabels, formatRoles } from "../../domain/words/labels";
-import { useOne } from "../../lib/reading/hooks";
+import { useDepartment } from "../../lib/reading/masterData";
 import { Badge } from "../kit/Badge";
 import { Fact } from "../kit/Fact";
 import { HStack, Card } from "../kit/layout";
 import { Txt } from "../kit/Txt";
 
 export function ProfileCard({ user, children }: PropsWithChildren<{ user: User }>) {
-  const department = useOne("departments", user.departmentId).data;
+  const department = useDepartment(user.departmentId).data;
   return (
     <Card gap="m">
       <HStack wrap spaceBetween>

@@ -1,14 +1,15 @@
 import { getDay } from "../../domain/days";
-import { getActiveUsersLookup, getAllItemsLookup } from "../../domain/lookups/administered";
+import { getActiveUsersLookup } from "../../domain/lookups/administered";
 import { getAllPendingLookups } from "../../domain/lookups/records";
 import { findRoutingProblems } from "../../domain/routingProblems";
 import { useAll, useList, type QueryResult } from "../reading/hooks";
+import { useDepartments } from "../reading/masterData";
 import { useNow } from "../useNow";
 
 /** Checks the loaded pages of `pendingList`, longest-waiting first, so that reads do not grow with the backlog. */
 export function useRoutingProblems() {
   const today = getDay(useNow());
-  const departmentsQuery = useAll(getAllItemsLookup("departments"));
+  const departmentsQuery = useDepartments();
   const hodsQuery = useAll(getActiveUsersLookup("hod"));
   const pendingList = useList(getAllPendingLookups());
 

@@ -3,7 +3,8 @@ import {
   getAllItemsLookup,
   type AdministeredCollection,
 } from "../../domain/lookups/administered";
-import { useAll, useCount } from "../reading/hooks";
+import { useCount } from "../reading/hooks";
+import { useDepartments } from "../reading/masterData";
 
 interface ChecklistItem {
   title: string;
@@ -14,7 +15,7 @@ interface ChecklistItem {
 
 /** The set-up checklist in dependency order, or null until all of its queries have loaded. */
 export function useSetupSteps(): ChecklistItem[] | null {
-  const departments = useAll(getAllItemsLookup("departments")).data;
+  const departments = useDepartments().data;
   const counts = {
     requesters: useCount([getActiveUsersLookup("requester")]).data,
     buyers: useCount([getActiveUsersLookup("buyer")]).data,

@@ -20,7 +20,7 @@ export function refreshQueries(client: QueryClient, isAffected: (key: AppQueryKe
 }
 
 /** Refetches the whole focused screen at once, and marks every other query as stale. */
-export async function refresh(client: QueryClient): Promise<void> {
+export async function refreshAllQueries(client: QueryClient): Promise<void> {
   await client.cancelQueries();
   await client.invalidateQueries();
 }

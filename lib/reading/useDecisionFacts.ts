@@ -2,7 +2,8 @@ import { compareWithNfa, getItemFacts } from "../../domain/decisionFacts";
 import type { AnyRecord } from "../../domain/model";
 import { describeItemFacts, describeNfaComparison, prioritizeFacts } from "../../domain/words/decisionFacts";
 import type { UserMessage } from "../../domain/refusals";
-import { useOne, type QueryResult } from "./hooks";
+import type { QueryResult } from "./hooks";
+import { useRecord } from "./useRecord";
 import { useItemHistory } from "./useItemHistory";
 import { useNow } from "../useNow";
 
@@ -22,7 +23,7 @@ function describeFailure(query: QueryResult<unknown>, message: string): SkippedC
 export function useDecisionFacts(record: AnyRecord) {
   const now = useNow();
   const historyQuery = useItemHistory(record);
-  const nfaQuery = useOne("nfas", record.kind === "pr" ? record.nfaId : null);
+  const nfaQuery = useRecord("nfa", record.kind === "pr" ? record.nfaId : null);
 
   const nfa = nfaQuery.data;
   const nfaComparison = record.kind === "pr" && nfa ? compareWithNfa(record, nfa) : null;

@@ -1,9 +1,9 @@
-import { useQuery } from "@tanstack/react-query";
+import { useQuery, type UseQueryResult } from "@tanstack/react-query";
 import type { Kind, RecordByKind } from "../../domain/model";
 import { isId } from "../../domain/schemas/text";
 import { recordCollections } from "../../domain/stored";
 import { useServices } from "../backend/services";
-import { getDocumentOptions, type QueryResult } from "./hooks";
+import { getDocumentOptions } from "./hooks";
 import { useScreenOptions } from "./useScreenOptions";
 
 /** One record, kept current by the change feed. Its data is null if the record is missing or forbidden. */
@@ -12,5 +12,5 @@ export function useRecord<K extends Kind>(kind: K, id: string | null) {
   const options = getDocumentOptions(db, recordCollections[kind], id);
   // An ID from a link can hold characters that Firestore refuses in a path.
   const queryFn = id === null || isId(id) ? options.queryFn : () => null;
-  return useQuery({ ...options, queryFn, ...useScreenOptions() }) as QueryResult<RecordByKind<K> | null>;
+  return useQuery({ ...options, queryFn, ...useScreenOptions() }) as UseQueryResult<RecordByKind<K> | null>;
 }
