@@ -2,7 +2,7 @@ import assert from "node:assert/strict";
 import { test } from "node:test";
 import fc from "fast-check";
 import { MAX_TOTAL_PAISE } from "./limits";
-import { addPaise, formatRupees, isOverEstimate, totalPaise } from "./money";
+import { addPaise, formatRupees, formatShortRupees, isOverEstimate, totalPaise } from "./money";
 
 const line = (quantity, unitEstimatePaise) => ({ quantity, unitEstimatePaise });
 
@@ -48,4 +48,9 @@ test("the 110% edge is exact to the paisa for any estimate", () => {
     numRuns: 2000,
     examples: [[1], [MAX_TOTAL_PAISE]],
   });
+});
+
+test("a chart's axis shows rupees in thousands, lakhs and crores", () => {
+  const labels = [0, 50_000, 250_000, -25_000_000, 1_000_000_000].map(formatShortRupees);
+  assert.deepEqual(labels, ["₹0", "₹500", "₹2.5K", "-₹2.5L", "₹1Cr"]);
 });

@@ -1,5 +1,5 @@
 import { expect, test } from "./support/fixtures";
-import { exportCsv, fillFields, getScreen, getSheet, selectOption, tapButton } from "./support/ui";
+import { exportCsv, fillFields, getRecordRows, getScreen, getSheet, selectOption, tapButton } from "./support/ui";
 
 test("each report exports its figures as CSV", async ({ company, openAs }) => {
   await company.requestIn("closed");
@@ -10,6 +10,7 @@ test("each report exports its figures as CSV", async ({ company, openAs }) => {
   const expectedRowsByReport = {
     "spend by department": [{ Department: company.department.name, ...spend }],
     "spend by cost centre": [{ "Cost centre": `${company.costCentre.code} Tools`, ...spend }],
+    "spend by month": [spend],
     "requests by status": [
       { Status: "Placed", Requests: "1" },
       { Status: "Closed", Requests: "1" },
@@ -21,6 +22,9 @@ test("each report exports its figures as CSV", async ({ company, openAs }) => {
   for (const [reportName, expectedRows] of Object.entries(expectedRowsByReport)) {
     expect(await exportCsv(page, reportName)).toMatchObject(expectedRows);
   }
+  expect(await exportCsv(page, "audit trail")).toContainEqual(
+    expect.objectContaining({ Subject: flagged.number, Remarks: "Price rose" }),
+  );
 });
 
 test("a custom range counts only its own orders", async ({ company, openAs }) => {
@@ -74,4 +78,14 @@ test("a file's name has the department that it is filtered to", async ({ company
   ]);
 
   expect(download.suggestedFilename()).toContain(`order-register_engineering-${company.tag.toLowerCase()}_20`);
+});
+
+test("a count in Reports opens its requests", async ({ company, openAs }) => {
+  const rejected = await company.requestIn("rejected");
+  await company.requestIn("submitted");
+  const page = await openAs(company.hod, "/reports");
+
+  await tapButton(page, "Rejected: 1");
+
+  await expect(getRecordRows(page)).toHaveText([new RegExp(rejected.number)]);
 });
