@@ -29,7 +29,7 @@ interface Props {
 export function SpendBars({ rows, initialRowCount, onOpen }: Props) {
   const [isExpanded, setIsExpanded] = useState(false);
   const visibleRows = isExpanded ? rows : rows.slice(0, initialRowCount);
-  const amounts = rows.map((row) => row.spendPaise).filter((paise) => paise !== 0);
+  const amounts = visibleRows.map((row) => row.spendPaise).filter((paise) => paise !== 0);
   const scale = { lowestPaise: Math.min(0, ...amounts), highestPaise: Math.max(0, ...amounts) };
 
   return (

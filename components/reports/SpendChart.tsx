@@ -5,7 +5,7 @@ import { formatRupees, formatShortRupees } from "../../domain/money";
 import { formatMonth, type Month } from "../../domain/reports/periods";
 import { palette, space, textStyles } from "../../lib/tokens";
 
-const HEIGHT = 150;
+const HEIGHT = 136;
 
 const chartTheme = {
   background: palette.card,

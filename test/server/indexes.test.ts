@@ -34,7 +34,10 @@ function getRequiredIndexes({ collection, anyOf, orderBy: [sortField, direction]
     const equalityFields = branch
       .filter((condition) => !isRange(condition) && condition[0] !== "__name__")
       .map(([name, op]) => (op.startsWith("array-contains") ? `${name}[]` : name));
-    const rangeFields = branch.filter(isRange).map(([name]) => name);
+    const rangeFields = branch
+      .filter(isRange)
+      .map(([name]) => name)
+      .filter((name) => name !== "__name__");
     const orderedFields = Array.from(new Set([sortField, ...rangeFields]), (name) => `${name} ${direction}ending`);
     const fieldCount = equalityFields.length + orderedFields.length;
     return fieldCount > 1 ? getIndexName(collection, equalityFields, orderedFields) : [];

@@ -8,7 +8,7 @@ import * as itemHistory from "../../domain/lookups/itemHistory";
 import * as holders from "../../domain/lookups/holders";
 import type { Lookup } from "../../domain/lookups/lookup";
 import * as records from "../../domain/lookups/records";
-import { getReportLookups } from "../../domain/lookups/reports";
+import * as reports from "../../domain/lookups/reports";
 import * as search from "../../domain/lookups/search";
 import { KINDS, ROLES, type Role } from "../../domain/model";
 import { parseWords } from "../../domain/search/query";
@@ -59,12 +59,26 @@ const VIEW_ROLES: Record<records.ViewName, Role> = {
   "my-orders": "buyer",
   "all-open": "finance",
   "closed-this-month": "finance",
+  unordered: "finance",
+  uninvoiced: "finance",
 };
 
-function listReportLookups(caller: Person, { departmentIds }: Subjects) {
-  return [null, ...departmentIds].flatMap((departmentId) =>
-    Object.values(getReportLookups(caller, { from: DAY, to: DAY, departmentId })).flat(),
-  );
+const listDepartmentUses = (getLookup: (departmentId: string) => Lookup<unknown>): Use[] => [
+  [["hod"], (viewer) => viewer.headedDepartmentIds.slice(-1).map(getLookup)],
+  [["finance", "admin"], (_, { departmentIds }) => departmentIds.map(getLookup)],
+];
+
+/** Runs `getLookups` with and without a department: plain, and with each of `variants`. */
+function withReportFilters(
+  getLookups: (viewer: Person, filters: never) => Lookup<unknown>[],
+  variants: object[] = [],
+): Use[1] {
+  return (viewer, { departmentIds }) =>
+    [null, ...departmentIds].flatMap((departmentId) =>
+      [{}, ...variants].flatMap((variant) =>
+        getLookups(viewer, { from: DAY, to: DAY, departmentId, ...variant } as never),
+      ),
+    );
 }
 
 function listItemHistoryUses(getLookup: typeof itemHistory.getRecentItemsLookup): Use[] {
@@ -147,7 +161,21 @@ export const uses: Record<string, Use[]> = {
   getChangeLookups: [[ROLES, getChangeLookups]],
   getBuyerRequestLookups: [[["buyer"], (viewer) => records.getBuyerRequestLookups(viewer.id)]],
   getOverdueDeliveriesLookup: [[SERVER, () => records.getOverdueDeliveriesLookup(Date.parse(DAY))]],
-  getReportLookups: [[SERVER, listReportLookups]],
+  getTotalsLookups: [[SERVER, withReportFilters(reports.getTotalsLookups)]],
+  getLargestOverrunLookups: [[SERVER, withReportFilters(reports.getLargestOverrunLookups)]],
+  getRegisterLookups: [
+    [SERVER, withReportFilters(reports.getRegisterLookups, [{ costCentreId: "any" }, { flagged: true }])],
+  ],
+  getEventRangeLookup: [[SERVER, () => reports.getEventRangeLookup({ from: DAY, to: DAY })]],
+  getCountedRequestLookups: [
+    [["hod", "finance", "admin"], withReportFilters(reports.getCountedRequestLookups, [{ status: "draft" }])],
+  ],
+  getMonthlySpendLookup: [[["finance"], () => reports.getMonthlySpendLookup({ from: DAY, to: DAY })]],
+  getDepartmentMonthLookup: listDepartmentUses((id) => reports.getDepartmentMonthLookup(id, "2027-03")),
+  getUnorderedAmountLookup: [
+    [["finance"], () => reports.getUnorderedAmountLookup(null)],
+    ...listDepartmentUses(reports.getUnorderedAmountLookup),
+  ],
   views: Object.entries(records.views).map(([name, view]) => [
     VIEW_ROLES[name] ? [VIEW_ROLES[name]] : ROLES,
     (viewer) => view(viewer, DAY),
