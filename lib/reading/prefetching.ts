@@ -1,4 +1,4 @@
-import { useQueryClient, type QueryClient } from "@tanstack/react-query";
+import { useQueryClient, type FetchQueryOptions, type QueryClient, type QueryKey } from "@tanstack/react-query";
 import { useEffect, useEffectEvent } from "react";
 import { hasAnyRole } from "../../domain/access";
 import { getAllItemsLookup, getCostCentresLookup } from "../../domain/lookups/administered";
@@ -8,6 +8,7 @@ import { useViewer } from "../session/viewer";
 import { getDocumentOptions, getDocumentsOptions } from "./hooks";
 import { getApprovalRouteOptions } from "./useApprovalRoute";
 import { canReadItemHistory, getItemHistoryOptions } from "./useItemHistory";
+import { PINNED_OPTIONS } from "./useScreenOptions";
 import { getTimelineOptions } from "./useTimeline";
 
 /**
@@ -20,14 +21,19 @@ function prefetchRecordScreen(client: QueryClient, { db }: Services, viewer: Use
   if (canReadItemHistory(viewer, record)) void client.prefetchQuery(getItemHistoryOptions(db, record));
 }
 
+function prefetchPinned<T, Key extends QueryKey>(client: QueryClient, options: FetchQueryOptions<T, Error, T, Key>) {
+  // A default, because a screen's options replace those of the prefetch.
+  client.setQueryDefaults(options.queryKey, PINNED_OPTIONS);
+  void client.prefetchQuery(options);
+}
+
 /** Reads what a new NFA or request needs in the viewer's own department. */
 function prefetchForms(client: QueryClient, { db, functions }: Services, { id, departmentId }: User) {
-  const meta = { isPinned: true };
-  void client.prefetchQuery({ ...getDocumentsOptions(db, getAllItemsLookup("departments")), meta });
-  void client.prefetchQuery({ ...getDocumentsOptions(db, getAllItemsLookup("deliveryLocations")), meta });
+  prefetchPinned(client, getDocumentsOptions(db, getAllItemsLookup("departments")));
+  prefetchPinned(client, getDocumentsOptions(db, getAllItemsLookup("deliveryLocations")));
   if (departmentId === null) return;
-  void client.prefetchQuery({ ...getDocumentsOptions(db, getCostCentresLookup(departmentId)), meta });
-  void client.prefetchQuery({ ...getApprovalRouteOptions(functions, departmentId, id), meta });
+  prefetchPinned(client, getDocumentsOptions(db, getCostCentresLookup(departmentId)));
+  prefetchPinned(client, getApprovalRouteOptions(functions, departmentId, id));
 }
 
 /** Lets the screen of `record` open complete, with no round trip. */

@@ -1,15 +1,20 @@
 import { act, screen } from "@testing-library/react-native";
 import { createURL } from "expo-linking";
-import { Linking } from "react-native";
+import { DeviceEventEmitter, Linking } from "react-native";
 import { paths } from "../../lib/paths";
 import { fillInput, pressButton } from "./support/actions";
 import { launchApp, launchAppAs } from "./support/app";
 import { company, PASSWORD } from "./support/company";
 
-async function openLink(path: string) {
-  const [, listener] = jest.mocked(Linking.addEventListener).mock.lastCall;
-  await act(async () => listener({ url: createURL(path) }));
-}
+const LINK_EVENT = "test.url";
+
+beforeEach(() => {
+  jest
+    .mocked(Linking.addEventListener)
+    .mockImplementation((_type, listener) => DeviceEventEmitter.addListener(LINK_EVENT, listener));
+});
+
+const openLink = (path: string) => act(async () => DeviceEventEmitter.emit(LINK_EVENT, { url: createURL(path) }));
 
 async function signIn() {
   await fillInput("Work e-mail", company.requester.email);

@@ -1,5 +1,6 @@
 import assert from "node:assert/strict";
-import { before, test } from "node:test";
+import { after, before, test } from "node:test";
+import { canReadRecord } from "../../domain/access";
 import { getChangeLookups } from "../../domain/lookups/changes";
 import type { Lookup } from "../../domain/lookups/lookup";
 import { KINDS, STATUSES, type AnyRecord, type User } from "../../domain/model";
@@ -23,6 +24,8 @@ before(async () => {
   records = [...(await backend.all("nfas")), ...(await backend.all("purchaseRequests"))];
   users = await backend.all("users");
 });
+
+after(backend.wipe);
 
 function listRecordLookups(viewer: User) {
   const request = records.find((record) => record.kind === "pr");
@@ -50,13 +53,12 @@ test("the app matches and sorts records in memory as Firestore does, for every l
   for (const [json, lookup] of lookupsByJson) assert.deepEqual(matchIds(lookup), await queryIds(lookup), json);
 });
 
-test("each user's change lookups cover every record that their other lookups find", async () => {
+test("each user's change lookups find exactly the records that they may read", async () => {
   for (const user of users) {
-    const coveredIds = (await Promise.all(getChangeLookups(user).map(queryIds))).flat();
-    const foundIds = listRecordLookups(user).flatMap(matchIds);
+    const foundIds = (await Promise.all(getChangeLookups(user).map(queryIds))).flat();
     assert.deepEqual(
-      foundIds.filter((id) => !coveredIds.includes(id)),
-      [],
+      records.filter(({ id }) => foundIds.includes(id)),
+      records.filter((record) => canReadRecord(user, record)),
       user.displayName,
     );
   }
