@@ -9,7 +9,7 @@ import { checkCaller, checkInput } from "./checks";
 import type { Context, Handler } from "./context";
 import type { Store } from "./store/store";
 import { transact } from "./store/transact";
-import { createCommandContext, type CommandContext } from "./work";
+import { createCommandContext, type CommandContext } from "./commandContext";
 
 export interface CommandDefinition<Input> {
   /** Starts the reads that `change` will make, so that they share the first round trip. */
@@ -33,7 +33,7 @@ async function readStoredResult(firstEvent: AuditEvent, call: CallIdentity, stor
 }
 
 /** The one write path: checks the input and the caller, answers a repeat, and commits the change with its events. */
-export function command<Name extends CommandName>(
+export function defineCommand<Name extends CommandName>(
   name: Name,
   definition: CommandDefinition<Command<Name>>,
 ): Handler<Receipt> {

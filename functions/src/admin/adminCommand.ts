@@ -1,5 +1,5 @@
 import type { Command, CommandName } from "../../../domain/schemas/commands";
-import { command, type CommandDefinition } from "../command";
+import { defineCommand, type CommandDefinition } from "../command";
 import type { Store } from "../store/store";
 
 // Rules such as no parent cycles and the last admin span documents. Every admin change reads one lock document first
@@ -16,7 +16,7 @@ export async function incrementAdminLock(store: Store) {
 
 /** A command on users or master data, serialised with all others by the admin lock. */
 export function defineAdminCommand<Name extends CommandName>(name: Name, definition: CommandDefinition<Command<Name>>) {
-  return command(name, {
+  return defineCommand(name, {
     prefetch: (input, store, context) => [
       readAdminLock(store),
       ...(definition.prefetch?.(input, store, context) ?? []),

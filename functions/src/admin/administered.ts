@@ -9,7 +9,7 @@ import { administeredLabels } from "../../../domain/words/labels";
 import { SYSTEM } from "../../../domain/workflow";
 import { updateDirectorySearchEntry } from "../search/entries";
 import type { Store } from "../store/store";
-import type { Actor, CommandContext } from "../work";
+import type { Actor, CommandContext } from "../commandContext";
 
 export type ItemValues<C extends AdministeredCollection> = Omit<Documents[C], keyof Administered> & { active: boolean };
 

@@ -3,7 +3,7 @@ import { Refusal } from "../../../domain/refusals";
 import type { Command } from "../../../domain/schemas/commands";
 import { findOwnerId, reserveValue } from "../reservations";
 import type { Store } from "../store/store";
-import type { CommandContext } from "../work";
+import type { CommandContext } from "../commandContext";
 import { defineAdminCommand } from "./adminCommand";
 import { saveAdministered } from "./administered";
 import { getItemToSave } from "./masters";

@@ -5,7 +5,7 @@ import type { Receipt } from "../../../domain/schemas/commands";
 import { foldText } from "../../../domain/text";
 import { checkAdmin, checkVersion } from "../checks";
 import { findOwnerId, reserveValue } from "../reservations";
-import type { CommandContext } from "../work";
+import type { CommandContext } from "../commandContext";
 import { defineAdminCommand } from "./adminCommand";
 import { saveAdministered, addDepartmentName } from "./administered";
 

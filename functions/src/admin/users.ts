@@ -12,7 +12,7 @@ import { runAsSystem } from "../command";
 import type { Context } from "../context";
 import { initialiseDataFormat } from "../dataFormat";
 import { findOwnerId, reserveValue } from "../reservations";
-import type { Actor, CommandContext } from "../work";
+import type { Actor, CommandContext } from "../commandContext";
 import { checkAccountEmail } from "./accounts";
 import { defineAdminCommand, incrementAdminLock } from "./adminCommand";
 import { saveAdministered, addDepartmentName, type SaveOptions, type ItemValues } from "./administered";

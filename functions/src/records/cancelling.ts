@@ -1,7 +1,7 @@
 import type { AnyRecord } from "../../../domain/model";
 import { Refusal } from "../../../domain/refusals";
 import { VOID_ACTIONS, workflow } from "../../../domain/workflow";
-import type { CommandContext } from "../work";
+import type { CommandContext } from "../commandContext";
 import { applyRequesterStatus } from "./departures";
 import { defineRecordCommand } from "./recordCommand";
 import { authoriseAction, saveAction } from "./transitions";

@@ -6,7 +6,7 @@ import { nfaComplete, requestComplete, type NfaFields, type RequestFields } from
 import { formatCostCentre } from "../../../domain/words/labels";
 import { canCreateRequest } from "../../../domain/workflow";
 import type { Store } from "../store/store";
-import type { CommandContext } from "../work";
+import type { CommandContext } from "../commandContext";
 import { prefetchDepartmentAndHod, prefetchReferences } from "./prefetch";
 
 /** All that differs between writing an NFA and writing a request. */

@@ -5,7 +5,7 @@ import { totalPaise } from "../../../domain/money";
 import { Refusal } from "../../../domain/refusals";
 import type { Command } from "../../../domain/schemas/commands";
 import { isValidNote } from "../../../domain/workflow";
-import type { CommandContext } from "../work";
+import type { CommandContext } from "../commandContext";
 import { defineRecordCommand } from "./recordCommand";
 import { authoriseAction, saveAction, type AuthorisedAction } from "./transitions";
 

@@ -2,7 +2,7 @@ import { getDay, getYear } from "../../../domain/days";
 import { MAX_NEW_RECORDS_PER_DAY } from "../../../domain/limits";
 import type { Instant, Kind } from "../../../domain/model";
 import { Refusal } from "../../../domain/refusals";
-import type { CommandContext } from "../work";
+import type { CommandContext } from "../commandContext";
 
 export const counterId = (kind: Kind, now: Instant) => `${kind.toUpperCase()}-${getYear(now)}`;
 

@@ -9,7 +9,7 @@ import type { Command } from "../../../domain/schemas/commands";
 import { checkFieldRefusals } from "../checks";
 import { findOwnerId, reserveValue } from "../reservations";
 import type { Store } from "../store/store";
-import type { CommandContext } from "../work";
+import type { CommandContext } from "../commandContext";
 import { defineRecordCommand } from "./recordCommand";
 import { authoriseAction, getUnchangedReceipt, saveAction } from "./transitions";
 

@@ -4,7 +4,7 @@ import { Refusal } from "../../../domain/refusals";
 import type { Receipt } from "../../../domain/schemas/commands";
 import { checkInput } from "../checks";
 import type { Store } from "../store/store";
-import { getActorFields, type CommandContext } from "../work";
+import { getActorFields, type CommandContext } from "../commandContext";
 import { nfaRules, requestRules, type ContentRules } from "./contents";
 import { NO_DECISION } from "./deciding";
 import { allocateNumber, consumeDailyQuota, counterId } from "./numbers";

@@ -4,9 +4,9 @@ import { Refusal } from "../../../domain/refusals";
 import type { Command, CommandName, Receipt } from "../../../domain/schemas/commands";
 import { recordCollections } from "../../../domain/stored";
 import { checkVersion } from "../checks";
-import { command, type CommandDefinition } from "../command";
+import { defineCommand, type CommandDefinition } from "../command";
 import type { Store } from "../store/store";
-import type { Actor, CommandContext } from "../work";
+import type { Actor, CommandContext } from "../commandContext";
 
 export interface RecordCommandDefinition<Input, K extends Kind> extends Pick<CommandDefinition<Input>, "prefetch"> {
   kind: K | ((input: Input) => K);
@@ -32,7 +32,7 @@ export function defineRecordCommand<Name extends CommandName, K extends Kind>(
     return store.get(recordCollections[recordKind], input.id) as Promise<RecordByKind<K> | null>;
   }
 
-  return command(name, {
+  return defineCommand(name, {
     readRecord,
     prefetch: (input, store, context) => [readRecord(input, store), ...(prefetch?.(input, store, context) ?? [])],
     async change(input, context) {

@@ -7,7 +7,7 @@ import { approverQuestion } from "../../../domain/schemas/commands";
 import { checkCaller, checkInput } from "../checks";
 import type { Handler } from "../context";
 import { Reader } from "../store/reader";
-import type { CommandContext } from "../work";
+import type { CommandContext } from "../commandContext";
 import { defineRecordCommand } from "./recordCommand";
 import { authoriseAction, saveAction } from "./transitions";
 

@@ -2,7 +2,7 @@ import type { DeliveryProof, PurchaseRequest } from "../../../domain/model";
 import { NOT_DELIVERED } from "../../../domain/orders";
 import { Refusal } from "../../../domain/refusals";
 import { TRACKING_ACTIONS, workflow } from "../../../domain/workflow";
-import type { CommandContext } from "../work";
+import type { CommandContext } from "../commandContext";
 import { NO_BUYER } from "./assigning";
 import { applyRequesterStatus } from "./departures";
 import { defineRecordCommand } from "./recordCommand";

@@ -5,7 +5,7 @@ import { Refusal } from "../../../domain/refusals";
 import type { Receipt } from "../../../domain/schemas/commands";
 import { recordCollections } from "../../../domain/stored";
 import { authorise, getBuyerId, getHolderIds, getNextStatus, isValidNote, workflow } from "../../../domain/workflow";
-import { getActorFields, type Actor, type CommandContext } from "../work";
+import { getActorFields, type Actor, type CommandContext } from "../commandContext";
 import { findDepartedUserIds } from "./departures";
 import { updateDerivedDocuments } from "./derivedDocuments";
 
