@@ -11,6 +11,8 @@ const pictures = [
   { name: "adaptive-icon-monochrome", pixels: 1024, sealPercent: 54, filter: "brightness(0)" },
   { name: "splash", pixels: 1024 },
   { name: "seal", pixels: 192 },
+  // Android draws only its alpha channel, and expects white.
+  { name: "notification-icon", pixels: 96, filter: "brightness(0) invert(1)" },
   { name: "favicon", pixels: 48 },
 ];
 

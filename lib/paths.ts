@@ -20,6 +20,7 @@ export const paths = {
     original.kind === "nfa" ? newNfa(original.id) : newRequest(original.nfaId, original.id),
   inQueue: ({ kind, id }: RecordRef) => `/queue?kind=${kind}&id=${id}`,
   view: (name: ViewName) => `/list/${name}`,
+  needsYou: "/updates?filter=needs-you",
 };
 
 /** A screen opened from a link has nothing behind it, so Back leads Home. */

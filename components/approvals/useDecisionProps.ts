@@ -1,5 +1,5 @@
 import type { Receipt } from "../../domain/schemas/commands";
-import { announce, announceWithActions } from "../../lib/announce";
+import { useAnnounceHandoff } from "../../lib/alerts/useAnnounceHandoff";
 import { useSendCommand } from "../../lib/commands/useSendCommand";
 import { playHapticTick } from "../../lib/device/haptics";
 import type { SheetProps } from "../actions/NoteSheet";
@@ -11,9 +11,10 @@ export const formatUndoSuccess = (recordNumber: string) => `${recordNumber} is w
 /** The props that the three decision sheets share. A rejection is final, so its toast offers no Undo. */
 export function useDecisionProps(decision: Decision, { record, onClose, onDecided }: SheetProps) {
   const sendCommand = useSendCommand();
+  const announceHandoff = useAnnounceHandoff();
 
   function announceSuccess(message: string, { id, version }: Receipt) {
-    if (decision === "reject") return announce(message);
+    if (decision === "reject") return announceHandoff(message, record);
     if (decision === "approve") playHapticTick();
     const undoDecision = () =>
       sendCommand({
@@ -22,7 +23,7 @@ export function useDecisionProps(decision: Decision, { record, onClose, onDecide
         success: formatUndoSuccess(record.number),
         subject: record.number,
       });
-    announceWithActions(message, [{ label: "Undo", needsConnection: true, onPress: undoDecision }]);
+    announceHandoff(message, record, [{ label: "Undo", needsConnection: true, onPress: undoDecision }]);
   }
 
   const callable = record.kind === "nfa" ? "decideNfa" : "decideRequest";

@@ -10,6 +10,7 @@ import { PinnedCopiesContext } from "../../lib/reading/useScreenOptions";
 import { useSearchText } from "../../lib/search/useSearch";
 import { useViewer } from "../../lib/session/viewer";
 import { space } from "../../lib/tokens";
+import { AlertsOffer } from "../alerts/AlertsOffer";
 import { IconButton } from "../kit/IconButton";
 import { VStack, surfaces } from "../kit/layout";
 import { TabPage } from "../kit/Page";
@@ -69,6 +70,7 @@ export function HomeScreen() {
         <PinnedCopiesContext value={true}>
           <Scroller refreshable>
             <HomeStaleness />
+            <AlertsOffer />
             {hasAnyRole(viewer, "hod") && <PendingCard />}
             <DeparturesCard />
             {hasAnyRole(viewer, "buyer") && <BuyerCards />}

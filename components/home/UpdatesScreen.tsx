@@ -1,24 +1,27 @@
-import { router } from "expo-router";
+import { router, useIsFocused, useLocalSearchParams } from "expo-router";
 import { formatMoment } from "../../domain/days";
 import type { RecordEvent } from "../../domain/events";
 import { getUpdatesLookup } from "../../domain/lookups/events";
-import { joinWithDots } from "../../domain/text";
+import { groupDigits, joinWithDots } from "../../domain/text";
 import { describeEvent, describeStatusChange } from "../../domain/words/events";
+import { useWaitingCount } from "../../lib/alerts/useWaitingCount";
 import { paths } from "../../lib/paths";
 import { useList } from "../../lib/reading/hooks";
 import { useMarkUpdatesSeen } from "../../lib/reading/updates";
 import { useViewer } from "../../lib/session/viewer";
 import { space } from "../../lib/tokens";
 import { useNow } from "../../lib/useNow";
+import { actionIcons } from "../actions/actionIcons";
 import { Badge, statusTones } from "../kit/Badge";
+import { ChipGroup, ChoiceChip } from "../kit/ChoiceChip";
 import { EmptyState } from "../kit/EmptyState";
 import { IconCircle } from "../kit/IconCircle";
-import { HStack, VStack } from "../kit/layout";
+import { HStack, VStack, surfaces } from "../kit/layout";
 import { Page } from "../kit/Page";
 import { PagedList } from "../kit/PagedList";
 import { Tappable } from "../kit/Tappable";
 import { Txt } from "../kit/Txt";
-import { actionIcons } from "../actions/actionIcons";
+import { WaitingRecords } from "./WaitingRecords";
 
 function UpdateRow({ event, unseen }: { event: RecordEvent; unseen: boolean }) {
   const now = useNow();
@@ -44,21 +47,38 @@ function UpdateRow({ event, unseen }: { event: RecordEvent; unseen: boolean }) {
   );
 }
 
-export function UpdatesScreen() {
+function AllUpdates() {
   const viewer = useViewer();
   const list = useList([getUpdatesLookup(viewer.id)]);
   const isUnseen = useMarkUpdatesSeen(list.data?.[0]?.at);
 
   return (
+    <PagedList
+      list={list}
+      what="your updates"
+      row={(event) => <UpdateRow event={event} unseen={isUnseen(event)} />}
+      empty={<EmptyState icon="bell" message="Nothing here yet" help="What others do on your records appears here." />}
+    />
+  );
+}
+
+export function UpdatesScreen() {
+  const isFiltered = useLocalSearchParams<{ filter?: string }>().filter === "needs-you";
+  const waitingCount = useWaitingCount({ subscribed: useIsFocused() });
+
+  return (
     <Page title="Updates">
-      <PagedList
-        list={list}
-        what="your updates"
-        row={(event) => <UpdateRow event={event} unseen={isUnseen(event)} />}
-        empty={
-          <EmptyState icon="bell" message="Nothing here yet" help="What others do on your records appears here." />
-        }
-      />
+      <VStack style={surfaces.column}>
+        <ChipGroup label="Which updates">
+          <ChoiceChip label="All" selected={!isFiltered} onPress={() => router.setParams({ filter: undefined })} />
+          <ChoiceChip
+            label={waitingCount ? `Needs you ${groupDigits(waitingCount)}` : "Needs you"}
+            selected={isFiltered}
+            onPress={() => router.setParams({ filter: "needs-you" })}
+          />
+        </ChipGroup>
+      </VStack>
+      {isFiltered ? <WaitingRecords waitingCount={waitingCount} /> : <AllUpdates />}
     </Page>
   );
 }

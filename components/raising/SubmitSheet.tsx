@@ -1,6 +1,7 @@
 import { router } from "expo-router";
 import { nfaComplete, requestComplete } from "../../domain/schemas/records";
 import { fieldLabels } from "../../domain/words/labels";
+import { useAnnounceHandoff } from "../../lib/alerts/useAnnounceHandoff";
 import { useUnsentForms } from "../../lib/forms/useUnsentForms";
 import { paths } from "../../lib/paths";
 import { ActionButton } from "../kit/ActionButton";
@@ -18,6 +19,7 @@ export function SubmitSheet({ record, onClose }: SheetProps) {
   const issues = (record.kind === "nfa" ? nfaComplete : requestComplete).safeParse(record).error?.issues;
   const unavailableReason = useUnavailableReason(record, "submit");
   const hasUnsentEdits = useUnsentForms().some(({ path }) => path === paths.edit(record));
+  const announceHandoff = useAnnounceHandoff();
 
   function openForm() {
     onClose();
@@ -60,6 +62,7 @@ export function SubmitSheet({ record, onClose }: SheetProps) {
       intent={() => ({ name: callable })}
       confirm="Submit"
       success="Submitted for approval"
+      announceSuccess={(message) => announceHandoff(message, record)}
       onClose={onClose}
     >
       <Txt>Once submitted, it cannot be changed unless it is sent back.</Txt>

@@ -1,6 +1,7 @@
 import type { ReactNode } from "react";
 import { isDepartmentHead } from "../../domain/access";
 import type { AnyRecord, User } from "../../domain/model";
+import { useMarkRecordSeen } from "../../lib/alerts/useAlerts";
 import type { RecordRef } from "../../lib/paths";
 import { useApprovalRoute } from "../../lib/reading/useApprovalRoute";
 import { useRecord } from "../../lib/reading/useRecord";
@@ -49,6 +50,7 @@ function OpenRecord({
   const timeline = useTimeline(record);
   const route = useApprovalRoute(needsRouteCheck(record, viewer) ? record.departmentId : null, record.requesterId).data;
   const context = { record, viewer, now, route };
+  useMarkRecordSeen(record);
 
   function renderButtons(rules: ActionRule[]) {
     const actions = selectActions(rules, context);

@@ -2,7 +2,7 @@ import { router } from "expo-router";
 import type { AnyRecord } from "../../domain/model";
 import { canCreateRequest, getBuyerId, IN_TRANSIT, isLive, isRecordRequester } from "../../domain/workflow";
 import { paths } from "../../lib/paths";
-import { remind } from "../../lib/remind";
+import { shareRecord } from "../../lib/shareRecord";
 import { can, not, type ActionPredicate, type ActionRule, type MenuAction } from "../actions/actionRules";
 import { ApproveSheet } from "../approvals/ApproveSheet";
 import { RejectSheet, SendBackSheet, UndoDecisionSheet } from "../approvals/DecisionSheets";
@@ -100,7 +100,7 @@ export const menuRules: ActionRule<MenuAction>[] = [
 
 /** The buttons in the card that says who has the record. */
 export const standingRules: ActionRule[] = [
-  { label: "Remind", icon: "share", when: [isRequester, isSubmitted], run: remind },
+  { label: "Remind", icon: "share", when: [isRequester, isSubmitted], run: shareRecord },
   { label: "Submit as it is", icon: "send", when: [can("submit"), isSentBack], SheetComponent: SubmitSheet },
   { ...raiseAgain, when: [canRaiseAgain, mayNeedRaisingAgain] },
   voidForRequester,

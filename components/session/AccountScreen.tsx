@@ -5,6 +5,7 @@ import { signOut } from "firebase/auth";
 import { hasAnyRole } from "../../domain/access";
 import { useServices } from "../../lib/backend/services";
 import { useViewer } from "../../lib/session/viewer";
+import { AlertsCard } from "../alerts/AlertsCard";
 import { AwayCard } from "../approvals/AwayCard";
 import { ActionButton } from "../kit/ActionButton";
 import { Page } from "../kit/Page";
@@ -30,6 +31,7 @@ export function AccountScreen() {
       <Scroller>
         <ProfileCard user={viewer} />
         {hasAnyRole(viewer, "hod") && <AwayCard hod={viewer} />}
+        <AlertsCard />
         <ActionButton icon="log-out" label="Sign out" onPress={signOutViewer} />
         <Txt as="fine" centred>
           Mohar {Constants.expoConfig?.version}

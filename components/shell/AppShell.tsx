@@ -6,6 +6,7 @@ import { useFonts } from "expo-font";
 import * as SplashScreen from "expo-splash-screen";
 import { StatusBar } from "expo-status-bar";
 import { useEffect, type PropsWithChildren } from "react";
+import { AlertsProvider } from "../../lib/alerts/AlertsProvider";
 import { useScreenReaderAnnouncement } from "../../lib/announce";
 import { useServices } from "../../lib/backend/services";
 import { OFFLINE_MESSAGE, useOnline } from "../../lib/device/useOnline";
@@ -43,7 +44,7 @@ export function AppShell({ children }: PropsWithChildren) {
       {session.stage === "signed-in" ? (
         <DataFormatGate key={session.viewer.id}>
           <ViewerScope viewer={session.viewer}>
-            {children}
+            <AlertsProvider>{children}</AlertsProvider>
             <PendingLinkOpener pathRef={pendingPathRef} />
             <Toasts />
           </ViewerScope>

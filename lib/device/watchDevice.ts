@@ -6,6 +6,9 @@ import { AppState, type AppStateStatus } from "react-native";
 // Otherwise iOS tests the connection against an address of Google's.
 NetInfo.configure({ reachabilityShouldRun: () => false });
 
+/** Reads the connection's present state, which also reaches `watchDevice` if the app was only suspended. */
+export const checkConnection = async () => (await NetInfo.refresh()).isConnected !== false;
+
 function handleAppStateChange(state: AppStateStatus) {
   focusManager.setFocused(state === "active");
   // A suspended app receives no connection events, so NetInfo's last state may be stale.

@@ -3,6 +3,7 @@ import equal from "fast-deep-equal";
 import { useEffect, useEffectEvent, useState } from "react";
 import type { Kind } from "../../domain/model";
 import { canPerformAction } from "../../domain/workflow";
+import { useAnnounceHandoff } from "../alerts/useAnnounceHandoff";
 import { announce } from "../announce";
 import type { Call } from "../commands/attempt";
 import { useWarmUp } from "../commands/useWarmUp";
@@ -28,6 +29,7 @@ export function useRecordForm<K extends Kind, Values extends object, Fields>(
   const submitCallable = SUBMIT_CALLABLES[rules.kind];
   const viewer = useViewer();
   const now = useNow();
+  const announceHandoff = useAnnounceHandoff();
   const form = useValidatedForm(start.values, rules.complete);
   const [pristine, setPristine] = useState(start.pristine);
   const [restoredEditedAt, setRestoredEditedAt] = useState(start.editedAt);
@@ -47,7 +49,8 @@ export function useRecordForm<K extends Kind, Values extends object, Fields>(
 
   function handleStored(call: Call) {
     setStoredCall(call);
-    announce(call.success);
+    if (call.intent?.name === submitCallable) announceHandoff(call.success, { kind: rules.kind, id: call.target.id });
+    else announce(call.success);
     void Promise.allSettled([getSentCopyStore(viewer.id).remove(originPath)]);
   }
 

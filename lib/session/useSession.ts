@@ -1,6 +1,7 @@
 import { onAuthStateChanged, signOut, type User as Account } from "firebase/auth";
 import { useEffect, useState } from "react";
 import type { User } from "../../domain/model";
+import { clearAlerts } from "../alerts/backgroundTask";
 import { useServices } from "../backend/services";
 import { forgetSharedFiles } from "../device/sharing";
 import { forgetCopies } from "../storage/copies";
@@ -54,6 +55,7 @@ export function useSession(): Session {
     if (account !== null) return;
     void lastViewer.forget();
     void forgetCopies();
+    void clearAlerts();
     forgetSharedFiles();
   }, [account]);
 

@@ -34,3 +34,19 @@ test("both platforms have the same build number, above the first release's", () 
 test("Android keeps the permission that haptics need", () => {
   assert.ok(!blockedPermissions.includes("android.permission.VIBRATE"));
 });
+
+test("iOS may run the background task that checks for alerts", () => {
+  assert.ok(infoPlist.UIBackgroundModes.includes("processing"));
+  assert.deepEqual(infoPlist.BGTaskSchedulerPermittedIdentifiers, ["com.expo.modules.backgroundtask.processing"]);
+});
+
+test("iOS declares no background mode for push notifications", () => {
+  assert.ok(!infoPlist.UIBackgroundModes.includes("remote-notification"));
+});
+
+test("Android's notifications have the app's own icon", () => {
+  const iconEntry = manifest.application[0]["meta-data"].find(
+    ({ $ }) => $["android:name"] === "expo.modules.notifications.default_notification_icon",
+  );
+  assert.equal(iconEntry.$["android:resource"], "@drawable/notification_icon");
+});

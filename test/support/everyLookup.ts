@@ -1,6 +1,7 @@
 import { hasAnyRole, type Person } from "../../domain/access";
 import { HOLDER_ROLES } from "../../domain/holders";
 import * as administered from "../../domain/lookups/administered";
+import { getNewlyApprovedLookup } from "../../domain/lookups/alerts";
 import { getChangeLookups } from "../../domain/lookups/changes";
 import { getOwnDuplicateLookups } from "../../domain/lookups/duplicates";
 import * as events from "../../domain/lookups/events";
@@ -158,6 +159,7 @@ export const uses: Record<string, Use[]> = {
     [["hod"], (viewer) => viewer.headedDepartmentIds.slice(-1).flatMap(records.getDepartmentPendingLookups)],
     [["admin"], (_, { departmentIds }) => departmentIds.flatMap(records.getDepartmentPendingLookups)],
   ],
+  getNewlyApprovedLookup: [[["buyer"], () => getNewlyApprovedLookup(Date.parse(DAY))]],
   getChangeLookups: [[ROLES, getChangeLookups]],
   getBuyerRequestLookups: [[["buyer"], (viewer) => records.getBuyerRequestLookups(viewer.id)]],
   getOverdueDeliveriesLookup: [[SERVER, () => records.getOverdueDeliveriesLookup(Date.parse(DAY))]],

@@ -13,7 +13,7 @@ import { PASSWORD } from "./company";
 import { reportRawText } from "./rawText";
 import { routeContext } from "./routes";
 
-function connectToEmulators(): Services {
+export function connectToEmulators(): Services {
   const services = connect({ projectId: PROJECT_ID, apiKey: "any-key", appId: "any-app" });
   connectAuthEmulator(services.auth, `http://${LOOPBACK}:${ports.auth}`, { disableWarnings: true });
   connectFirestoreEmulator(services.db, LOOPBACK, ports.firestore);

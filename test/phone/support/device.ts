@@ -1,6 +1,8 @@
 import AsyncStorage from "@react-native-async-storage/async-storage";
 import { act } from "@testing-library/react-native";
 import { AppState, DeviceEventEmitter, NativeModules, Platform, type AppStateStatus } from "react-native";
+import { registeredTasks } from "./backgroundTasks";
+import { resetNotifications } from "./notifications";
 
 const APP_STATE_EVENT = "test.appStateChange";
 
@@ -30,9 +32,11 @@ export function showKeyboard(height: number) {
   act(() => eventNames.forEach((name) => DeviceEventEmitter.emit(name, { endCoordinates: { height } })));
 }
 
-/** Returns to a connected phone with empty storage. */
+/** Returns to a connected phone with empty storage, no background task and no notifications. */
 export async function resetDevice() {
   await AsyncStorage.clear();
+  registeredTasks.clear();
+  resetNotifications();
   setConnected(true);
   jest
     .mocked(AppState.addEventListener)

@@ -13,10 +13,12 @@ module.exports = class PhoneEnvironment extends ReactNativeEnvironment {
 
     // Loaded outside Jest's sandbox, where firebase-admin would resolve to React Native builds of its dependencies.
     const { connect, PASSWORD } = tsx.require("../../support/backend.ts", module.filename);
+    const { makeAdministration } = tsx.require("../../support/company.ts", module.filename);
     const { recordSteps } = tsx.require("../../support/records.ts", module.filename);
     const company = JSON.parse(process.env.MOHAR_TEST_COMPANY);
     this.global.backend = connect();
     this.global.company = { ...company, ...recordSteps(this.global.backend, company) };
+    this.global.createAdministration = () => makeAdministration(this.global.backend);
     this.global.PASSWORD = PASSWORD;
 
     this.global.fetch = fetchWithoutKeepAlive;

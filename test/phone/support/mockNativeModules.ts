@@ -6,6 +6,8 @@ jest.mock("@react-native-async-storage/async-storage", () =>
   jest.requireActual("@react-native-async-storage/async-storage/jest/async-storage-mock"),
 );
 
+jest.mock("expo-background-task", () => jest.requireActual("./backgroundTasks").backgroundTaskModule);
+
 jest.mock("expo-constants", () => ({
   ...jest.requireActual("expo-constants"),
   __esModule: true,
@@ -19,7 +21,11 @@ jest.mock("expo-haptics", () => ({
   impactAsync: jest.fn(async () => undefined),
 }));
 
+jest.mock("expo-notifications", () => jest.requireActual("./notifications").notificationsModule);
+
 jest.mock("expo-sharing", () => ({ shareAsync: jest.fn(async () => undefined) }));
+
+jest.mock("expo-task-manager", () => jest.requireActual("./backgroundTasks").taskManagerModule);
 
 const createDialogModule = () => ({ open: jest.fn(), dismiss: jest.fn() });
 

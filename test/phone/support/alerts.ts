@@ -1,0 +1,46 @@
+import { signInWithEmailAndPassword } from "firebase/auth";
+import type { Status } from "../../../domain/model";
+import { defineAlertTask } from "../../../lib/alerts/backgroundTask";
+import type { Member } from "../../support/company";
+import { connectToEmulators, terminateApp } from "./app";
+import { runDefinedTask } from "./backgroundTasks";
+import { company, createAdministration, PASSWORD } from "./company";
+import { notifications } from "./notifications";
+
+/** A department with its own requester and HOD, whose updates and counts no other test changes. */
+export async function createDepartment() {
+  const { addPerson, addDepartment, addCostCentre, change } = await createAdministration();
+  const hod = await addPerson("Meera", ["hod"]);
+  const department = await addDepartment("Design", { hodUserId: hod.id });
+  const requester = await addPerson("Ravi", ["requester"], department.id);
+  const costCentre = await addCostCentre("DES", department.id);
+  const fields = { departmentId: department.id, costCentreId: costCentre.id };
+  const nfaIn = (status: Status) => company.nfaIn(status, { by: requester, fields });
+
+  return {
+    hod,
+    requester,
+    nfaIn,
+    requestIn: async (status: Status) =>
+      company.requestIn(status, { by: requester, fields: { nfaId: (await nfaIn("approved")).id } }),
+    deactivateUser: (user: Member) => change("users", user, { active: false }),
+  };
+}
+
+export type TestDepartment = Awaited<ReturnType<typeof createDepartment>>;
+
+/** Leaves `user` signed in on the phone, with the app not running. */
+export async function storeSession(user: Member) {
+  await signInWithEmailAndPassword(connectToEmulators().auth, user.email, PASSWORD);
+  await terminateApp();
+}
+
+/** Starts the app for its background task alone, as the system does: no component is mounted. */
+export async function runBackgroundTask() {
+  defineAlertTask(connectToEmulators());
+  const result = await runDefinedTask();
+  await terminateApp();
+  return result;
+}
+
+export const getShownTitles = () => notifications.history.map(({ content }) => content.title);
