@@ -21,7 +21,7 @@ export function AlertsCard() {
           Alerts
         </Txt>
         <Switch
-          aria-label="Alerts"
+          accessibilityLabel="Alerts"
           value={alerts.isOn}
           onValueChange={(isOn) => (isOn ? alerts.turnOn() : alerts.turnOff())}
           trackColor={{ true: palette.action, false: palette.hint }}

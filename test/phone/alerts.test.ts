@@ -21,7 +21,7 @@ beforeEach(async () => {
   department = await createDepartment();
 });
 
-const findAlertsSwitch = () => screen.findByRole("switch", { name: "Alerts" });
+const findAlertsSwitch = () => screen.findByLabelText("Alerts");
 
 /** Returns the submitted NFA once the background task has alerted its HOD. */
 async function alertHod() {

@@ -1,4 +1,4 @@
-import { cleanup, render, type RenderResult } from "@testing-library/react-native";
+import { cleanupAsync, render, type RenderResult } from "@testing-library/react-native";
 import { ExpoRoot } from "expo-router";
 import { deleteApp, getApps } from "firebase/app";
 import { connectAuthEmulator, signInWithEmailAndPassword } from "firebase/auth";
@@ -46,6 +46,6 @@ export async function launchAppAs(user: Member, path = "/") {
 
 /** Discards the UI and the Firebase instances. AsyncStorage and files remain. */
 export async function terminateApp() {
-  cleanup();
+  await cleanupAsync();
   await Promise.all(getApps().map(deleteApp));
 }
