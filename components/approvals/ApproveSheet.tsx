@@ -8,7 +8,7 @@ import { noteText } from "../../domain/schemas/text";
 import { formatCount } from "../../domain/text";
 import { isValidNote } from "../../domain/workflow";
 import { useValidatedForm } from "../../lib/forms/useValidatedForm";
-import { palette, space } from "../../lib/tokens";
+import { palette, sizes, space } from "../../lib/tokens";
 import { LineSummary } from "../actions/LineSummary";
 import { NoteField } from "../actions/NoteField";
 import type { SheetProps } from "../actions/NoteSheet";
@@ -21,7 +21,7 @@ import { Tappable } from "../kit/Tappable";
 import { Txt } from "../kit/Txt";
 import { useDecisionProps } from "./useDecisionProps";
 
-const DECLINE_REASONS = ["Not covered by the NFA", "Already in stock", "Too expensive"];
+const DECLINE_REASONS = ["Not covered by the NFA", "Already in stock"];
 
 /** A stored selection can name lines that a resubmission has since removed. */
 const filterLineIds = (lines: Line[], lineIds: string[]) =>
@@ -125,6 +125,12 @@ export function ApproveSheet(props: SheetProps) {
         </VStack>
       )}
       <FailureCallout failure={isEmpty ? refusals["all-lines-declined"] : null} />
+      {canDeclineLines && !isPartial && (
+        // As tall as the reason chips that replace it, so that the lines do not move when one is unticked.
+        <HStack style={{ minHeight: sizes.touch }}>
+          <Txt as="detail">Untick a line to leave it out.</Txt>
+        </HStack>
+      )}
       <NoteField form={form} label="Remarks" optional={!isPartial} reasons={isPartial ? DECLINE_REASONS : []} />
     </CommandSheet>
   );

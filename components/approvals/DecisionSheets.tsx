@@ -1,6 +1,5 @@
 import { useState } from "react";
 import type { Kind } from "../../domain/model";
-import { formatRupees } from "../../domain/money";
 import { kindNouns } from "../../domain/words/labels";
 import { NoteSheet, type SheetProps } from "../actions/NoteSheet";
 import { formatUndoSuccess, useDecisionProps } from "./useDecisionProps";

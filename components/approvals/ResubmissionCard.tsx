@@ -1,5 +1,5 @@
 import { getContentChanges } from "../../domain/changes";
-import type { AnyRecord, SendBack } from "../../domain/model";
+import type { AnyRecord } from "../../domain/model";
 import { getLineName } from "../../domain/words/changes";
 import { useViewer } from "../../lib/session/viewer";
 import { palette } from "../../lib/tokens";
@@ -9,8 +9,12 @@ import { LinkedText } from "../kit/LinkedText";
 import { Txt } from "../kit/Txt";
 
 /** The remarks of a send-back or a buyer's return, and what differs from the version that they were about. */
-export function ResubmissionCard({ record, sentBack }: { record: AnyRecord; sentBack: SendBack }) {
-  const sender = useViewer().id === sentBack.byId ? "you" : sentBack.byName;
+export function ResubmissionCard({ record }: { record: AnyRecord }) {
+  const viewer = useViewer();
+  const { sentBack } = record;
+  if (record.status !== "submitted" || !sentBack || viewer.id === record.requesterId) return null;
+
+  const sender = viewer.id === sentBack.byId ? "you" : sentBack.byName;
   const isReturn = sentBack.byRole === "buyer";
   const changes = getContentChanges(sentBack.content, record);
   const previouslyDeclinedLines = record.lines.filter(({ id }) => sentBack.declinedLineIds.includes(id));

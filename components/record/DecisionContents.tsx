@@ -1,10 +1,11 @@
-import { useState, type PropsWithChildren } from "react";
+import { useState, type PropsWithChildren, type ReactNode } from "react";
 import type { AnyRecord } from "../../domain/model";
 import { getLineLabels } from "../../domain/words/decisionFacts";
 import { useDecisionFacts } from "../../lib/reading/useDecisionFacts";
 import { useElapsed } from "../../lib/useElapsed";
 import { DepartmentMonth } from "../approvals/DepartmentMonth";
 import { FactsCard, getFactRows } from "../approvals/FactsCard";
+import { ResubmissionCard } from "../approvals/ResubmissionCard";
 import { Spinner } from "../kit/EmptyState";
 import { VStack } from "../kit/layout";
 import { NfaContents } from "./NfaContents";
@@ -19,11 +20,13 @@ interface FactsLayout {
   isLate: boolean;
 }
 
+type Props = PropsWithChildren<{ record: AnyRecord; latestComment: ReactNode }>;
+
 /**
  * The facts and the contents of a record that the viewer is deciding, followed by `children`. The facts come first,
  * so the rest is laid out only once their height is known: when they have loaded, or after `FACTS_TIMEOUT_MS`.
  */
-export function DecisionContents({ record, children }: PropsWithChildren<{ record: AnyRecord }>) {
+export function DecisionContents({ record, latestComment, children }: Props) {
   const facts = useDecisionFacts(record);
   const hasTimedOut = useElapsed(FACTS_TIMEOUT_MS);
   const [layout, setLayout] = useState<FactsLayout | null>(null);
@@ -50,6 +53,8 @@ export function DecisionContents({ record, children }: PropsWithChildren<{ recor
       )}
       {/* Mounted while hidden, so that its own reads run beside those of the facts. */}
       <VStack gap="m" style={!layout && { display: "none" }}>
+        {latestComment}
+        <ResubmissionCard record={record} />
         {record.kind === "nfa" ? (
           <NfaContents nfa={record} footnote={departmentMonth} />
         ) : (

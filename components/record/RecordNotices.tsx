@@ -5,7 +5,6 @@ import { kindNouns } from "../../domain/words/labels";
 import { describeDepartures } from "../../domain/words/standing";
 import { useScreenReaderAnnouncement } from "../../lib/announce";
 import { useViewer } from "../../lib/session/viewer";
-import { ResubmissionCard } from "../approvals/ResubmissionCard";
 import { statusTones } from "../kit/Badge";
 import { Callout } from "../kit/Callout";
 
@@ -59,9 +58,6 @@ export function RecordNotices({ record, isDeciding }: Props) {
         <Callout key={departure.help} icon="user-x" {...departure} />
       ))}
       <RemarksCallout record={record} />
-      {record.status === "submitted" && record.sentBack && !isOwnRecord && (
-        <ResubmissionCard record={record} sentBack={record.sentBack} />
-      )}
       {isDeciding && record.requesterDepartmentId !== record.departmentId && (
         <Callout
           tone="quiet"

@@ -12,6 +12,7 @@ import { canPerformAction } from "../../domain/workflow";
 import { selectActions, type ActionRule } from "../actions/actionRules";
 import { RecordActionButtons } from "../actions/RecordActionButtons";
 import { RecordSheetsProvider } from "../actions/RecordSheets";
+import { ResubmissionCard } from "../approvals/ResubmissionCard";
 import { NotLoaded, Staleness } from "../kit/Loaded";
 import { Page } from "../kit/Page";
 import { Scroller } from "../kit/Scroller";
@@ -66,6 +67,9 @@ function OpenRecord({
 
   // An approver wants first what is asked for; everyone else, where it has got to.
   const isDeciding = canPerformAction(viewer, "approve", record, now);
+  const latestComment = canPerformAction(viewer, "comment", record, now) && (
+    <LatestComment record={record}>{renderButtons(replyRules)}</LatestComment>
+  );
   const standingCard = (
     <StandingCard record={record} route={route}>
       {renderButtons(standingRules)}
@@ -84,18 +88,17 @@ function OpenRecord({
         <Scroller refreshable>
           {staleness}
           <RecordHeading record={record} />
-          {canPerformAction(viewer, "comment", record, now) && (
-            <LatestComment record={record}>{renderButtons(replyRules)}</LatestComment>
-          )}
+          {!isDeciding && latestComment}
           {record.kind === "pr" && record.problem && <ProblemCallout problem={record.problem} />}
           <RecordNotices record={record} isDeciding={isDeciding} />
           {isDeciding ? (
-            <DecisionContents record={record}>
+            <DecisionContents record={record} latestComment={latestComment}>
               {standingCard}
               {history}
             </DecisionContents>
           ) : (
             <>
+              <ResubmissionCard record={record} />
               {standingCard}
               {record.kind === "pr" && <OrdersCard request={record} />}
               {record.kind === "nfa" ? <NfaContents nfa={record} /> : <RequestContents request={record} />}

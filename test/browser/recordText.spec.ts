@@ -1,4 +1,3 @@
-import { createLine } from "../support/records";
 import { expect, test } from "./support/fixtures";
 import { getRecordPath, getRecordRows, getScreen } from "./support/ui";
 
@@ -18,7 +17,7 @@ test("a resubmission marks only the words that changed", async ({ company, openA
 });
 
 test("at 200% zoom a request's progress labels are whole", async ({ company, openAs }) => {
-  const request = await company.requestIn("submitted", { fields: { lines: [createLine("Pens", 1, 100)] } });
+  const request = await company.requestIn("submitted");
   const page = await openAs(company.requester, getRecordPath(request));
 
   await page.setViewportSize({ width: 180, height: 640 });

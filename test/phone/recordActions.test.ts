@@ -1,5 +1,6 @@
 import { fireEvent, screen, waitFor } from "@testing-library/react-native";
 import { impactAsync } from "expo-haptics";
+import { shareAsync } from "expo-sharing";
 import { Linking } from "react-native";
 import { paths } from "../../lib/paths";
 import { expectRecordStatus, getOpenModals, getTopLayerQueries, pressButton } from "./support/actions";
@@ -61,7 +62,6 @@ test("Undo in the toast takes an approval back", async () => {
 });
 
 test("an approval gives one haptic tick", async () => {
-  jest.mocked(impactAsync).mockClear();
   await launchAppAs(company.hod, paths.record(await company.nfaIn("submitted")));
 
   await approveOpenRecord();
@@ -114,4 +114,14 @@ test("a link in a justification opens when it is tapped", async () => {
   fireEvent.press(await screen.findByRole("link", { name: "https://example.com/quote" }));
 
   expect(openUrl).toHaveBeenCalledWith("https://example.com/quote");
+});
+
+test("Export audit trail shares a file that is named after the record", async () => {
+  const request = await company.requestIn("hod_approved");
+  await launchAppAs(company.requester, paths.record(request));
+
+  await selectMenuAction("Export audit trail");
+
+  await waitFor(() => expect(shareAsync).toHaveBeenCalledTimes(1));
+  expect(jest.mocked(shareAsync).mock.calls[0][0]).toMatch(new RegExp(request.number, "i"));
 });
