@@ -2,7 +2,7 @@ import type { PurchaseRequest } from "./model";
 import { isBeforeApproval } from "./orderRules";
 import { getStandingOrders } from "./orders";
 
-export type AuditedRequest = Pick<
+type AuditedRequest = Pick<
   PurchaseRequest,
   "status" | "requesterId" | "approvedAt" | "orders" | "order" | "isCorrectedAfterClosing"
 >;

@@ -1,3 +1,7 @@
+import type { Action } from "./actions";
+
+export type { Action };
+
 /** Milliseconds since the epoch. Firestore holds it as a timestamp: see `stored.ts`. */
 export type Instant = number;
 /** A day in Indian Standard Time, as `YYYY-MM-DD`. */
@@ -30,41 +34,6 @@ export const STATUSES = {
   ],
 } as const;
 export type Status = (typeof STATUSES)[Kind][number];
-
-/** What can happen to a record. Each has a row in `workflow.ts` and is stored as its event's `action`. */
-export type Action =
-  | "create"
-  | "edit"
-  | "submit"
-  | "cancel"
-  | "withdraw"
-  | "approve"
-  | "reject"
-  | "send_back"
-  | "undo_decision"
-  | "reroute"
-  | "comment"
-  | "void"
-  | "void_for_requester"
-  | "void_by_buyer"
-  | "assign"
-  | "take_over"
-  | "return"
-  | "record_order"
-  | "add_order"
-  | "correct_order"
-  | "cancel_order"
-  | "record_refund"
-  | "remove_refund"
-  | "ship"
-  | "send_out"
-  | "deliver"
-  | "deliver_directly"
-  | "undo_status"
-  | "confirm_delivery"
-  | "report_problem"
-  | "close"
-  | "close_overdue";
 
 interface Versioned {
   id: string;

@@ -3,7 +3,7 @@ import { before, test } from "node:test";
 import { WARM_UP_INPUT } from "../../domain/schemas/commands";
 import * as deployed from "../../functions/src/index";
 import { assertHas } from "../support/assertHas";
-import { callOverHttp, connect, newId, PASSWORD, getIdToken } from "../support/backend";
+import { callOverHttp, connect, newId, getIdToken } from "../support/backend";
 import { makeCompany, type Company, type Member } from "../support/company";
 import { times } from "../support/races";
 import { getRefundInput } from "../support/records";
@@ -99,11 +99,16 @@ const validCalls: Record<string, (company: Company) => Promise<[Member, object]>
   saveLocation: async (c) => [c.admin, fresh({ label: c.tag, addressText: "Gate 2", active: true })],
   getReport: async (c) => [c.finance, { from: "2027-01-01", to: "2027-01-31", departmentId: c.department.id }],
   getRegister: async (c) => [c.finance, { from: "2027-01-01", to: "2027-01-31", departmentId: c.department.id }],
+  getAuditTrail: async (c) => [c.finance, { from: "2027-01-01", to: "2027-01-31", departmentId: c.department.id }],
+  searchRecords: async (c) => [c.requester, { text: "keyboards" }],
+  searchDirectory: async (c) => [c.admin, { collection: "users", text: c.tag }],
 };
 
-/** No callable that takes one of these can do without it. */
+const OPTIONAL_FIELDS: Record<string, string[]> = { searchRecords: ["text"], searchDirectory: ["text"] };
+
+/** A callable that takes one of these needs it, unless `OPTIONAL_FIELDS` lists it for that callable. */
 const REQUIRED =
-  /^(id|version|opId|fields|title|nfaId|decision|entityType|text|order|marketplaceOrderId|\w+Date|sellerName|actualAmountPaise|amountPaise|refundId|status|email|displayName|roles|active|name|code|label|addressText|from|to)$/;
+  /^(id|version|opId|fields|title|nfaId|decision|entityType|text|order|marketplaceOrderId|\w+Date|sellerName|actualAmountPaise|amountPaise|refundId|status|email|displayName|roles|active|name|code|label|addressText|from|to|collection)$/;
 
 function badValuesFor(field: string, value: unknown): unknown[] {
   if (Array.isArray(value)) return ["list", [null], times(1000, () => value[0])];
@@ -114,12 +119,16 @@ function badValuesFor(field: string, value: unknown): unknown[] {
 }
 
 /** Copies of the input, each with one thing wrong at one path. */
-function* spoiled(input: object): Generator<[path: string, input: object]> {
+function* generateInvalidInputs(
+  input: object,
+  optionalFields: string[] = [],
+): Generator<[path: string, input: object]> {
   for (const [field, value] of Object.entries(input)) {
     const holding = (bad: unknown) => Object.assign(structuredClone(input), { [field]: bad });
-    if (REQUIRED.test(field)) yield [field, holding(undefined)];
+    if (REQUIRED.test(field) && !optionalFields.includes(field)) yield [field, holding(undefined)];
     for (const bad of badValuesFor(field, value)) yield [field, holding(bad)];
-    if (typeof value === "object") for (const [path, bad] of spoiled(value)) yield [`${field}.${path}`, holding(bad)];
+    if (typeof value === "object")
+      for (const [path, bad] of generateInvalidInputs(value)) yield [`${field}.${path}`, holding(bad)];
   }
 }
 
@@ -157,7 +166,7 @@ for (const [name, validCall] of Object.entries(validCalls)) {
 
     await assert.rejects(callOverHttp(name, null, input), { status: "UNAUTHENTICATED" });
     for (const bad of [null, "text", []]) await assert.rejects(callOverHttp(name, token, bad), invalid);
-    for (const [path, bad] of spoiled(input)) {
+    for (const [path, bad] of generateInvalidInputs(input, OPTIONAL_FIELDS[name])) {
       await assert.rejects(callOverHttp(name, token, bad), { ...invalid, help: new RegExp(`^${path}\\b.{1,200}$`) });
     }
 

@@ -58,7 +58,7 @@ test("a correction keeps the old and new values, and releases the order ID that 
   const other = await company.requestIn("with_buyer");
   await assert.rejects(saveOrder(other, { marketplaceOrderId: "od11111" }), { message: "Order ID already recorded" });
 
-  const corrected = await saveOrder(shipped, { marketplaceOrderId: "OD22222" }, NOTE);
+  await saveOrder(shipped, { marketplaceOrderId: "OD22222" }, NOTE);
   assertHas((await backend.timeline(shipped)).at(-1), {
     action: "correct_order",
     toStatus: "shipped",

@@ -18,7 +18,7 @@ export interface AuthorisedAction<R extends AnyRecord> {
 type EventDetails = Partial<Pick<RecordEvent, "changes" | "marketplaceOrderId" | "declinedLines">>;
 
 /** An authorised action with its result. */
-export interface Transition<R extends AnyRecord> extends AuthorisedAction<R> {
+interface Transition<R extends AnyRecord> extends AuthorisedAction<R> {
   after: R;
   details: EventDetails;
 }
