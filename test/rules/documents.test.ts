@@ -91,7 +91,7 @@ const DOCUMENTS: [
   ["a user's or cost centre's search entry", "directorySearch", () => getFirstId("directorySearch"), [], []],
   ["the admin lock", "locks", () => "admin", [], []],
   ["a counter", "counters", () => request.number.slice(0, 7), [], []],
-  ["an order ID's reservation", "orderIds", () => request.order.marketplaceOrderId, [], []],
+  ["an order ID's reservation", "orderIds", () => getFirstId("orderIds"), [], []],
   ["an e-mail address's reservation", "userEmails", () => getFirstId("userEmails"), [], []],
   ["a department name's reservation", "departmentNames", () => getFirstId("departmentNames"), [], []],
   ["a cost centre code's reservation", "costCentreCodes", () => getFirstId("costCentreCodes"), [], []],

@@ -1,6 +1,7 @@
 import assert from "node:assert/strict";
 import { after, before, test } from "node:test";
 import { canReadRecord } from "../../domain/access";
+import { splitIntoChunks } from "../../domain/chunk";
 import { getAdminEventsLookup, getTimelineLookup, getUpdatesLookup } from "../../domain/lookups/events";
 import type { Lookup } from "../../domain/lookups/lookup";
 import {
@@ -55,7 +56,8 @@ async function assertEveryLookupRuns(person: { id: string }, { id: requestId, nf
     );
     assert.equal(rows.length, Math.min(count, PAGE));
   };
-  await Promise.all(lookups.map(check));
+  // All at once, the last would queue in the emulator beyond the timeout of a read.
+  for (const batch of splitIntoChunks(lookups, 10)) await Promise.all(batch.map(check));
 }
 
 for (const role of ["requester", "hod", "buyer", "finance", "admin"] as const) {
