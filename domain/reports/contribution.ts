@@ -6,7 +6,7 @@ import { getMonth } from "./periods";
 import { listPostings } from "./registerRows";
 import { addSums } from "./sums";
 
-export type ReportContribution = { [C in keyof ReportDocuments]: ReportDocuments[C][] };
+type ReportContribution = { [C in keyof ReportDocuments]: ReportDocuments[C][] };
 
 export const NO_CONTRIBUTION: ReportContribution = {
   reportTotals: [],

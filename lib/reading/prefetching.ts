@@ -4,6 +4,7 @@ import { hasAnyRole } from "../../domain/access";
 import { getAllItemsLookup, getCostCentresLookup } from "../../domain/lookups/administered";
 import type { AnyRecord, User } from "../../domain/model";
 import { useServices, type Services } from "../backend/services";
+import { canReadDepartmentMonth, getDepartmentMonthOptions } from "../reports/useDepartmentMonth";
 import { useViewer } from "../session/viewer";
 import { getDocumentOptions, getDocumentsOptions } from "./hooks";
 import { getApprovalRouteOptions } from "./useApprovalRoute";
@@ -19,6 +20,9 @@ function prefetchRecordScreen(client: QueryClient, { db }: Services, viewer: Use
   void client.prefetchQuery(getTimelineOptions(db, record));
   if (record.kind === "pr") void client.prefetchQuery(getDocumentOptions(db, "nfas", record.nfaId));
   if (canReadItemHistory(viewer, record)) void client.prefetchQuery(getItemHistoryOptions(db, record));
+  if (canReadDepartmentMonth(viewer, record.departmentId)) {
+    void client.prefetchQuery(getDepartmentMonthOptions(db, record.departmentId, Date.now()));
+  }
 }
 
 function prefetchPinned<T, Key extends QueryKey>(client: QueryClient, options: FetchQueryOptions<T, Error, T, Key>) {

@@ -82,6 +82,17 @@ test("the register has a row for each order and refund, and a row of 0 for a can
   ]);
 });
 
+test("a register page keeps a request's rows of one day together, and the next page follows them", async () => {
+  await refundInApril(await addOrder(await createRequest("placed"), 90_000));
+
+  const firstPage = await runRegister({ pageSize: 1 });
+  const secondPage = await runRegister({ pageSize: 1, cursor: firstPage.nextCursor });
+
+  const types = [firstPage, secondPage].map(({ rows }) => rows.map((row) => row.type));
+  assert.deepEqual(types, [["order", "order"], ["refund"]]);
+  assert.equal(secondPage.nextCursor, null);
+});
+
 test("a cancelled order counts neither as spend nor as an order", async () => {
   await runBuyerCommand("cancelOrder", await createRequest("placed"));
 

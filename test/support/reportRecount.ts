@@ -5,7 +5,7 @@ import { getRegister } from "../../functions/src/reports/register";
 import { getReport } from "../../functions/src/reports/report";
 import type { Backend } from "./backend";
 
-export interface Filters {
+interface Filters {
   from: string;
   to: string;
   departmentId?: string;
