@@ -1,29 +1,13 @@
 import assert from "node:assert/strict";
 import { describe, test } from "node:test";
+import { assertKeptWhole, assertLines, createLine } from "../../test/support/pastedLines";
 import { assignBareNumber, hasBareNumber } from "./figures";
 import { parsePastedList } from "./pastedList";
 
 const LINK = "https://amzn.in/d/aB3";
 const OTHER_LINK = "https://amzn.in/d/zZ9";
 
-const createLine = (description, quantity = null, unitEstimatePaise = null, itemUrl = null) => ({
-  description,
-  itemUrl,
-  quantity,
-  unitEstimatePaise,
-});
 const createLinkedLine = (description, itemUrl = LINK) => createLine(description, null, null, itemUrl);
-
-function assertLines(text, expectedLines) {
-  assert.deepEqual({ text, lines: parsePastedList(text).lines }, { text, lines: expectedLines });
-}
-
-function assertKeptWhole(rows) {
-  assertLines(
-    rows.join("\n"),
-    rows.map((row) => createLine(row)),
-  );
-}
 
 describe("a chat message", () => {
   test("gives the quantities and the price that it states", () => {

@@ -1,28 +1,11 @@
 import assert from "node:assert/strict";
 import { describe, test } from "node:test";
+import { assertKeptWhole, assertLines, createLine } from "../../test/support/pastedLines";
 import { parsePastedList } from "./pastedList";
 
 const LINK = "https://amzn.in/d/aB3";
 
-const createLine = (description, quantity = null, unitEstimatePaise = null, itemUrl = null) => ({
-  description,
-  itemUrl,
-  quantity,
-  unitEstimatePaise,
-});
-
 const PENS_AND_STAPLER = [createLine("Pens", 10, 1250), createLine("Stapler", 2, 18_000)];
-
-function assertLines(text, expectedLines) {
-  assert.deepEqual({ text, lines: parsePastedList(text).lines }, { text, lines: expectedLines });
-}
-
-function assertKeptWhole(rows) {
-  assertLines(
-    rows.join("\n"),
-    rows.map((row) => createLine(row)),
-  );
-}
 
 describe("spreadsheet cells", () => {
   const SHEET = [

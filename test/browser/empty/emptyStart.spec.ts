@@ -86,8 +86,8 @@ test("check 1: empty start", async ({ openApp, openAs }) => {
   await expect(getButton(page, "Department: Engineering")).toBeVisible();
   await expect(getScreen(page)).toContainText("Pune office");
   await expect(getScreen(page)).toContainText(`Goes to ${hod.name}`);
-  await tapButton(page, "Cost centre: Choose");
-  await expect(getSheet(page).getByRole("radio")).toHaveText(["ENG-01 Tools"]);
+  await tapButton(page, "Cost centre: ENG-01 Tools");
+  await expect(getSheet(page).getByRole("radio")).toHaveAccessibleName("ENG-01 Tools");
 });
 
 test("from an empty start to a closed order in an exported register", async ({ openApp, openAs }) => {
@@ -101,6 +101,7 @@ test("from an empty start to a closed order in an exported register", async ({ o
     await tapButton(hodPage, recordNumber);
     await tapButton(hodPage, "Approve");
     await confirmSheet(hodPage, "Approve");
+    await tapButton(hodPage, "Go to Home");
   }
 
   await test.step("the requester gets an NFA approved", async () => {
