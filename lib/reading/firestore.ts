@@ -21,6 +21,7 @@ import {
   type Firestore,
   type QuerySnapshot,
   type Timestamp,
+  type Unsubscribe,
 } from "firebase/firestore";
 import pTimeout from "p-timeout";
 import type { Condition, Lookup } from "../../domain/lookups/lookup";
@@ -34,8 +35,12 @@ type DocumentPath<C extends Collection> = readonly [collection: C, id: string];
 // So reads insist on the server, and listeners pass on only what it has confirmed.
 const WITH_METADATA = { includeMetadataChanges: true };
 
-// A listener keeps its results in memory, and reads them all again after a long disconnection.
+// A listener keeps its results in memory, and reads them all again after a long disconnection. So one
+// that holds a few documents is replaced by one that starts after them.
+const REPLACEMENT_DOCUMENT_COUNT = 3;
 const MAX_WATCHED_DOCUMENTS = 200;
+// A write's time is when Firestore received it. This lets a write with an earlier time than the new cursor commit.
+const REPLACEMENT_DELAY_MS = 2000;
 
 const withTimeout = <T>(read: Promise<T>) => pTimeout(read, { milliseconds: 12_000 });
 
@@ -123,27 +128,43 @@ export async function readHead<T>(db: Firestore, lookup: Lookup<T>): Promise<Hea
  * `MAX_WATCHED_DOCUMENTS`, after which writes can be missed; it rejects if the listener fails.
  */
 export function watchWritesAfter<T>(db: Firestore, head: Head<T>, onWrites: (documents: T[]) => void) {
-  const bounds = [...(head.snapshot ? [endBefore(head.snapshot)] : []), limit(MAX_WATCHED_DOCUMENTS)];
   let stop = () => {};
-  let wasConnected = false;
-
   const ended = new Promise<void>((resolve, reject) => {
-    function handleSnapshot(snapshot: QuerySnapshot) {
-      if (snapshot.metadata.fromCache) {
-        // The first snapshot can also be local because another listener holds some of its documents.
-        if (wasConnected || snapshot.empty) resolve();
-        return;
+    const unsubscribers: Unsubscribe[] = [];
+    let replacementTimer: ReturnType<typeof setTimeout> | undefined;
+
+    function listenAfter(cursor: DocumentSnapshot | undefined) {
+      let isConnected = false;
+      let isReplaced = false;
+
+      function handleSnapshot(snapshot: QuerySnapshot) {
+        if (snapshot.metadata.fromCache) {
+          // The first snapshot can also be local because another listener holds some of its documents.
+          if (isConnected || snapshot.empty) resolve();
+          return;
+        }
+        const changes = snapshot.docChanges().filter(({ type }) => type !== "removed");
+        const written = isConnected ? changes.map((change) => change.doc) : snapshot.docs;
+        if (written.length > 0) onWrites(written.map((document) => fromStored<T>(document.data())));
+
+        // The previous listener ends only now, so that there is no time without one.
+        if (!isConnected && unsubscribers.length > 1) unsubscribers.shift()?.();
+        isConnected = true;
+
+        if (snapshot.size === MAX_WATCHED_DOCUMENTS) return resolve();
+        if (isReplaced || snapshot.size < REPLACEMENT_DOCUMENT_COUNT) return;
+        isReplaced = true;
+        replacementTimer = setTimeout(() => listenAfter(snapshot.docs[0]), REPLACEMENT_DELAY_MS);
       }
-      const changes = snapshot.docChanges().filter(({ type }) => type !== "removed");
-      const written = wasConnected ? changes.map((change) => change.doc) : snapshot.docs;
-      wasConnected = true;
-      if (written.length > 0) onWrites(written.map((document) => fromStored<T>(document.data())));
-      if (snapshot.size === MAX_WATCHED_DOCUMENTS) resolve();
+
+      const bounds = [...(cursor ? [endBefore(cursor)] : []), limit(MAX_WATCHED_DOCUMENTS)];
+      unsubscribers.push(onSnapshot(query(toQuery(db, head.lookup), ...bounds), WITH_METADATA, handleSnapshot, reject));
     }
 
-    const unsubscribe = onSnapshot(query(toQuery(db, head.lookup), ...bounds), WITH_METADATA, handleSnapshot, reject);
+    listenAfter(head.snapshot);
     stop = () => {
-      unsubscribe();
+      clearTimeout(replacementTimer);
+      for (const unsubscribe of unsubscribers.splice(0)) unsubscribe();
       resolve();
     };
   });
