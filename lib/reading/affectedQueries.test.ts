@@ -45,3 +45,14 @@ test("the viewer's own NFA refetches only their count of NFAs", () => {
 test("an admin's change refetches only master data and routes", () => {
   assert.deepEqual(listAffected(isAffectedByAdminChange), ["departments", "approvalRoute"]);
 });
+
+test("a department's spend is refetched only for a request that has had an order", () => {
+  const isAffected = (orders: object[]) =>
+    isAffectedByRecord(keys.departmentSpend("sales", "2027-01"), {
+      kind: "pr",
+      departmentId: "sales",
+      orders,
+    } as AnyRecord);
+
+  assert.deepEqual([isAffected([]), isAffected([{}])], [false, true]);
+});

@@ -33,6 +33,8 @@ const canEverFind = ({ collection, anyOf }: Lookup<unknown>, record: AnyRecord) 
 /** For any change to `record` other than a comment. */
 export function isAffectedByRecord(key: AppQueryKey, record: AnyRecord): boolean {
   if (key[0] === "answer") return true;
+  if (key[0] === "departmentSpend")
+    return key[1] === record.departmentId && record.kind === "pr" && record.orders.length > 0;
   if (getCollections(key).some(isDerivedCollection)) return record.kind === "pr";
   // A card's few rows and its count both depend on records that are not loaded.
   const isSummary = key[0] === "count" || (key[0] === "list" && key[2] < PAGE_SIZE);

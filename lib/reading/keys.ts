@@ -12,6 +12,7 @@ export const keys = {
   approvalRoute: (departmentId: string | null, requesterId: string) =>
     ["approvalRoute", departmentId, requesterId] as const,
   itemHistory: (recordId: string, round: number) => ["itemHistory", recordId, round] as const,
+  departmentSpend: (departmentId: string | null, month: string) => ["departmentSpend", departmentId, month] as const,
   /** Anything else that is computed from records. */
   answer: (name: string, question: object | null) => ["answer", name, question] as const,
   shownUpdates: () => ["shownUpdates"] as const,

@@ -4,7 +4,7 @@ import { hasAnyRole } from "../../domain/access";
 import { getAllItemsLookup, getCostCentresLookup } from "../../domain/lookups/administered";
 import type { AnyRecord, User } from "../../domain/model";
 import { useServices, type Services } from "../backend/services";
-import { canReadDepartmentMonth, getDepartmentMonthOptions } from "../reports/useDepartmentMonth";
+import { canReadDepartmentMonth, getDepartmentMonthQueries } from "../reports/useDepartmentMonth";
 import { useViewer } from "../session/viewer";
 import { getDocumentOptions, getDocumentsOptions } from "./hooks";
 import { getApprovalRouteOptions } from "./useApprovalRoute";
@@ -21,7 +21,9 @@ function prefetchRecordScreen(client: QueryClient, { db }: Services, viewer: Use
   if (record.kind === "pr") void client.prefetchQuery(getDocumentOptions(db, "nfas", record.nfaId));
   if (canReadItemHistory(viewer, record)) void client.prefetchQuery(getItemHistoryOptions(db, record));
   if (canReadDepartmentMonth(viewer, record.departmentId)) {
-    void client.prefetchQuery(getDepartmentMonthOptions(db, record.departmentId, Date.now()));
+    const { spend, unordered } = getDepartmentMonthQueries(db, record.departmentId, Date.now());
+    void client.prefetchQuery(spend);
+    void client.prefetchQuery(unordered);
   }
 }
 

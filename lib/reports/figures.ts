@@ -9,10 +9,7 @@ import { readMany, readSum } from "../reading/firestore";
 export const readUnorderedPaise = async (db: Firestore, departmentId: string | null) =>
   checkExact(await readSum(db, getUnorderedAmountLookup(departmentId)));
 
-export async function readDepartmentMonth(db: Firestore, departmentId: string, month: Month) {
-  const [[totals], unorderedPaise] = await Promise.all([
-    readMany(db, getDepartmentMonthLookup(departmentId, month)),
-    readUnorderedPaise(db, departmentId),
-  ]);
-  return { month, spendPaise: getSpend(totals?.sums.wholeMonth ?? {}).spendPaise, unorderedPaise };
+export async function readDepartmentSpendPaise(db: Firestore, departmentId: string, month: Month) {
+  const [totals] = await readMany(db, getDepartmentMonthLookup(departmentId, month));
+  return getSpend(totals?.sums.wholeMonth ?? {}).spendPaise;
 }

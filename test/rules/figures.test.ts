@@ -11,7 +11,7 @@ import { listDepartmentSpend, listMonthTotals } from "../../domain/reports/month
 import { getRegister } from "../../functions/src/reports/register";
 import { getReport } from "../../functions/src/reports/report";
 import { readMany } from "../../lib/reading/firestore";
-import { readDepartmentMonth, readUnorderedPaise } from "../../lib/reports/figures";
+import { readDepartmentSpendPaise, readUnorderedPaise } from "../../lib/reports/figures";
 import { ownBackend } from "../support/backend";
 import { makeCompany, type Company, type Member } from "../support/company";
 import { getRefundInput } from "../support/records";
@@ -121,10 +121,15 @@ test("the amount approved but not yet ordered equals the sum of the rows that it
   assert.equal(await readUnorderedPaise(db, null), 584_850);
 });
 
+const readDepartmentMonth = async (db, departmentId: string, month: string) => ({
+  spendPaise: await readDepartmentSpendPaise(db, departmentId, month),
+  unorderedPaise: await readUnorderedPaise(db, departmentId),
+});
+
 test("an HOD reads their department's spend in a month, and what is unordered from any month", async () => {
   const figures = await readDepartmentMonth(await clients.signedIn(company.hod), company.department.id, "2027-04");
 
-  assert.deepEqual(figures, { month: "2027-04", spendPaise: 184_950, unorderedPaise: 389_900 });
+  assert.deepEqual(figures, { spendPaise: 184_950, unorderedPaise: 389_900 });
 });
 
 test("a department without requests has figures of 0", async () => {
@@ -132,7 +137,7 @@ test("a department without requests has figures of 0", async () => {
 
   const figures = await readDepartmentMonth(db, company.parentDepartment.id, "2027-04");
 
-  assert.deepEqual(figures, { month: "2027-04", spendPaise: 0, unorderedPaise: 0 });
+  assert.deepEqual(figures, { spendPaise: 0, unorderedPaise: 0 });
 });
 
 for (const role of ["parentHod", "requester"] as const) {
