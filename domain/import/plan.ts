@@ -5,7 +5,7 @@ import { foldText } from "../text";
 import type { Table, TableRow } from "./table";
 
 /** The existing command that stores one row. */
-export type ImportCommand =
+type ImportCommand =
   | { name: "setUpUser"; fields: Command<"setUpUser">["fields"] }
   | { name: "saveCostCentre"; fields: Command<"saveCostCentre">["fields"] };
 

@@ -18,7 +18,7 @@ export class TableError extends Error implements UserMessage {
   }
 }
 
-export interface TableFormat<Column extends string> {
+interface TableFormat<Column extends string> {
   /** The accepted headings of each column, the preferred one first. */
   headings: Record<Column, string[]>;
   /** The column that identifies an item, and the only one that a table must have. */

@@ -26,3 +26,12 @@ test("correcting a user's address mails a password link to the new one", async (
 test("Sign-in tells a new user how to get a password", async ({ openApp }) => {
   await expect(getScreen(await openApp())).toContainText("New here, or has your link expired?");
 });
+
+test("a user's row names their department", async ({ company, openAs }) => {
+  const { displayName } = company.requester;
+  const page = await openAs(company.admin, "/admin/users");
+
+  await page.getByRole("searchbox").fill(displayName);
+
+  await expect(getButton(page, new RegExp(`^${displayName}`))).toContainText(company.department.name);
+});
