@@ -1,6 +1,6 @@
 import assert from "node:assert/strict";
 import { after, before, test } from "node:test";
-import { GrpcStatus } from "firebase-admin/firestore";
+import { GrpcStatus, WriteBatch } from "firebase-admin/firestore";
 import { newId, ownBackend } from "../support/backend";
 import { makeCompany, type Company } from "../support/company";
 import { countOutcomes, times } from "../support/races";
@@ -139,7 +139,7 @@ test("comments that race a decision are all kept, and never cost the approver a 
 
 test("contention that outlasts the retry timeout is refused as busy", async (t) => {
   t.mock.timers.enable({ apis: ["Date"], now: Date.now() });
-  t.mock.method(backend.db, "runTransaction", async () => {
+  t.mock.method(WriteBatch.prototype, "commit", async () => {
     t.mock.timers.tick(20_000);
     throw Object.assign(new Error("Transaction aborted"), { code: GrpcStatus.ABORTED });
   });

@@ -1,5 +1,5 @@
 import type { TestContext } from "node:test";
-import type { Firestore, Transaction } from "firebase-admin/firestore";
+import type { Firestore } from "firebase-admin/firestore";
 
 export const times = <T>(count: number, make: (index: number) => T) =>
   Array.from({ length: count }, (_, index) => make(index));
@@ -15,17 +15,15 @@ export async function countOutcomes(calls: Promise<unknown>[]) {
 }
 
 /**
- * Runs `competitor` to its end between the reads and the commit of the next transaction on `db`, which is the
+ * Runs `competitor` to its end between the reads and the commit of the next change on `db`, which is the
  * interleaving that a race must survive.
  */
 export function runBeforeNextCommit(t: TestContext, db: Firestore, competitor: () => Promise<unknown>) {
-  const { mock } = t.mock.method(db, "runTransaction", (update: (transaction: Transaction) => Promise<unknown>) => {
+  const { mock } = t.mock.method(db, "batch", () => {
     mock.restore();
-    let competitorResult: Promise<unknown> | undefined;
-    return db.runTransaction(async (transaction) => {
-      const result = await update(transaction);
-      await (competitorResult ??= competitor());
-      return result;
-    });
+    const batch = db.batch();
+    const commit = batch.commit.bind(batch);
+    batch.commit = () => competitor().then(() => commit());
+    return batch;
   });
 }

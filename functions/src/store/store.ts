@@ -1,5 +1,5 @@
 import equal from "fast-deep-equal";
-import { FieldValue, type Transaction } from "firebase-admin/firestore";
+import { FieldValue, type WriteBatch } from "firebase-admin/firestore";
 import {
   isRecordCollection,
   toStored,
@@ -9,7 +9,7 @@ import {
 } from "../../../domain/stored";
 import { Reader } from "./reader";
 
-type Write = (transaction: Transaction) => unknown;
+type Write = (batch: WriteBatch) => unknown;
 
 /** Open apps see a write to a record only if it has a write time. */
 const addWriteTime = (collection: Collection, fields: object) =>
@@ -39,7 +39,7 @@ export class Store extends Reader {
   add<C extends Collection>(collection: C, document: Documents[C]) {
     const path = `${collection}/${document.id}`;
     const fields = addWriteTime(collection, toStored(document));
-    const write: Write = (transaction) => transaction.create(this.db.doc(path), fields);
+    const write: Write = (batch) => batch.create(this.db.doc(path), fields);
     this.documentWrites.set(path, { document, write });
     this.guardedPaths.add(path);
   }
@@ -55,7 +55,7 @@ export class Store extends Reader {
     // Firestore rejects an empty update, so `id` is always in it.
     const fields = addWriteTime(collection, toStored({ id: document.id, ...Object.fromEntries(changedEntries) }));
     const precondition = { lastUpdateTime: snapshot.updateTime };
-    const write: Write = (transaction) => transaction.update(this.db.doc(path), fields, precondition);
+    const write: Write = (batch) => batch.update(this.db.doc(path), fields, precondition);
     this.documentWrites.set(path, { document, write });
     this.guardedPaths.add(path);
   }
@@ -64,13 +64,13 @@ export class Store extends Reader {
   set<C extends Collection>(collection: C, document: Documents[C]) {
     const path = `${collection}/${document.id}`;
     const fields = addWriteTime(collection, toStored(document));
-    const write: Write = (transaction) => transaction.set(this.db.doc(path), fields);
+    const write: Write = (batch) => batch.set(this.db.doc(path), fields);
     this.documentWrites.set(path, { document, write });
   }
 
   remove(collection: Collection, id: string) {
     const path = `${collection}/${id}`;
-    this.documentWrites.set(path, { document: null, write: (transaction) => transaction.delete(this.db.doc(path)) });
+    this.documentWrites.set(path, { document: null, write: (batch) => batch.delete(this.db.doc(path)) });
   }
 
   /** Applies increments and unions to an existing document. With `ifUnchanged`, the commit fails as for `put`. */
@@ -79,18 +79,22 @@ export class Store extends Reader {
     const snapshot = ifUnchanged ? await this.snapshots.load(path) : null;
     const precondition = snapshot ? { lastUpdateTime: snapshot.updateTime } : { exists: true };
     const fields = addWriteTime(collection, transforms);
-    this.transformWrites.push((transaction) => transaction.update(this.db.doc(path), fields, precondition));
+    this.transformWrites.push((batch) => batch.update(this.db.doc(path), fields, precondition));
     if (snapshot) this.guardedPaths.add(path);
   }
 
   /** Merges `fields`, which may hold increments, into a document that need not exist. It has no precondition. */
   upsert(collection: Collection, id: string, fields: object) {
     const reference = this.db.doc(`${collection}/${id}`);
-    this.transformWrites.push((transaction) => transaction.set(reference, fields, { merge: true }));
+    this.transformWrites.push((batch) => batch.set(reference, fields, { merge: true }));
   }
 
-  flush(transaction: Transaction) {
-    for (const { write } of this.documentWrites.values()) write(transaction);
-    for (const write of this.transformWrites) write(transaction);
+  /** Stores all of the writes or none. */
+  async commit(): Promise<void> {
+    if (this.documentWrites.size === 0 && this.transformWrites.length === 0) return;
+    const batch = this.db.batch();
+    for (const { write } of this.documentWrites.values()) write(batch);
+    for (const write of this.transformWrites) write(batch);
+    await batch.commit();
   }
 }

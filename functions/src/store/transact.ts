@@ -20,15 +20,14 @@ export async function transact<T>(
   let attemptCount = 0;
   let guardedPaths: string[] = [];
 
-  const runAttempt = () =>
-    db.runTransaction(async (transaction) => {
-      attemptCount += 1;
-      const store = new Store(db);
-      const result = await change(store);
-      store.flush(transaction);
-      guardedPaths = [...store.guardedPaths];
-      return result;
-    });
+  const runAttempt = async () => {
+    attemptCount += 1;
+    const store = new Store(db);
+    const result = await change(store);
+    guardedPaths = [...store.guardedPaths];
+    await store.commit();
+    return result;
+  };
 
   try {
     return await pRetry(
