@@ -102,7 +102,14 @@ test("no lookup passes Firestore's limits of 30 branches and 100 parts", () => {
 
 test("lines, long text and change lists are not indexed, and no lookup sorts by a field that is not", () => {
   const exempt = fieldOverrides.map(({ collectionGroup, fieldPath }) => `${collectionGroup}.${fieldPath}`);
-  const bulky = ["purchaseRequests.lines", "purchaseRequests.sentBack", "nfas.justification", "auditEvents.changes"];
+  const bulky = [
+    ...["lines", "sentBack", "previousSentBack", "justification", "latestComment"].flatMap((field) => [
+      `nfas.${field}`,
+      `purchaseRequests.${field}`,
+    ]),
+    "auditEvents.changes",
+    "auditEvents.declinedLines",
+  ];
 
   for (const field of bulky) assert.ok(exempt.includes(field), field);
   for (const { collection, orderBy } of lookups) assert.ok(!exempt.includes(`${collection}.${orderBy[0]}`));
