@@ -1,4 +1,5 @@
 import { randomUUID } from "node:crypto";
+import { canReadRecord } from "../../domain/access";
 import type { AuditEvent } from "../../domain/events";
 import type { AnyRecord } from "../../domain/model";
 import { Refusal } from "../../domain/refusals";
@@ -53,7 +54,8 @@ export function defineCommand<Name extends CommandName>(
         : { receipt: await definition.change(input, commandContext), events: commandContext.events };
 
       const record = input.returnRecord && (await definition.readRecord?.(input, store));
-      return record ? { ...receipt, record, events } : receipt;
+      // The caller of a repeat may have lost a role since the first call.
+      return record && canReadRecord(actor, record) ? { ...receipt, record, events } : receipt;
     });
 
     await definition.afterCommit?.(input, result, context);

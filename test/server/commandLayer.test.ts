@@ -45,6 +45,33 @@ test("`returnRecord` on a call that changes nothing returns the record and no ev
   assertHas(await backend.call("editNfa", company.requester, input), { version: 1, record: draft, events: [] });
 });
 
+test("a repeat does not return a record that the caller may no longer read", async () => {
+  const buyer = await company.addPerson("Nikhil", ["requester", "buyer"]);
+  const { id, version } = await company.requestIn("hod_approved");
+  const input = { id, version, opId: newId(), returnRecord: true };
+  await backend.call("assignBuyer", buyer, input);
+  await company.change("users", buyer, { roles: ["requester"] });
+
+  assert.deepEqual(await backend.call("assignBuyer", buyer, input), { id, version: version + 1 });
+});
+
+test("a repeat may add `prefetchIds`", async () => {
+  const input = getSubmissionInput();
+  const receipt = await backend.call("submitNfa", company.requester, input);
+  const prefetchIds = { departmentId: company.department.id };
+
+  assert.deepEqual(await backend.call("submitNfa", company.requester, { ...input, prefetchIds }), receipt);
+});
+
+test("wrong `prefetchIds` affect neither the department nor the approver", async () => {
+  const prefetchIds = { departmentId: company.parentDepartment.id, costCentreId: newId() };
+  const request = await company.act("submitRequest", company.requester, await company.requestIn("draft"), {
+    prefetchIds,
+  });
+
+  assertHas(request, { departmentId: company.department.id, hodId: company.hod.id });
+});
+
 test("a retried call is dated by the attempt that commits", async (t) => {
   let now = NOW;
   runBeforeNextCommit(t, backend.db, async () => {

@@ -82,3 +82,21 @@ test("an approver who commented stays a recipient after handing the record over"
 
   assertHas(await readLastEvent(nfa), { recipientIds: [requester.id, hod.id] });
 });
+
+test("a commenter who may no longer read the record receives no later comment", async () => {
+  const buyer = await company.addPerson("Nikhil", ["requester", "buyer"]);
+  const request = await addComment(buyer, await company.requestIn("hod_approved"));
+  await company.change("users", buyer, { roles: ["requester"] });
+  await addComment(company.requester, request);
+
+  assertHas(await readLastEvent(request), { recipientIds: [company.hod.id] });
+});
+
+test("a holder who may no longer read the record receives no later comment", async () => {
+  const buyer = await company.addPerson("Omkar", ["requester", "buyer"]);
+  const request = await company.act("assignBuyer", buyer, await company.requestIn("hod_approved"));
+  await company.change("users", buyer, { roles: ["requester"] });
+  await addComment(company.requester, request);
+
+  assertHas(await readLastEvent(request), { recipientIds: [company.hod.id] });
+});

@@ -1,3 +1,4 @@
+import { canReadRecord } from "../../../domain/access";
 import { applyDerivedFields } from "../../../domain/derivedFields";
 import type { RecordEvent } from "../../../domain/events";
 import type { Action, AnyRecord, EventSummary } from "../../../domain/model";
@@ -6,6 +7,7 @@ import type { Receipt } from "../../../domain/schemas/commands";
 import { recordCollections } from "../../../domain/stored";
 import { authorise, getBuyerId, getHolderIds, getNextStatus, isValidNote, workflow } from "../../../domain/workflow";
 import { getActorFields, type Actor, type CommandContext } from "../commandContext";
+import type { Reader } from "../store/reader";
 import { findDepartedUserIds } from "./departures";
 import { updateDerivedDocuments } from "./derivedDocuments";
 
@@ -55,13 +57,22 @@ export function createTransition<R extends AnyRecord>(
   return { before, after, summary, details };
 }
 
-/** A former approver who commented stays a recipient. Any other commenter receives the later comments only. */
-function getRecipientIds({ before, after, summary }: Transition<AnyRecord>): string[] {
+/**
+ * A former approver who commented stays a recipient. Any other commenter receives the later comments only. A recipient
+ * can read the event, so a user whose roles no longer cover the record is left out.
+ */
+async function findRecipientIds({ before, after, summary }: Transition<AnyRecord>, reader: Reader): Promise<string[]> {
+  const holderIds = [...getHolderIds(before), ...getHolderIds(after)];
   const commenterIds = after.commenterIds.filter(
     (id) => summary.action === "comment" || after.approverIds.includes(id),
   );
-  const userIds = new Set([...getHolderIds(before), ...getHolderIds(after), ...commenterIds]);
-  return [...userIds].filter((id) => id !== summary.actorId);
+  const userIds = [...new Set([...holderIds, ...commenterIds])].filter((id) => id !== summary.actorId);
+
+  // A holder who has not departed still has the role, so the usual event needs no read.
+  const unverifiedIds = userIds.filter((id) => !holderIds.includes(id) || after.departedUserIds.includes(id));
+  const users = await Promise.all(unverifiedIds.map((id) => reader.get("users", id)));
+  const excludedIds = users.flatMap((user) => (user && !canReadRecord(user, after) ? user.id : []));
+  return userIds.filter((id) => !excludedIds.includes(id));
 }
 
 /** Stores the result of consecutive transitions as one version, with an event for each and the derived documents. */
@@ -89,7 +100,7 @@ export async function saveTransitions<R extends AnyRecord>(
       title: record.title,
       version: record.version,
       toStatus: transition.after.status,
-      recipientIds: getRecipientIds(transition),
+      recipientIds: await findRecipientIds(transition, store),
       changes: [],
       ...transition.summary,
       ...transition.details,
