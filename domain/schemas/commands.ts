@@ -2,6 +2,7 @@ import * as z from "zod";
 import type { RecordEvent } from "../events";
 import { MAX_LINES } from "../limits";
 import { KINDS, STATUSES, type AnyRecord } from "../model";
+import { prefetchIdsSchema } from "../prefetchIds";
 import { costCentreFields, departmentFields, locationFields, userFields } from "./admin";
 import { nfaComplete, nfaDraft, orderDetails, refundDetails, requestComplete, requestDraft } from "./records";
 import { commentText, day, id, noteText, orderId, orNull } from "./text";
@@ -11,7 +12,7 @@ const version = z.int("A version is a whole number").min(0, "A version is 0 or m
 const returnRecord = z.boolean("Must be true or false").nullish();
 
 const command = <Shape extends z.ZodRawShape>(shape: Shape) =>
-  z.object({ id: id(), version, opId: id(), returnRecord, ...shape });
+  z.object({ id: id(), version, opId: id(), returnRecord, prefetchIds: prefetchIdsSchema.nullish(), ...shape });
 
 const entityType = z.enum(KINDS);
 const note = noteText();

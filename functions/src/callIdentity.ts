@@ -26,7 +26,7 @@ export function getCallIdentity(name: CommandName, callerId: string, input: Comm
   const omitEmptyAddedInput = (key: string, value: unknown) =>
     ADDED_INPUTS[name]?.includes(key) && isEmpty(value) ? undefined : value;
   // Without `version`, which the first attempt has raised by the time a live screen retries.
-  const hashedInput = { ...input, version: null, returnRecord: undefined };
+  const hashedInput = { ...input, version: null, returnRecord: undefined, prefetchIds: undefined };
   return {
     firstEventId: hashText(JSON.stringify([callerId, input.id, input.opId])),
     opId: input.opId,

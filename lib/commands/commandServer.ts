@@ -8,6 +8,7 @@ import { readMany } from "../reading/firestore";
 import type { CommandServer } from "./attemptManager";
 import { call } from "./call";
 import { toFailure, UNCONFIRMED } from "./failure";
+import { findPrefetchIds } from "./prefetchIds";
 
 /** Sends the viewer's calls to the callables, reads their outcomes from Firestore, and updates `client` with both. */
 export function createCommandServer(
@@ -17,9 +18,18 @@ export function createCommandServer(
   onNoReply: () => void,
 ): CommandServer {
   return {
-    async sendCall({ name, ...input }, { id, version }, opId) {
+    async sendCall(intent, { id, version }, opId) {
+      const { name, ...input } = intent;
+      const prefetchIds = findPrefetchIds(client, intent, id);
       try {
-        const result = await call<Receipt>(functions, name, { ...input, id, version, opId, returnRecord: true });
+        const result = await call<Receipt>(functions, name, {
+          ...input,
+          id,
+          version,
+          opId,
+          returnRecord: true,
+          prefetchIds,
+        });
         applyCommandResult(client, result);
         return { id: result.id, version: result.version };
       } catch (error) {

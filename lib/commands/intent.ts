@@ -2,7 +2,10 @@ import type { CommandInput, CommandName, Receipt } from "../../domain/schemas/co
 
 /** A callable's name with its own input. */
 export type Intent = {
-  [Name in CommandName]: { name: Name } & Omit<CommandInput<Name>, "id" | "version" | "opId" | "returnRecord">;
+  [Name in CommandName]: { name: Name } & Omit<
+    CommandInput<Name>,
+    "id" | "version" | "opId" | "returnRecord" | "prefetchIds"
+  >;
 }[CommandName];
 
 /** What a tap asks for. */

@@ -1,8 +1,10 @@
 import assert from "node:assert/strict";
 import { after, before, test, type TestContext } from "node:test";
-import { ownBackend } from "../support/backend";
+import { KINDS } from "../../domain/model";
+import { getPrefetchIds } from "../../domain/prefetchIds";
+import { newId, ownBackend } from "../support/backend";
 import { makeCompany, type Company } from "../support/company";
-import { REMARKS } from "../support/records";
+import { commandFor, REMARKS } from "../support/records";
 
 const backend = ownBackend();
 let company: Company;
@@ -42,3 +44,21 @@ test("submitting a stored draft reads it, then everything that it refers to", as
   const draft = await company.requestIn("draft");
   assert.equal(await countReadBatches(t, () => company.act("submitRequest", company.requester, draft)), 2);
 });
+
+test("with `prefetchIds`, submitting a new request reads in one round trip", async (t) => {
+  const nfa = await company.nfaIn("approved");
+  const input = { id: newId(), version: 0, fields: company.requestFields(nfa.id), prefetchIds: getPrefetchIds(nfa) };
+  const { mock } = t.mock.method(backend.db, "getAll");
+  await backend.call("submitRequest", company.requester, input);
+
+  assert.equal(mock.callCount(), 1);
+});
+
+for (const kind of KINDS) {
+  test(`with \`prefetchIds\`, submitting a stored ${kind} draft reads in one round trip`, async (t) => {
+    const draft = await company.recordIn(kind, "draft");
+    const input = { prefetchIds: getPrefetchIds(draft) };
+    const submit = () => company.act(commandFor("submit", kind), company.requester, draft, input);
+    assert.equal(await countReadBatches(t, submit), 1);
+  });
+}

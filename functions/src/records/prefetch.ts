@@ -1,4 +1,5 @@
 import type { Kind } from "../../../domain/model";
+import { getPrefetchIds, type PrefetchIds } from "../../../domain/prefetchIds";
 import { recordCollections } from "../../../domain/stored";
 import type { Reader } from "../store/reader";
 
@@ -15,15 +16,18 @@ export async function prefetchDepartmentAndHod(departmentId: string | null, read
   if (department) lastHodIdByDepartmentId.set(departmentId, department.hodUserId);
 }
 
-/** Reads a stored record, then every document that it refers to in one round trip. */
+/** Reads the documents in one round trip. */
+export async function prefetchDocuments(ids: PrefetchIds, reader: Reader): Promise<void> {
+  await Promise.all([
+    prefetchDepartmentAndHod(ids.departmentId, reader),
+    reader.get("costCentres", ids.costCentreId),
+    reader.get("nfas", ids.nfaId),
+    reader.get("deliveryLocations", ids.deliveryLocationId),
+  ]);
+}
+
+/** Reads a stored record, then the documents that it refers to, unless the call's `prefetchIds` named them. */
 export async function prefetchReferences(kind: Kind, id: string, reader: Reader): Promise<void> {
   const record = await reader.get(recordCollections[kind], id);
-  if (!record) return;
-  const request = record.kind === "pr" ? record : null;
-  await Promise.all([
-    prefetchDepartmentAndHod(record.departmentId, reader),
-    reader.get("costCentres", record.costCentreId),
-    reader.get("nfas", request?.nfaId),
-    reader.get("deliveryLocations", request?.deliveryLocationId),
-  ]);
+  if (record) await prefetchDocuments(getPrefetchIds(record), reader);
 }

@@ -119,7 +119,8 @@ function createDraftCommands<K extends Kind, Fields>(rules: ContentRules<K, Fiel
     createDraft,
     async run({ fields }, record, context) {
       const { store, actor, now } = context;
-      const editTransition = fields ? await createEditTransition(fields, record, context) : null;
+      // A new record already has `fields`.
+      const editTransition = fields && record.version > 0 ? await createEditTransition(fields, record, context) : null;
       const draft = editTransition?.after ?? record;
 
       const action = authoriseAction(context, "submit", draft);

@@ -7,6 +7,7 @@ import { checkVersion } from "../checks";
 import { defineCommand, type CommandDefinition } from "../command";
 import type { Store } from "../store/store";
 import type { Actor, CommandContext } from "../commandContext";
+import { prefetchDocuments } from "./prefetch";
 
 export interface RecordCommandDefinition<Input, K extends Kind> extends Pick<CommandDefinition<Input>, "prefetch"> {
   kind: K | ((input: Input) => K);
@@ -34,7 +35,11 @@ export function defineRecordCommand<Name extends CommandName, K extends Kind>(
 
   return defineCommand(name, {
     readRecord,
-    prefetch: (input, store, context) => [readRecord(input, store), ...(prefetch?.(input, store, context) ?? [])],
+    prefetch: (input, store, context) => [
+      readRecord(input, store),
+      ...(input.prefetchIds ? [prefetchDocuments(input.prefetchIds, store)] : []),
+      ...(prefetch?.(input, store, context) ?? []),
+    ],
     async change(input, context) {
       const stored = await readRecord(input, context.store);
       if (stored && !canReadRecord(context.actor, stored)) throw new Refusal("not-found");
