@@ -7,16 +7,16 @@ const MINUTE_MS = 60_000;
 const HOUR_MS = 60 * MINUTE_MS;
 export const DAY_MS = 24 * HOUR_MS;
 
-// India has no daylight saving, so one offset gives its wall clock on any device or server.
+// India has no daylight saving, so one offset gives its local time on any device or server.
 const IST_OFFSET_MS = 5.5 * HOUR_MS;
-const wallClock = (at: Instant) => new Date(at + IST_OFFSET_MS).toISOString();
+const toIstIsoString = (at: Instant) => new Date(at + IST_OFFSET_MS).toISOString();
 
-export const getDay = (at: Instant): Day => wallClock(at).slice(0, 10);
+export const getDay = (at: Instant): Day => toIstIsoString(at).slice(0, 10);
 
 /** "09:05:30" */
-export const getTimeOfDay = (at: Instant) => wallClock(at).slice(11, 19);
+export const getTimeOfDay = (at: Instant) => toIstIsoString(at).slice(11, 19);
 
-export const getYear = (at: Instant) => wallClock(at).slice(0, 4);
+export const getYear = (at: Instant) => toIstIsoString(at).slice(0, 4);
 
 export const getDayStart = (day: Day): Instant => Date.parse(day) - IST_OFFSET_MS;
 
@@ -36,7 +36,7 @@ export const formatNearDay = (day: Day, now: Instant) =>
 
 /** "7 Jan, 09:05" */
 export const formatMoment = (at: Instant, now: Instant) =>
-  `${formatNearDay(getDay(at), now)}, ${wallClock(at).slice(11, 16)}`;
+  `${formatNearDay(getDay(at), now)}, ${toIstIsoString(at).slice(11, 16)}`;
 
 /** "today", "yesterday" or "4 Jan" */
 export function formatRelativeDay(at: Instant, now: Instant): string {

@@ -8,8 +8,8 @@ type Priced = Pick<Line, "quantity" | "unitEstimatePaise">;
 /** "1,23,456.50" */
 export function formatPaise(paise: number): string {
   if (paise < 0) return `-${formatPaise(-paise)}`;
-  const rest = paise % 100;
-  return `${groupDigits((paise - rest) / 100)}.${String(rest).padStart(2, "0")}`;
+  const remainder = paise % 100;
+  return `${groupDigits((paise - remainder) / 100)}.${String(remainder).padStart(2, "0")}`;
 }
 
 /** "₹1,23,456.50" */
@@ -33,12 +33,12 @@ export function addPaise(a: number, b: number): number {
   return a + b;
 }
 
-const orZero = (value: number | null, most: number) =>
-  value !== null && Number.isInteger(value) && value > 0 && value <= most ? value : 0;
+const getValidOrZero = (value: number | null, max: number) =>
+  value !== null && Number.isInteger(value) && value > 0 && value <= max ? value : 0;
 
 /** Zero while either figure is missing or would be refused, so that a form can total what is still being typed. */
 export const getLineTotalPaise = (line: Priced) =>
-  orZero(line.quantity, MAX_QUANTITY) * orZero(line.unitEstimatePaise, MAX_UNIT_PAISE);
+  getValidOrZero(line.quantity, MAX_QUANTITY) * getValidOrZero(line.unitEstimatePaise, MAX_UNIT_PAISE);
 
 export const totalPaise = (lines: Priced[]) => lines.map(getLineTotalPaise).reduce(addPaise, 0);
 

@@ -14,7 +14,7 @@ function route(requesterId, { head = {}, backup = {}, engineering = {}, operatio
     operations: { hodUserId: "backup", parentDepartmentId: "board", ...operations },
     board: { hodUserId: "top", parentDepartmentId: null },
   };
-  const directory = { user: async (id) => users[id] ?? null, department: async (id) => departments[id] ?? null };
+  const directory = { getUser: async (id) => users[id] ?? null, getDepartment: async (id) => departments[id] ?? null };
   return findApprovalRoute({ departmentId: "engineering", requesterId }, directory, today);
 }
 

@@ -3,8 +3,8 @@ import type { Day, Department, User } from "./model";
 
 /** Looked up on demand, so that the usual case never reads the parent department. */
 export interface Directory {
-  user(id: string): Promise<User | null>;
-  department(id: string): Promise<Department | null>;
+  getUser(id: string): Promise<User | null>;
+  getDepartment(id: string): Promise<Department | null>;
 }
 
 export interface Approver {
@@ -44,7 +44,7 @@ export function chooseRoute(requesterId: string, { headId, head, backup }: Route
 }
 
 async function findHead(department: Department | null, directory: Directory, today: Day) {
-  return toApprover(department?.hodUserId ? await directory.user(department.hodUserId) : null, today);
+  return toApprover(department?.hodUserId ? await directory.getUser(department.hodUserId) : null, today);
 }
 
 /** Who decides this requester's record in this department today, or null if nobody can. */
@@ -53,12 +53,12 @@ export async function findApprovalRoute(
   directory: Directory,
   today: Day,
 ): Promise<Route | null> {
-  const department = departmentId ? await directory.department(departmentId) : null;
+  const department = departmentId ? await directory.getDepartment(departmentId) : null;
   if (!department) return null;
 
   const { hodUserId: headId, parentDepartmentId } = department;
   const head = await findHead(department, directory, today);
   const needsBackup = headId === requesterId || Boolean(head?.awayUntil);
-  const parent = needsBackup && parentDepartmentId ? await directory.department(parentDepartmentId) : null;
+  const parent = needsBackup && parentDepartmentId ? await directory.getDepartment(parentDepartmentId) : null;
   return chooseRoute(requesterId, { headId, head, backup: await findHead(parent, directory, today) });
 }

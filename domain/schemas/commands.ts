@@ -87,4 +87,4 @@ export interface RecordReceipt extends Receipt {
 export const WARM_UP_INPUT = { warmUp: true };
 
 /** `previewApprover` answers for the caller's own record unless another requester is named. */
-export const approverQuestion = z.object({ departmentId: id(), requesterId: orNull(id()) });
+export const previewApproverInput = z.object({ departmentId: id(), requesterId: orNull(id()) });

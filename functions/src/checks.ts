@@ -20,7 +20,7 @@ export function checkFieldRefusals(refusals: FieldRefusals<string>) {
 
 /** Every call starts here. It reads the user's document, because a token outlives a loss of access by up to an hour. */
 export async function checkCaller(reader: Reader, callerId: string, signIn: SignIn | undefined): Promise<User> {
-  const [user] = await Promise.all([reader.user(callerId), checkDataFormat(reader)]);
+  const [user] = await Promise.all([reader.getUser(callerId), checkDataFormat(reader)]);
   if (!user || !hasAccess(user)) throw new Refusal("no-access");
   if (signIn && !isSignInCurrent(user, signIn)) throw new Refusal("no-access");
   return user;

@@ -2,7 +2,7 @@ import { DATA_FORMAT } from "../../domain/dataFormat";
 import { groupDigits } from "../../domain/text";
 import type { Context } from "../../functions/src/context";
 import { readDataFormat, writeDataFormat } from "../../functions/src/dataFormat";
-import { pagesOf } from "../../functions/src/store/queries";
+import { readPages } from "../../functions/src/store/queries";
 import { Reader } from "../../functions/src/store/reader";
 import { transact } from "../../functions/src/store/transact";
 import { upgradeCostCentre, upgradeUser } from "./directory";
@@ -41,7 +41,7 @@ export async function* migrateProject(context: Context, pageSize = DEFAULT_PAGE_
   for (const { collection, upgrade } of STEPS) {
     const totalCount = (await db.collection(collection).count().get()).data().count;
     let doneCount = 0;
-    for await (const page of pagesOf(db.collection(collection).select(), pageSize)) {
+    for await (const page of readPages(db.collection(collection).select(), pageSize)) {
       await Promise.all(
         page.map(({ id }) =>
           transact(context, (store) => upgrade(id, store, db)).catch((cause: unknown) => {

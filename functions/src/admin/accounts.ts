@@ -21,7 +21,7 @@ const generatePassword = () => `${randomBytes(18).toString("base64url")}aA1!`;
 /** Refuses `email` if another user's Auth account has it. Auth lets users change their own address. */
 export async function checkAccountEmail({ id, email }: Pick<User, "id" | "email">, auth: Auth, reader: Reader) {
   const [account] = (await auth.getUsers([{ email }])).users;
-  if (account && account.uid !== id && (await reader.user(account.uid))) throw new Refusal("email-taken");
+  if (account && account.uid !== id && (await reader.getUser(account.uid))) throw new Refusal("email-taken");
 }
 
 const getClaims = ({ active, roles, departmentId, emailChangedAt }: User) => ({
@@ -46,7 +46,7 @@ async function writeAccount(user: User, { auth, db }: Context) {
   const otherAccount = accounts.find(({ uid }) => uid !== user.id);
 
   // Anyone can sign up with any address. Adopting that account would hand its existing tokens the user's uid.
-  if (otherAccount && !(await new Reader(db).user(otherAccount.uid))) await auth.deleteUser(otherAccount.uid);
+  if (otherAccount && !(await new Reader(db).getUser(otherAccount.uid))) await auth.deleteUser(otherAccount.uid);
 
   if (account) await updateAccount(account, user, auth);
   else await auth.createUser({ ...getProfile(user), uid: user.id, password: generatePassword() });
@@ -55,10 +55,10 @@ async function writeAccount(user: User, { auth, db }: Context) {
 
 /** Makes the Auth account agree with the committed user document. It is idempotent, and the only writer to Auth. */
 export async function syncAccount(uid: string, context: Context): Promise<void> {
-  const user = await new Reader(context.db).user(uid);
+  const user = await new Reader(context.db).getUser(uid);
   if (!user) return;
   await pRetry(() => writeAccount(user, context), RETRY_OPTIONS);
 
   // Auth has no transactions, so these writes may have landed on top of a newer change's.
-  if ((await new Reader(context.db).user(uid))?.version !== user.version) await syncAccount(uid, context);
+  if ((await new Reader(context.db).getUser(uid))?.version !== user.version) await syncAccount(uid, context);
 }

@@ -74,5 +74,5 @@ export async function saveAdministered<C extends AdministeredCollection>(
 /** Adds the department's name beside its ID, for the event. */
 export const addDepartmentName = async <T extends { departmentId: string | null }>(values: T, store: Store) => ({
   ...values,
-  departmentName: (await store.referred("departments", values.departmentId))?.name ?? null,
+  departmentName: (await store.getReferenced("departments", values.departmentId))?.name ?? null,
 });

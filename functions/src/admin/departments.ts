@@ -16,14 +16,14 @@ async function checkNoCycle({ id, fields }: Input, store: Store) {
   let ancestorId = fields.parentDepartmentId;
   while (ancestorId !== null) {
     if (ancestorId === id) throw new Refusal("parent-cycle");
-    ancestorId = (await store.referred("departments", ancestorId))?.parentDepartmentId ?? null;
+    ancestorId = (await store.getReferenced("departments", ancestorId))?.parentDepartmentId ?? null;
   }
 }
 
 const addNames = async (fields: Input["fields"], store: Store) => ({
   ...fields,
-  hodUserName: (await store.referred("users", fields.hodUserId))?.displayName ?? null,
-  parentDepartmentName: (await store.referred("departments", fields.parentDepartmentId))?.name ?? null,
+  hodUserName: (await store.getReferenced("users", fields.hodUserId))?.displayName ?? null,
+  parentDepartmentName: (await store.getReferenced("departments", fields.parentDepartmentId))?.name ?? null,
 });
 
 /** The read rules look for an HOD's departments on the user's own document, so both people change with it. */

@@ -7,7 +7,7 @@ import type { AnyRecord } from "../../../domain/model";
 import { recordCollections } from "../../../domain/stored";
 import type { Context } from "../context";
 import { findDepartedUserIds } from "../records/departures";
-import { pagesOf, toQuery } from "../store/queries";
+import { readPages, toQuery } from "../store/queries";
 import { Reader } from "../store/reader";
 import type { Store } from "../store/store";
 import { transact } from "../store/transact";
@@ -31,7 +31,7 @@ async function updateDepartedUserIds({ kind, id }: RecordKey, store: Store) {
 
 /** Marks the records that the user holds in a role that they have left, and unmarks the others. */
 async function syncDepartures(userId: string, context: Context): Promise<void> {
-  const user = await new Reader(context.db).user(userId);
+  const user = await new Reader(context.db).getUser(userId);
   // A user who has never been edited cannot have left a role.
   if (!user || user.version === 1) return;
 
@@ -42,7 +42,7 @@ async function syncDepartures(userId: string, context: Context): Promise<void> {
   ];
   await Promise.all(
     lookups.map(async (lookup) => {
-      for await (const page of pagesOf(toQuery(context.db, lookup), RECORDS_PER_COMMIT)) {
+      for await (const page of readPages(toQuery(context.db, lookup), RECORDS_PER_COMMIT)) {
         const keys = page.map((snapshot) => snapshot.data() as RecordKey);
         if (keys.length === 0) return;
         await transact(context, (store) => Promise.all(keys.map((key) => updateDepartedUserIds(key, store))));
@@ -51,7 +51,7 @@ async function syncDepartures(userId: string, context: Context): Promise<void> {
   );
 
   // A newer change's queries may have run before these commits, and so have missed their records.
-  if ((await new Reader(context.db).user(userId))?.version !== user.version) await syncDepartures(userId, context);
+  if ((await new Reader(context.db).getUser(userId))?.version !== user.version) await syncDepartures(userId, context);
 }
 
 /** Brings what follows from a user's document, outside its commit, into agreement with it. It is idempotent. */
@@ -70,6 +70,6 @@ export async function resyncChangedUsers(context: Context): Promise<void> {
     syncUser(userId, context).catch((error: unknown) =>
       context.logger.error("Could not sync a user", error, { userId }),
     );
-  for await (const page of pagesOf(query, CONCURRENT_SYNC_COUNT))
+  for await (const page of readPages(query, CONCURRENT_SYNC_COUNT))
     await Promise.all(page.map(({ id }) => resyncUser(id)));
 }

@@ -32,7 +32,7 @@ export async function saveUser(
   event: Partial<Pick<SaveOptions<"users">, "action" | "actorRole" | "changes">> = {},
 ) {
   const { store } = context;
-  const before = await store.user(id);
+  const before = await store.getUser(id);
   await reserveValue(store, "userEmails", { ownerId: id, value: fields.email, previousValue: before?.email });
   const hasNewEmail = fields.email !== before?.email;
   if (hasNewEmail) await checkAccountEmail({ id, email: fields.email }, context.auth, store);
@@ -66,7 +66,7 @@ async function checkNotLastAdmin({ store }: CommandContext) {
 
 export const setUpUser = defineAdminCommand("setUpUser", {
   prefetch: ({ id, fields }, store) => [
-    store.user(id),
+    store.getUser(id),
     findOwnerId(store, "userEmails", fields.email),
     store.get("departments", fields.departmentId),
   ],
@@ -82,7 +82,7 @@ export const setAway = defineAdminCommand("setAway", {
   change: async ({ id, version, until }, context) => {
     const isOwnAbsence = id === context.actor.id && hasAnyRole(context.actor, "hod");
     if (!isOwnAbsence) checkAdmin(context.actor);
-    const user = await context.store.user(id);
+    const user = await context.store.getUser(id);
     if (!user) throw new Refusal("not-found");
     checkVersion(user, version);
     if (until !== null && !hasAnyRole(user, "hod")) throw new Refusal("invalid", "Only an HOD can be marked away.");

@@ -3,7 +3,7 @@ import { canPerformAction, SYSTEM } from "../../../domain/workflow";
 import { runAsSystem } from "../command";
 import type { Context } from "../context";
 import { checkDataFormat } from "../dataFormat";
-import { pagesOf, toQuery } from "../store/queries";
+import { readPages, toQuery } from "../store/queries";
 import { Reader } from "../store/reader";
 import { clampTime } from "./recordCommand";
 import { authoriseAction, saveAction } from "./transitions";
@@ -31,7 +31,7 @@ export async function closeOverdue(context: Context): Promise<number> {
   await checkDataFormat(new Reader(db));
   const lookup = getOverdueDeliveriesLookup(getNow());
   let closedCount = 0;
-  for await (const page of pagesOf(toQuery(db, lookup).select(lookup.orderBy[0]), PAGE_SIZE)) {
+  for await (const page of readPages(toQuery(db, lookup).select(lookup.orderBy[0]), PAGE_SIZE)) {
     const results = await Promise.all(
       page.map(({ id }) =>
         closeIfOverdue(context, id).catch((error: unknown) => {

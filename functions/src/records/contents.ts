@@ -24,8 +24,8 @@ async function readChargeFields(
   store: Store,
 ) {
   const [department, costCentre] = await Promise.all([
-    store.referred("departments", departmentId),
-    store.referred("costCentres", costCentreId),
+    store.getReferenced("departments", departmentId),
+    store.getReferenced("costCentres", costCentreId),
   ]);
   return {
     departmentId,
@@ -66,7 +66,7 @@ export const nfaRules: ContentRules<"nfa", NfaFields> = {
 };
 
 async function buildRequestContent(fields: RequestFields, store: Store) {
-  const location = await store.referred("deliveryLocations", fields.deliveryLocationId);
+  const location = await store.getReferenced("deliveryLocations", fields.deliveryLocationId);
   return {
     ...fields,
     estimatedTotalPaise: totalPaise(fields.lines),

@@ -1,14 +1,17 @@
-import { hasAnyRole } from "../../../domain/access";
-import type { AnyRecord, Role } from "../../../domain/model";
+import { canHoldAs } from "../../../domain/holders";
+import type { AnyRecord, HolderRole } from "../../../domain/model";
 import { getBuyerId } from "../../../domain/workflow";
 import type { Reader } from "../store/reader";
 
 /** Returns those of the holders who are deactivated or lack their role, by their user documents. */
-async function findDepartedIds(holders: { userId: string | null; role: Role }[], reader: Reader): Promise<string[]> {
+async function findDepartedIds(
+  holders: { userId: string | null; role: HolderRole }[],
+  reader: Reader,
+): Promise<string[]> {
   const departedIds = await Promise.all(
     holders.map(async ({ userId, role }) => {
       const user = await reader.get("users", userId);
-      return user?.active && hasAnyRole(user, role) ? null : userId;
+      return user && canHoldAs(user, role) ? null : userId;
     }),
   );
   return [...new Set(departedIds)].filter((id) => id !== null);

@@ -4,13 +4,13 @@ import type { Instant, Kind } from "../../../domain/model";
 import { Refusal } from "../../../domain/refusals";
 import type { CommandContext } from "../commandContext";
 
-export const counterId = (kind: Kind, now: Instant) => `${kind.toUpperCase()}-${getYear(now)}`;
+export const getCounterId = (kind: Kind, now: Instant) => `${kind.toUpperCase()}-${getYear(now)}`;
 
 export const formatRecordNumber = (prefix: string, serial: number) => `${prefix}-${String(serial).padStart(5, "0")}`;
 
 /** The counter moves in the record's own commit, so a refused or failed call leaves no gap. */
 export async function allocateNumber(kind: Kind, { store, now }: CommandContext): Promise<string> {
-  const id = counterId(kind, now);
+  const id = getCounterId(kind, now);
   const next = (await store.get("counters", id))?.next ?? 1;
   await store.put("counters", { id, next: next + 1 });
   return formatRecordNumber(id, next);

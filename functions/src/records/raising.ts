@@ -7,7 +7,7 @@ import type { Store } from "../store/store";
 import { getActorFields, type CommandContext } from "../commandContext";
 import { nfaRules, requestRules, type ContentRules } from "./contents";
 import { NO_DECISION } from "./deciding";
-import { allocateNumber, consumeDailyQuota, counterId } from "./numbers";
+import { allocateNumber, consumeDailyQuota, getCounterId } from "./numbers";
 import { prefetchReferences } from "./prefetch";
 import { defineRecordCommand, type RecordCommandDefinition } from "./recordCommand";
 import { assignApprover } from "./routing";
@@ -76,7 +76,7 @@ function createDraftCommands<K extends Kind, Fields>(rules: ContentRules<K, Fiel
 
   const prefetch: Definition<Fields | null>["prefetch"] = ({ id, version, fields }, store, { getNow, callerId }) => [
     ...(fields ? rules.prefetch(fields, store) : [prefetchReferences(kind, id, store)]),
-    ...(version === 0 ? [store.get("counters", counterId(kind, getNow())), store.get("dailyQuotas", callerId)] : []),
+    ...(version === 0 ? [store.get("counters", getCounterId(kind, getNow())), store.get("dailyQuotas", callerId)] : []),
   ];
 
   const createDraft: Definition<Fields | null>["createDraft"] = async ({ id, fields }, context) => {

@@ -3,7 +3,7 @@ import { getDay } from "../../../domain/days";
 import type { AnyRecord } from "../../../domain/model";
 import { Refusal } from "../../../domain/refusals";
 import { findApprovalRoute, type Route } from "../../../domain/routing";
-import { approverQuestion } from "../../../domain/schemas/commands";
+import { previewApproverInput } from "../../../domain/schemas/commands";
 import { checkCaller, checkInput } from "../checks";
 import type { Handler } from "../context";
 import { Reader } from "../store/reader";
@@ -30,7 +30,7 @@ export const rerouteApproval = defineRecordCommand("rerouteApproval", {
 });
 
 export const previewApprover: Handler<Route> = async ({ db, getNow, signIn }, callerId, data) => {
-  const { departmentId, requesterId } = checkInput(approverQuestion, data);
+  const { departmentId, requesterId } = checkInput(previewApproverInput, data);
   const reader = new Reader(db);
   const [, route] = await Promise.all([
     checkCaller(reader, callerId, signIn),

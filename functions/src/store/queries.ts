@@ -10,12 +10,12 @@ export const toQuery = (db: Firestore, { collection, anyOf, orderBy }: Lookup<un
     .where(Filter.or(...anyOf.map((branch) => Filter.and(...branch.map(toFilter)))))
     .orderBy(...orderBy);
 
-/** Walks a query of any size while holding one page. */
-export async function* pagesOf(query: Query, size: number): AsyncGenerator<QueryDocumentSnapshot[]> {
-  let rest: Query | undefined = query.limit(size);
-  while (rest) {
-    const docs: QueryDocumentSnapshot[] = (await rest.get()).docs;
+/** Yields every result of `query`, `pageSize` documents at a time. */
+export async function* readPages(query: Query, pageSize: number): AsyncGenerator<QueryDocumentSnapshot[]> {
+  let pageQuery: Query | undefined = query.limit(pageSize);
+  while (pageQuery) {
+    const docs: QueryDocumentSnapshot[] = (await pageQuery.get()).docs;
     yield docs;
-    rest = docs.length === size ? query.startAfter(docs.at(-1)).limit(size) : undefined;
+    pageQuery = docs.length === pageSize ? query.startAfter(docs.at(-1)).limit(pageSize) : undefined;
   }
 }

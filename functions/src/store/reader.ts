@@ -16,7 +16,7 @@ function toSnapshot(snapshot: DocumentSnapshot): Snapshot | null {
   return data && snapshot.updateTime ? { document: fromStored(data), updateTime: snapshot.updateTime } : null;
 }
 
-/** Reads each document once. Reads that are asked for together travel in one round trip. */
+/** Reads each document once. Reads requested in the same tick are batched into one round trip. */
 export class Reader implements Directory {
   protected readonly snapshots: DataLoader<string, Snapshot | null>;
 
@@ -41,18 +41,18 @@ export class Reader implements Directory {
     }
   }
 
-  /** What an ID in the caller's input points to. An ID that points to nothing is refused. */
-  async referred<C extends Collection>(collection: C, id: string | null): Promise<Documents[C] | null> {
+  /** Reads a document that the caller's input refers to. Refuses a non-null `id` that does not exist. */
+  async getReferenced<C extends Collection>(collection: C, id: string | null): Promise<Documents[C] | null> {
     const document = await this.get(collection, id);
     if (id !== null && !document) throw new Refusal("invalid", `Nothing in ${collection} has the ID ${id}`);
     return document;
   }
 
-  user(id: string) {
+  getUser(id: string) {
     return this.get("users", id);
   }
 
-  department(id: string) {
+  getDepartment(id: string) {
     return this.get("departments", id);
   }
 }
