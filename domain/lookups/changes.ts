@@ -5,7 +5,7 @@ import { recordCollections, WRITE_TIME_FIELD } from "../stored";
 import { getAdminEventsLookup, getUpdatesLookup } from "./events";
 import { is, splitBranches, type Condition, type Lookup } from "./lookup";
 
-/** The branches of `mayRead` in `firestore.rules`, so that they cover whatever another lookup can find. */
+/** The branches of `canReadRecord` in `firestore.rules`, so that they cover whatever another lookup can find. */
 function getReadableBranches(viewer: Person): Condition[][] {
   if (canReadAllRecords(viewer)) return [[]];
   const branches: Condition[][] = [];
