@@ -9,10 +9,10 @@ import { corrections } from "./corrections";
 import { itemisedNeeds } from "./itemisedNeeds";
 import { openOrders } from "./openOrders";
 import { setUpAdmin, setUpCompany } from "./setUpCompany";
-import { takeTurn } from "./takeTurn";
-import { timetable } from "./timetable";
+import { runStep } from "./runStep";
+import { scheduleSteps } from "./schedule";
 
-async function onEmulators(work: (context: Context) => Promise<unknown>): Promise<void> {
+async function runOnEmulators(task: (context: Context) => Promise<unknown>): Promise<void> {
   // The sample's password is public, so its accounts must never reach a hosted project.
   if (!process.env.FIREBASE_AUTH_EMULATOR_HOST || !process.env.FIRESTORE_EMULATOR_HOST) {
     throw new Error("The sample needs FIREBASE_AUTH_EMULATOR_HOST and FIRESTORE_EMULATOR_HOST");
@@ -20,22 +20,23 @@ async function onEmulators(work: (context: Context) => Promise<unknown>): Promis
   const app = initializeApp({ projectId: process.env.GCLOUD_PROJECT }, "sample");
   const db = getFirestore(app);
   try {
-    await work({ db, auth: getAuth(app), getNow: Date.now, logger: { ...console, info: () => {} } });
+    await task({ db, auth: getAuth(app), getNow: Date.now, logger: { ...console, info: () => {} } });
   } finally {
     await db.terminate();
     await deleteApp(app);
   }
 }
 
-export const addFirstAdmin = () => onEmulators(setUpAdmin);
+export const addFirstAdmin = () => runOnEmulators(setUpAdmin);
 
 /** Fills an empty project by playing more than a year of work through the command handlers. */
 export const fillSampleCompany = () =>
-  onEmulators(async (context) => {
-    const turns = timetable(
+  runOnEmulators(async (context) => {
+    const scheduledSteps = scheduleSteps(
       [...closedOrders, ...openOrders, ...approvals, ...itemisedNeeds, ...corrections],
       context.getNow(),
     );
-    await setUpCompany({ ...context, getNow: () => Math.min(...turns.map(({ at }) => at)) - DAY_MS });
-    for (const turn of turns) await takeTurn(turn, { ...context, getNow: () => turn.at });
+    await setUpCompany({ ...context, getNow: () => Math.min(...scheduledSteps.map(({ at }) => at)) - DAY_MS });
+    for (const scheduledStep of scheduledSteps)
+      await runStep(scheduledStep, { ...context, getNow: () => scheduledStep.at });
   });

@@ -10,7 +10,7 @@ import { Reader } from "../../functions/src/store/reader";
 import { costCentres } from "./company";
 import { firstAdmin } from "./logins";
 import type { SampleLine } from "./story";
-import type { Turn } from "./timetable";
+import type { ScheduledStep } from "./schedule";
 
 const DAYS_TO_DELIVER = 5;
 const DAYS_OF_LEAVE = 8;
@@ -29,7 +29,7 @@ const buildLines = (lines: SampleLine[], quantities: number[]) =>
     unitEstimatePaise: toPaise(unitRupees),
   }));
 
-function buildFields({ story, request, nfaId }: Turn, quantities: number[] = []): NfaFields | RequestFields {
+function buildFields({ story, request, nfaId }: ScheduledStep, quantities: number[] = []): NfaFields | RequestFields {
   if (request) return { nfaId, deliveryLocationId: request.to, lines: buildLines(request.lines, quantities) };
 
   const [title, , costCentreId, budgetRef] = story.need;
@@ -44,14 +44,14 @@ function buildFields({ story, request, nfaId }: Turn, quantities: number[] = [])
   };
 }
 
-/** Calls the step's handler as the person whose turn it is. */
-export async function takeTurn(turn: Turn, context: Context): Promise<unknown> {
-  const { id, step } = turn;
+/** Calls the step's handler as the user who performs that action. */
+export async function runStep(scheduledStep: ScheduledStep, context: Context): Promise<unknown> {
+  const { id, step } = scheduledStep;
   const { note } = step;
-  const [entityType, noun] = turn.request ? (["pr", "Request"] as const) : (["nfa", "Nfa"] as const);
+  const [entityType, noun] = scheduledStep.request ? (["pr", "Request"] as const) : (["nfa", "Nfa"] as const);
   const reader = new Reader(context.db);
   const record = await reader.get(recordCollections[entityType], id);
-  const [, requester] = turn.story.need;
+  const [, requester] = scheduledStep.story.need;
   const approver = record?.hodId;
   const request = record?.kind === "pr" ? record : null;
   const buyer = request?.buyerId;
@@ -64,9 +64,9 @@ export async function takeTurn(turn: Turn, context: Context): Promise<unknown> {
 
   switch (step.action) {
     case "draft":
-      return call(`create${noun}`, requester, { fields: buildFields(turn) });
+      return call(`create${noun}`, requester, { fields: buildFields(scheduledStep) });
     case "submit":
-      return call(`submit${noun}`, requester, { fields: buildFields(turn, step.quantities) });
+      return call(`submit${noun}`, requester, { fields: buildFields(scheduledStep, step.quantities) });
     case "cancel":
       return call(`cancel${noun}`, requester);
     case "comment":
