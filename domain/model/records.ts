@@ -1,85 +1,6 @@
-import type { Action } from "./actions";
-
-export type { Action };
-
-/** Milliseconds since the epoch. Firestore holds it as a timestamp: see `stored.ts`. */
-export type Instant = number;
-/** A day in Indian Standard Time, as `YYYY-MM-DD`. */
-export type Day = string;
-
-export const ROLES = ["requester", "hod", "buyer", "finance", "admin"] as const;
-export type Role = (typeof ROLES)[number];
-/** The roles in which a user can hold a record. */
-export type HolderRole = Extract<Role, "requester" | "hod" | "buyer">;
-export type ActorRole = Role | "system";
-
-export const KINDS = ["nfa", "pr"] as const;
-export type Kind = (typeof KINDS)[number];
-
-export const STATUSES = {
-  nfa: ["draft", "submitted", "sent_back", "approved", "rejected", "cancelled"],
-  pr: [
-    "draft",
-    "submitted",
-    "sent_back",
-    "hod_approved",
-    "with_buyer",
-    "placed",
-    "shipped",
-    "out_for_delivery",
-    "delivered",
-    "closed",
-    "rejected",
-    "cancelled",
-  ],
-} as const;
-export type Status = (typeof STATUSES)[Kind][number];
-
-interface Versioned {
-  id: string;
-  version: number;
-  /** The `seq` of the newest event. A comment raises this and leaves `version` alone. */
-  lastSeq: number;
-  createdAt: Instant;
-  updatedAt: Instant;
-}
-
-/** What an admin keeps: people and master data. */
-export interface Administered extends Versioned {
-  active: boolean;
-  /** The name, code or label in lower case, by which lists are sorted. */
-  sortKey: string;
-}
-
-export interface User extends Administered {
-  email: string;
-  displayName: string;
-  roles: Role[];
-  departmentId: string | null;
-  headedDepartmentIds: string[];
-  /** The last day away. */
-  awayUntil: Day | null;
-  updatesSeenAt: Instant | null;
-  /** When an admin last changed `email`, which ends every earlier sign-in. */
-  emailChangedAt: Instant | null;
-}
-
-export interface Department extends Administered {
-  name: string;
-  hodUserId: string | null;
-  parentDepartmentId: string | null;
-}
-
-export interface CostCentre extends Administered {
-  code: string;
-  name: string;
-  departmentId: string;
-}
-
-export interface DeliveryLocation extends Administered {
-  label: string;
-  addressText: string;
-}
+import type { Action } from "../actions";
+import type { ActorRole, Day, HolderRole, Instant, Kind, Status, Versioned } from "./common";
+import type { Order, OrderInfo, Problem, Refund } from "./orders";
 
 /** Only a draft may lack the quantity or the estimate. */
 export interface Line {
@@ -199,50 +120,6 @@ export interface Nfa extends Approvable, NfaContent {
   requestCount: number;
   /** How many of them are neither rejected nor cancelled. Drafts count. */
   liveRequestCount: number;
-}
-
-export interface OrderDetails {
-  marketplaceOrderId: string;
-  orderDate: Day;
-  sellerName: string;
-  expectedDeliveryDate: Day;
-  invoiceRef: string | null;
-  actualAmountPaise: number;
-}
-
-export interface Order extends OrderDetails {
-  /** The buyer who recorded it, whoever has taken the request over since. */
-  recordedById: string;
-  /** Null while the order stands. */
-  cancelledAt: Instant | null;
-}
-
-export interface Refund {
-  refundId: string;
-  /** Equal to the `marketplaceOrderId` of one of the request's standing orders. */
-  marketplaceOrderId: string;
-  amountPaise: number;
-  refundDate: Day;
-  note: string;
-}
-
-/** A request has one, however many orders it has. */
-export interface DeliveryProof {
-  deliveredAt: Instant | null;
-  deliveredMarkedByName: string | null;
-  /** The ID of the requester, or of the HOD who confirmed for a departed requester. */
-  deliveredConfirmedBy: string | null;
-  deliveredConfirmedByName: string | null;
-  deliveredConfirmedAt: Instant | null;
-}
-
-export interface OrderInfo extends OrderDetails, DeliveryProof {}
-
-export interface Problem {
-  byId: string;
-  byName: string;
-  note: string;
-  at: Instant;
 }
 
 /** Computed by `derivedFields.ts` on every write, for rows and queries. */
