@@ -68,7 +68,7 @@ async function findRecipientIds({ before, after, summary }: Transition<AnyRecord
   );
   const userIds = [...new Set([...holderIds, ...commenterIds])].filter((id) => id !== summary.actorId);
 
-  // A holder who has not departed still has the role, so the usual event needs no read.
+  // A holder is checked only once marked as departed, so the usual event needs no read.
   const unverifiedIds = userIds.filter((id) => !holderIds.includes(id) || after.departedUserIds.includes(id));
   const users = await Promise.all(unverifiedIds.map((id) => reader.get("users", id)));
   const excludedIds = users.flatMap((user) => (user && !canReadRecord(user, after) ? user.id : []));
