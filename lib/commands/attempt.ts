@@ -49,14 +49,17 @@ const omitCall = (calls: Call[], opId: string) => calls.filter((call) => call.op
 export const getOpenCalls = ({ pendingCall, unconfirmedCalls }: Attempt): Call[] =>
   pendingCall ? [...omitCall(unconfirmedCalls, pendingCall.opId), pendingCall] : unconfirmedCalls;
 
-/** The state after a restart, which loses the reply to every open call. */
-export function restoreAttempt(input: unknown, editedAt: number, calls: Omit<Call, "missCount">[]): Attempt {
+export const hasExpired = (call: Call) => call.missCount >= MAX_MISS_COUNT;
+
+/** The state after a restart, which loses the reply to every open call. An expired call gets one more read. */
+export function restoreAttempt(input: unknown, editedAt: number, calls: Call[]): Attempt {
+  const failure = calls.every(hasExpired) ? NOT_SAVED : UNCONFIRMED;
   return {
     input,
     editedAt,
     pendingCall: null,
-    unconfirmedCalls: calls.map((call) => ({ ...call, missCount: 0 })),
-    failure: calls.some((call) => call.intent !== null) ? UNCONFIRMED : null,
+    unconfirmedCalls: calls.map((call) => ({ ...call, missCount: Math.min(call.missCount, MAX_MISS_COUNT - 1) })),
+    failure: calls.some((call) => call.intent !== null) ? failure : null,
   };
 }
 
@@ -79,6 +82,14 @@ function startCall(attempt: Attempt, request: CommandRequest, newOpId: string): 
   return { ...attempt, pendingCall, failure: null };
 }
 
+function failCall(attempt: Attempt, failure: Failure): Attempt {
+  // A refusal says nothing of an earlier request with the same `opId`, which therefore stays unconfirmed.
+  const unconfirmedCalls = failure.reason === "unconfirmed" ? getOpenCalls(attempt) : attempt.unconfirmedCalls;
+  // A version conflict asks for a retry, which would repeat the step if the user's own earlier call caused it.
+  const isOwnConflict = failure.reason === "changed" && attempt.failure === SUPERSEDED;
+  return { ...attempt, pendingCall: null, unconfirmedCalls, failure: isOwnConflict ? SUPERSEDED : failure };
+}
+
 function confirmCall(attempt: Attempt, call: Call): Attempt {
   const unconfirmedCalls = omitCall(attempt.unconfirmedCalls, call.opId);
   if (isCompletedBy(attempt, call)) return { ...IDLE_ATTEMPT, unconfirmedCalls };
@@ -92,8 +103,8 @@ function countMiss(attempt: Attempt, opId: string): Attempt {
   if (call.intent === null) return { ...attempt, unconfirmedCalls: otherCalls };
 
   const calls = [...otherCalls, { ...call, missCount: call.missCount + 1 }];
-  const isFinal = calls.every(({ missCount }) => missCount >= MAX_MISS_COUNT);
-  const failure = isFinal ? NOT_SAVED : NOT_RECEIVED;
+  const isFinal = calls.every(hasExpired);
+  const failure = isFinal || attempt.failure === NOT_SAVED ? NOT_SAVED : NOT_RECEIVED;
   return {
     ...attempt,
     // While there is input to retry, its `opId` stays, so that even an arbitrarily late request cannot act twice.
@@ -117,12 +128,8 @@ export function reduceAttempt(attempt: Attempt, event: AttemptEvent): Attempt {
       return failure === null || failure.reason === "unconfirmed" ? attempt : { ...attempt, failure: null };
     case "tapped":
       return pendingCall ? attempt : startCall(attempt, event.request, event.newOpId);
-    case "call-failed": {
-      // A refusal says nothing of an earlier request with the same `opId`, which therefore stays unconfirmed.
-      const unconfirmedCalls =
-        event.failure.reason === "unconfirmed" ? getOpenCalls(attempt) : attempt.unconfirmedCalls;
-      return { ...attempt, pendingCall: null, unconfirmedCalls, failure: event.failure };
-    }
+    case "call-failed":
+      return failCall(attempt, event.failure);
     case "call-stored":
       return confirmCall(attempt, event.call);
     case "call-not-found":

@@ -1,9 +1,9 @@
 import type { Receipt } from "../../domain/schemas/commands";
 import {
   getOpenCalls,
+  hasExpired,
   IDLE_ATTEMPT,
   isCompletedBy,
-  MAX_MISS_COUNT,
   reduceAttempt,
   restoreAttempt,
   type Attempt,
@@ -18,7 +18,7 @@ export interface StoredAttempt {
   key: string;
   input: unknown;
   editedAt: number;
-  calls: Omit<Call, "missCount">[];
+  calls: Call[];
 }
 
 export interface AttemptStorage {
@@ -114,7 +114,7 @@ export function createAttemptManager(storedAttempts: StoredAttempt[], dependenci
   }
 
   async function readOutcome(key: string, call: Call) {
-    if (call.missCount >= MAX_MISS_COUNT || opIdsBeingRead.has(call.opId)) return;
+    if (hasExpired(call) || opIdsBeingRead.has(call.opId)) return;
     opIdsBeingRead.add(call.opId);
     const [read] = await Promise.allSettled([server.findReceipt(call.opId)]);
     opIdsBeingRead.delete(call.opId);

@@ -13,6 +13,7 @@ const callSchema = z.object({
   input: z.unknown(),
   success: z.string(),
   subject: z.string().optional(),
+  missCount: z.number(),
 });
 
 const attemptSchema = z.object({

@@ -45,6 +45,7 @@ function migrateForm(form: Format1Form): StoredAttempt {
     input,
     success,
     subject: title,
+    missCount: 0,
   }));
   return { format: 2, key: getFormKey(path), input, editedAt: form.savedAt, calls };
 }
@@ -71,7 +72,7 @@ export function migrateSheets(entries: [storageName: string, sheet: Format1Sheet
 
   return [...sheetsByKey].map(([key, { id, opId, editedFields, success }]) => {
     const input: SheetInput = { attemptId: opId, initialValues: {}, values: editedFields };
-    const call = { opId, target: { id, version: 0 }, intent: null, input, success };
+    const call = { opId, target: { id, version: 0 }, intent: null, input, success, missCount: 0 };
     return { format: 2, key, input, editedAt: 0, calls: [call] };
   });
 }
