@@ -23,9 +23,9 @@ import { useDecisionProps } from "./useDecisionProps";
 
 const DECLINE_REASONS = ["Not covered by the NFA", "Already in stock"];
 
-/** A stored selection can name lines that a resubmission has since removed. */
+/** A stored selection can name lines that a resubmission has since removed, or the only line that it has left. */
 const filterLineIds = (lines: Line[], lineIds: string[]) =>
-  lines.map(({ id }) => id).filter((id) => lineIds.includes(id));
+  lines.length > 1 ? lines.map(({ id }) => id).filter((id) => lineIds.includes(id)) : [];
 
 const createApprovalSchema = (lines: Line[]) =>
   z
@@ -71,7 +71,7 @@ export function ApproveSheet(props: SheetProps) {
   const { lines } = record;
   const decisionProps = useDecisionProps("approve", props);
   const form = useValidatedForm({ note: "", declinedLineIds: [] as string[] }, createApprovalSchema(lines));
-  const { declinedLineIds } = form.values;
+  const declinedLineIds = filterLineIds(lines, form.values.declinedLineIds);
 
   const approvedLines = getApprovedLines({ lines, declinedLineIds });
   const isPartial = approvedLines.length < lines.length;

@@ -27,6 +27,8 @@ export interface CommandSheetProps<Values extends object = object> extends Props
   callable: CommandName;
   /** Its values, which must be JSON, are stored as they are typed and restored when the sheet reopens. */
   form?: ValidatedForm<Values>;
+  /** A field of `form` that defaults to the current date, and so is restored even if it was not edited. */
+  pinnedField?: NoInfer<keyof Values & string>;
   /** The command to send, or null if the form has errors to show. `attemptId` is the same in every retry. */
   intent: (attemptId: string) => Intent | null;
   confirm: string;
@@ -51,7 +53,7 @@ export function CommandSheet<Values extends object>(props: CommandSheetProps<Val
   const manager = useAttemptManager();
   // A new document gets another ID each time that its sheet opens.
   const [key] = useState(getSheetKey(target.version === 0 ? "new" : target.id, props.name));
-  const { attemptId, isRestored } = useSheetInput(key, form);
+  const { attemptId, isRestored } = useSheetInput(key, form, props.pinnedField);
   const { send, pendingCall, failure } = useAttempt(key, { target, onOutcome: handleOutcome });
   const ignoresTaps = useDoubleTapGuard();
   const [isConfirmingClose, setIsConfirmingClose] = useState(false);

@@ -1,3 +1,4 @@
+import { useState } from "react";
 import * as z from "zod";
 import { getDay } from "../../domain/days";
 import { lengths } from "../../domain/limits";
@@ -39,7 +40,8 @@ function getAmountHint(request: PurchaseRequest, replacedOrder: Order | null): s
 
 function OrderFormSheet({ record, label, onClose, action, sheetName = action, replacedOrder = null }: Props) {
   const today = getDay(useNow());
-  const form = useEditForm(getOrderValues(replacedOrder, today), createOrderSchema(record, replacedOrder, today));
+  const [openingDay] = useState(today);
+  const form = useEditForm(getOrderValues(replacedOrder, openingDay), createOrderSchema(record, replacedOrder, today));
   const { values, bind } = form;
   const noteCause = previewNoteCause(record, replacedOrder, values);
 
@@ -57,6 +59,7 @@ function OrderFormSheet({ record, label, onClose, action, sheetName = action, re
       name={sheetName}
       callable={action === "add_order" ? "addOrder" : "recordOrder"}
       form={form}
+      pinnedField={replacedOrder ? undefined : "orderDate"}
       refusalFields={{ "order-id-taken": "marketplaceOrderId" }}
       unavailableReason={useUnavailableReason(record, action)}
       intent={getIntent}

@@ -26,6 +26,7 @@ export function RecordRefundSheet({ record, order, orderIndex, label, onClose }:
       name={getOrderSheetName("record_refund", orderIndex)}
       callable="recordRefund"
       form={form}
+      pinnedField="refundDate"
       unavailableReason={useUnavailableReason(record, "record_refund")}
       intent={(attemptId) => form.whenValid((refund) => ({ name: "recordRefund", refundId: attemptId, ...refund }))}
       confirm="Save refund"

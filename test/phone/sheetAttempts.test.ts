@@ -1,6 +1,10 @@
 import { fireEvent, screen, waitFor } from "@testing-library/react-native";
+import { addDays, formatDay, getDay } from "../../domain/days";
 import type { AnyRecord, User } from "../../domain/model";
+import { getOrderValues } from "../../lib/forms/orderForm";
 import { paths } from "../../lib/paths";
+import { getSheetKey } from "../../lib/storage/attemptInputs";
+import { createAttemptStorage } from "../../lib/storage/attemptStorage";
 import { fillInput, findEnabledControl, getOpenModals, getTopLayerQueries, pressButton } from "./support/actions";
 import { launchApp, launchAppAs, terminateApp } from "./support/app";
 import { callableRequests, delayNextRequest, dropNextReply, dropNextRequest } from "./support/callables";
@@ -146,6 +150,75 @@ describe("an order ID that is already recorded", () => {
     await pressButton("Correct order");
 
     expect(await screen.findByLabelText("Marketplace order ID")).toHaveDisplayValue(orderId);
+  });
+});
+
+describe("input that is kept for later", () => {
+  async function keepForLater() {
+    await pressButton("Close");
+    await pressButton("Keep for later");
+  }
+
+  test("does not decline the only line of a resubmitted request", async () => {
+    const request = await company.requestIn("submitted");
+    await launchAppAs(company.hod, paths.record(request));
+    await pressButton("Approve");
+    fireEvent.press(getTopLayerQueries().getByRole("checkbox", { name: /USB keyboard/ }));
+    await keepForLater();
+    const sentBack = await company.act("decideRequest", company.hod, request, {
+      decision: "send_back",
+      remarks: "Only one of these",
+    });
+    const fields = company.requestFields(request.nfaId, { lines: request.lines.slice(0, 1) });
+    await company.act("submitRequest", company.requester, sentBack, { fields });
+    await screen.findByText("This was edited while you had it open");
+
+    await pressButton("Approve");
+
+    await screen.findByText("Restored what you typed");
+    expect(screen.getByText("Approve ₹750.00?")).toBeOnTheScreen();
+  });
+
+  test("keeps the default order date of the day on which it was typed", async () => {
+    const request = await company.requestIn("with_buyer");
+    const yesterday = addDays(getDay(Date.now()), -1);
+    const initialValues = getOrderValues(null, yesterday);
+    const input = { attemptId: "attempt", initialValues, values: { ...initialValues, sellerName: "Malabar Traders" } };
+    const key = getSheetKey(request.id, "record_order");
+    await createAttemptStorage(company.buyer.id).put(key, { format: 2, key, input, editedAt: 0, calls: [] });
+    await launchAppAs(company.buyer, paths.record(request));
+
+    await pressButton("Record order");
+
+    await screen.findByDisplayValue("Malabar Traders");
+    expect(screen.getByLabelText(`Order date: ${formatDay(yesterday)}`)).toBeOnTheScreen();
+  });
+
+  test("can become a second refund after its earlier call is found stored", async () => {
+    async function openRefundSheet() {
+      await pressButton(/^More for order/);
+      await pressButton("Record refund");
+    }
+    const request = await company.requestIn("placed");
+    await launchAppAs(company.buyer, paths.record(request));
+    await openRefundSheet();
+    await fillInput("Amount refunded (₹)", "250");
+    await fillInput("Note", "One was faulty");
+    const delayedRequest = delayNextRequest("recordRefund");
+    await pressButton("Save refund");
+    await screen.findByText(UNCONFIRMED);
+    await fillInput("Amount refunded (₹)", "100");
+    const deliverRequest = await delayedRequest;
+    await deliverRequest();
+    await screen.findByText("Your earlier attempt went through");
+    await screen.findByText("Up to ₹1,699.50.");
+    await keepForLater();
+
+    await openRefundSheet();
+    await pressButton("Save refund");
+
+    await screen.findByText("Refund recorded");
+    expect((await company.reload(request)).refunds.map(({ amountPaise }) => amountPaise)).toEqual([25_000, 10_000]);
   });
 });
 
