@@ -41,7 +41,7 @@ function NfaSummaryCard({ nfa }: { nfa?: Nfa }) {
       <HStack>
         <VStack fill>
           <Txt as="strong">{nfa?.title ?? "Your approved NFA"}</Txt>
-          <Txt as="detail">{joinWithDots(nfa?.number, statusLabels.approved)}</Txt>
+          <Txt as="detail">{joinWithDots(nfa?.number, statusLabels[nfa?.status ?? "approved"])}</Txt>
           {amounts ? <Txt as="detail">{amounts}</Txt> : null}
         </VStack>
         <Icon name="lock" size={16} />
@@ -82,7 +82,9 @@ function RequestForm({ title, start, copyId }: { title: string; start: FormStart
     ...state.bindPreselection("deliveryLocationId"),
   });
 
-  if (nfa === null || (nfa && !canCreateRequest(viewer, nfa))) {
+  const isNfaUnusable = nfa === null || (nfa !== undefined && !canCreateRequest(viewer, nfa));
+  // Unsent input stays on screen, so that it can be copied or discarded.
+  if (isNfaUnusable && state.saveState === null) {
     return (
       <Page title={title}>
         <EmptyState icon="lock" {...refusals["nfa-not-usable"]} />
@@ -94,12 +96,20 @@ function RequestForm({ title, start, copyId }: { title: string; start: FormStart
   return (
     <FormPage
       title={title}
-      state={state}
+      state={{ ...state, canSend: state.canSend && !isNfaUnusable }}
       departmentId={nfa?.departmentId ?? null}
       totalPaise={totalPaise(lines.map(parseTypedLine))}
       warning={getDuplicateWarning(duplicates)}
     >
-      <NfaSummaryCard nfa={nfa} />
+      {isNfaUnusable && (
+        <Callout
+          role="alert"
+          icon="lock"
+          {...refusals["nfa-not-usable"]}
+          help="What you typed stays on this phone until you discard it."
+        />
+      )}
+      {nfa !== null && <NfaSummaryCard nfa={nfa} />}
       {nfa && <InactivePayerNotice nfa={nfa} />}
       {copyId && <DeclinedLinesNotice originalId={copyId} lines={lines} onChange={setLines} />}
       <LineEditor

@@ -167,6 +167,35 @@ describe("unsent edits to a record that was then cancelled", () => {
   });
 });
 
+describe("an unsent request whose NFA was then cancelled", () => {
+  let nfa: AnyRecord;
+
+  beforeEach(async () => {
+    nfa = await company.nfaIn("approved");
+    await launchAppAs(company.requester, paths.newRequest(nfa.id));
+    await fillInput("Description", "Standing desk");
+    await waitForStoredText("Standing desk");
+    await terminateApp();
+    await company.act("voidRecord", company.requester, nfa, { remarks: "The project was dropped" });
+  });
+
+  test("is explained on Home", async () => {
+    launchApp();
+
+    expect(await screen.findByText(new RegExp(`^${nfa.number} is now “Cancelled”`))).toBeOnTheScreen();
+  });
+
+  test("can be discarded", async () => {
+    launchApp(paths.newRequest(nfa.id));
+    await screen.findByText("A request needs an approved NFA of your own");
+
+    await pressButton("Discard");
+    await pressButton("Discard");
+
+    expect(screen.queryByDisplayValue("Standing desk")).not.toBeOnTheScreen();
+  });
+});
+
 test("Use the saved record shows the draft that an unconfirmed call stored", async () => {
   await launchAppAs(company.requester, paths.newNfa());
   const request = delayNextRequest("createNfa");
