@@ -44,8 +44,13 @@ function getPatchedData(key: AppQueryKey, data: unknown, collection: Collection,
 
 /** Applies written `documents` to every cached list, on screen or not, without a read. */
 export function patchLists(client: QueryClient, collection: Collection, documents: Listed[]): void {
+  // A command's result can arrive before the change feed's copy of an earlier write.
+  const currentDocuments = documents.filter(
+    (document) => !isOlderCopy(document, client.getQueryData<Listed | null>(keys.document(collection, document.id))),
+  );
+
   function patchQuery(query: Query) {
-    const patched = documents.reduce(
+    const patched = currentDocuments.reduce(
       (data, document) => getPatchedData(query.queryKey as AppQueryKey, data, collection, document),
       query.state.data,
     );
