@@ -29,6 +29,7 @@ export function useOwnDuplicates(kinds: readonly Kind[], recordId: string, typed
   const { data, isError, fetchStatus } = useList(
     getOwnDuplicateLookups(kinds, viewer.id, itemKeys, getDay(now)),
     MAX_LINES,
+    { isTransient: true },
   );
 
   const groups = useMemo(() => {

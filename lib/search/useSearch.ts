@@ -9,7 +9,7 @@ import { call } from "../commands/call";
 import { cacheRecords, isRecord } from "../reading/cacheUpdates";
 import { keys } from "../reading/keys";
 import type { Listed } from "../reading/paging";
-import { useScreenOptions } from "../reading/useScreenOptions";
+import { TRANSIENT_OPTIONS, useScreenOptions } from "../reading/useScreenOptions";
 
 const DEBOUNCE_MS = 250;
 
@@ -36,6 +36,7 @@ function useSearchResults<T extends Listed>(callableName: string, input: object 
     getNextPageParam: (page) => page.nextCursor,
     select: getRows<T>,
     ...useScreenOptions(),
+    ...TRANSIENT_OPTIONS,
   });
 }
 

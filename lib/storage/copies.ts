@@ -102,7 +102,7 @@ export function createCopyStore(client: QueryClient, userId: string) {
   const startSaving = () =>
     client.getQueryCache().subscribe((event) => {
       const query = event.query as Query;
-      if (query.state.data === undefined) return;
+      if (query.state.data === undefined || query.meta?.isTransient) return;
       const isSaved = pinned.has(query.queryHash) || unpinned.has(query.queryHash);
       const hasNewData = event.type === "updated" && ["success", "setState"].includes(event.action.type);
       // The cache also holds records that no screen has shown: a list's rows, and whatever the change feed delivers.

@@ -2,7 +2,7 @@ import AsyncStorage from "@react-native-async-storage/async-storage";
 import { QueryClient, QueryObserver } from "@tanstack/react-query";
 import { screen } from "@testing-library/react-native";
 import { paths } from "../../lib/paths";
-import { findEnabledControl } from "./support/actions";
+import { fillInput, findEnabledControl } from "./support/actions";
 import { launchApp, launchAppAs, terminateApp } from "./support/app";
 import { company } from "./support/company";
 import { setConnected } from "./support/device";
@@ -40,6 +40,16 @@ test.each([
   launchApp(path);
 
   await expect(findContent()).resolves.toBeTruthy();
+});
+
+test("a form's check for duplicates saves no copy", async () => {
+  const request = await company.requestIn("submitted");
+  await launchAppAs(company.requester, paths.newRequest(request.nfaId));
+
+  await fillInput("Description", request.lines[0].description);
+
+  await screen.findByText("You asked for this recently");
+  expect((await AsyncStorage.getAllKeys()).filter((key) => key.includes("itemKeys"))).toEqual([]);
 });
 
 test("saved copies of an older format are removed", async () => {
