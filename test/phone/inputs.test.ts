@@ -96,6 +96,7 @@ describe("the date picker in the Record order sheet", () => {
     await fillInput("Seller name", "Deccan Office Supplies");
     await selectDate("Expected delivery date", nextWeek);
     await fillInput("Actual amount paid (₹)", "1949.50");
+    await fillInput("Note", "Ordered in an emergency");
     await pressButton("Save order");
 
     await expectRecordStatus("Placed");
