@@ -2,7 +2,7 @@ import assert from "node:assert/strict";
 import { execFile } from "node:child_process";
 import { afterEach, test } from "node:test";
 import { promisify } from "node:util";
-import { Transaction } from "firebase-admin/firestore";
+import { WriteBatch } from "firebase-admin/firestore";
 import { resyncChangedUsers } from "../../functions/src/admin/syncUser";
 import { makeAdmin } from "../../functions/src/admin/users";
 import { assertHas } from "../support/assertHas";
@@ -99,7 +99,7 @@ test("three taps on adding a person make one account and one event", async () =>
 
 test("a failed commit leaves no Auth account", async (t) => {
   const { admin } = await makeAdministration(backend);
-  t.mock.method(Transaction.prototype, "create", () => assert.fail("Outage"), ONCE);
+  t.mock.method(WriteBatch.prototype, "create", () => assert.fail("Outage"), ONCE);
 
   await assert.rejects(backend.call("setUpUser", admin, adding(BUYER)), /Outage/);
 
