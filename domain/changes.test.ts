@@ -2,7 +2,7 @@ import assert from "node:assert/strict";
 import { test } from "node:test";
 import fc from "fast-check";
 import { getContentChanges, getContent } from "./changes";
-import { totalPaise } from "./money";
+import { getTotalPaise } from "./money";
 
 function applyToLines(lines, { position, from, to }) {
   if (!from) return lines.toSpliced(position, 0, to);
@@ -39,7 +39,7 @@ const line = (id, more = {}) => ({
 });
 const request = (lines, deliveryLocationId = "pune") => ({
   lines,
-  estimatedTotalPaise: totalPaise(lines),
+  estimatedTotalPaise: getTotalPaise(lines),
   deliveryLocationId,
   deliveryLocationName: nameOf(deliveryLocationId),
 });
@@ -68,7 +68,7 @@ const nfas = fc
   })
   .map((nfa) => ({
     ...nfa,
-    estimatedTotalPaise: totalPaise(nfa.lines),
+    estimatedTotalPaise: getTotalPaise(nfa.lines),
     departmentName: nameOf(nfa.departmentId),
     costCentreName: nameOf(nfa.costCentreId),
   }));

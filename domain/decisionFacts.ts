@@ -3,7 +3,7 @@ import { getHeldLines } from "./derivedFields";
 import { findDuplicate } from "./duplicates";
 import { isSameItem } from "./items";
 import type { AnyRecord, Instant, Line, Nfa, PurchaseRequest } from "./model";
-import { isOverEstimate, totalPaise } from "./money";
+import { isOverEstimate, getTotalPaise } from "./money";
 
 export const LAST_ESTIMATE_WINDOW_MS = 365 * DAY_MS;
 
@@ -81,7 +81,7 @@ export function compareWithNfa(request: PurchaseRequest, nfa: Nfa): NfaCompariso
     if (expectedLines.length === 0) return false;
     return (
       getUnitPaise(line) > Math.max(...expectedLines.map(getUnitPaise)) ||
-      totalPaise(findSameItems(line, request.lines)) > totalPaise(expectedLines)
+      getTotalPaise(findSameItems(line, request.lines)) > getTotalPaise(expectedLines)
     );
   }
 

@@ -2,7 +2,7 @@ import { getDay } from "./days";
 import { getItemKeys } from "./items";
 import { getDepartedHolderRoles } from "./holders";
 import type { AnyRecord, Day, DerivedRequestFields, Line, OrderInfo, PurchaseRequest } from "./model";
-import { totalPaise } from "./money";
+import { getTotalPaise } from "./money";
 import { getOrderedPaise, getStandingOrders, NOT_DELIVERED, sumRefunds } from "./orders";
 import { CLOSE_AFTER_MS, isCountedOnNfa, isDeliveryConfirmed, isLive } from "./workflow";
 
@@ -40,7 +40,7 @@ function getDerivedRequestFields(request: PurchaseRequest): DerivedRequestFields
   const orders = getStandingOrders(request);
   const isDelivered = status === "delivered" || status === "closed";
   return {
-    approvedTotalPaise: request.approvedAt === null ? null : totalPaise(getApprovedLines(request)),
+    approvedTotalPaise: request.approvedAt === null ? null : getTotalPaise(getApprovedLines(request)),
     paidPaise: orders.length === 0 ? null : getOrderedPaise(request) - sumRefunds(request.refunds),
     dueDate: getDueDate(request),
     isReadyToClose: status === "delivered" && isDeliveryConfirmed(request),

@@ -2,7 +2,7 @@ import assert from "node:assert/strict";
 import { test } from "node:test";
 import fc from "fast-check";
 import { MAX_TOTAL_PAISE } from "./limits";
-import { addPaise, formatRupees, formatShortRupees, isOverEstimate, totalPaise } from "./money";
+import { addPaise, formatRupees, formatShortRupees, isOverEstimate, getTotalPaise } from "./money";
 
 const line = (quantity, unitEstimatePaise) => ({ quantity, unitEstimatePaise });
 
@@ -15,17 +15,17 @@ test("rupees are written as the en-IN locale writes them", () => {
 });
 
 test("3 × ₹250.00 and 1 × ₹1,199.50 come to ₹1,949.50", () => {
-  assert.equal(formatRupees(totalPaise([line(3, 25_000), line(1, 119_950)])), "₹1,949.50");
+  assert.equal(formatRupees(getTotalPaise([line(3, 25_000), line(1, 119_950)])), "₹1,949.50");
 });
 
 test("a line with a missing or refused figure adds nothing to the total", () => {
   for (const figure of [null, NaN, Infinity, -250, 2.5, 1e17]) {
-    assert.equal(totalPaise([line(2, 100), line(figure, 100), line(3, figure)]), 200, String(figure));
+    assert.equal(getTotalPaise([line(2, 100), line(figure, 100), line(3, figure)]), 200, String(figure));
   }
 });
 
 test("the largest request is totalled exactly", () => {
-  assert.equal(totalPaise(Array(50).fill(line(9999, 1_000_000_000))), 499_950_000_000_000);
+  assert.equal(getTotalPaise(Array(50).fill(line(9999, 1_000_000_000))), 499_950_000_000_000);
 });
 
 test("a sum that leaves the safe integers is refused, never rounded", () => {

@@ -40,7 +40,7 @@ const getValidOrZero = (value: number | null, max: number) =>
 export const getLineTotalPaise = (line: Priced) =>
   getValidOrZero(line.quantity, MAX_QUANTITY) * getValidOrZero(line.unitEstimatePaise, MAX_UNIT_PAISE);
 
-export const totalPaise = (lines: Priced[]) => lines.map(getLineTotalPaise).reduce(addPaise, 0);
+export const getTotalPaise = (lines: Priced[]) => lines.map(getLineTotalPaise).reduce(addPaise, 0);
 
 /** Above 110%, in whole paise. The largest total times 11 is still a safe integer. */
 export const isOverEstimate = (actualPaise: number, estimatePaise: number) => actualPaise * 10 > estimatePaise * 11;

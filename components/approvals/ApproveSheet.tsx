@@ -1,7 +1,7 @@
 import * as z from "zod";
 import { getApprovedLines } from "../../domain/derivedFields";
 import type { AnyRecord, Line } from "../../domain/model";
-import { formatRupees, totalPaise } from "../../domain/money";
+import { formatRupees, getTotalPaise } from "../../domain/money";
 import { refusals } from "../../domain/refusals";
 import { toIssueOptions } from "../../domain/schemas/issues";
 import { noteText } from "../../domain/schemas/text";
@@ -99,7 +99,7 @@ export function ApproveSheet(props: SheetProps) {
     <CommandSheet
       {...decisionProps}
       name="approve"
-      title={record.kind === "pr" ? `Approve ${formatRupees(totalPaise(approvedLines))}?` : "Approve this NFA?"}
+      title={record.kind === "pr" ? `Approve ${formatRupees(getTotalPaise(approvedLines))}?` : "Approve this NFA?"}
       target={record}
       form={form}
       unavailableReason={useUnavailableReason(record, "approve")}

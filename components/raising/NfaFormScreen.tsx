@@ -1,6 +1,6 @@
 import { lengths } from "../../domain/limits";
 import { KINDS } from "../../domain/model";
-import { totalPaise } from "../../domain/money";
+import { getTotalPaise } from "../../domain/money";
 import { trimText } from "../../domain/text";
 import { formatCostCentre, fieldLabels } from "../../domain/words/labels";
 import type { FormStart } from "../../lib/forms/formStart";
@@ -63,7 +63,7 @@ function NfaForm({ title, start }: { title: string; start: FormStart<TypedNfa> }
       title={title}
       state={state}
       departmentId={departmentId}
-      totalPaise={hasItems ? totalPaise(lines.map(parseTypedLine)) : undefined}
+      totalPaise={hasItems ? getTotalPaise(lines.map(parseTypedLine)) : undefined}
       totalPrefix="About"
       warning={getDuplicateWarning(duplicates)}
     >

@@ -1,6 +1,6 @@
 import { useState } from "react";
 import { MAX_LINES } from "../../domain/limits";
-import { formatRupees, totalPaise } from "../../domain/money";
+import { formatRupees, getTotalPaise } from "../../domain/money";
 import { assignBareNumber, hasBareNumber, type FigureField } from "../../domain/pasting/figures";
 import type { PastedLine, PastedList } from "../../domain/pasting/model";
 import { formatCount } from "../../domain/text";
@@ -66,7 +66,7 @@ export function PasteSheet({ list, noun, capacity, onConfirm, onClose }: Props) 
   const checkedLines = lines.filter((_, index) => !uncheckedIndexes.includes(index));
   const addedLines = checkedLines.slice(0, capacity);
   const excessLines = checkedLines.slice(capacity);
-  const addedPaise = totalPaise(addedLines);
+  const addedPaise = getTotalPaise(addedLines);
   const hasBareNumbers = list.lines.some(hasBareNumber);
   const lacksQuantities = readLines.some(({ quantity }) => quantity === null);
 

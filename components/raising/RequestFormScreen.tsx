@@ -1,5 +1,5 @@
 import type { Line, Nfa } from "../../domain/model";
-import { formatRupees, totalPaise } from "../../domain/money";
+import { formatRupees, getTotalPaise } from "../../domain/money";
 import { refusals } from "../../domain/refusals";
 import { joinWithDots } from "../../domain/text";
 import { fieldLabels, statusLabels } from "../../domain/words/labels";
@@ -98,7 +98,7 @@ function RequestForm({ title, start, copyId }: { title: string; start: FormStart
       title={title}
       state={{ ...state, canSend: state.canSend && !isNfaUnusable }}
       departmentId={nfa?.departmentId ?? null}
-      totalPaise={totalPaise(lines.map(parseTypedLine))}
+      totalPaise={getTotalPaise(lines.map(parseTypedLine))}
       warning={getDuplicateWarning(duplicates)}
     >
       {isNfaUnusable && (

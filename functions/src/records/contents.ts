@@ -1,6 +1,6 @@
 import type * as z from "zod";
 import type { Approvable, Kind, Nfa, RecordByKind } from "../../../domain/model";
-import { totalPaise } from "../../../domain/money";
+import { getTotalPaise } from "../../../domain/money";
 import { Refusal } from "../../../domain/refusals";
 import { nfaComplete, requestComplete, type NfaFields, type RequestFields } from "../../../domain/schemas/records";
 import { formatCostCentre } from "../../../domain/words/labels";
@@ -44,7 +44,7 @@ async function buildNfaContent(fields: NfaFields, stored: Nfa | null, store: Sto
   if (costCentre && costCentre.departmentId !== fields.departmentId && !keepsSubmittedCharge) {
     throw new Refusal("cost-centre-elsewhere");
   }
-  return { ...fields, ...chargeFields, estimatedTotalPaise: totalPaise(fields.lines) };
+  return { ...fields, ...chargeFields, estimatedTotalPaise: getTotalPaise(fields.lines) };
 }
 
 export const nfaRules: ContentRules<"nfa", NfaFields> = {
@@ -69,7 +69,7 @@ async function buildRequestContent(fields: RequestFields, store: Store) {
   const location = await store.getReferenced("deliveryLocations", fields.deliveryLocationId);
   return {
     ...fields,
-    estimatedTotalPaise: totalPaise(fields.lines),
+    estimatedTotalPaise: getTotalPaise(fields.lines),
     deliveryLocationName: location?.label ?? null,
     deliveryAddress: location?.addressText ?? null,
   };

@@ -1,7 +1,7 @@
 import { getContent } from "../../../domain/changes";
 import { getApprovedLines } from "../../../domain/derivedFields";
 import type { AnyRecord, PurchaseRequest, SendBack } from "../../../domain/model";
-import { totalPaise } from "../../../domain/money";
+import { getTotalPaise } from "../../../domain/money";
 import { Refusal } from "../../../domain/refusals";
 import type { Command } from "../../../domain/schemas/commands";
 import { isValidNote } from "../../../domain/workflow";
@@ -54,7 +54,7 @@ function approveSomeLines(input: Command<"decideRequest">, request: PurchaseRequ
   if (!isValidNote(input.remarks)) throw new Refusal("remarks-required");
 
   const approved = { ...applyDecision(action), declinedLineIds: declinedLines.map((line) => line.id) };
-  const approvedTotalPaise = totalPaise(getApprovedLines(approved));
+  const approvedTotalPaise = getTotalPaise(getApprovedLines(approved));
   return saveAction(context, action, approved, {
     declinedLines,
     changes: [
