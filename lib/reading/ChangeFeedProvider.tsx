@@ -4,6 +4,7 @@ import { getChangeLookups } from "../../domain/lookups/changes";
 import { useServices } from "../backend/services";
 import { useOnline } from "../device/useOnline";
 import { useViewer } from "../session/viewer";
+import { subscribeWithRetry } from "../subscribeWithRetry";
 import { runChangeFeed } from "./changeFeed";
 import { refreshQueries } from "./refresh";
 import { NewestUpdateContext } from "./updates";
@@ -24,7 +25,6 @@ export function ChangeFeedProvider({ children }: PropsWithChildren) {
   const client = useQueryClient();
   const viewer = useViewer();
   const isOnline = useOnline();
-  const [runCount, setRunCount] = useState(0);
   const [hasFailed, setHasFailed] = useState(false);
   const [newestUpdateAt, setNewestUpdateAt] = useState(0);
   const isFirstRun = useRef(isOnline);
@@ -44,24 +44,22 @@ export function ChangeFeedProvider({ children }: PropsWithChildren) {
   const grants = [...viewer.roles, ...viewer.headedDepartmentIds].join();
   useEffect(() => {
     if (!isOnline) return;
-    const controller = new AbortController();
-    let restartTimer: ReturnType<typeof setTimeout> | undefined;
+    return subscribeWithRetry((scheduleRetry) => {
+      const controller = new AbortController();
 
-    function scheduleRestart(isFailure: boolean) {
-      if (controller.signal.aborted) return;
-      setHasFailed(isFailure);
-      restartTimer = setTimeout(() => setRunCount(runCount + 1), isFailure ? RETRY_DELAY_MS : 0);
-    }
+      function handleEnd(isFailure: boolean) {
+        if (controller.signal.aborted) return;
+        setHasFailed(isFailure);
+        scheduleRetry(isFailure ? RETRY_DELAY_MS : 0);
+      }
 
-    runFeed(controller.signal).then(
-      () => scheduleRestart(false),
-      () => scheduleRestart(true),
-    );
-    return () => {
-      clearTimeout(restartTimer);
-      controller.abort();
-    };
-  }, [isOnline, grants, runCount]);
+      runFeed(controller.signal).then(
+        () => handleEnd(false),
+        () => handleEnd(true),
+      );
+      return () => controller.abort();
+    });
+  }, [isOnline, grants]);
 
   return (
     <FeedFailureContext value={hasFailed}>

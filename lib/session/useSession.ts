@@ -5,13 +5,14 @@ import { clearAlerts } from "../alerts/backgroundTask";
 import { useServices } from "../backend/services";
 import { forgetSharedFiles } from "../device/sharing";
 import { forgetCopies } from "../storage/copies";
+import { subscribeWithRetry } from "../subscribeWithRetry";
 import { lastViewer } from "./lastViewer";
 import { watchAccess } from "./watchAccess";
 
 type Session =
   { stage: "starting" } | { stage: "signed-out" | "checking" | "denied" } | { stage: "signed-in"; viewer: User };
 
-const LISTEN_AGAIN_MS = 5000;
+const RETRY_DELAY_MS = 5000;
 
 export function useSession(): Session {
   const { auth, db } = useServices();
@@ -19,7 +20,6 @@ export function useSession(): Session {
   const [account, setAccount] = useState<Account | null>();
   const [viewer, setViewer] = useState<User | null>();
   const [denied, setDenied] = useState(false);
-  const [failures, setFailures] = useState(0);
 
   useEffect(() => {
     void lastViewer.get().then((last) => setViewer((known) => (known === undefined ? last : known)));
@@ -32,23 +32,20 @@ export function useSession(): Session {
 
   useEffect(() => {
     if (!account) return;
-    let timer: ReturnType<typeof setTimeout> | undefined;
-    const stop = watchAccess(db, account, {
-      onViewer: (user) => {
-        setViewer(user);
-        void lastViewer.put(user);
-      },
-      onDenied: () => {
-        setDenied(true);
-        void signOut(auth);
-      },
-      onFailure: () => (timer = setTimeout(() => setFailures(failures + 1), LISTEN_AGAIN_MS)),
-    });
-    return () => {
-      clearTimeout(timer);
-      stop();
-    };
-  }, [auth, db, account, failures]);
+    return subscribeWithRetry((scheduleRetry) =>
+      watchAccess(db, account, {
+        onViewer: (user) => {
+          setViewer(user);
+          void lastViewer.put(user);
+        },
+        onDenied: () => {
+          setDenied(true);
+          void signOut(auth);
+        },
+        onFailure: () => scheduleRetry(RETRY_DELAY_MS),
+      }),
+    );
+  }, [auth, db, account]);
 
   // An effect, so that it runs after the signed-in screens have gone and can save nothing more.
   useEffect(() => {
