@@ -27,7 +27,7 @@ interface Props extends Omit<CommandSheetProps, "target" | "name" | "form" | "in
   name?: string;
   intro?: string;
   label: string;
-  readyMade?: string;
+  initialNote?: string;
   /** Sentences that a tap adds to the note, or takes out again. */
   reasons?: string[];
   intent: (note: string | null) => Intent;
@@ -35,14 +35,14 @@ interface Props extends Omit<CommandSheetProps, "target" | "name" | "form" | "in
 
 /** A step on a record that takes one piece of text. */
 export function NoteSheet(props: Props) {
-  const { record, action, intro, label, readyMade = "", reasons = [], intent, children, ...sheetProps } = props;
+  const { record, action, intro, label, initialNote = "", reasons = [], intent, children, ...sheetProps } = props;
   const note = action === "comment" ? commentText : noteText(workflow[action].needs);
-  const form = useValidatedForm({ note: readyMade }, z.object({ note }));
+  const form = useValidatedForm({ note: initialNote }, z.object({ note }));
   const unavailableReason = useUnavailableReason(record, action);
 
   return (
     <CommandSheet
-      name={readyMade ? `ready_made_${action}` : action}
+      name={initialNote ? `ready_made_${action}` : action}
       {...sheetProps}
       target={record}
       unavailableReason={unavailableReason}

@@ -9,20 +9,20 @@ interface Props<T> extends Omit<SelectFieldProps, "choices"> {
   query: QueryResult<T[]>;
   nameOf: (item: T) => string;
   /** Which items are offered; by default the active ones. The chosen one always shows. */
-  offers?: (item: T) => boolean;
+  filter?: (item: T) => boolean;
 }
 
 /** Picks one of the things that an admin keeps, and says so while their list is not there. */
 export function MasterDataField<T extends Administered>({
   query,
   nameOf,
-  offers = (item) => item.active,
+  filter = (item) => item.active,
   ...pick
 }: Props<T>) {
   const online = useOnline();
   const isUnavailable = !query.data && !pick.disabled;
   const choices = (query.data ?? [])
-    .filter((item) => offers(item) || item.id === pick.value)
+    .filter((item) => filter(item) || item.id === pick.value)
     .map((item) => ({ value: item.id, label: item.active ? nameOf(item) : `${nameOf(item)} (inactive)` }));
 
   const onlinePlaceholder = query.isError ? "Could not load the list" : "Loading…";

@@ -16,7 +16,7 @@ export function Scroller({ refreshable, style, children }: Props) {
   const content = useRef<View>(null);
   const { bottom } = useSafeAreaInsets();
 
-  const reveal = useCallback((view: View) => {
+  const scrollIntoView = useCallback((view: View) => {
     if (content.current)
       view.measureLayout(content.current, (_x, y) => scroll.current?.scrollTo({ y: Math.max(0, y - space.s) }));
   }, []);
@@ -34,7 +34,7 @@ export function Scroller({ refreshable, style, children }: Props) {
         collapsable={false}
         style={[surfaces.column, styles.content, { paddingBottom: bottom + space.xl }, style]}
       >
-        <ScrollIntoViewContext value={reveal}>{children}</ScrollIntoViewContext>
+        <ScrollIntoViewContext value={scrollIntoView}>{children}</ScrollIntoViewContext>
       </View>
     </ScrollView>
   );

@@ -29,11 +29,11 @@ export interface SelectFieldProps extends LabelProps, Binding<string | null> {
 }
 
 const NONE = "(none)";
-const SEARCH_FROM = 9;
+const MIN_SEARCHABLE_COUNT = 9;
 
 const Chevron = () => <Icon name="chevron-down" color={palette.ink} />;
 
-function ChoiceLine({ item, isSelected, onPress }: RenderListItemPropsInterface<string>) {
+function ChoiceRow({ item, isSelected, onPress }: RenderListItemPropsInterface<string>) {
   // The library's types say that `onPress` takes the value, but it takes the item.
   const choose = () => onPress(item as never);
   return (
@@ -81,7 +81,7 @@ export function SelectField({
         <IconButton icon="x" label="Close" onPress={() => setOpen(false)} />
       </HStack>
       <OfflineBanner />
-      {all.length >= SEARCH_FROM && (
+      {all.length >= MIN_SEARCHABLE_COUNT && (
         <SearchField label="Search this list" value={searchText} onChange={setSearchText} />
       )}
     </VStack>
@@ -113,7 +113,7 @@ export function SelectField({
           // The library's modal has no keyboard avoidance.
           contentContainerStyle: [surfaces.column, { paddingBottom: insets.bottom + keyboardHeight }],
         }}
-        renderListItem={ChoiceLine}
+        renderListItem={ChoiceRow}
         ArrowDownIconComponent={Chevron}
         ArrowUpIconComponent={Chevron}
         style={[fieldStyles.box, Boolean(frame.error) && fieldStyles.invalid, disabled && styles.disabled]}

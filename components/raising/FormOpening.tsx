@@ -56,7 +56,7 @@ export function FormOpening<K extends Kind, V, F>(
   }
 
   const getSource = (record: RecordByKind<K>): FormSource<V> => ({
-    values: copyId && rules.getCopyValues ? rules.getCopyValues(record) : rules.valuesOf(record),
+    values: copyId && rules.getCopyValues ? rules.getCopyValues(record) : rules.getValues(record),
     ...(editId ? { path: paths.edit(record), stored: record } : { path: paths.copy(record), isCopy: true }),
   });
   const source = original.data ? getSource(original.data) : blank;

@@ -11,10 +11,10 @@ import { MenuRow } from "../kit/MenuRow";
 import { Txt } from "../kit/Txt";
 import { viewDefinitions } from "../lists/viewDefinitions";
 
-const NFAS_AT_FIRST = 5;
+const NFA_PAGE_SIZE = 5;
 
 export function NewRecordSheet({ onClose }: { onClose: () => void }) {
-  const approved = useList(useView("approved-nfas"), NFAS_AT_FIRST);
+  const approved = useList(useView("approved-nfas"), NFA_PAGE_SIZE);
 
   function open(path: string) {
     onClose();

@@ -1,9 +1,9 @@
 import { NoteSheet, type SheetProps } from "../actions/NoteSheet";
 
-export function CommentSheet({ record, label, onClose, readyMade }: SheetProps & { readyMade?: string }) {
+export function CommentSheet({ record, label, onClose, initialNote }: SheetProps & { initialNote?: string }) {
   return (
     <NoteSheet
-      {...{ record, onClose, readyMade }}
+      {...{ record, onClose, initialNote }}
       action="comment"
       callable="addComment"
       title={label}
@@ -18,5 +18,5 @@ export function CommentSheet({ record, label, onClose, readyMade }: SheetProps &
 
 export function AskBuyerToStopSheet(props: SheetProps) {
   const request = props.record.status === "with_buyer" ? "do not order this" : "cancel the order if you still can";
-  return <CommentSheet {...props} readyMade={`Please ${request}. It is no longer needed.`} />;
+  return <CommentSheet {...props} initialNote={`Please ${request}. It is no longer needed.`} />;
 }

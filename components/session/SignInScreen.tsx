@@ -9,7 +9,7 @@ import { email } from "../../domain/schemas/text";
 import { useServices } from "../../lib/backend/services";
 import { useValidatedForm } from "../../lib/forms/useValidatedForm";
 import { sendPasswordMail } from "../../lib/session/passwordMail";
-import { signInFailure } from "../../lib/session/signInFailure";
+import { toSignInFailure } from "../../lib/session/signInFailure";
 import { palette, space } from "../../lib/tokens";
 import { useElapsed } from "../../lib/useElapsed";
 import { ActionButton } from "../kit/ActionButton";
@@ -48,7 +48,7 @@ export function SignInScreen({ stage }: { stage: "signed-out" | "checking" | "de
   const waiting = request.isPending || stage === "checking";
   const slow = useElapsed(SLOW_MS, request.submittedAt) && waiting;
   const denial = stage === "denied" && !waiting && !mailing ? refusals["no-access"] : null;
-  const failure = request.isError ? signInFailure(request.error) : denial;
+  const failure = request.isError ? toSignInFailure(request.error) : denial;
 
   function signIn() {
     form.whenValid((typed) => request.mutate({ purpose: "sign-in", ...typed }));

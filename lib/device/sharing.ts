@@ -15,7 +15,7 @@ export async function shareCsv(name: string, csv: string): Promise<void> {
   await shareAsync(file.uri, { mimeType: "text/csv", UTI: "public.comma-separated-values-text", dialogTitle: name });
 }
 
-export function forgetSharedFiles(): void {
+export function deleteSharedFiles(): void {
   const folder = exportsFolder();
   if (folder.exists) folder.delete();
 }

@@ -15,6 +15,6 @@ export function shareCsv(name: string, csv: string): Promise<void> {
   return Promise.resolve();
 }
 
-export function forgetSharedFiles(): void {
+export function deleteSharedFiles(): void {
   // A download belongs to the browser; the app keeps no copy.
 }

@@ -11,7 +11,7 @@ export interface FormRules<K extends Kind, Values, Fields> {
   typed: z.ZodType<Values>;
   draft: z.ZodType<Fields>;
   complete: z.ZodType<Fields>;
-  valuesOf: (record: RecordByKind<K>) => Values;
+  getValues: (record: RecordByKind<K>) => Values;
   /** What "Raise again" starts from, if that is not the whole record. */
   getCopyValues?: (record: RecordByKind<K>) => Values;
   intent: (step: FormStep, fields: Fields) => Intent;

@@ -38,6 +38,6 @@ export const nfaForm: FormRules<"nfa", TypedNfa, NfaFields> = {
   typed: typedNfaSchema,
   draft: z.preprocess(readLineNumbers, nfaDraft),
   complete: z.preprocess(readLineNumbers, nfaComplete),
-  valuesOf: (nfa) => typedNfaSchema.parse({ ...nfa, lines: nfa.lines.map(toTypedLine) }),
+  getValues: (nfa) => typedNfaSchema.parse({ ...nfa, lines: nfa.lines.map(toTypedLine) }),
   intent: (step, fields) => ({ name: `${step}Nfa`, fields }) as Intent,
 };

@@ -34,7 +34,7 @@ export const requestForm: FormRules<"pr", TypedRequest, RequestFields> = {
   typed: typedRequestSchema,
   draft: z.preprocess(readLineNumbers, requestDraft),
   complete: z.preprocess(readLineNumbers, requestComplete),
-  valuesOf: toTypedRequest,
+  getValues: toTypedRequest,
   getCopyValues,
   intent: (step, fields) => ({ name: `${step}Request`, fields }) as Intent,
 };

@@ -79,7 +79,7 @@ export function useRecordForm<K extends Kind, Values extends object, Fields>(
     if (!stored) return;
     attempt.discardInput();
     attempt.rebase(stored.version);
-    resetValues(rules.valuesOf(stored));
+    resetValues(rules.getValues(stored));
   }
 
   /** A new form also gets a new ID, since an unconfirmed call may have used the present one. */

@@ -10,7 +10,7 @@ import { useFromStorage } from "../storage/useFromStorage";
 import { ViewerContext } from "./viewer";
 
 /** Someone who loses a role or a department also loses what they had read with it. */
-function useForgetOnLostAccess({ roles, headedDepartmentIds }: User, client: QueryClient) {
+function useClearCacheOnLostAccess({ roles, headedDepartmentIds }: User, client: QueryClient) {
   const previousGrants = useRef<string[]>([]);
   useEffect(() => {
     const grants = [...roles, ...headedDepartmentIds];
@@ -31,7 +31,7 @@ export function ViewerScope({ viewer, children }: PropsWithChildren<{ viewer: Us
 
   useEffect(() => (isRestored ? copyStore.startSaving() : undefined), [isRestored, copyStore]);
   useEffect(() => () => client.clear(), [client]);
-  useForgetOnLostAccess(viewer, client);
+  useClearCacheOnLostAccess(viewer, client);
 
   return (
     <ViewerContext value={viewer}>

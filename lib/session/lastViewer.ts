@@ -2,16 +2,16 @@ import * as z from "zod";
 import { ROLES, type User } from "../../domain/model";
 import { createJsonStore } from "../storage/jsonStore";
 
-const essentials = z.object({
+const requiredFieldsSchema = z.object({
   id: z.string(),
   displayName: z.string(),
   roles: z.array(z.enum(ROLES)),
   headedDepartmentIds: z.array(z.string()),
 });
 
-const stored = createJsonStore(
+const store = createJsonStore(
   "mohar/viewer",
-  z.custom<User>((value) => essentials.safeParse(value).success),
+  z.custom<User>((value) => requiredFieldsSchema.safeParse(value).success),
 );
 
 /**
@@ -19,7 +19,7 @@ const stored = createJsonStore(
  * It is no credential: it opens only the copies on this phone, and only until Firebase answers.
  */
 export const lastViewer = {
-  get: () => stored.get(""),
-  put: (user: User) => stored.put("", user).catch(stored.clear),
-  forget: stored.clear,
+  get: () => store.get(""),
+  put: (user: User) => store.put("", user).catch(store.clear),
+  clear: store.clear,
 };

@@ -3,7 +3,7 @@ import { refusals, type UserMessage } from "../../domain/refusals";
 
 const INCORRECT = { message: "Incorrect e-mail or password" };
 
-const byCode: Record<string, UserMessage> = {
+const messagesByCode: Record<string, UserMessage> = {
   "auth/invalid-credential": INCORRECT,
   "auth/wrong-password": INCORRECT,
   "auth/user-not-found": INCORRECT,
@@ -16,8 +16,8 @@ const byCode: Record<string, UserMessage> = {
   },
 };
 
-export const signInFailure = (error: unknown): UserMessage =>
-  (error instanceof FirebaseError ? byCode[error.code] : undefined) ?? {
+export const toSignInFailure = (error: unknown): UserMessage =>
+  (error instanceof FirebaseError ? messagesByCode[error.code] : undefined) ?? {
     message: "That did not work",
     help: "Try again. If it keeps failing, contact your administrator.",
   };

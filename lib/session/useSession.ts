@@ -3,7 +3,7 @@ import { useEffect, useState } from "react";
 import type { User } from "../../domain/model";
 import { clearAlerts } from "../alerts/backgroundTask";
 import { useServices } from "../backend/services";
-import { forgetSharedFiles } from "../device/sharing";
+import { deleteSharedFiles } from "../device/sharing";
 import { forgetCopies } from "../storage/copies";
 import { subscribeWithRetry } from "../subscribeWithRetry";
 import { lastViewer } from "./lastViewer";
@@ -50,10 +50,10 @@ export function useSession(): Session {
   // An effect, so that it runs after the signed-in screens have gone and can save nothing more.
   useEffect(() => {
     if (account !== null) return;
-    void lastViewer.forget();
+    void lastViewer.clear();
     void forgetCopies();
     void clearAlerts();
-    forgetSharedFiles();
+    deleteSharedFiles();
   }, [account]);
 
   if (viewer === undefined) return { stage: "starting" };

@@ -11,26 +11,26 @@ interface Watcher {
   onFailure: () => void;
 }
 
-const UNTIL_IT_AGREES = { retries: 100, minTimeout: 300, maxTimeout: 30_000 };
+const TOKEN_RETRY_OPTIONS = { retries: 100, minTimeout: 300, maxTimeout: 30_000 };
 
 /** Follows the user's own document. The server sets claims a moment after it, so the token is renewed until it agrees. */
 export function watchAccess(db: Firestore, account: Account, watcher: Watcher): () => void {
-  let latest = new AbortController();
+  let controller = new AbortController();
 
-  async function publish(user: User, signal: AbortSignal, renew: boolean) {
-    const { claims } = await account.getIdTokenResult(renew);
+  async function publishViewer(user: User, signal: AbortSignal, forceRefresh: boolean) {
+    const { claims } = await account.getIdTokenResult(forceRefresh);
     const roles = user.roles.filter((role) => Array.isArray(claims.roles) && claims.roles.includes(role));
     if (signal.aborted) return;
     if (roles.length > 0) watcher.onViewer({ ...user, roles });
     if (roles.length < user.roles.length) throw new Error("The token lacks a role");
   }
 
-  function follow(user: User | null) {
-    latest.abort();
-    latest = new AbortController();
-    const { signal } = latest;
+  function handleUser(user: User | null) {
+    controller.abort();
+    controller = new AbortController();
+    const { signal } = controller;
     if (!user || !hasAccess(user)) return watcher.onDenied();
-    pRetry((attempt) => publish(user, signal, attempt > 1), { ...UNTIL_IT_AGREES, signal }).catch(() => {
+    pRetry((attempt) => publishViewer(user, signal, attempt > 1), { ...TOKEN_RETRY_OPTIONS, signal }).catch(() => {
       if (!signal.aborted) watcher.onFailure();
     });
   }
@@ -38,9 +38,9 @@ export function watchAccess(db: Firestore, account: Account, watcher: Watcher): 
   // The rules deny a user their own document once their sign-in has been ended.
   const handleFailure = (error: unknown) => (isPermissionDenied(error) ? watcher.onDenied() : watcher.onFailure());
 
-  const stop = watchOne(db, ["users", account.uid], follow, handleFailure);
+  const unsubscribe = watchOne(db, ["users", account.uid], handleUser, handleFailure);
   return () => {
-    latest.abort();
-    stop();
+    controller.abort();
+    unsubscribe();
   };
 }
