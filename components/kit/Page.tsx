@@ -7,6 +7,7 @@ import { palette, space } from "../../lib/tokens";
 import { IconButton } from "./IconButton";
 import { HStack, VStack, surfaces } from "./layout";
 import { OfflineBanner } from "./OfflineBanner";
+import { useToastClearance } from "./Toasts";
 import { Txt } from "./Txt";
 
 interface FrameProps extends PropsWithChildren {
@@ -20,13 +21,14 @@ interface FrameProps extends PropsWithChildren {
 export function PageFrame({ header, footer, stalled, children }: FrameProps) {
   const insets = useSafeAreaInsets();
   const footerPadding = useFooterPadding();
+  const handleFooterLayout = useToastClearance();
   return (
     <KeyboardAvoidingView behavior="padding" role="main" style={[styles.page, { paddingTop: insets.top }]}>
       {header}
       <OfflineBanner stalled={stalled} />
       <VStack fill>{children}</VStack>
       {footer ? (
-        <View style={[styles.footer, { paddingBottom: footerPadding }]}>
+        <View onLayout={handleFooterLayout} style={[styles.footer, { paddingBottom: footerPadding }]}>
           <VStack gap="s" style={surfaces.column}>
             {footer}
           </VStack>

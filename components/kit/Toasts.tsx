@@ -1,4 +1,14 @@
-import { StyleSheet } from "react-native";
+import {
+  createContext,
+  use,
+  useEffect,
+  useId,
+  useState,
+  type Dispatch,
+  type PropsWithChildren,
+  type SetStateAction,
+} from "react";
+import { StyleSheet, type LayoutChangeEvent } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import Toast, { type ToastConfigParams } from "react-native-toast-message";
 import type { ToastAction } from "../../lib/announce";
@@ -9,7 +19,27 @@ import { HStack } from "./layout";
 import { Tappable } from "./Tappable";
 import { Txt } from "./Txt";
 
-const FOOTER_CLEARANCE = 88;
+/** Clears the bottom bar, and a footer of one row before it has been measured. */
+const MIN_CLEARANCE = 76;
+
+/** The heights of the mounted footers, by footer ID. */
+type FooterHeights = Record<string, number>;
+
+const SetFooterHeightsContext = createContext<Dispatch<SetStateAction<FooterHeights>> | null>(null);
+
+/** Returns the `onLayout` handler for a footer that toasts must stay above. */
+export function useToastClearance() {
+  const footerId = useId();
+  const setFooterHeights = use(SetFooterHeightsContext);
+
+  useEffect(
+    () => () => setFooterHeights?.(({ [footerId]: _removed, ...otherHeights }) => otherHeights),
+    [footerId, setFooterHeights],
+  );
+
+  return ({ nativeEvent: { layout } }: LayoutChangeEvent) =>
+    setFooterHeights?.((heights) => ({ ...heights, [footerId]: layout.height }));
+}
 
 type ToastProps = ToastConfigParams<{ actions?: ToastAction[] }>;
 
@@ -30,8 +60,8 @@ function ToastButton({ action, hide }: { action: ToastAction; hide: () => void }
   );
 }
 
-const renderToast = ({ type, text1, isVisible, props, hide }: ToastProps) => (
-  <HStack aria-hidden={!isVisible} style={styles.toast}>
+const ToastBar = ({ type, text1, isVisible, props, hide, marginBottom }: ToastProps & { marginBottom: number }) => (
+  <HStack aria-hidden={!isVisible} style={[styles.toast, { marginBottom }]}>
     <HStack role="status" style={styles.message}>
       <Icon name={type === "error" ? "alert-circle" : "check"} size={16} color={palette.onDark} />
       <Txt as="label" color={palette.onDark}>
@@ -42,18 +72,25 @@ const renderToast = ({ type, text1, isVisible, props, hide }: ToastProps) => (
   </HStack>
 );
 
-const config = { success: renderToast, error: renderToast };
-
-export function Toasts() {
+/** Shows toasts over `children`, above their tallest footer. */
+export function ToastHost({ children }: PropsWithChildren) {
   const { bottom } = useSafeAreaInsets();
+  const [footerHeights, setFooterHeights] = useState<FooterHeights>({});
+  // Applied as a margin: `bottomOffset` is read when a toast is shown, which can precede the next screen's layout.
+  const clearance = Math.max(bottom + MIN_CLEARANCE, ...Object.values(footerHeights));
+  const renderToast = (props: ToastProps) => <ToastBar {...props} marginBottom={clearance} />;
+
   return (
-    <Toast
-      config={config}
-      position="bottom"
-      bottomOffset={bottom + FOOTER_CLEARANCE}
-      visibilityTime={3000}
-      swipeable={false}
-    />
+    <SetFooterHeightsContext value={setFooterHeights}>
+      {children}
+      <Toast
+        config={{ success: renderToast, error: renderToast }}
+        position="bottom"
+        bottomOffset={space.m}
+        visibilityTime={3000}
+        swipeable={false}
+      />
+    </SetFooterHeightsContext>
   );
 }
 
@@ -67,6 +104,6 @@ const styles = StyleSheet.create({
     paddingHorizontal: space.l,
   },
   message: { pointerEvents: "none", flexShrink: 1, paddingVertical: space.m },
-  button: { alignItems: "center" },
+  button: { alignItems: "center", paddingHorizontal: space.xs },
   disabled: { opacity: 0.45 },
 });

@@ -13,7 +13,7 @@ import { OFFLINE_MESSAGE, useOnline } from "../../lib/device/useOnline";
 import { watchDevice } from "../../lib/device/watchDevice";
 import { useSession } from "../../lib/session/useSession";
 import { ViewerScope } from "../../lib/session/ViewerScope";
-import { Toasts } from "../kit/Toasts";
+import { ToastHost } from "../kit/Toasts";
 import { SignInScreen } from "../session/SignInScreen";
 import { DataFormatGate } from "./DataFormatGate";
 import { PendingLinkOpener, usePendingLink } from "./pendingLink";
@@ -44,9 +44,10 @@ export function AppShell({ children }: PropsWithChildren) {
       {session.stage === "signed-in" ? (
         <DataFormatGate key={session.viewer.id}>
           <ViewerScope viewer={session.viewer}>
-            <AlertsProvider>{children}</AlertsProvider>
+            <ToastHost>
+              <AlertsProvider>{children}</AlertsProvider>
+            </ToastHost>
             <PendingLinkOpener pathRef={pendingPathRef} />
-            <Toasts />
           </ViewerScope>
         </DataFormatGate>
       ) : (

@@ -8,7 +8,7 @@ import { ActionButton } from "../kit/ActionButton";
 import { EmptyState } from "../kit/EmptyState";
 import { PageFrame } from "../kit/Page";
 import { Scroller } from "../kit/Scroller";
-import { Toasts } from "../kit/Toasts";
+import { ToastHost } from "../kit/Toasts";
 
 function shareError(error: Error) {
   const lines = [
@@ -34,7 +34,7 @@ export function CrashScreen({ error, retry }: ErrorBoundaryProps) {
           <ActionButton variant="link" label="Share error details" onPress={() => shareError(error)} />
         </EmptyState>
       </Scroller>
-      <Toasts />
+      <ToastHost />
     </PageFrame>
   );
 }
