@@ -9,5 +9,5 @@ export function useUnavailableReason(record: AnyRecord, action: Action): string 
   const viewer = useViewer();
   const now = useNow();
   if (canPerformAction(viewer, action, record, now)) return undefined;
-  return `You can no longer take this step. ${describeStatus(record, viewer.id, now)}`;
+  return `You can no longer take this step. ${describeStatus(record, viewer, now)}`;
 }

@@ -9,6 +9,7 @@ import type { RecordLookups } from "../../domain/lookups/records";
 import type { HolderRole } from "../../domain/model";
 import { useList } from "../../lib/reading/hooks";
 import { useViewer } from "../../lib/session/viewer";
+import { space } from "../../lib/tokens";
 import { RerouteOffer } from "../approvals/RerouteOffer";
 import { EmptyState } from "../kit/EmptyState";
 import { Page } from "../kit/Page";
@@ -16,7 +17,7 @@ import { PagedList } from "../kit/PagedList";
 import { Txt } from "../kit/Txt";
 import { RecordRow } from "../lists/RecordRow";
 import { UnknownPage } from "../shell/Unavailable";
-import { holderWords } from "./holderWords";
+import { describeNextStep, holderWords } from "./holderWords";
 
 export const getHeldRecordsPath = (role: HolderRole, userId?: string) =>
   userId ? `/held/${role}?userId=${userId}` : `/held/${role}`;
@@ -37,10 +38,12 @@ export function HeldRecordsScreen({ roleName, userId }: { roleName: string; user
   const list = useList(lookups ?? []);
   if (!role || !lookups) return <UnknownPage />;
 
-  const { noun, nextStep } = holderWords[role];
+  const { noun } = holderWords[role];
   const header = !userId && (
     <>
-      <Txt as="detail">{nextStep}.</Txt>
+      <Txt as="detail" style={{ marginBottom: space.s }}>
+        {describeNextStep(role, viewer)}.
+      </Txt>
       {role === "hod" && <RerouteOffer lookups={lookups} />}
     </>
   );

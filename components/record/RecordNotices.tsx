@@ -54,7 +54,7 @@ export function RecordNotices({ record, isDeciding }: Props) {
           help="You are now looking at the new version."
         />
       )}
-      {describeDepartures(record).map((departure) => (
+      {describeDepartures(record, viewer).map((departure) => (
         <Callout key={departure.help} icon="user-x" {...departure} />
       ))}
       <RemarksCallout record={record} />

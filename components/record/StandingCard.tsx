@@ -64,7 +64,7 @@ export function StandingCard({ record, route, children }: Props) {
     <Card gap="m">
       <Approval record={record} now={now} />
       {reachedCount !== null && <Progress reachedCount={reachedCount} />}
-      <Txt>{describeStatus(record, viewer.id, now)}</Txt>
+      <Txt>{describeStatus(record, viewer, now)}</Txt>
       {approver?.awayUntil && (
         <Txt as="label" color={tones.waiting.ink}>
           {approver.id === viewer.id ? "You are" : `${approver.name} is`} away through{" "}

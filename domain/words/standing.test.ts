@@ -6,6 +6,7 @@ const NOW = Date.parse("2027-01-07T10:00+05:30");
 const MOVED = Date.parse("2027-01-04T00:10+05:30");
 
 const people = {
+  departmentId: "engineering",
   requesterId: "asha",
   requesterName: "Asha",
   hodId: "meera",
@@ -15,6 +16,8 @@ const people = {
 };
 
 const confirmedOrder = { deliveredAt: MOVED, deliveredConfirmedBy: "asha" };
+
+const createViewer = (id) => ({ id, roles: ["hod"], headedDepartmentIds: id === "meera" ? ["engineering"] : [] });
 
 function getSentence(status, { viewer = "finance", ...fields } = {}) {
   const record = {
@@ -30,7 +33,7 @@ function getSentence(status, { viewer = "finance", ...fields } = {}) {
     lastChange: { actorId: "asha", actorName: "Asha" },
     ...fields,
   };
-  return describeStatus(record, viewer, NOW);
+  return describeStatus(record, createViewer(viewer), NOW);
 }
 
 test("in every status a request says who has it, since when and what comes next", () => {
@@ -142,12 +145,12 @@ for (const [name, status, fields, expected] of [
     "Closed on 4 Jan. Nothing more is needed.",
   ],
   ["a request that closed unconfirmed", "closed", {}, "Closed on 4 Jan. Nobody confirmed that it arrived."],
-  ["a departed requester's draft", "draft", requesterDeparted, "With Asha since 4 Jan. Nobody else can submit it."],
+  ["a departed requester's draft", "draft", requesterDeparted, "With Asha since 4 Jan. Nobody can submit it for Asha."],
   [
     "a departed requester's sent-back record",
     "sent_back",
     requesterDeparted,
-    "Sent back by Meera on 4 Jan. Nobody else can resubmit it.",
+    "Sent back by Meera on 4 Jan. Nobody can resubmit it for Asha.",
   ],
   [
     "a departed requester's approved NFA",
@@ -161,12 +164,25 @@ for (const [name, status, fields, expected] of [
     requesterDeparted,
     "Delivered on 4 Jan. It is with the department's HOD to confirm, or closes by itself on 11 Jan.",
   ],
+  [
+    "a departed requester's delivery, as its HOD reads it",
+    "delivered",
+    { ...requesterDeparted, viewer: "meera" },
+    "Delivered on 4 Jan. It is with you to confirm, or closes by itself on 11 Jan.",
+  ],
 ]) {
   test(`the sentence for ${name}`, () => assert.equal(getSentence(status, fields), expected));
 }
 
-const getDepartures = (status, departedUserIds) =>
-  describeDepartures({ ...people, kind: "pr", status, departedUserIds });
+const getDepartures = (status, departedUserIds, viewerId = "finance") =>
+  describeDepartures({ ...people, kind: "pr", status, departedUserIds }, createViewer(viewerId));
+
+test("the HOD of a departed requester is addressed directly", () => {
+  assert.deepEqual(
+    ["meera", "finance"].map((viewerId) => getDepartures("delivered", ["asha"], viewerId)[0].help),
+    ["You can confirm its delivery.", "The department's HOD can confirm its delivery."],
+  );
+});
 
 test("a departed buyer is named, with the next step", () => {
   assert.deepEqual(getDepartures("placed", ["imran"]), [

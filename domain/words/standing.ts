@@ -1,3 +1,4 @@
+import { isDepartmentHead, type Person } from "../access";
 import { getDay, formatNearDay, formatRelativeDay } from "../days";
 import { getDaysLate } from "../deliveries";
 import type { AnyRecord, Instant, PurchaseRequest, Status } from "../model";
@@ -37,8 +38,8 @@ function describeDueDate(request: PurchaseRequest, now: Instant): string {
 }
 
 /** Who has the record, since when, and what happens next. */
-export function describeStatus(record: AnyRecord, viewerId: string, now: Instant): string {
-  const formatName = (id?: string | null, name?: string | null) => (id === viewerId ? "you" : (name ?? "nobody"));
+export function describeStatus(record: AnyRecord, viewer: Person, now: Instant): string {
+  const formatName = (id?: string | null, name?: string | null) => (id === viewer.id ? "you" : (name ?? "nobody"));
   const { lastChange, sentBack } = record;
   const request = record.kind === "pr" ? record : null;
   const requester = formatName(record.requesterId, record.requesterName);
@@ -53,14 +54,14 @@ export function describeStatus(record: AnyRecord, viewerId: string, now: Instant
   switch (record.status) {
     case "draft": {
       const origin = record.everSubmitted ? `Withdrawn by ${requester} ${day}.` : `With ${requester} ${since}.`;
-      return `${origin} ${isRequesterDeparted ? "Nobody else can submit it." : "It goes to the approver once submitted."}`;
+      return `${origin} ${isRequesterDeparted ? `Nobody can submit it for ${requester}.` : "It goes to the approver once submitted."}`;
     }
     case "submitted":
       return `With ${approver} ${since}. Once approved, ${request ? "it goes to the buying team" : "a purchase request can be raised"}.`;
     case "sent_back": {
       const verb = sentBack?.byRole === "buyer" ? "Returned" : "Sent back";
       const origin = `${verb} by ${formatName(sentBack?.byId, sentBack?.byName)} ${day}.`;
-      if (isRequesterDeparted) return `${origin} Nobody else can resubmit it.`;
+      if (isRequesterDeparted) return `${origin} Nobody can resubmit it for ${requester}.`;
       return `${origin} It is with ${requester} to correct and resubmit${verb === "Returned" ? " for a new approval" : ""}.`;
     }
     case "approved":
@@ -90,7 +91,8 @@ export function describeStatus(record: AnyRecord, viewerId: string, now: Instant
       const delivery = `Delivered ${formatDayPhrase(deliveredAt, now)}`;
       if (isDeliveryConfirmed(record)) return `${delivery} and confirmed. It is with ${buyer} to close.`;
       const closingDay = formatNearDay(getDay(deliveredAt + CLOSE_AFTER_MS), now);
-      const confirmer = isRequesterDeparted ? "the department's HOD" : requester;
+      const departmentHead = isDepartmentHead(viewer, record.departmentId) ? "you" : "the department's HOD";
+      const confirmer = isRequesterDeparted ? departmentHead : requester;
       return `${delivery}. It is with ${confirmer} to confirm, or closes by itself on ${closingDay}.`;
     }
     case "closed":
@@ -100,18 +102,19 @@ export function describeStatus(record: AnyRecord, viewerId: string, now: Instant
   }
 }
 
-function describeRequesterFallback(record: AnyRecord): string {
+function describeRequesterFallback(record: AnyRecord, viewer: Person): string {
   if (record.status === "submitted") return "Nobody could correct it if it were sent back.";
-  if (getBuyerId(record) !== null) return "The department's HOD confirms its delivery.";
-  return `${record.departmentId === null ? "An administrator" : "The department's HOD"} can cancel it.`;
+  if (record.departmentId === null) return "An administrator can cancel it.";
+  const departmentHead = isDepartmentHead(viewer, record.departmentId) ? "You" : "The department's HOD";
+  return `${departmentHead} can ${getBuyerId(record) === null ? "cancel it" : "confirm its delivery"}.`;
 }
 
 /** One message for each departed person whose step the record would wait for, with what can be done instead. */
-export function describeDepartures(record: AnyRecord): UserMessage[] {
+export function describeDepartures(record: AnyRecord, viewer: Person): UserMessage[] {
   const { status } = record;
   if (!isLive(status) || status === "closed") return [];
   const holders = [
-    { id: record.requesterId, name: record.requesterName, help: describeRequesterFallback(record) },
+    { id: record.requesterId, name: record.requesterName, help: describeRequesterFallback(record, viewer) },
     ...(status === "submitted"
       ? [{ id: record.hodId, name: record.hodName, help: "The department's HOD or an administrator can reroute it." }]
       : []),
