@@ -17,7 +17,7 @@ export const adminCollections: Record<AdministeredCollection, CollectionInfo> = 
   },
   departments: {
     title: "Departments",
-    description: "Each has a head, who decides its purchases",
+    description: "A department's head decides its purchases",
     icon: "grid",
     path: "/admin/departments",
   },

@@ -39,9 +39,11 @@ function UpdateRow({ event, unseen }: { event: RecordEvent; unseen: boolean }) {
             {describeEvent(event)}
             {event.remarks !== null && `: “${event.remarks}”`}
           </Txt>
-          <Txt as="fine">{joinWithDots(event.subject, formatMoment(event.at, now))}</Txt>
+          <HStack wrap spaceBetween>
+            <Txt as="fine">{joinWithDots(event.subject, formatMoment(event.at, now))}</Txt>
+            {unseen && <Badge tone="good" label="New" />}
+          </HStack>
         </VStack>
-        {unseen && <Badge tone="good" label="New" />}
       </HStack>
     </Tappable>
   );

@@ -47,7 +47,7 @@ export function MenuRow({
             {title}
           </Txt>
           {detail ? (
-            <Txt as="detail" numberOfLines={2}>
+            <Txt as="detail" numberOfLines={4}>
               {detail}
             </Txt>
           ) : null}

@@ -56,6 +56,9 @@ export function Page({ title, trailing, ...frame }: Props) {
   return <PageFrame header={header} {...frame} />;
 }
 
+/** The longest title that fits beside two buttons on a 360-point screen in the "title" text style. */
+const MAX_LARGE_TITLE_LENGTH = 15;
+
 /** One of the tabs. */
 export function TabPage({ title, above, trailing, ...frame }: Props & { above?: string }) {
   const header = (
@@ -66,7 +69,13 @@ export function TabPage({ title, above, trailing, ...frame }: Props & { above?: 
             {above}
           </Txt>
         ) : null}
-        <Txt as="title" role="heading" aria-level={1} numberOfLines={1}>
+        <Txt
+          as={title.length > MAX_LARGE_TITLE_LENGTH ? "heading" : "title"}
+          role="heading"
+          aria-level={1}
+          numberOfLines={1}
+          adjustsFontSizeToFit
+        >
           {title}
         </Txt>
       </VStack>

@@ -17,7 +17,7 @@ import { ADD_INVOICE_LABEL, getSingleOrderRules } from "./singleOrderActions";
 
 function RefundLine({ refund }: { refund: Refund }) {
   return (
-    <HStack wrap spaceBetween align="flex-start">
+    <HStack wrap spaceBetween align="baseline">
       <Txt as="detail" style={surfaces.besideAmount}>
         Refund, {formatNearDay(refund.refundDate, useNow())}: {refund.note}
       </Txt>
@@ -39,28 +39,29 @@ export function OrderRow({ request, order }: { request: PurchaseRequest; order: 
 
   return (
     <VStack testID="order-row" style={styles.row}>
-      <HStack gap="xs" align="flex-start" style={actions.length > 0 && styles.besideMenu}>
-        <HStack fill wrap spaceBetween gap="xs">
-          <CopyButton text={marketplaceOrderId} label={`order ID ${marketplaceOrderId}`}>
-            <Txt as="strong" style={cancelledStyle}>
-              {marketplaceOrderId}
-            </Txt>
-          </CopyButton>
-          <Txt as="amount" style={cancelledStyle}>
-            {formatRupees(order.actualAmountPaise)}
+      <HStack wrap spaceBetween>
+        <CopyButton text={marketplaceOrderId} label={`order ID ${marketplaceOrderId}`}>
+          <Txt as="strong" style={cancelledStyle}>
+            {marketplaceOrderId}
           </Txt>
-        </HStack>
+        </CopyButton>
+        <Txt as="amount" style={cancelledStyle}>
+          {formatRupees(order.actualAmountPaise)}
+        </Txt>
+      </HStack>
+      <HStack gap="xs" style={styles.details}>
+        <VStack fill style={styles.detailLines}>
+          {" "}
+          <Txt as="detail" selectable>
+            {joinWithDots(order.sellerName, order.invoiceRef && `Invoice ${order.invoiceRef}`)}
+          </Txt>
+          <Txt as="detail">{joinWithDots(`Ordered ${formatNearDay(order.orderDate, now)}`, outcome)}</Txt>
+        </VStack>
         <MoreMenu label={`More for order ${marketplaceOrderId}`} title={marketplaceOrderId} actions={actions} />
       </HStack>
-      <VStack style={styles.details}>
-        <Txt as="detail" selectable>
-          {joinWithDots(order.sellerName, order.invoiceRef && `Invoice ${order.invoiceRef}`)}
-        </Txt>
-        <Txt as="detail">{joinWithDots(`Ordered ${formatNearDay(order.orderDate, now)}`, outcome)}</Txt>
-        {getOrderRefunds(request, order).map((refund) => (
-          <RefundLine key={refund.refundId} refund={refund} />
-        ))}
-      </VStack>
+      {getOrderRefunds(request, order).map((refund) => (
+        <RefundLine key={refund.refundId} refund={refund} />
+      ))}
       {addInvoiceAction && request.isInvoiceMissing && order.actualAmountPaise > 0 && (
         <VStack style={styles.link}>
           <RecordActionButtons actions={[{ ...addInvoiceAction, variant: "link", icon: "plus" }]} />
@@ -73,8 +74,8 @@ export function OrderRow({ request, order }: { request: PurchaseRequest; order: 
 // The negative margins let 44-point targets take no more room than what they show.
 const styles = StyleSheet.create({
   row: { paddingBottom: space.m },
-  besideMenu: { marginRight: -space.l },
-  details: { marginTop: -space.xs, gap: 2 },
+  details: { marginTop: -space.xs, marginRight: -space.m },
+  detailLines: { gap: 2 },
   link: { marginLeft: -space.l, marginBottom: -space.m },
   cancelled: { color: palette.hint, textDecorationLine: "line-through" },
 });

@@ -39,6 +39,7 @@ export function getSingleOrderRules(request: PurchaseRequest, order: Order): Act
   return [
     {
       label: ADD_INVOICE_LABEL,
+      detail: "The number on the seller's invoice",
       icon: "file-plus",
       when: [can("correct_order"), () => order.invoiceRef === null],
       SheetComponent: bindToOrder(AddInvoiceSheet, orderIndex),

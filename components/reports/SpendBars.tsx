@@ -28,7 +28,8 @@ interface Props {
 /** Amounts with their whole names. They get bars if there are at least two to compare. */
 export function SpendBars({ rows, initialRowCount, onOpen }: Props) {
   const [isExpanded, setIsExpanded] = useState(false);
-  const visibleRows = isExpanded ? rows : rows.slice(0, initialRowCount);
+  // The button is as tall as a row, so it never stands in for a single one.
+  const visibleRows = isExpanded || rows.length === initialRowCount + 1 ? rows : rows.slice(0, initialRowCount);
   const amounts = visibleRows.map((row) => row.spendPaise).filter((paise) => paise !== 0);
   const scale = { lowestPaise: Math.min(0, ...amounts), highestPaise: Math.max(0, ...amounts) };
 

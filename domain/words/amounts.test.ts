@@ -23,6 +23,7 @@ for (const [name, record, expected] of [
     "Approved, of ₹900.00 requested",
   ],
   ["an ordered request", paidRequest, "Paid. Approved at ₹500.00"],
+  ["a request that cost its approved total", { ...paidRequest, paidPaise: 50_000 }, "Paid, as approved"],
   ["a refunded request", { ...paidRequest, refunds: [{}] }, "Paid, less refunds. Approved at ₹500.00"],
 ]) {
   test(`the caption of the amount of ${name}`, () => assert.equal(describeCurrentAmount(record), expected));

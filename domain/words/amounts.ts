@@ -11,8 +11,10 @@ export function describeCurrentAmount(record: AnyRecord): string | null {
     return record.estimatedTotalPaise > 0 ? `Requested so far. Expected at ${estimate}` : "Requested so far";
   }
   if (basis === "paid") {
-    const approvedTotal = formatRupees(record.approvedTotalPaise ?? record.estimatedTotalPaise);
-    return `${record.refunds.length > 0 ? "Paid, less refunds" : "Paid"}. Approved at ${approvedTotal}`;
+    const approvedPaise = record.approvedTotalPaise ?? record.estimatedTotalPaise;
+    const approval = `Approved at ${formatRupees(approvedPaise)}`;
+    if (record.refunds.length > 0) return `Paid, less refunds. ${approval}`;
+    return record.paidPaise === approvedPaise ? "Paid, as approved" : `Paid. ${approval}`;
   }
   return record.declinedLineIds.length > 0 ? `Approved, of ${estimate} requested` : null;
 }

@@ -1,7 +1,7 @@
 import { getApprovedLines } from "../derivedFields";
 import type { AnyRecord } from "../model";
 import { getLineName } from "./changes";
-import { truncateText } from "./excerpts";
+import { truncateAtWord } from "./excerpts";
 
 // Short enough that the count after it stays visible in a row.
 const MAX_FIRST_NAME_LENGTH = 40;
@@ -10,7 +10,7 @@ const MAX_FIRST_NAME_LENGTH = 40;
 export function summarizeNames([firstName, ...otherNames]: string[]): string | null {
   if (firstName === undefined) return null;
   if (otherNames.length === 0) return firstName;
-  return `${truncateText(firstName, MAX_FIRST_NAME_LENGTH)} and ${otherNames.length} more`;
+  return `${truncateAtWord(firstName, MAX_FIRST_NAME_LENGTH)} and ${otherNames.length} more`;
 }
 
 /** Leaves out the lines that the approver declined. Null for a record without lines. */
