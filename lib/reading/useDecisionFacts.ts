@@ -8,7 +8,7 @@ import { useItemHistory } from "./useItemHistory";
 import { useNow } from "../useNow";
 
 /** A check that did not run. */
-export interface SkippedCheck extends UserMessage {
+interface SkippedCheck extends UserMessage {
   retry?: () => void;
 }
 

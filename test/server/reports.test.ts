@@ -109,7 +109,7 @@ test("an HOD's report without a filter holds only their own department", async (
   const { hod, finance, department } = companies[0];
   const expected = await runReport(finance, { ...WHOLE_YEAR, departmentId: department.id });
 
-  assert.deepEqual(await runReport(hod, WHOLE_YEAR), expected);
+  assert.deepEqual(await runReport(hod, WHOLE_YEAR), { ...expected, departmentName: null });
 });
 
 test("an HOD's register without a filter holds only their own department", async () => {
