@@ -1,6 +1,7 @@
 import { getContentChanges } from "../../domain/changes";
 import type { AnyRecord } from "../../domain/model";
 import { getLineName } from "../../domain/words/changes";
+import { describePartialApproval } from "../../domain/words/partialApproval";
 import { useViewer } from "../../lib/session/viewer";
 import { palette } from "../../lib/tokens";
 import { ChangeList } from "../kit/ChangeList";
@@ -17,6 +18,7 @@ export function ResubmissionCard({ record }: { record: AnyRecord }) {
   const sender = viewer.id === sentBack.byId ? "you" : sentBack.byName;
   const isReturn = sentBack.byRole === "buyer";
   const changes = getContentChanges(sentBack.content, record);
+  const partialApproval = describePartialApproval(sentBack);
   const previouslyDeclinedLines = record.lines.filter(({ id }) => sentBack.declinedLineIds.includes(id));
 
   return (
@@ -29,6 +31,7 @@ export function ResubmissionCard({ record }: { record: AnyRecord }) {
         <LinkedText as="detail">{`${isReturn ? `Returned by ${sender}, the buyer: ` : ""}“${sentBack.remarks}”`}</LinkedText>
       </VStack>
       {changes.length > 0 && <ChangeList changes={changes} lines={record.lines} />}
+      {partialApproval && <Txt as="detail">{partialApproval.message}</Txt>}
       {previouslyDeclinedLines.length > 0 && (
         <Txt as="label">Left out then, and asked for again: {previouslyDeclinedLines.map(getLineName).join("; ")}</Txt>
       )}

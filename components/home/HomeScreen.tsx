@@ -1,6 +1,7 @@
 import { router } from "expo-router";
 import { useState } from "react";
 import { hasAnyRole, isAuditor } from "../../domain/access";
+import type { Role } from "../../domain/model";
 import { joinWithDots } from "../../domain/text";
 import { roleLabels } from "../../domain/words/labels";
 import { useWarmUpCallback } from "../../lib/commands/useWarmUp";
@@ -27,6 +28,14 @@ import { OversightCard } from "./OversightCard";
 import { PendingCard } from "./PendingCard";
 import { SearchResults } from "./SearchResults";
 
+/** More would be cut off in the header. Account lists them all. */
+const MAX_NAMED_ROLE_COUNT = 2;
+
+const summarizeRoles = (roles: Role[]) =>
+  roles.length > MAX_NAMED_ROLE_COUNT
+    ? `${roles.length} roles`
+    : joinWithDots(...roles.map((role) => roleLabels[role]));
+
 export function HomeScreen() {
   const viewer = useViewer();
   const department = useDepartment(viewer.departmentId).data;
@@ -52,7 +61,7 @@ export function HomeScreen() {
   return (
     <TabPage
       title={viewer.displayName}
-      above={joinWithDots(department?.name, ...viewer.roles.map((role) => roleLabels[role]))}
+      above={joinWithDots(department?.name, summarizeRoles(viewer.roles))}
       trailing={buttons}
     >
       <VStack style={[surfaces.column, { paddingBottom: space.xs }]}>

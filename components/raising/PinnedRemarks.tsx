@@ -1,6 +1,7 @@
 import { useState } from "react";
 import { StyleSheet } from "react-native";
 import type { SendBack } from "../../domain/model";
+import { describePartialApproval } from "../../domain/words/partialApproval";
 import { useKeyboardHeight } from "../../lib/device/useKeyboardHeight";
 import { space, tones } from "../../lib/tokens";
 import { BottomSheet, SheetHost } from "../kit/BottomSheet";
@@ -14,6 +15,7 @@ export function PinnedRemarks({ sentBack }: { sentBack: SendBack }) {
   const [isExpanded, setIsExpanded] = useState(false);
   const isKeyboardOpen = useKeyboardHeight() > 0;
   const title = `Remarks from ${sentBack.byName}`;
+  const partialApproval = describePartialApproval(sentBack);
   const { ink } = tones.returned;
 
   return (
@@ -27,6 +29,11 @@ export function PinnedRemarks({ sentBack }: { sentBack: SendBack }) {
             <Txt as="detail" color={ink} numberOfLines={isKeyboardOpen ? 1 : 3}>
               {sentBack.remarks}
             </Txt>
+            {partialApproval && !isKeyboardOpen && (
+              <Txt as="label" color={ink} numberOfLines={2}>
+                {partialApproval.help}
+              </Txt>
+            )}
           </VStack>
           <Icon name="maximize-2" size={14} color={ink} />
         </HStack>

@@ -2,6 +2,7 @@ import { useState } from "react";
 import { getContentChanges } from "../../domain/changes";
 import type { AnyRecord } from "../../domain/model";
 import { kindNouns } from "../../domain/words/labels";
+import { describePartialApproval } from "../../domain/words/partialApproval";
 import { describeDepartures } from "../../domain/words/standing";
 import { useScreenReaderAnnouncement } from "../../lib/announce";
 import { useViewer } from "../../lib/session/viewer";
@@ -42,6 +43,8 @@ export function RecordNotices({ record, isDeciding }: Props) {
   const isOwnRecord = viewer.id === record.requesterId;
   const [initialRecord] = useState(record);
   const hasChangedOnScreen = !isOwnRecord && getContentChanges(initialRecord, record).length > 0;
+  const isWithRequester = record.status === "sent_back" || record.status === "draft";
+  const partialApproval = isWithRequester && record.sentBack && describePartialApproval(record.sentBack);
 
   return (
     <>
@@ -58,6 +61,7 @@ export function RecordNotices({ record, isDeciding }: Props) {
         <Callout key={departure.help} icon="user-x" {...departure} />
       ))}
       <RemarksCallout record={record} />
+      {partialApproval && <Callout tone="quiet" {...partialApproval} />}
       {isDeciding && record.requesterDepartmentId !== record.departmentId && (
         <Callout
           tone="quiet"

@@ -4,7 +4,7 @@ import type { Instant, Kind, Line, PurchaseRequest } from "../model";
 import { formatRupees } from "../money";
 import { formatCount, groupDigits } from "../text";
 import { getLineName } from "./changes";
-import { truncateText } from "./excerpts";
+import { truncateAtWord } from "./excerpts";
 import { summarizeNames } from "./items";
 
 export interface NotableFact {
@@ -17,7 +17,7 @@ export interface NotableFact {
 const MAX_NAME_LENGTH = 40;
 
 const formatLineNames = (lines: Line[]) =>
-  summarizeNames(lines.map((line) => truncateText(getLineName(line), MAX_NAME_LENGTH))) ?? "";
+  summarizeNames(lines.map((line) => truncateAtWord(getLineName(line), MAX_NAME_LENGTH))) ?? "";
 
 function describeProgress(request: PurchaseRequest, now: Instant): string {
   if (request.approvedAt !== null) return `approved ${formatRelativeDay(request.approvedAt, now)}`;
