@@ -5,8 +5,8 @@ import type { Lookup } from "../../domain/lookups/lookup";
 import type { AnyRecord, Instant } from "../../domain/model";
 import { isAffectedByAdminChange, isAffectedByRecord } from "./affectedQueries";
 import { appendToTimeline, cacheRecords, isRecord, patchLists } from "./cacheUpdates";
-import { readHead, watchWritesAfter, type Head } from "./firestore";
 import { refreshQueries } from "./refresh";
+import { readHead, watchWritesAfter, type Head } from "./writeListener";
 
 type FeedDocument = AnyRecord | AuditEvent;
 

@@ -1,6 +1,6 @@
 import { screen } from "@testing-library/react-native";
 import { paths } from "../../lib/paths";
-import * as firestore from "../../lib/reading/firestore";
+import * as writeListener from "../../lib/reading/writeListener";
 import { expectRecordStatus } from "./support/actions";
 import { launchAppAs } from "./support/app";
 import { company } from "./support/company";
@@ -9,7 +9,7 @@ let watchWritesAfter: jest.SpyInstance;
 
 beforeEach(() => {
   watchWritesAfter = jest
-    .spyOn(firestore, "watchWritesAfter")
+    .spyOn(writeListener, "watchWritesAfter")
     .mockImplementation(() => ({ ended: Promise.reject(new Error("The listener failed")), stop: jest.fn() }));
 });
 

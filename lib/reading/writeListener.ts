@@ -1,0 +1,117 @@
+import {
+  endBefore,
+  getCountFromServer,
+  getDocsFromServer,
+  limit,
+  onSnapshot,
+  query,
+  startAt,
+  type DocumentSnapshot,
+  type Firestore,
+  type QuerySnapshot,
+  type Timestamp,
+  type Unsubscribe,
+} from "firebase/firestore";
+import type { Lookup } from "../../domain/lookups/lookup";
+import type { Instant } from "../../domain/model";
+import { fromStored } from "../../domain/stored";
+import { toQuery, WITH_METADATA, withTimeout } from "./firestore";
+
+// A listener keeps its results in memory, and reads them all again after a long disconnection. So one that holds a few
+// documents is replaced by one that starts after them.
+const REPLACEMENT_DOCUMENT_COUNT = 3;
+const REPLACEMENT_DELAY_MS = 1000;
+const MAX_WATCHED_DOCUMENTS = 200;
+
+// A write gets its time before it waits for locks, so it can commit behind a cursor, until its callable times out.
+const LATE_WRITE_CHECK_DELAYS_MS = [5000, 60_000];
+
+/** The first document of a lookup that sorts by a time, newest first. */
+export interface Head<T> {
+  lookup: Lookup<T>;
+  snapshot: DocumentSnapshot | undefined;
+  document: T | null;
+  /** The document's sort value; 0 if there is no document. */
+  time: Instant;
+}
+
+export async function readHead<T>(db: Firestore, lookup: Lookup<T>): Promise<Head<T>> {
+  const [snapshot] = (await withTimeout(getDocsFromServer(query(toQuery(db, lookup), limit(1))))).docs;
+  const timestamp = snapshot?.get(lookup.orderBy[0]) as Timestamp | undefined;
+  return {
+    lookup,
+    snapshot,
+    document: snapshot ? fromStored<T>(snapshot.data()) : null,
+    time: timestamp?.toMillis() ?? 0,
+  };
+}
+
+/**
+ * Reports each write to a document that is newer than `head`. `ended` resolves on `stop`, and whenever a write can have
+ * been missed: on a lost connection, at `MAX_WATCHED_DOCUMENTS`, and on a late write. It rejects if a read fails.
+ */
+export function watchWritesAfter<T>(db: Firestore, head: Head<T>, onWrites: (documents: T[]) => void) {
+  let stop = () => {};
+  const ended = new Promise<void>((resolve, reject) => {
+    const unsubscribers: Unsubscribe[] = [];
+    const timers: ReturnType<typeof setTimeout>[] = [];
+    /** By document ID: how many of its writes were reported. */
+    const writeCounts = new Map<string, number>();
+
+    /** Compares the size of a replaced listener's range with the documents that are known to be still in it. */
+    function scheduleLateWriteChecks({ query: range, docs }: QuerySnapshot) {
+      const initialCounts = docs.map(({ id }) => writeCounts.get(id));
+      async function checkRange() {
+        const expectedCount = docs.filter(({ id }, index) => writeCounts.get(id) === initialCounts[index]).length;
+        const result = await withTimeout(getCountFromServer(query(range, startAt(docs[0]))));
+        if (result.data().count > expectedCount) resolve();
+      }
+      timers.push(
+        ...LATE_WRITE_CHECK_DELAYS_MS.map((delayMs) => setTimeout(() => void checkRange().catch(reject), delayMs)),
+      );
+    }
+
+    function listenAfter(cursor: DocumentSnapshot | undefined) {
+      let latestSnapshot: QuerySnapshot | undefined;
+      let isReplacementScheduled = false;
+
+      function replaceListener() {
+        if (!latestSnapshot) return;
+        listenAfter(latestSnapshot.docs[0] ?? cursor);
+        if (!latestSnapshot.empty) scheduleLateWriteChecks(latestSnapshot);
+      }
+
+      function handleSnapshot(snapshot: QuerySnapshot) {
+        if (snapshot.metadata.fromCache) {
+          // The first snapshot can also be local because another listener holds some of its documents.
+          if (latestSnapshot || snapshot.empty) resolve();
+          return;
+        }
+        const changes = snapshot.docChanges().filter(({ type }) => type !== "removed");
+        const written = latestSnapshot ? changes.map((change) => change.doc) : snapshot.docs;
+        for (const { id } of written) writeCounts.set(id, (writeCounts.get(id) ?? 0) + 1);
+        if (written.length > 0) onWrites(written.map((document) => fromStored<T>(document.data())));
+
+        // The previous listener ends only now, so that there is no time without one.
+        if (!latestSnapshot && unsubscribers.length > 1) unsubscribers.shift()?.();
+        latestSnapshot = snapshot;
+
+        if (snapshot.size === MAX_WATCHED_DOCUMENTS) return resolve();
+        if (isReplacementScheduled || snapshot.size < REPLACEMENT_DOCUMENT_COUNT) return;
+        isReplacementScheduled = true;
+        timers.push(setTimeout(replaceListener, REPLACEMENT_DELAY_MS));
+      }
+
+      const bounds = [...(cursor ? [endBefore(cursor)] : []), limit(MAX_WATCHED_DOCUMENTS)];
+      unsubscribers.push(onSnapshot(query(toQuery(db, head.lookup), ...bounds), WITH_METADATA, handleSnapshot, reject));
+    }
+
+    listenAfter(head.snapshot);
+    stop = () => {
+      timers.forEach(clearTimeout);
+      for (const unsubscribe of unsubscribers.splice(0)) unsubscribe();
+      resolve();
+    };
+  });
+  return { ended, stop };
+}
