@@ -191,7 +191,7 @@ test("an HOD who goes away hands the waiting records to the backup", async ({ co
 
   await tapButton(page, "Hand over");
 
-  await expect(getScreen(page)).toContainText("1 record rerouted");
+  await expect(page.getByRole("status")).toContainText(`1 record rerouted to ${company.parentHod.displayName}`);
   expect((await company.reload(nfa)).hodId).toBe(company.parentHod.id);
 });
 

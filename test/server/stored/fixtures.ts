@@ -34,7 +34,7 @@ export async function dumpDocuments({ db }: Backend): Promise<DocumentsByPath> {
   return JSON.parse(serializeDocuments(Object.fromEntries(entries)), reviveTimestamp);
 }
 
-export const serializeDocuments = (documents: object) =>
+const serializeDocuments = (documents: object) =>
   JSON.stringify(documents, function (key, value) {
     const date = this[key] instanceof Date ? this[key] : this[key]?.toDate?.();
     return date ? { timestamp: date.toISOString() } : value;
@@ -44,4 +44,11 @@ export async function migrate(backend: Backend, pageSize?: number) {
   const progress = [];
   for await (const page of migrateProject(backend.context(), pageSize)) progress.push(page);
   return progress;
+}
+
+/** The part of `actual` that has a counterpart in `expected`, at any depth. */
+export function pickLike(actual, expected) {
+  if (Array.isArray(expected)) return actual?.map((element, index) => pickLike(element, expected[index]));
+  if (expected?.constructor !== Object) return actual;
+  return Object.fromEntries(Object.keys(expected).map((key) => [key, pickLike(actual?.[key], expected[key])]));
 }

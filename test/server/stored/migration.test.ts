@@ -2,23 +2,13 @@ import assert from "node:assert/strict";
 import { execFile } from "node:child_process";
 import { after, before, describe, test } from "node:test";
 import { promisify } from "node:util";
-import { getRegister } from "../../../functions/src/reports/register";
 import { getReport } from "../../../functions/src/reports/report";
-import { searchDirectory, searchRecords } from "../../../functions/src/search/search";
 import { migrateProject } from "../../../scripts/migration/migrateProject";
 import { ownBackend } from "../../support/backend";
 import { makeCompany } from "../../support/company";
-import { checkInvariants } from "../model/invariants";
-import { dumpDocuments, migrate, readDocuments, readJsonLines, writeDocuments } from "./fixtures";
+import { dumpDocuments, migrate, pickLike, readDocuments, writeDocuments } from "./fixtures";
 
 const frozenDocuments = readDocuments("1.0.0-company.jsonl");
-
-/** The part of `actual` that has a counterpart in `expected`, at any depth. */
-function pickLike(actual, expected) {
-  if (Array.isArray(expected)) return actual?.map((element, index) => pickLike(element, expected[index]));
-  if (expected?.constructor !== Object) return actual;
-  return Object.fromEntries(Object.keys(expected).map((key) => [key, pickLike(actual?.[key], expected[key])]));
-}
 
 const omitField = (documents: object, field: string) =>
   Object.fromEntries(Object.entries(documents).map(([path, { [field]: _omitted, ...data }]) => [path, data]));
@@ -30,7 +20,7 @@ async function createFrozenProject(t) {
   return backend;
 }
 
-describe("the sample company of release 1.0.0", () => {
+describe("migrating the sample company of release 1.0.0", () => {
   const backend = ownBackend();
   let migratedDocuments;
   let scriptOutput: string;
@@ -54,14 +44,12 @@ describe("the sample company of release 1.0.0", () => {
     assert.deepEqual(pickLike(migratedDocuments, expected), expected);
   });
 
-  test("has exactly the events that it had", () => {
+  test("leaves the events exactly as they were", () => {
     const getEvents = (documents) => Object.entries(documents).filter(([path]) => path.startsWith("auditEvents/"));
     assert.deepEqual(getEvents(migratedDocuments), getEvents(frozenDocuments));
   });
 
-  test("meets every invariant", () => checkInvariants({ backend, admin: { id: "lakshmi" } }));
-
-  test("has the same fields as documents that this release writes", async (t) => {
+  test("gives documents the same fields as this release writes", async (t) => {
     const company = await makeCompany(ownBackend());
     t.after(company.backend.wipe);
     await company.requestIn("closed");
@@ -74,35 +62,9 @@ describe("the sample company of release 1.0.0", () => {
     }
   });
 
-  for (const { callerId, filters, report, register } of readJsonLines("1.0.0-reports.jsonl")) {
-    test(`gives ${callerId} the same report for ${Object.values(filters).join(", ")}`, async () => {
-      assert.deepEqual(pickLike(await getReport(backend.context(), callerId, filters), report), report);
-    });
+  test("writes nothing in a second run", () => backend.assertUnchangedBy(() => migrate(backend)));
 
-    test(`gives ${callerId} the same register for ${Object.values(filters).join(", ")}`, async () => {
-      const { rows } = await getRegister(backend.context(), callerId, filters);
-      assert.deepEqual(pickLike(rows, register), register);
-    });
-  }
-
-  test("finds a request by its seller", async () => {
-    const { id, order } = Object.values(frozenDocuments).find((document) => document.order);
-    const { rows } = await searchRecords(backend.context(), "lakshmi", { text: order.sellerName });
-    assert.ok(rows.some((row) => row.id === id));
-  });
-
-  test("finds a user by their address", async () => {
-    const input = { collection: "users", text: "quality.head@mohar.example" };
-    const { rows } = await searchDirectory(backend.context(), "lakshmi", input);
-    assert.deepEqual(
-      rows.map((row) => row.id),
-      ["joseph"],
-    );
-  });
-
-  test("is not written by a second run", () => backend.assertUnchangedBy(() => migrate(backend)));
-
-  test("comes out the same when the migration is stopped halfway and run again", async (t) => {
+  test("gives the same result when it is stopped halfway and run again", async (t) => {
     const interrupted = await createFrozenProject(t);
     for await (const { collection } of migrateProject(interrupted.context(), 10)) {
       if (collection === "purchaseRequests") break;
