@@ -51,7 +51,6 @@ export function OrderRow({ request, order }: { request: PurchaseRequest; order: 
       </HStack>
       <HStack gap="xs" style={styles.details}>
         <VStack fill style={styles.detailLines}>
-          {" "}
           <Txt as="detail" selectable>
             {joinWithDots(order.sellerName, order.invoiceRef && `Invoice ${order.invoiceRef}`)}
           </Txt>

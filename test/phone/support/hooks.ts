@@ -3,8 +3,8 @@ import { configure } from "@testing-library/react-native";
 import { terminateApp } from "./app";
 import { resetDevice } from "./device";
 
-// The first call of a callable starts a worker in the Functions emulator.
-configure({ asyncUtilTimeout: 20_000 });
+// The first call of a callable starts a worker in the Functions emulator, and a file's first render loads most modules.
+configure({ asyncUtilTimeout: 45_000 });
 
 const consoleError = jest.spyOn(console, "error");
 
