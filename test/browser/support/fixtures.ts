@@ -2,7 +2,7 @@ import { test as base, expect, type BrowserContextOptions, type ConsoleMessage, 
 import { ports } from "../../../dev/emulatorSettings";
 import { connect } from "../../support/backend";
 import { makeCompany, type Company, type Member } from "../../support/company";
-import { trackFirestoreListeners } from "./firestoreListeners";
+import { createListenerTracker } from "../../support/firestoreListeners";
 import { getButton, submitSignIn } from "./ui";
 
 interface Fixtures {
@@ -40,7 +40,10 @@ export const test = base.extend<Fixtures>({
 
     await provide(async (path = "/", options = {}) => {
       const context = await browser.newContext(options);
-      const removeListeners = trackFirestoreListeners(context);
+      const { recordRequest, removeListeners } = createListenerTracker();
+      context.on("request", (request) => recordRequest(request.url(), request.postData()));
+      // Firestore terminates a channel with a beacon.
+      await context.addInitScript(() => (navigator.sendBeacon = () => true));
       cleanups.push(async () => {
         await context.unrouteAll({ behavior: "ignoreErrors" });
         await context.close();

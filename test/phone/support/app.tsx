@@ -48,4 +48,5 @@ export async function launchAppAs(user: Member, path = "/") {
 export async function terminateApp() {
   await cleanupAsync();
   await Promise.all(getApps().map(deleteApp));
+  await globalThis.removeFirestoreListeners();
 }

@@ -1,6 +1,6 @@
 const { testEnvironment } = require("jest-expo/jest-preset");
 const tsx = require("tsx/cjs/api");
-const { fetchWithoutKeepAlive, unrefOpenSockets, XMLHttpRequest } = require("./network");
+const { fetchWithoutKeepAlive, removeListeners, unrefOpenSockets, XMLHttpRequest } = require("./network");
 
 const ReactNativeEnvironment = require(testEnvironment);
 
@@ -23,6 +23,7 @@ module.exports = class PhoneEnvironment extends ReactNativeEnvironment {
 
     this.global.fetch = fetchWithoutKeepAlive;
     this.global.XMLHttpRequest = XMLHttpRequest;
+    this.global.removeFirestoreListeners = removeListeners;
     this.global.setTimeout = (...parameters) => {
       const timer = setTimeout(...parameters);
       this.timers.push(timer);
