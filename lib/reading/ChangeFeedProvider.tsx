@@ -10,6 +10,8 @@ import { refreshQueries } from "./refresh";
 import { NewestUpdateContext } from "./updates";
 
 const RETRY_DELAY_MS = 3000;
+// Each restart reads the focused screen again, so this bounds what a flapping connection costs.
+const RESTART_DELAY_MS = 500;
 
 const FeedFailureContext = createContext(false);
 
@@ -50,7 +52,7 @@ export function ChangeFeedProvider({ children }: PropsWithChildren) {
       function handleEnd(isFailure: boolean) {
         if (controller.signal.aborted) return;
         setHasFailed(isFailure);
-        scheduleRetry(isFailure ? RETRY_DELAY_MS : 0);
+        scheduleRetry(isFailure ? RETRY_DELAY_MS : RESTART_DELAY_MS);
       }
 
       runFeed(controller.signal).then(

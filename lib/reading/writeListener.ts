@@ -83,8 +83,8 @@ export function watchWritesAfter<T>(db: Firestore, head: Head<T>, onWrites: (doc
 
       function handleSnapshot(snapshot: QuerySnapshot) {
         if (snapshot.metadata.fromCache) {
-          // The first snapshot can also be local because another listener holds some of its documents.
-          if (latestSnapshot || snapshot.empty) resolve();
+          // Before the server's first answer, a local snapshot only means that other reads are in flight.
+          if (latestSnapshot) resolve();
           return;
         }
         const changes = snapshot.docChanges().filter(({ type }) => type !== "removed");

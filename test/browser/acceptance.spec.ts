@@ -1,3 +1,4 @@
+import { getOrderIdKey } from "../../domain/orderIds";
 import { createLine, REMARKS } from "../support/records";
 import { expect, test } from "./support/fixtures";
 import { fillLine, fillNfaForm, fillOrderSheet, getLine, NFA_TITLE } from "./support/forms";
@@ -81,7 +82,7 @@ test("check 6: rework after send back", async ({ company, openAs }) => {
 test("check 7: the buyer records the order", async ({ company, openAs }) => {
   const orderId = "408-1234567-1234567";
   // An earlier run against the same emulators may have reserved this fixed ID.
-  await company.backend.db.doc(`orderIds/${orderId}`).delete();
+  await company.backend.db.doc(`orderIds/${getOrderIdKey(orderId)}`).delete();
   const path = getRecordPath(await company.requestIn("with_buyer"));
   const page = await openAs(company.buyer, path);
 
