@@ -2,7 +2,7 @@ import { test as base, expect, type BrowserContextOptions, type ConsoleMessage, 
 import { ports } from "../../../dev/emulatorSettings";
 import { connect } from "../../support/backend";
 import { makeCompany, type Company, type Member } from "../../support/company";
-import { createListenerTracker } from "../../support/firestoreListeners";
+import { trackFirestoreListeners } from "./listeners";
 import { getButton, submitSignIn } from "./ui";
 
 interface Fixtures {
@@ -40,10 +40,7 @@ export const test = base.extend<Fixtures>({
 
     await provide(async (path = "/", options = {}) => {
       const context = await browser.newContext(options);
-      const { recordRequest, removeListeners } = createListenerTracker();
-      context.on("request", (request) => recordRequest(request.url(), request.postData()));
-      // Firestore terminates a channel with a beacon.
-      await context.addInitScript(() => (navigator.sendBeacon = () => true));
+      const removeListeners = await trackFirestoreListeners(context);
       cleanups.push(async () => {
         await context.unrouteAll({ behavior: "ignoreErrors" });
         await context.close();
