@@ -25,9 +25,13 @@ async function removeTargets({ sessionId, url, messageCount }: Channel, maxTarge
     body.set(`req${index}___data__`, JSON.stringify(message));
   }
   url.searchParams.set("SID", sessionId);
-  url.searchParams.set("RID", String(Number(url.searchParams.get("RID")) + 1));
-  // Keeps the socket out of fetch's pool, where the next request could pick it up just as the emulator closes it.
-  await fetch(url, { method: "POST", body, headers: { Connection: "close" } });
+  // The emulator ignores a request that skips an ID, and the client's last request may never have arrived.
+  const lastRequestId = Number(url.searchParams.get("RID"));
+  for (const requestId of [lastRequestId, lastRequestId + 1]) {
+    url.searchParams.set("RID", String(requestId));
+    // Keeps the socket out of fetch's pool, where the next request could pick it up just as the emulator closes it.
+    await fetch(url, { method: "POST", body, headers: { Connection: "close" } });
+  }
 }
 
 /** Follows the requests of one client, which has one channel open at a time. */
