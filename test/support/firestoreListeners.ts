@@ -3,6 +3,7 @@
 // them and makes it impossible to, so the caller must keep the SDK's terminate requests from the emulator.
 
 // Playwright can miss a request while a route is being added, or as a page closes.
+const MAX_UNRECORDED_REQUESTS = 5;
 const MAX_UNRECORDED_MESSAGES = 30;
 
 interface Channel {
@@ -25,9 +26,9 @@ async function removeTargets({ sessionId, url, messageCount }: Channel, maxTarge
     body.set(`req${index}___data__`, JSON.stringify(message));
   }
   url.searchParams.set("SID", sessionId);
-  // The emulator ignores a request that skips an ID, and the client's last request may never have arrived.
+  // The emulator ignores a request whose ID is out of sequence, and the last one that it received is not known exactly.
   const lastRequestId = Number(url.searchParams.get("RID"));
-  for (const requestId of [lastRequestId, lastRequestId + 1]) {
+  for (let requestId = lastRequestId - 1; requestId <= lastRequestId + MAX_UNRECORDED_REQUESTS; requestId += 1) {
     url.searchParams.set("RID", String(requestId));
     // Keeps the socket out of fetch's pool, where the next request could pick it up just as the emulator closes it.
     await fetch(url, { method: "POST", body, headers: { Connection: "close" } });
