@@ -97,3 +97,45 @@ test("text stored in format 1 for Ask to send back becomes the remarks of Withdr
 
   expect((await company.backend.timeline(nfa)).at(-1).remarks).toBe(draft.editedFields.note);
 });
+
+const writeAttempt = (page: Page, userId: string, key: string, input: object) =>
+  writeStorage(page, `mohar/attempt/${userId}/${key}`, { format: 2, key, input, editedAt: 1799466313218, calls: [] });
+
+test("an NFA form stored in format 2 is submitted whole", async ({ company, openAs }) => {
+  const id = newId();
+  const path = `/nfa/new?unsent=${id}`;
+  const line = { id: "line-1", description: "Thermal printer" };
+  const values = {
+    title: "Label printer",
+    lines: [{ ...line, itemUrl: "", quantity: "2", unitEstimatePaise: "1199.50" }],
+    justification: "Dispatch writes labels by hand.",
+    requirementDetails: "",
+    budgetRef: "OPEX/26-27/9",
+    departmentId: company.department.id,
+    costCentreId: company.costCentre.id,
+  };
+  const input = { title: "Label printer", values, kind: "nfa", originPath: "/nfa/new", path, id, version: 0 };
+  const page = await openAs(company.requester);
+  await writeAttempt(page, company.requester.id, `form${path}`, input);
+  await page.reload();
+
+  await tapButton(page, /Unsent, on this phone/);
+  await tapButton(page, "Submit");
+
+  await expect(getRecordHeading(page)).toContainText("Submitted");
+  const lines = [{ ...line, quantity: 2, unitEstimatePaise: 119_950 }];
+  expect(await company.backend.read("nfas", id)).toMatchObject({ ...values, lines });
+});
+
+test("a sheet stored in format 2 is sent whole", async ({ company, openAs }) => {
+  const nfa = await company.nfaIn("submitted");
+  const input = { attemptId: newId(), initialValues: { note: "" }, values: { note: "Please get a second quote" } };
+  const page = await openAs(company.hod, getRecordPath(nfa));
+  await writeAttempt(page, company.hod.id, `sheet/${nfa.id}/send_back`, input);
+  await page.reload();
+
+  await tapButton(page, "Send back");
+  await confirmSheet(page, "Send back");
+
+  expect((await company.reload(nfa)).remarks).toBe("Please get a second quote");
+});
