@@ -5,12 +5,8 @@ import { withEmulators } from "../dev/runner/withEmulators";
 // Stops at the first suite that fails, so that its failures are the end of the output.
 runCommand(async () => {
   await runScript("test:unit");
-  await withEmulators({}, async () => {
-    await runScript("test:server");
-    await runScript("test:phone");
-  });
-  // Restarted, because the Firestore emulator keeps running the listeners of clients that have disconnected.
-  await withEmulators({}, () => runScript("test:browser"));
+  // Each gets new emulators, which slow down with the documents and listeners that a suite leaves behind.
+  for (const suite of ["test:server", "test:phone", "test:browser"]) await withEmulators({}, () => runScript(suite));
   await runScript("test:build");
   console.log("Every suite passed.");
 });

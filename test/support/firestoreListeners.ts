@@ -2,37 +2,46 @@
 // take seconds. So each test removes its own, using the SDK's WebChannel protocol. Terminating a channel does not remove
 // them and makes it impossible to, so the caller must keep the SDK's terminate requests from the emulator.
 
-// Playwright can miss a request while a route is being added, or as a page closes.
-const MAX_UNRECORDED_REQUESTS = 5;
-const MAX_UNRECORDED_MESSAGES = 30;
+interface ListenMessage {
+  database?: string;
+  addTarget?: { targetId: number };
+  removeTarget?: number;
+}
 
 interface Channel {
   /** Null until a request after the handshake names it. */
   sessionId: string | null;
   /** The URL of the latest request with messages, which holds the highest request ID. */
   url: URL;
-  messageCount: number;
+  /** Everything that the client sent, indexed by its offset in the stream. */
+  messages: ListenMessage[];
 }
 
-/**
- * Removes every target that the client can have added; the SDK numbers them 2, 4, 6 and so on. The list is sent twice
- * from offset 0, because the server skips the offsets that it has already received.
- */
-async function removeTargets({ sessionId, url, messageCount }: Channel, maxTargetId: number) {
-  const targetCount = Math.max(maxTargetId / 2, messageCount) + MAX_UNRECORDED_MESSAGES;
-  const body = new URLSearchParams({ count: String(2 * targetCount), ofs: "0" });
-  for (let index = 0; index < 2 * targetCount; index += 1) {
-    const message = { database: url.searchParams.get("database"), removeTarget: 2 * ((index % targetCount) + 1) };
-    body.set(`req${index}___data__`, JSON.stringify(message));
+function getOpenTargetIds(messages: ListenMessage[]): number[] {
+  const targetIds = new Set<number>();
+  for (const { addTarget, removeTarget } of messages) {
+    if (addTarget) targetIds.add(addTarget.targetId);
+    else targetIds.delete(removeTarget);
   }
-  url.searchParams.set("SID", sessionId);
-  // The emulator ignores a request whose ID is out of sequence, and the last one that it received is not known exactly.
-  const lastRequestId = Number(url.searchParams.get("RID"));
-  for (let requestId = lastRequestId - 1; requestId <= lastRequestId + MAX_UNRECORDED_REQUESTS; requestId += 1) {
-    url.searchParams.set("RID", String(requestId));
-    // Keeps the socket out of fetch's pool, where the next request could pick it up just as the emulator closes it.
-    await fetch(url, { method: "POST", body, headers: { Connection: "close" } });
-  }
+  return [...targetIds];
+}
+
+/** Resends from offset 0, because an offline client's last messages never arrived. The server skips duplicates. */
+async function removeOpenTargets(channel: Channel) {
+  const { url } = channel;
+  // Playwright can miss a request while a route is being added, which leaves a hole in the array.
+  const messages = Array.from(channel.messages, (message) => message ?? {});
+  const removals = getOpenTargetIds(messages).map((id) => ({
+    database: url.searchParams.get("database"),
+    removeTarget: id,
+  }));
+  const stream = [...messages, ...removals];
+  const body = new URLSearchParams({ count: String(stream.length), ofs: "0" });
+  stream.forEach((message, index) => body.set(`req${index}___data__`, JSON.stringify(message)));
+  url.searchParams.set("SID", channel.sessionId);
+  url.searchParams.set("RID", String(Number(url.searchParams.get("RID")) + 1));
+  // Keeps the socket out of fetch's pool, where the next request could pick it up just as the emulator closes it.
+  await fetch(url, { method: "POST", body, headers: { Connection: "close" } });
 }
 
 /** Follows the requests of one client, which has one channel open at a time. */
@@ -45,23 +54,25 @@ export function createListenerTracker() {
 
     // Only the handshake, which opens a channel, has no session ID.
     const sessionId = url.searchParams.get("SID");
-    if (sessionId === null && requestBody) channels.push({ sessionId, url, messageCount: 0 });
-    const channel = channels.findLast((candidate) => [sessionId, null].includes(candidate.sessionId));
-    if (!channel) return;
-    channel.sessionId = sessionId;
-    if (!requestBody) return;
+    if (sessionId === null && requestBody) channels.push({ sessionId, url, messages: [] });
+    const channel = channels.findLast((each) => each.sessionId === sessionId) ?? channels.at(-1);
+    if (!channel || (channel.sessionId ??= sessionId) !== sessionId || !requestBody) return;
 
-    const body = new URLSearchParams(requestBody);
     channel.url = url;
-    channel.messageCount = Math.max(channel.messageCount, Number(body.get("ofs")) + Number(body.get("count")));
+    const body = new URLSearchParams(requestBody);
+    for (let index = 0; index < Number(body.get("count")); index += 1) {
+      channel.messages[Number(body.get("ofs")) + index] = JSON.parse(body.get(`req${index}___data__`));
+    }
   }
 
   /** Call it once the client has stopped. */
   async function removeListeners() {
-    // Target IDs continue from one channel to the next.
-    const maxTargetId = 2 * channels.reduce((total, { messageCount }) => total + messageCount, 0);
-    const openedChannels = channels.splice(0).filter(({ sessionId }) => sessionId !== null);
-    await Promise.all(openedChannels.map((channel) => removeTargets(channel, maxTargetId)));
+    await Promise.all(
+      channels
+        .splice(0)
+        .filter(({ sessionId }) => sessionId !== null)
+        .map(removeOpenTargets),
+    );
   }
 
   return { recordRequest, removeListeners };
