@@ -2,7 +2,7 @@ import { spawn } from "node:child_process";
 import { writeFileSync } from "node:fs";
 import path from "node:path";
 import firebaseConfig from "../../firebase.json";
-import { LOOPBACK, ports } from "../emulatorSettings";
+import { LOOPBACK, PORT_OFFSET, ports } from "../emulatorSettings";
 import "../pointAtEmulators";
 import { CommandError, interrupt, interrupted } from "./command";
 import { followOutput } from "./emulatorOutput";
@@ -19,11 +19,23 @@ interface EmulatorOptions {
   projectDirectory?: string;
 }
 
+// For the CLI's own services. Left to choose, two checkouts that start together choose the same ports.
+const FIRST_INTERNAL_PORT = 4410 + PORT_OFFSET;
+
 /** The Firebase CLI takes hosts and ports only from a config file, which must lie in the project's root. */
 function writeLocalConfig({ lan, projectDirectory = "." }: EmulatorOptions): string {
   const host = lan ? "0.0.0.0" : LOOPBACK;
-  const addresses = Object.fromEntries(Object.entries(ports).map(([name, port]) => [name, { host, port }]));
-  const config = { ...firebaseConfig, emulators: { ...firebaseConfig.emulators, ...addresses } };
+  const emulators = {
+    ...firebaseConfig.emulators,
+    auth: { host, port: ports.auth },
+    firestore: { host, port: ports.firestore, websocketPort: FIRST_INTERNAL_PORT + 4 },
+    functions: { host, port: ports.functions },
+    hub: { host: LOOPBACK, port: FIRST_INTERNAL_PORT },
+    logging: { host: LOOPBACK, port: FIRST_INTERNAL_PORT + 1 },
+    eventarc: { host: LOOPBACK, port: FIRST_INTERNAL_PORT + 2 },
+    tasks: { host: LOOPBACK, port: FIRST_INTERNAL_PORT + 3 },
+  };
+  const config = { ...firebaseConfig, emulators };
   const configPath = path.join(projectDirectory, "firebase.local.json");
   writeFileSync(configPath, JSON.stringify(config));
   return configPath;
