@@ -3,6 +3,7 @@ import "@expo/metro-runtime";
 import Constants from "expo-constants";
 import { connectAuthEmulator } from "firebase/auth";
 import { connectFirestoreEmulator } from "firebase/firestore";
+import { connectFirestoreEmulator as connectFirestoreLiteEmulator } from "firebase/firestore/lite";
 import { connectFunctionsEmulator } from "firebase/functions";
 import { connect } from "../lib/backend/connect";
 import { startApp } from "../lib/start";
@@ -14,7 +15,8 @@ const ports = getEmulatorPorts(Number(Constants.expoConfig?.extra?.portOffset));
 
 const services = connect({ projectId: PROJECT_ID, apiKey: "any-key", appId: "any-app" });
 connectAuthEmulator(services.auth, `http://${host}:${ports.auth}`, { disableWarnings: true });
-connectFirestoreEmulator(services.db, host, ports.firestore);
+connectFirestoreLiteEmulator(services.db, host, ports.firestore);
+connectFirestoreEmulator(services.liveDb, host, ports.firestore);
 connectFunctionsEmulator(services.functions, host, ports.functions);
 
 startApp(services);

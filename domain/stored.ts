@@ -58,10 +58,14 @@ export const toStoredValue = (field: string, value: unknown) => mapTimes(field, 
 
 export const toStored = (document: object) => toStoredValue("", document) as Record<string, unknown>;
 
+// The keys of report totals are IDs, which can end in "At" without holding a time.
+const toMillis = (value: { toMillis?: () => number }) => value.toMillis?.() ?? value;
+
+/** For the app, which compares its copies of a record by `WRITE_TIME_FIELD`. */
+export const fromStoredWithWriteTime = <T>(data: object) => mapTimes("", data, toMillis) as T;
+
 export function fromStored<T>(data: object): T {
-  // The keys of report totals are IDs, which can end in "At" without holding a time.
-  const toMillis = (value: { toMillis?: () => number }) => value.toMillis?.() ?? value;
-  const document = mapTimes("", data, toMillis) as Record<string, unknown>;
+  const document = fromStoredWithWriteTime<Record<string, unknown>>(data);
   delete document[WRITE_TIME_FIELD];
   return document as T;
 }

@@ -1,4 +1,4 @@
-import type { Firestore } from "firebase/firestore";
+import type { Firestore } from "firebase/firestore/lite";
 import { hasAnyRole } from "../../domain/access";
 import { findAlert } from "../../domain/alerts/alerts";
 import { getWaitingViews } from "../../domain/alerts/waiting";

@@ -35,7 +35,7 @@ const sendProbe = (functions: Functions) =>
 /** Probes the server at any sign that the connection does not reach it, and then repeatedly until it replies. */
 export function ReachabilityProvider({ children }: PropsWithChildren) {
   const userId = useViewer().id;
-  const { db, functions } = useServices();
+  const { liveDb, functions } = useServices();
   const client = useQueryClient();
   const [isReachable, setIsReachable] = useState(true);
   const isProbing = useRef(false);
@@ -58,14 +58,14 @@ export function ReachabilityProvider({ children }: PropsWithChildren) {
       }),
       // The session already listens to this document, so this listener costs no read.
       onSnapshot(
-        doc(db, "users", userId),
+        doc(liveDb, "users", userId),
         { includeMetadataChanges: true },
         ({ metadata }) => metadata.fromCache && probeServer(),
         probeServer,
       ),
     ];
     return () => unsubscribers.forEach((unsubscribe) => unsubscribe());
-  }, [client, db, userId, probeServer]);
+  }, [client, liveDb, userId, probeServer]);
 
   useEffect(() => {
     if (isReachable) return;

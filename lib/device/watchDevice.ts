@@ -16,10 +16,10 @@ function handleAppStateChange(state: AppStateStatus) {
 }
 
 /** Tells react-query and Firestore what they cannot see on a phone: the connection, and a return to the app. */
-export function watchDevice(db: Firestore): () => void {
+export function watchDevice(liveDb: Firestore): () => void {
   // Toggling the network resets Firestore's reconnection backoff, which grows to one minute.
   const unsubscribeFirestore = onlineManager.subscribe(
-    (online) => void (online ? enableNetwork(db) : disableNetwork(db)),
+    (online) => void (online ? enableNetwork(liveDb) : disableNetwork(liveDb)),
   );
   // Subscribed second: NetInfo calls a new listener synchronously when it already has a state.
   const unsubscribeNetInfo = NetInfo.addEventListener(({ isConnected }) =>

@@ -1,4 +1,4 @@
-import type { Firestore } from "firebase/firestore";
+import type { Firestore } from "firebase/firestore/lite";
 import { parseCostCentreTable, planCostCentreImport } from "../../domain/import/costCentres";
 import { parsePeopleTable, planPeopleImport } from "../../domain/import/people";
 import type { ImportPlan } from "../../domain/import/plan";

@@ -3,7 +3,7 @@ import { test } from "node:test";
 import { QueryClient } from "@tanstack/react-query";
 import { is, type Lookup } from "../../domain/lookups/lookup";
 import type { Nfa } from "../../domain/model";
-import { cacheRecords, patchLists } from "./cacheUpdates";
+import { cacheRecords, patchLists, readNewestCopy } from "./cacheUpdates";
 import { keys } from "./keys";
 
 test("a late copy of a record does not return to a list that a newer copy has left", () => {
@@ -20,4 +20,25 @@ test("a late copy of a record does not return to a list that a newer copy has le
   patchLists(client, "nfas", [submitted]);
 
   assert.deepEqual(client.getQueryData(keys.documents(lookup)), []);
+});
+
+test("between copies with an equal lastSeq, the one that was written later stays", () => {
+  const newer = { kind: "nfa", id: "a", lastSeq: 2, requestCount: 1, writtenAt: 2 } as unknown as Nfa;
+  const client = new QueryClient();
+  cacheRecords(client, [newer]);
+
+  cacheRecords(client, [{ ...newer, requestCount: 0, writtenAt: 1 } as Nfa]);
+
+  assert.deepEqual(client.getQueryData(keys.document("nfas", "a")), newer);
+});
+
+test("a read gives way to a newer copy that arrives while it is in flight", async () => {
+  const submitted = { kind: "nfa", id: "a", status: "submitted", lastSeq: 1 } as Nfa;
+  const approved: Nfa = { ...submitted, status: "approved", lastSeq: 2 };
+  const client = new QueryClient();
+  const read = readNewestCopy(client, keys.document("nfas", "a"), async () => submitted);
+
+  cacheRecords(client, [approved]);
+
+  assert.deepEqual(await read, approved);
 });

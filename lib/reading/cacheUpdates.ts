@@ -1,4 +1,10 @@
-import { replaceEqualDeep, type InfiniteData, type Query, type QueryClient } from "@tanstack/react-query";
+import {
+  replaceEqualDeep,
+  type InfiniteData,
+  type Query,
+  type QueryClient,
+  type QueryKey,
+} from "@tanstack/react-query";
 import type { RecordEvent } from "../../domain/events";
 import type { AnyRecord } from "../../domain/model";
 import { recordCollections, type Collection } from "../../domain/stored";
@@ -19,6 +25,20 @@ export function cacheRecords(client: QueryClient, records: AnyRecord[], loadedAt
       { updatedAt: loadedAt },
     );
   }
+}
+
+/** The result of `read`, unless a newer copy is cached under `key` while it is in flight. */
+export async function readNewestCopy<T extends Listed>(
+  client: QueryClient,
+  key: QueryKey,
+  read: () => Promise<T | null>,
+) {
+  const initialCopy = client.getQueryData<T | null>(key);
+  const document = await read();
+  const cachedCopy = client.getQueryData<T | null>(key);
+  return document && cachedCopy && cachedCopy !== initialCopy && isOlderCopy(document, cachedCopy)
+    ? cachedCopy
+    : document;
 }
 
 /** Adds `event` to its record's timeline, if it is the first or follows one that is cached. */

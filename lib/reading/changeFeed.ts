@@ -1,18 +1,20 @@
 import type { QueryClient } from "@tanstack/react-query";
-import type { Firestore } from "firebase/firestore";
 import type { AuditEvent, RecordEvent } from "../../domain/events";
 import type { Lookup } from "../../domain/lookups/lookup";
 import type { AnyRecord, Instant } from "../../domain/model";
+import type { Services } from "../backend/services";
 import { isAffectedByAdminChange, isAffectedByRecord } from "./affectedQueries";
 import { appendToTimeline, cacheRecords, isRecord, patchLists } from "./cacheUpdates";
+import { readMany } from "./firestore";
+import { getField } from "./matching";
 import { refreshQueries } from "./refresh";
-import { readHead, watchWritesAfter, type Head } from "./writeListener";
+import { watchWritesAfter, type Head } from "./writeListener";
 
 type FeedDocument = AnyRecord | AuditEvent;
 
 interface FeedObserver {
-  /** Every write from now on will be delivered. */
-  onStart: () => void;
+  /** Every write from now on will be delivered. `lastWriteAt` is the time of the newest one that will not. */
+  onStart: (lastWriteAt: Instant) => void;
   /** Called with the newest event that is addressed to the viewer, and then with each new one. */
   onUpdate: (event: RecordEvent) => void;
 }
@@ -20,14 +22,17 @@ interface FeedObserver {
 const isRecordEvent = (document: FeedDocument): document is RecordEvent =>
   !isRecord(document) && (document.entityType === "nfa" || document.entityType === "pr");
 
+const getHeadTime = ({ lookup, document }: Head<FeedDocument>) =>
+  document ? (getField(document, lookup.orderBy[0]) as Instant) : 0;
+
 /** Returns the function that applies one lookup's written documents to the cache. */
-function createWriteHandler(client: QueryClient, { lookup, time }: Head<FeedDocument>, observer: FeedObserver) {
+function createWriteHandler(client: QueryClient, head: Head<FeedDocument>, observer: FeedObserver) {
   /** By record ID: the time of its latest event when it was last delivered. */
   const deliveredEventTimes = new Map<string, Instant>();
 
   // A comment leaves `updatedAt` alone.
   function hasOnlyNewComments({ id, updatedAt, latestComment }: AnyRecord) {
-    const knownUntil = deliveredEventTimes.get(id) ?? time;
+    const knownUntil = deliveredEventTimes.get(id) ?? getHeadTime(head);
     return updatedAt <= knownUntil && (latestComment?.at ?? 0) > knownUntil;
   }
 
@@ -48,7 +53,7 @@ function createWriteHandler(client: QueryClient, { lookup, time }: Head<FeedDocu
   }
 
   return (documents: FeedDocument[]) => {
-    patchLists(client, lookup.collection, documents);
+    patchLists(client, head.lookup.collection, documents);
     if (documents.every(isRecord)) handleRecords(documents);
     else if (documents.every(isRecordEvent)) handleUpdates(documents);
     else refreshQueries(client, isAffectedByAdminChange);
@@ -60,20 +65,21 @@ function createWriteHandler(client: QueryClient, { lookup, time }: Head<FeedDocu
  * to be started again or `signal` aborts; rejects if Firestore cannot be reached or refuses.
  */
 export async function runChangeFeed(
-  db: Firestore,
+  { db, liveDb }: Services,
   client: QueryClient,
   lookups: Lookup<FeedDocument>[],
   observer: FeedObserver,
   signal: AbortSignal,
 ): Promise<void> {
-  const heads = await Promise.all(lookups.map((lookup) => readHead(db, lookup)));
+  const readHead = async (lookup: Lookup<FeedDocument>) => ({ lookup, document: (await readMany(db, lookup, 1))[0] });
+  const heads = await Promise.all(lookups.map(readHead));
   if (signal.aborted) return;
 
-  const watches = heads.map((head) => watchWritesAfter(db, head, createWriteHandler(client, head, observer)));
+  const watches = heads.map((head) => watchWritesAfter(liveDb, head, createWriteHandler(client, head, observer)));
   const stopWatches = () => watches.forEach(({ stop }) => stop());
   signal.addEventListener("abort", stopWatches);
 
   for (const { document } of heads) if (document && isRecordEvent(document)) observer.onUpdate(document);
-  observer.onStart();
+  observer.onStart(Math.max(...heads.map(getHeadTime)));
   await Promise.race(watches.map(({ ended }) => ended)).finally(stopWatches);
 }

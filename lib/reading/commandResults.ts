@@ -1,10 +1,8 @@
 import type { QueryClient } from "@tanstack/react-query";
-import type { AnyRecord } from "../../domain/model";
 import type { Receipt, RecordReceipt } from "../../domain/schemas/commands";
 import { recordCollections } from "../../domain/stored";
 import { isAffectedByAdminChange } from "./affectedQueries";
 import { appendToTimeline, cacheRecords, patchLists } from "./cacheUpdates";
-import { keys } from "./keys";
 import { refreshQueries } from "./refresh";
 
 /** Refetches the document `targetId`, and the users and master data that a command can change or be refused for. */
@@ -17,12 +15,7 @@ export function applyCommandResult(client: QueryClient, result: Receipt | Record
   if (!("record" in result)) return refreshAfterCommand(client, result.id);
 
   const { record, events } = result;
-  const collection = recordCollections[record.kind];
   for (const event of events) appendToTimeline(client, event);
-
-  // At an equal `lastSeq`, a copy that the change feed has delivered can have newer derived fields.
-  const cached = client.getQueryData<AnyRecord | null>(keys.document(collection, record.id));
-  if (cached && cached.lastSeq >= record.lastSeq) return;
   cacheRecords(client, [record]);
-  patchLists(client, collection, [record]);
+  patchLists(client, recordCollections[record.kind], [record]);
 }

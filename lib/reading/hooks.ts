@@ -6,13 +6,13 @@ import {
   type InfiniteData,
   type UseQueryResult,
 } from "@tanstack/react-query";
-import type { Firestore } from "firebase/firestore";
+import type { Firestore } from "firebase/firestore/lite";
 import { useEffect } from "react";
 import type { Lookup } from "../../domain/lookups/lookup";
 import type { Collection } from "../../domain/stored";
 import { useServices } from "../backend/services";
 import { isAdministeredCollection } from "./affectedQueries";
-import { cacheRecords, isRecord } from "./cacheUpdates";
+import { cacheRecords, isRecord, readNewestCopy } from "./cacheUpdates";
 import { readCount, readMany, readOne } from "./firestore";
 import { keys } from "./keys";
 import { mergePage, PAGE_SIZE, type Cursor, type Listed, type ListPage } from "./paging";
@@ -31,7 +31,9 @@ const getStaleTime = (collection?: Collection) =>
 export const getDocumentOptions = <C extends Collection>(db: Firestore, collection: C, id: string | null) =>
   queryOptions({
     queryKey: keys.document(collection, id),
-    queryFn: id ? () => readOne(db, [collection, id]) : skipToken,
+    queryFn: id
+      ? ({ client, queryKey }) => readNewestCopy(client, queryKey, () => readOne(db, [collection, id]))
+      : skipToken,
     staleTime: getStaleTime(collection),
   });
 

@@ -1,4 +1,5 @@
 import type { Lookup } from "../../domain/lookups/lookup";
+import type { Instant } from "../../domain/model";
 import { getField, type SortValue } from "./matching";
 
 export const PAGE_SIZE = 25;
@@ -6,6 +7,8 @@ export const PAGE_SIZE = 25;
 export interface Listed {
   id: string;
   lastSeq?: number;
+  /** Missing from a record in a command's result. */
+  writtenAt?: Instant;
 }
 
 /** A position in a lookup's order. */

@@ -4,10 +4,13 @@ import { compareCursors, getCursor, sortRows, type Listed, type ListPage } from 
 
 /**
  * Whether `document` is known to predate `cached`. Derived fields, such as an NFA's sums, change without a new
- * `lastSeq`, so between equal sequence numbers the copy that arrives later wins.
+ * `lastSeq`, so the server's write time decides between equal sequence numbers.
  */
-export const isOlderCopy = (document: Listed, cached: Listed | null | undefined) =>
-  (document.lastSeq ?? 0) < (cached?.lastSeq ?? 0);
+export function isOlderCopy(document: Listed, cached: Listed | null | undefined): boolean {
+  if (!cached) return false;
+  if (document.lastSeq !== cached.lastSeq) return (document.lastSeq ?? 0) < (cached.lastSeq ?? 0);
+  return (document.writtenAt ?? 0) < (cached.writtenAt ?? 0);
+}
 
 /**
  * The loaded `pages` of `lookups` after `document` was written: it is inserted, replaced, moved or removed. Returns

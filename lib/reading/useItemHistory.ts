@@ -1,5 +1,5 @@
 import { queryOptions, useQuery } from "@tanstack/react-query";
-import type { Firestore } from "firebase/firestore";
+import type { Firestore } from "firebase/firestore/lite";
 import { useEffect } from "react";
 import { canReadAllRecords, isDepartmentHead, type Person } from "../../domain/access";
 import type { AnyRecord } from "../../domain/model";

@@ -1,5 +1,5 @@
 import { queryOptions, useQuery } from "@tanstack/react-query";
-import type { Firestore } from "firebase/firestore";
+import type { Firestore } from "firebase/firestore/lite";
 import { useEffect, useMemo, useState } from "react";
 import type { RecordEvent } from "../../domain/events";
 import { getTimelineLookup } from "../../domain/lookups/events";

@@ -1,21 +1,10 @@
-import {
-  endBefore,
-  getCountFromServer,
-  getDocsFromServer,
-  limit,
-  onSnapshot,
-  query,
-  startAt,
-  type DocumentSnapshot,
-  type Firestore,
-  type QuerySnapshot,
-  type Timestamp,
-  type Unsubscribe,
-} from "firebase/firestore";
+import * as sdk from "firebase/firestore";
 import type { Lookup } from "../../domain/lookups/lookup";
-import type { Instant } from "../../domain/model";
-import { fromStored } from "../../domain/stored";
-import { toQuery, WITH_METADATA, withTimeout } from "./firestore";
+import { fromStoredWithWriteTime } from "../../domain/stored";
+import { WITH_METADATA } from "./documentListener";
+import { withTimeout } from "./firestore";
+import { getCursor, type Listed } from "./paging";
+import { createQueryBuilder, toCursorValues } from "./queryBuilder";
 
 // A listener keeps its results in memory, and reads them all again after a long disconnection. So one that holds a few
 // documents is replaced by one that starts after them.
@@ -26,44 +15,39 @@ const MAX_WATCHED_DOCUMENTS = 200;
 // A write gets its time before it waits for locks, so it can commit behind a cursor, until its callable times out.
 const LATE_WRITE_CHECK_DELAYS_MS = [5000, 60_000];
 
-/** The first document of a lookup that sorts by a time, newest first. */
+const toQuery = createQueryBuilder(sdk);
+
+/** A lookup that sorts by a time, newest first, and its first document if it has any. */
 export interface Head<T> {
   lookup: Lookup<T>;
-  snapshot: DocumentSnapshot | undefined;
-  document: T | null;
-  /** The document's sort value; 0 if there is no document. */
-  time: Instant;
-}
-
-export async function readHead<T>(db: Firestore, lookup: Lookup<T>): Promise<Head<T>> {
-  const [snapshot] = (await withTimeout(getDocsFromServer(query(toQuery(db, lookup), limit(1))))).docs;
-  const timestamp = snapshot?.get(lookup.orderBy[0]) as Timestamp | undefined;
-  return {
-    lookup,
-    snapshot,
-    document: snapshot ? fromStored<T>(snapshot.data()) : null,
-    time: timestamp?.toMillis() ?? 0,
-  };
+  document: T | undefined;
 }
 
 /**
  * Reports each write to a document that is newer than `head`. `ended` resolves on `stop`, and whenever a write can have
  * been missed: on a lost connection, at `MAX_WATCHED_DOCUMENTS`, and on a late write. It rejects if a read fails.
  */
-export function watchWritesAfter<T>(db: Firestore, head: Head<T>, onWrites: (documents: T[]) => void) {
+export function watchWritesAfter<T extends Listed>(
+  liveDb: sdk.Firestore,
+  head: Head<T>,
+  onWrites: (documents: T[]) => void,
+) {
+  const { lookup } = head;
+  const toDocument = (snapshot: sdk.QueryDocumentSnapshot) => fromStoredWithWriteTime<T>(snapshot.data());
+
   let stop = () => {};
   const ended = new Promise<void>((resolve, reject) => {
-    const unsubscribers: Unsubscribe[] = [];
+    const unsubscribers: sdk.Unsubscribe[] = [];
     const timers: ReturnType<typeof setTimeout>[] = [];
     /** By document ID: how many of its writes were reported. */
     const writeCounts = new Map<string, number>();
 
     /** Compares the size of a replaced listener's range with the documents that are known to be still in it. */
-    function scheduleLateWriteChecks({ query: range, docs }: QuerySnapshot) {
+    function scheduleLateWriteChecks({ query: range, docs }: sdk.QuerySnapshot) {
       const initialCounts = docs.map(({ id }) => writeCounts.get(id));
       async function checkRange() {
         const expectedCount = docs.filter(({ id }, index) => writeCounts.get(id) === initialCounts[index]).length;
-        const result = await withTimeout(getCountFromServer(query(range, startAt(docs[0]))));
+        const result = await withTimeout(sdk.getCountFromServer(sdk.query(range, sdk.startAt(docs[0]))));
         if (result.data().count > expectedCount) resolve();
       }
       timers.push(
@@ -71,17 +55,18 @@ export function watchWritesAfter<T>(db: Firestore, head: Head<T>, onWrites: (doc
       );
     }
 
-    function listenAfter(cursor: DocumentSnapshot | undefined) {
-      let latestSnapshot: QuerySnapshot | undefined;
+    function listenAfter(newestKnown: T | undefined) {
+      let latestSnapshot: sdk.QuerySnapshot | undefined;
       let isReplacementScheduled = false;
 
       function replaceListener() {
         if (!latestSnapshot) return;
-        listenAfter(latestSnapshot.docs[0] ?? cursor);
+        const [newest] = latestSnapshot.docs;
+        listenAfter(newest ? toDocument(newest) : newestKnown);
         if (!latestSnapshot.empty) scheduleLateWriteChecks(latestSnapshot);
       }
 
-      function handleSnapshot(snapshot: QuerySnapshot) {
+      function handleSnapshot(snapshot: sdk.QuerySnapshot) {
         if (snapshot.metadata.fromCache) {
           // Before the server's first answer, a local snapshot only means that other reads are in flight.
           if (latestSnapshot) resolve();
@@ -90,7 +75,7 @@ export function watchWritesAfter<T>(db: Firestore, head: Head<T>, onWrites: (doc
         const changes = snapshot.docChanges().filter(({ type }) => type !== "removed");
         const written = latestSnapshot ? changes.map((change) => change.doc) : snapshot.docs;
         for (const { id } of written) writeCounts.set(id, (writeCounts.get(id) ?? 0) + 1);
-        if (written.length > 0) onWrites(written.map((document) => fromStored<T>(document.data())));
+        if (written.length > 0) onWrites(written.map(toDocument));
 
         // The previous listener ends only now, so that there is no time without one.
         if (!latestSnapshot && unsubscribers.length > 1) unsubscribers.shift()?.();
@@ -102,11 +87,16 @@ export function watchWritesAfter<T>(db: Firestore, head: Head<T>, onWrites: (doc
         timers.push(setTimeout(replaceListener, REPLACEMENT_DELAY_MS));
       }
 
-      const bounds = [...(cursor ? [endBefore(cursor)] : []), limit(MAX_WATCHED_DOCUMENTS)];
-      unsubscribers.push(onSnapshot(query(toQuery(db, head.lookup), ...bounds), WITH_METADATA, handleSnapshot, reject));
+      const cursor = newestKnown && getCursor(newestKnown, lookup.orderBy);
+      const range = sdk.query(
+        toQuery(liveDb, lookup),
+        ...(cursor ? [sdk.endBefore(...toCursorValues(lookup, cursor))] : []),
+        sdk.limit(MAX_WATCHED_DOCUMENTS),
+      );
+      unsubscribers.push(sdk.onSnapshot(range, WITH_METADATA, handleSnapshot, reject));
     }
 
-    listenAfter(head.snapshot);
+    listenAfter(head.document);
     stop = () => {
       timers.forEach(clearTimeout);
       for (const unsubscribe of unsubscribers.splice(0)) unsubscribe();

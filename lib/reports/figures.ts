@@ -1,4 +1,4 @@
-import type { Firestore } from "firebase/firestore";
+import type { Firestore } from "firebase/firestore/lite";
 import { getDepartmentMonthLookup, getUnorderedAmountLookup } from "../../domain/lookups/reports";
 import { getSpend } from "../../domain/reports/documents";
 import type { Month } from "../../domain/reports/periods";

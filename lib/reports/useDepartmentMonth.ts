@@ -1,5 +1,5 @@
 import { queryOptions, skipToken, useQuery } from "@tanstack/react-query";
-import type { Firestore } from "firebase/firestore";
+import type { Firestore } from "firebase/firestore/lite";
 import { isAuditor, isDepartmentHead, type Person } from "../../domain/access";
 import { getDay } from "../../domain/days";
 import type { Instant } from "../../domain/model";

@@ -15,7 +15,7 @@ type Session =
 const RETRY_DELAY_MS = 5000;
 
 export function useSession(): Session {
-  const { auth, db } = useServices();
+  const { auth, liveDb } = useServices();
   // Each is undefined until its first answer.
   const [account, setAccount] = useState<Account | null>();
   const [viewer, setViewer] = useState<User | null>();
@@ -33,7 +33,7 @@ export function useSession(): Session {
   useEffect(() => {
     if (!account) return;
     return subscribeWithRetry((scheduleRetry) =>
-      watchAccess(db, account, {
+      watchAccess(liveDb, account, {
         onViewer: (user) => {
           setViewer(user);
           void lastViewer.put(user);
@@ -45,7 +45,7 @@ export function useSession(): Session {
         onFailure: () => scheduleRetry(RETRY_DELAY_MS),
       }),
     );
-  }, [auth, db, account]);
+  }, [auth, liveDb, account]);
 
   // An effect, so that it runs after the signed-in screens have gone and can save nothing more.
   useEffect(() => {

@@ -3,7 +3,8 @@ import type { Firestore } from "firebase/firestore";
 import pRetry from "p-retry";
 import { hasAccess } from "../../domain/access";
 import type { User } from "../../domain/model";
-import { isPermissionDenied, watchOne } from "../reading/firestore";
+import { watchOne } from "../reading/documentListener";
+import { isPermissionDenied } from "../reading/firestore";
 
 interface Watcher {
   onViewer: (viewer: User) => void;
@@ -14,7 +15,7 @@ interface Watcher {
 const TOKEN_RETRY_OPTIONS = { retries: 100, minTimeout: 300, maxTimeout: 30_000 };
 
 /** Follows the user's own document. The server sets claims a moment after it, so the token is renewed until it agrees. */
-export function watchAccess(db: Firestore, account: Account, watcher: Watcher): () => void {
+export function watchAccess(liveDb: Firestore, account: Account, watcher: Watcher): () => void {
   let controller = new AbortController();
 
   async function publishViewer(user: User, signal: AbortSignal, forceRefresh: boolean) {
@@ -38,7 +39,7 @@ export function watchAccess(db: Firestore, account: Account, watcher: Watcher): 
   // The rules deny a user their own document once their sign-in has been ended.
   const handleFailure = (error: unknown) => (isPermissionDenied(error) ? watcher.onDenied() : watcher.onFailure());
 
-  const unsubscribe = watchOne(db, ["users", account.uid], handleUser, handleFailure);
+  const unsubscribe = watchOne(liveDb, ["users", account.uid], handleUser, handleFailure);
   return () => {
     controller.abort();
     unsubscribe();

@@ -2,6 +2,7 @@ import type { Page } from "@playwright/test";
 import type { Company } from "../support/company";
 import { createLine } from "../support/records";
 import { expect, test } from "./support/fixtures";
+import { holdQueries } from "./support/network";
 import {
   confirmSheet,
   getButton,
@@ -19,17 +20,6 @@ const getFacts = (page: Page) => getScreen(page).getByTestId("decision-fact");
 
 const createSsdRequest = (company: Company, status: "submitted" | "hod_approved", rupees: number) =>
   company.requestIn(status, { fields: { lines: [createLine("Samsung T7 1 TB", 1, rupees * 100)] } });
-
-/** Holds the queries for earlier requests until the returned function is called. */
-async function holdItemQueries(page: Page) {
-  let release: () => void;
-  const released = new Promise<void>((resolve) => (release = resolve));
-  await page.context().route("**/Listen/channel?*", async (route) => {
-    if (route.request().postData()?.includes("itemKeys")) await released;
-    await route.continue();
-  });
-  return release;
-}
 
 test("at 360×640 the first fact shows unscrolled, and opens its source", async ({ company, openAs }) => {
   const earlierRequest = await createSsdRequest(company, "hod_approved", 7900);
@@ -49,7 +39,7 @@ test("facts that arrive late move nothing", async ({ company, openAs }) => {
   await createSsdRequest(company, "submitted", 12_400);
   const page = await openAs(company.hod, "/list/pending", SMALL_PHONE);
   await expect(getRecordRows(page)).toHaveCount(1);
-  const releaseQueries = await holdItemQueries(page);
+  const releaseQueries = await holdQueries(page, "itemKeys");
   await getRecordRows(page).click();
   await expect(getFacts(page)).toContainText("Checking earlier requests");
   const getBoxes = () =>

@@ -1,9 +1,10 @@
 import type { Page, Route } from "@playwright/test";
+import { WRITE_TIME_FIELD } from "../../domain/stored";
 import type { Company } from "../support/company";
 import { times } from "../support/races";
 import { createLine } from "../support/records";
 import { expect, FIRESTORE_UNREACHABLE, test } from "./support/fixtures";
-import { restartOffline } from "./support/network";
+import { holdQueries, restartOffline } from "./support/network";
 import {
   confirmSheet,
   getButton,
@@ -47,6 +48,22 @@ test("a copy read while the phone's clock was fast gives way to a newer record",
   await expect(getRecordHeading(page)).toContainText("₹9,000.00");
 });
 
+test("a submission between Home's first read and the start of the change feed appears", async ({
+  company,
+  openApp,
+}) => {
+  await company.nfaIn("submitted");
+  const page = await openApp();
+  const startFeed = await holdQueries(page, WRITE_TIME_FIELD);
+  await submitSignIn(page, company.hod.email);
+  await expect(getRecordRows(page)).toHaveCount(1);
+  await company.nfaIn("submitted");
+
+  startFeed();
+
+  await expect(getRecordRows(page)).toHaveCount(2);
+});
+
 test("a record resubmitted while its approver is in the queue comes up again", async ({ company, openAs }) => {
   const [first] = await submitNfas(company, 2);
   const page = await openAs(company.hod, `/queue?kind=nfa&id=${first.id}`);
@@ -73,11 +90,8 @@ test("deciding a record before its page of the queue has loaded opens the one af
     await getRecordRows(page).last().scrollIntoViewIfNeeded();
     expect(await row.count()).toBe(1);
   }).toPass({ intervals: [200] });
-  // Holds every request for a page after the first.
-  await page.route(
-    "**/Listen/channel?*",
-    (route) => route.request().postData()?.includes("startAt") || route.continue(),
-  );
+  // Only the query for a page after the first has a cursor.
+  await holdQueries(page, "startAt");
 
   await row.click();
   await approveOpenRecord(page);

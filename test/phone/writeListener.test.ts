@@ -10,8 +10,8 @@ jest.mock("firebase/firestore", () => ({
 
 /** Delivers an empty snapshot from each of `sources` to a new watch, and returns whether that ended it. */
 async function isEndedBy(sources: ("cache" | "server")[]) {
-  const head = { lookup: getUpdatesLookup("user"), snapshot: undefined, document: null, time: 0 };
-  const { ended } = watchWritesAfter(connectToEmulators().db, head, jest.fn());
+  const head = { lookup: getUpdatesLookup("user"), document: undefined };
+  const { ended } = watchWritesAfter(connectToEmulators().liveDb, head, jest.fn());
   const [, , handleSnapshot] = jest.mocked(onSnapshot).mock.lastCall;
 
   for (const source of sources) {

@@ -43,7 +43,7 @@ const getName = (id: string) => Object.keys(requests).find((name) => requests[na
 
 /** Reads a view as the buyer's app does, under the security rules. */
 async function readView(viewName: ViewName, at = MIDNIGHT_AFTER_7_MARCH) {
-  const db = await clients.signedIn(company.buyer);
+  const db = await clients.createLiteClient(company.buyer);
   const [lookup] = views[viewName](await backend.read("users", company.buyer.id), getDay(at));
   const [rows, count] = await Promise.all([readMany(db, lookup), readCount(db, lookup)]);
   return { names: rows.map(({ id }) => getName(id)), count };

@@ -1,6 +1,6 @@
 import assert from "node:assert/strict";
 import { after, before, test } from "node:test";
-import type { Firestore } from "firebase/firestore";
+import type { Firestore } from "firebase/firestore/lite";
 import { getCallEventsLookup } from "../../domain/lookups/events";
 import type { Role } from "../../domain/model";
 import { readMany } from "../../lib/reading/firestore";
@@ -31,7 +31,12 @@ const readCallEvents = (db: Firestore, { id }: Member, roles: Role[], opId: stri
 test("a user finds the event of their own call", async () => {
   const opId = await setAway(company.hod);
 
-  const events = await readCallEvents(await clients.signedIn(company.hod), company.hod, ["requester", "hod"], opId);
+  const events = await readCallEvents(
+    await clients.createLiteClient(company.hod),
+    company.hod,
+    ["requester", "hod"],
+    opId,
+  );
 
   assert.deepEqual(
     events.map(({ action }) => action),
@@ -40,7 +45,7 @@ test("a user finds the event of their own call", async () => {
 });
 
 test("a user cannot look for another user's call", async () => {
-  const db = await clients.signedIn(company.parentHod);
+  const db = await clients.createLiteClient(company.parentHod);
 
   assert.equal(await isAllowed(readCallEvents(db, company.hod, ["hod"], newId())), false);
 });
@@ -48,7 +53,7 @@ test("a user cannot look for another user's call", async () => {
 test("a user cannot read a call that they made in a role that they have lost", async () => {
   const formerHod = await company.addPerson("Hema", ["requester", "hod"]);
   const opId = await setAway(formerHod);
-  const db = await clients.signedIn(formerHod);
+  const db = await clients.createLiteClient(formerHod);
 
   await company.change("users", formerHod, { roles: ["requester"] });
 

@@ -53,10 +53,10 @@ const sumOpenedRows = async (filters: object) =>
   sumRows(await readWholeRegister(backend, company.finance, { ...APRIL, ...filters, pageSize: 1 }));
 
 const readMonthlySpend = async (range: typeof APRIL) =>
-  readMany(await clients.signedIn(company.finance), getMonthlySpendLookup(range));
+  readMany(await clients.createLiteClient(company.finance), getMonthlySpendLookup(range));
 
 async function countOpenedRequests(person: Member, status: PurchaseRequest["status"] | null) {
-  const [db, viewer] = await Promise.all([clients.signedIn(person), backend.read("users", person.id)]);
+  const [db, viewer] = await Promise.all([clients.createLiteClient(person), backend.read("users", person.id)]);
   const lookups = getCountedRequestLookups(viewer, { ...APRIL, departmentId: null, status });
   return (await Promise.all(lookups.map((lookup) => readMany(db, lookup)))).flat().length;
 }
@@ -111,7 +111,7 @@ for (const role of ["finance", "hod"] as const) {
 }
 
 test("the amount approved but not yet ordered equals the sum of the rows that it opens", async () => {
-  const db = await clients.signedIn(company.finance);
+  const db = await clients.createLiteClient(company.finance);
   const requests = (await readMany(db, views.unordered()[0])) as PurchaseRequest[];
 
   assert.deepEqual(
@@ -127,13 +127,17 @@ const readDepartmentMonth = async (db, departmentId: string, month: string) => (
 });
 
 test("an HOD reads their department's spend in a month, and what is unordered from any month", async () => {
-  const figures = await readDepartmentMonth(await clients.signedIn(company.hod), company.department.id, "2027-04");
+  const figures = await readDepartmentMonth(
+    await clients.createLiteClient(company.hod),
+    company.department.id,
+    "2027-04",
+  );
 
   assert.deepEqual(figures, { spendPaise: 184_950, unorderedPaise: 389_900 });
 });
 
 test("a department without requests has figures of 0", async () => {
-  const db = await clients.signedIn(company.parentHod);
+  const db = await clients.createLiteClient(company.parentHod);
 
   const figures = await readDepartmentMonth(db, company.parentDepartment.id, "2027-04");
 
@@ -142,7 +146,7 @@ test("a department without requests has figures of 0", async () => {
 
 for (const role of ["parentHod", "requester"] as const) {
   test(`the ${role} is denied both of a department's figures`, async () => {
-    const db = await clients.signedIn(company[role]);
+    const db = await clients.createLiteClient(company[role]);
 
     assert.equal(await isAllowed(readMany(db, getDepartmentMonthLookup(company.department.id, "2027-04"))), false);
     assert.equal(await isAllowed(readUnorderedPaise(db, company.department.id)), false);

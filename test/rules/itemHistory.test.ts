@@ -120,7 +120,7 @@ function calculateFacts({ record, requests: sources }: ItemHistory) {
 
 /** Reads as `person`, under the rules. Firestore bills each of these queries as one read, even an empty one. */
 async function readHistoryAs(person: { id: string }, record: ItemHistory["record"]) {
-  const db = await clients.signedIn(person);
+  const db = await clients.createLiteClient(person);
   let readCount = 0;
   const history = await readItemHistory(record, NOW, async (lookup) => {
     readCount += 1;

@@ -3,7 +3,7 @@ import { after, test } from "node:test";
 import { setTimeout as sleep } from "node:timers/promises";
 import { getChangeLookups } from "../../domain/lookups/changes";
 import { WRITE_TIME_FIELD } from "../../domain/stored";
-import { readHead, watchWritesAfter } from "../../lib/reading/writeListener";
+import { watchWritesAfter } from "../../lib/reading/writeListener";
 import { ownBackend } from "../support/backend";
 import { makeCompany } from "../support/company";
 import { createClients } from "./clients";
@@ -21,7 +21,7 @@ test("a write that commits behind the cursor is reported, or ends the watch", { 
   );
   const writeNfa = (id: string, time: number) =>
     backend.db.doc(`nfas/${id}`).set({ id, [WRITE_TIME_FIELD]: new Date(time) });
-  const watch = watchWritesAfter(db, await readHead(db, lookup), (nfas) => {
+  const watch = watchWritesAfter(db, { lookup, document: undefined }, (nfas) => {
     if (nfas.some(({ id }) => id === "late")) watch.stop();
   });
   for (const time of [2, 3, 4]) await writeNfa(`nfa-${time}`, time);

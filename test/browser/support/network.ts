@@ -28,6 +28,17 @@ export async function delayNextRequest(page: Page, callableName: string) {
   return () => page.request.fetch(request);
 }
 
+/** Holds each query whose request contains `text` until the returned function is called. */
+export async function holdQueries(page: Page, text: string) {
+  let release: () => void;
+  const released = new Promise<void>((resolve) => (release = resolve));
+  await page.context().route("**/documents:runQuery*", async (route) => {
+    if (route.request().postData().includes(text)) await released;
+    await route.continue();
+  });
+  return release;
+}
+
 export const waitForCall = (page: Page, callableName: string) =>
   page.waitForRequest((request) => request.url().endsWith(`/${callableName}`) && !isWarmUp(request));
 

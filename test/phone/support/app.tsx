@@ -3,6 +3,7 @@ import { ExpoRoot } from "expo-router";
 import { deleteApp, getApps } from "firebase/app";
 import { connectAuthEmulator, signInWithEmailAndPassword } from "firebase/auth";
 import { connectFirestoreEmulator } from "firebase/firestore";
+import { connectFirestoreEmulator as connectFirestoreLiteEmulator } from "firebase/firestore/lite";
 import { connectFunctionsEmulator } from "firebase/functions";
 import { Profiler } from "react";
 import { LOOPBACK, ports, PROJECT_ID } from "../../../dev/emulatorSettings";
@@ -16,7 +17,8 @@ import { routeContext } from "./routes";
 export function connectToEmulators(): Services {
   const services = connect({ projectId: PROJECT_ID, apiKey: "any-key", appId: "any-app" });
   connectAuthEmulator(services.auth, `http://${LOOPBACK}:${ports.auth}`, { disableWarnings: true });
-  connectFirestoreEmulator(services.db, LOOPBACK, ports.firestore);
+  connectFirestoreLiteEmulator(services.db, LOOPBACK, ports.firestore);
+  connectFirestoreEmulator(services.liveDb, LOOPBACK, ports.firestore);
   connectFunctionsEmulator(services.functions, LOOPBACK, ports.functions);
   return services;
 }
