@@ -1,6 +1,5 @@
 import { getDay } from "./days";
 import { getItemKeys } from "./items";
-import { getDepartedHolderRoles } from "./holders";
 import type { AnyRecord, Day, DerivedRequestFields, Line, OrderInfo, PurchaseRequest } from "./model";
 import { getTotalPaise } from "./money";
 import { getOrderedPaise, getStandingOrders, NOT_DELIVERED, sumRefunds } from "./orders";
@@ -54,7 +53,6 @@ export function applyDerivedFields<R extends AnyRecord>(record: R): R {
   return {
     ...record,
     ...(record.kind === "pr" && { ...getDerivedRequestFields(record), order: getOrderInfo(record) }),
-    departedHolderRoles: getDepartedHolderRoles(record),
     previousSentBack: record.lastChange.action === "send_back" ? record.previousSentBack : null,
     itemKeys: getItemKeys(getHeldLines(record)),
   };

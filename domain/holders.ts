@@ -11,6 +11,9 @@ export const canHoldAs = (user: Access, role: HolderRole) => user.active && hasA
 export const getLostRoles = (before: Access, after: Access) =>
   HOLDER_ROLES.filter((role) => canHoldAs(before, role) && !canHoldAs(after, role));
 
+/** Records accumulate without bound in these statuses, so a departure may leave them unmarked. */
+export const UNMARKED_STATUSES: readonly Status[] = ["approved", "closed"];
+
 /** The statuses in which a record waits for its holder in each role. */
 const WAITING_STATUSES: Record<HolderRole, readonly Status[]> = {
   requester: ["draft", "sent_back", "approved", "delivered"],
@@ -18,15 +21,9 @@ const WAITING_STATUSES: Record<HolderRole, readonly Status[]> = {
   buyer: OPEN_ORDER,
 };
 
-/** The roles in which `record` waits for someone who is deactivated or has lost that role. */
-export function getDepartedHolderRoles(record: AnyRecord): HolderRole[] {
-  const holderIds = {
-    requester: isDeliveryConfirmed(record) ? null : record.requesterId,
-    hod: record.hodId,
-    buyer: getBuyerId(record),
-  };
-  return HOLDER_ROLES.filter(
-    (role) =>
-      WAITING_STATUSES[role].includes(record.status) && record.departedUserIds.some((id) => id === holderIds[role]),
-  );
-}
+export const getHolderId = (record: AnyRecord, role: HolderRole) =>
+  ({ requester: record.requesterId, hod: record.hodId, buyer: getBuyerId(record) })[role];
+
+/** Whether `record` waits for a step by its holder in `role`. */
+export const isWaitingFor = (record: AnyRecord, role: HolderRole) =>
+  WAITING_STATUSES[role].includes(record.status) && !(role === "requester" && isDeliveryConfirmed(record));

@@ -22,7 +22,11 @@ export const getBuyerId = (record: AnyRecord) => (record.kind === "pr" ? record.
 export const getHolderIds = (record: AnyRecord) =>
   [record.requesterId, record.hodId, getBuyerId(record)].filter((id) => id !== null);
 
-export const hasRequesterDeparted = (record: AnyRecord) => record.departedUserIds.includes(record.requesterId);
+/** For a requester who is also the buyer, `departedUserIds` does not say which of the two roles they have left. */
+export const hasRequesterDeparted = (record: AnyRecord) =>
+  record.requesterId === getBuyerId(record)
+    ? record.departedHolderRoles.includes("requester")
+    : record.departedUserIds.includes(record.requesterId);
 
 /** The relations that a person can have to a record, each with the role that it needs. */
 const parties = {

@@ -9,7 +9,9 @@ import type { RecordLookups } from "./records";
 // Firestore allows a query 100 parts, and an `in` filter multiplies the others.
 const MAX_DEPARTMENTS_PER_LOOKUP = 20;
 
-const OPEN_NFA = ["draft", "submitted", "sent_back", "approved"];
+const UNAPPROVED_NFA = ["draft", "submitted", "sent_back"];
+const OPEN_NFA = [...UNAPPROVED_NFA, "approved"];
+const UNFINISHED_REQUEST: Condition = ["status", "in", ["draft", ...OPEN_REQUEST]];
 /** An approved NFA never closes. Once it has a live request, that request is what its requester holds. */
 const NO_LIVE_REQUEST = is("liveRequestCount", 0);
 
@@ -22,13 +24,16 @@ const createLookup = (kind: Kind, ...conditions: Condition[]): Lookup<AnyRecord>
 const getHeadedDepartmentConditions = ({ headedDepartmentIds }: Person) =>
   splitIntoChunks(headedDepartmentIds, MAX_DEPARTMENTS_PER_LOOKUP).map((ids): Condition => ["departmentId", "in", ids]);
 
-function createHolderLookups(userId: string, role: HolderRole, ...nfaConditions: Condition[]): RecordLookups {
+const createRequesterLookups = (userId: string, ...nfaConditions: Condition[]) => [
+  createLookup("nfa", is("requesterId", userId), ["status", "in", OPEN_NFA], ...nfaConditions),
+  createLookup("pr", is("requesterId", userId), UNFINISHED_REQUEST),
+];
+
+/** The unfinished records that the user holds in `role`. */
+export function getHeldRecordLookups(userId: string, role: HolderRole): RecordLookups {
   switch (role) {
     case "requester":
-      return [
-        createLookup("nfa", is("requesterId", userId), ["status", "in", OPEN_NFA], ...nfaConditions),
-        createLookup("pr", is("requesterId", userId), ["status", "in", ["draft", ...OPEN_REQUEST]]),
-      ];
+      return createRequesterLookups(userId, NO_LIVE_REQUEST);
     case "hod":
       return KINDS.map((kind) => createLookup(kind, is("hodId", userId), is("status", "submitted")));
     case "buyer":
@@ -36,12 +41,20 @@ function createHolderLookups(userId: string, role: HolderRole, ...nfaConditions:
   }
 }
 
-/** The unfinished records that the user holds in `role`. */
-export const getHeldRecordLookups = (userId: string, role: HolderRole) =>
-  createHolderLookups(userId, role, NO_LIVE_REQUEST);
-
-/** The records to mark when the user leaves `role`. Unlike the held ones, they include NFAs with a live request. */
-export const getDepartureTargetLookups = (userId: string, role: HolderRole) => createHolderLookups(userId, role);
+/** The records to mark when the user leaves `role`: outside `UNMARKED_STATUSES`, all that can get another event. */
+export function getDepartureTargetLookups(userId: string, role: HolderRole): RecordLookups {
+  switch (role) {
+    case "requester":
+      return createRequesterLookups(userId);
+    case "hod":
+      return [
+        createLookup("nfa", is("hodId", userId), ["status", "in", UNAPPROVED_NFA]),
+        createLookup("pr", is("hodId", userId), UNFINISHED_REQUEST),
+      ];
+    case "buyer":
+      return getHeldRecordLookups(userId, role);
+  }
+}
 
 export const getDepartureMarkLookups = (userId: string): RecordLookups =>
   KINDS.map((kind) => createLookup(kind, ["departedUserIds", "array-contains", userId]));

@@ -95,7 +95,7 @@ export interface Approvable extends Versioned {
    * queries; the server authorises from the user's own document.
    */
   departedUserIds: string[];
-  /** Derived: the roles in which it waits for one of `departedUserIds`. */
+  /** The roles in which it waits for a holder who is deactivated or has lost that role. */
   departedHolderRoles: HolderRole[];
   /** How many times it has been submitted. */
   round: number;

@@ -5,7 +5,7 @@ import type { Action, AnyRecord, EventSummary, Nfa, PurchaseRequest } from "../.
 import { getOrderIdKey } from "../../domain/orderIds";
 import { fromStored } from "../../domain/stored";
 import { isLive } from "../../domain/workflow";
-import { findDepartedUserIds } from "../../functions/src/records/departures";
+import { findDepartures } from "../../functions/src/records/departures";
 import { updateReportDocuments } from "../../functions/src/reports/updateReportDocuments";
 import { updateRecordSearchEntry } from "../../functions/src/search/entries";
 import type { Store } from "../../functions/src/store/store";
@@ -49,7 +49,7 @@ async function getAddedFields(stored: AnyRecord, events: RecordEvent[], store: S
       content: { ...NO_ITEMS, ...stored.sentBack.content },
     },
     previousSentBack: null,
-    departedUserIds: await findDepartedUserIds(stored, store),
+    ...(await findDepartures(stored, store)),
   };
 }
 

@@ -3,6 +3,7 @@ import { after, before, test } from "node:test";
 import { Query } from "firebase-admin/firestore";
 import { getDepartedHolderLookups } from "../../domain/lookups/holders";
 import type { AnyRecord, HolderRole } from "../../domain/model";
+import { hasRequesterDeparted } from "../../domain/workflow";
 import { Reader } from "../../functions/src/store/reader";
 import { assertHas } from "../support/assertHas";
 import { newId, ownBackend } from "../support/backend";
@@ -55,6 +56,33 @@ test("losing the buyer role lists the buyer's open order", async () => {
   await company.change("users", buyer, { roles: ["requester"] });
 
   assert.equal(await isListedUnder("buyer", request), true);
+});
+
+for (const [lostRole, keptRole] of [
+  ["requester", "buyer"],
+  ["buyer", "requester"],
+] as const) {
+  test(`a requester who bought their own request and loses the ${lostRole} role stays its ${keptRole}`, async () => {
+    const user = await company.addPerson(newTag(), ["requester", "buyer"], company.department.id);
+    const delivered = await company.requestIn("delivered", { by: user });
+    await company.act("assignBuyer", user, delivered, { note: "I placed this order" });
+
+    await company.change("users", user, { roles: [keptRole] });
+
+    const request = await company.reload(delivered);
+    assert.deepEqual(request.departedHolderRoles, [lostRole]);
+    assert.equal(hasRequesterDeparted(request), lostRole === "requester");
+  });
+}
+
+test("an approver who bought the request and loses the HOD role stays its buyer", async () => {
+  const { act, change, hod, requestIn, reload } = await makeCompany(backend);
+  await change("users", hod, { roles: ["hod", "buyer"] });
+  const request = await act("assignBuyer", hod, await requestIn("hod_approved"));
+
+  await change("users", hod, { roles: ["buyer"] });
+
+  assertHas(await reload(request), { departedUserIds: [hod.id], departedHolderRoles: [] });
 });
 
 test("a take-over removes an order from the departed buyer's list", async () => {

@@ -31,6 +31,12 @@ for (const decision of ["approve", "reject", "send_back"]) {
   });
 }
 
+test("a status update reads in one round trip", async (t) => {
+  const request = await company.requestIn("placed");
+  const ship = () => company.act("updateStatus", company.buyer, request, { status: "shipped" });
+  assert.equal(await countReadBatches(t, ship), 1);
+});
+
 test("submitting a new NFA reads in one round trip", async (t) => {
   assert.equal(await countReadBatches(t, () => company.nfaIn("submitted")), 1);
 });

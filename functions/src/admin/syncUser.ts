@@ -1,12 +1,11 @@
 import equal from "fast-deep-equal";
-import { applyDerivedFields } from "../../../domain/derivedFields";
 import { canHoldAs, HOLDER_ROLES } from "../../../domain/holders";
 import { getChangedUsersLookup } from "../../../domain/lookups/administered";
 import { getDepartureMarkLookups, getDepartureTargetLookups } from "../../../domain/lookups/holders";
 import type { AnyRecord } from "../../../domain/model";
 import { recordCollections } from "../../../domain/stored";
 import type { Context } from "../context";
-import { findDepartedUserIds } from "../records/departures";
+import { refreshDepartures } from "../records/departures";
 import { readPages, toQuery } from "../store/queries";
 import { Reader } from "../store/reader";
 import type { Store } from "../store/store";
@@ -21,12 +20,11 @@ const RESYNC_WINDOW_MS = 2 * 60 * 60 * 1000;
 type RecordKey = Pick<AnyRecord, "kind" | "id">;
 
 /** Leaves the record's version and timeline alone. */
-async function updateDepartedUserIds({ kind, id }: RecordKey, store: Store) {
+async function updateDepartures({ kind, id }: RecordKey, store: Store) {
   const record = await store.get(recordCollections[kind], id);
   if (!record) return;
-  const departedUserIds = await findDepartedUserIds(record, store);
-  if (equal(departedUserIds, record.departedUserIds)) return;
-  await store.put(recordCollections[kind], applyDerivedFields({ ...record, departedUserIds }));
+  const refreshedRecord = await refreshDepartures(record, store);
+  if (!equal(refreshedRecord, record)) await store.put(recordCollections[kind], refreshedRecord);
 }
 
 /** Marks the records that the user holds in a role that they have left, and unmarks the others. */
@@ -45,7 +43,7 @@ async function syncDepartures(userId: string, context: Context): Promise<void> {
       for await (const page of readPages(toQuery(context.db, lookup), RECORDS_PER_COMMIT)) {
         const keys = page.map((snapshot) => snapshot.data() as RecordKey);
         if (keys.length === 0) return;
-        await transact(context, (store) => Promise.all(keys.map((key) => updateDepartedUserIds(key, store))));
+        await transact(context, (store) => Promise.all(keys.map((key) => updateDepartures(key, store))));
       }
     }),
   );

@@ -2,7 +2,7 @@ import type { AnyRecord } from "../../../domain/model";
 import { Refusal } from "../../../domain/refusals";
 import { VOID_ACTIONS, workflow } from "../../../domain/workflow";
 import type { CommandContext } from "../commandContext";
-import { applyRequesterStatus } from "./departures";
+import { refreshDepartures } from "./departures";
 import { defineRecordCommand } from "./recordCommand";
 import { authoriseAction, saveAction } from "./transitions";
 
@@ -24,7 +24,7 @@ export const voidRecord = defineRecordCommand("voidRecord", {
   async run({ remarks }, record, context) {
     const name = VOID_ACTIONS.find((candidate) => workflow[candidate].from.includes(record.status));
     if (!name) throw new Refusal("wrong-status");
-    const action = authoriseAction(context, name, await applyRequesterStatus(record, context.store), remarks);
+    const action = authoriseAction(context, name, await refreshDepartures(record, context.store), remarks);
     return saveAction(context, action, record);
   },
 });

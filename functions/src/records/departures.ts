@@ -1,38 +1,27 @@
-import { canHoldAs } from "../../../domain/holders";
-import type { AnyRecord, HolderRole } from "../../../domain/model";
-import { getBuyerId } from "../../../domain/workflow";
+import { canHoldAs, getHolderId, HOLDER_ROLES, isWaitingFor } from "../../../domain/holders";
+import type { AnyRecord } from "../../../domain/model";
 import type { Reader } from "../store/reader";
 
-/** Returns those of the holders who are deactivated or lack their role, by their user documents. */
-async function findDepartedIds(
-  holders: { userId: string | null; role: HolderRole }[],
-  reader: Reader,
-): Promise<string[]> {
-  const departedIds = await Promise.all(
-    holders.map(async ({ userId, role }) => {
-      const user = await reader.get("users", userId);
-      return user && canHoldAs(user, role) ? null : userId;
+type Departures = Pick<AnyRecord, "departedUserIds" | "departedHolderRoles">;
+
+/** Computes the record's departure fields from its holders' user documents. */
+export async function findDepartures(record: AnyRecord, reader: Reader): Promise<Departures> {
+  const holders = await Promise.all(
+    HOLDER_ROLES.map(async (role) => {
+      const id = getHolderId(record, role);
+      const user = await reader.get("users", id);
+      return id === null || (user && canHoldAs(user, role)) ? null : { id, role };
     }),
   );
-  return [...new Set(departedIds)].filter((id) => id !== null);
+  const departedHolders = holders.filter((holder) => holder !== null);
+  return {
+    departedUserIds: [...new Set(departedHolders.map(({ id }) => id))],
+    departedHolderRoles: departedHolders.map(({ role }) => role).filter((role) => isWaitingFor(record, role)),
+  };
 }
 
-/** The present value of the record's `departedUserIds`. */
-export const findDepartedUserIds = (record: AnyRecord, reader: Reader) =>
-  findDepartedIds(
-    [
-      { userId: record.requesterId, role: "requester" },
-      { userId: record.hodId, role: "hod" },
-      { userId: getBuyerId(record), role: "buyer" },
-    ],
-    reader,
-  );
-
-/**
- * The record to authorise against, for an action that an HOD may take for a departed requester. The stored
- * `departedUserIds` can lag behind the user document.
- */
-export const applyRequesterStatus = async <R extends AnyRecord>(record: R, reader: Reader): Promise<R> => ({
+/** `record` with current departure fields. The stored ones can lag behind the user documents. */
+export const refreshDepartures = async <R extends AnyRecord>(record: R, reader: Reader): Promise<R> => ({
   ...record,
-  departedUserIds: await findDepartedIds([{ userId: record.requesterId, role: "requester" }], reader),
+  ...(await findDepartures(record, reader)),
 });

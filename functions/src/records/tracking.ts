@@ -4,7 +4,7 @@ import { Refusal } from "../../../domain/refusals";
 import { TRACKING_ACTIONS, workflow } from "../../../domain/workflow";
 import type { CommandContext } from "../commandContext";
 import { NO_BUYER } from "./assigning";
-import { applyRequesterStatus } from "./departures";
+import { refreshDepartures } from "./departures";
 import { defineRecordCommand } from "./recordCommand";
 import { authoriseAction, saveAction } from "./transitions";
 
@@ -56,7 +56,7 @@ export const confirmDelivery = defineRecordCommand("confirmDelivery", {
   kind: "pr",
   async run({ note }, request, context) {
     const { store, actor, now } = context;
-    const action = authoriseAction(context, "confirm_delivery", await applyRequesterStatus(request, store), note);
+    const action = authoriseAction(context, "confirm_delivery", await refreshDepartures(request, store), note);
     const confirmed = applyDeliveryProof(request, {
       deliveredConfirmedBy: actor.id,
       deliveredConfirmedByName: actor.displayName,
@@ -70,7 +70,7 @@ export const reportProblem = defineRecordCommand("reportProblem", {
   kind: "pr",
   async run({ note }, request, context) {
     const { store, actor, now } = context;
-    const action = authoriseAction(context, "report_problem", await applyRequesterStatus(request, store), note);
+    const action = authoriseAction(context, "report_problem", await refreshDepartures(request, store), note);
     const problem = { byId: actor.id, byName: actor.displayName, note: note ?? "", at: now };
     return saveAction(context, action, { ...clearDelivery(request), problem });
   },

@@ -1,6 +1,7 @@
 import { canReadRecord } from "../../../domain/access";
 import { applyDerivedFields } from "../../../domain/derivedFields";
 import type { RecordEvent } from "../../../domain/events";
+import { UNMARKED_STATUSES } from "../../../domain/holders";
 import type { Action, AnyRecord, EventSummary } from "../../../domain/model";
 import { Refusal } from "../../../domain/refusals";
 import type { Receipt } from "../../../domain/schemas/commands";
@@ -8,7 +9,7 @@ import { recordCollections } from "../../../domain/stored";
 import { authorise, getBuyerId, getHolderIds, getNextStatus, isValidNote, workflow } from "../../../domain/workflow";
 import { getActorFields, type Actor, type CommandContext } from "../commandContext";
 import type { Reader } from "../store/reader";
-import { findDepartedUserIds } from "./departures";
+import { findDepartures } from "./departures";
 import { updateDerivedDocuments } from "./derivedDocuments";
 
 /** An action that the workflow allows on `before`. */
@@ -57,9 +58,13 @@ export function createTransition<R extends AnyRecord>(
   return { before, after, summary, details };
 }
 
+/** False if the record shows all its holders to be in their roles, so that the usual action reads no user document. */
+const mayHaveDepartedHolder = ({ departedUserIds, status }: AnyRecord) =>
+  departedUserIds.length > 0 || UNMARKED_STATUSES.includes(status);
+
 /**
  * A former approver who commented stays a recipient. Any other commenter receives the later comments only. A recipient
- * can read the event, so a user whose roles no longer cover the record is left out.
+ * can read the event, so a user who may no longer read the record is left out.
  */
 async function findRecipientIds({ before, after, summary }: Transition<AnyRecord>, reader: Reader): Promise<string[]> {
   const holderIds = [...getHolderIds(before), ...getHolderIds(after)];
@@ -68,10 +73,9 @@ async function findRecipientIds({ before, after, summary }: Transition<AnyRecord
   );
   const userIds = [...new Set([...holderIds, ...commenterIds])].filter((id) => id !== summary.actorId);
 
-  // A holder is checked only once marked as departed, so the usual event needs no read.
-  const unverifiedIds = userIds.filter((id) => !holderIds.includes(id) || after.departedUserIds.includes(id));
+  const unverifiedIds = userIds.filter((id) => !holderIds.includes(id) || mayHaveDepartedHolder(before));
   const users = await Promise.all(unverifiedIds.map((id) => reader.get("users", id)));
-  const excludedIds = users.flatMap((user) => (user && !canReadRecord(user, after) ? user.id : []));
+  const excludedIds = users.flatMap((user) => (user && !(user.active && canReadRecord(user, after)) ? user.id : []));
   return userIds.filter((id) => !excludedIds.includes(id));
 }
 
@@ -86,8 +90,8 @@ export async function saveTransitions<R extends AnyRecord>(
   const record = applyDerivedFields<R>({
     ...after,
     ...(!keepsVersion && { version: after.version + 1, updatedAt: lastEvent.at, lastChange: lastEvent }),
-    // A new holder is always active, so an empty list stays empty and needs no read.
-    departedUserIds: after.departedUserIds.length === 0 ? [] : await findDepartedUserIds(after, store),
+    // A new holder is always active, so only the previous ones can have departed.
+    ...(mayHaveDepartedHolder(first.before) && (await findDepartures(after, store))),
   });
 
   await store.put(recordCollections[record.kind], record);
