@@ -174,32 +174,40 @@ for (const [name, status, fields, expected] of [
   test(`the sentence for ${name}`, () => assert.equal(getSentence(status, fields), expected));
 }
 
-const getDepartures = (status, departedUserIds, viewerId = "finance") =>
-  describeDepartures({ ...people, kind: "pr", status, departedUserIds }, createViewer(viewerId));
+const getDepartures = (status, fields, viewerId = "finance") =>
+  describeDepartures({ ...people, kind: "pr", status, departedHolderRoles: [], ...fields }, createViewer(viewerId));
 
 test("the HOD of a departed requester is addressed directly", () => {
   assert.deepEqual(
-    ["meera", "finance"].map((viewerId) => getDepartures("delivered", ["asha"], viewerId)[0].help),
+    ["meera", "finance"].map((viewerId) => getDepartures("delivered", requesterDeparted, viewerId)[0].help),
     ["You can confirm its delivery.", "The department's HOD can confirm its delivery."],
   );
 });
 
 test("a departed buyer is named, with the next step", () => {
-  assert.deepEqual(getDepartures("placed", ["imran"]), [
+  assert.deepEqual(getDepartures("placed", { departedUserIds: ["imran"], departedHolderRoles: ["buyer"] }), [
     { message: "Imran has left or changed role", help: "Another buyer can take it over." },
   ]);
 });
 
-test("a departed approver matters only while the record is submitted", () => {
-  assert.deepEqual(
-    ["submitted", "placed"].map((status) => getDepartures(status, ["meera"]).length),
-    [1, 0],
-  );
+test("a departed approver matters only while the record waits for them", () => {
+  assert.equal(getDepartures("submitted", { departedUserIds: ["meera"], departedHolderRoles: ["hod"] }).length, 1);
+  assert.equal(getDepartures("placed", { departedUserIds: ["meera"] }).length, 0);
+});
+
+test("a requester who is also the buyer is reported only in the role that they have left", () => {
+  const getHelp = (role) =>
+    getDepartures("delivered", { buyerId: "asha", departedUserIds: ["asha"], departedHolderRoles: [role] }).map(
+      ({ help }) => help,
+    );
+
+  assert.deepEqual(getHelp("requester"), ["The department's HOD can confirm its delivery."]);
+  assert.deepEqual(getHelp("buyer"), ["Another buyer can take it over."]);
 });
 
 test("a record that has ended reports no departure", () => {
   assert.deepEqual(
-    ["closed", "cancelled", "rejected"].flatMap((status) => getDepartures(status, ["asha", "imran"])),
+    ["closed", "cancelled", "rejected"].flatMap((status) => getDepartures(status, requesterDeparted)),
     [],
   );
 });

@@ -111,18 +111,30 @@ function describeRequesterFallback(record: AnyRecord, viewer: Person): string {
 
 /** One message for each departed person whose step the record would wait for, with what can be done instead. */
 export function describeDepartures(record: AnyRecord, viewer: Person): UserMessage[] {
-  const { status } = record;
+  const { status, departedHolderRoles } = record;
   if (!isLive(status) || status === "closed") return [];
   const holders = [
-    { id: record.requesterId, name: record.requesterName, help: describeRequesterFallback(record, viewer) },
-    ...(status === "submitted"
-      ? [{ id: record.hodId, name: record.hodName, help: "The department's HOD or an administrator can reroute it." }]
-      : []),
+    {
+      hasDeparted: hasRequesterDeparted(record),
+      name: record.requesterName,
+      help: describeRequesterFallback(record, viewer),
+    },
+    {
+      hasDeparted: departedHolderRoles.includes("hod"),
+      name: record.hodName,
+      help: "The department's HOD or an administrator can reroute it.",
+    },
     ...(record.kind === "pr"
-      ? [{ id: record.buyerId, name: record.buyerName, help: "Another buyer can take it over." }]
+      ? [
+          {
+            hasDeparted: departedHolderRoles.includes("buyer"),
+            name: record.buyerName,
+            help: "Another buyer can take it over.",
+          },
+        ]
       : []),
   ];
   return holders
-    .filter(({ id }) => id !== null && record.departedUserIds.includes(id))
+    .filter(({ hasDeparted }) => hasDeparted)
     .map(({ name, help }) => ({ message: `${name} has left or changed role`, help }));
 }
