@@ -93,7 +93,15 @@ function failCall(attempt: Attempt, failure: Failure): Attempt {
 function confirmCall(attempt: Attempt, call: Call): Attempt {
   const unconfirmedCalls = omitCall(attempt.unconfirmedCalls, call.opId);
   if (isCompletedBy(attempt, call)) return { ...IDLE_ATTEMPT, unconfirmedCalls };
-  return { ...attempt, unconfirmedCalls, failure: attempt.input === null ? attempt.failure : SUPERSEDED };
+  if (attempt.input !== null) return { ...attempt, unconfirmedCalls, failure: SUPERSEDED };
+  const isResolved = attempt.failure?.reason === "unconfirmed" && unconfirmedCalls.length === 0;
+  return { ...attempt, unconfirmedCalls, failure: isResolved ? null : attempt.failure };
+}
+
+/** A call that can still be stored stays unconfirmed, so that its outcome is reported either way. */
+function discardInput(attempt: Attempt): Attempt {
+  const isUnresolved = attempt.failure?.reason === "unconfirmed" && !attempt.unconfirmedCalls.every(hasExpired);
+  return { ...attempt, input: null, failure: isUnresolved ? attempt.failure : null };
 }
 
 function countMiss(attempt: Attempt, opId: string): Attempt {
@@ -123,7 +131,7 @@ export function reduceAttempt(attempt: Attempt, event: AttemptEvent): Attempt {
       return { ...attempt, input: event.input, editedAt: event.time, failure: isCorrected ? null : failure };
     }
     case "discarded":
-      return pendingCall ? attempt : { ...attempt, input: null, failure: null };
+      return pendingCall ? attempt : discardInput(attempt);
     case "failure-dismissed":
       return failure === null || failure.reason === "unconfirmed" ? attempt : { ...attempt, failure: null };
     case "tapped":
