@@ -1,4 +1,5 @@
-import { fireEvent, screen, waitFor } from "@testing-library/react-native";
+import { act, fireEvent, screen, waitFor } from "@testing-library/react-native";
+import { router } from "expo-router";
 import { addDays, formatDay, getDay } from "../../domain/days";
 import type { AnyRecord, User } from "../../domain/model";
 import { getOrderValues } from "../../lib/forms/orderForm";
@@ -251,6 +252,20 @@ test("an unsent form returns to a user who is deactivated and reactivated", asyn
   await launchAppAs(user);
 
   expect(await screen.findByText("Standing desks")).toBeOnTheScreen();
+});
+
+test("sign-out removes a decision's toast", async () => {
+  await launchAppAs(company.hod, paths.record(await company.nfaIn("submitted")));
+  await pressButton("Approve");
+  await screen.findByLabelText(/^Remarks/);
+  await pressButton("Approve");
+  await findEnabledControl("button", "Undo");
+  act(() => router.push("/account"));
+
+  await pressButton("Sign out");
+
+  await screen.findByLabelText("Password");
+  expect(screen.queryByText("Undo")).not.toBeOnTheScreen();
 });
 
 test("opening a sheet warms up its callable", async () => {
