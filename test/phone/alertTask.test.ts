@@ -1,28 +1,17 @@
 import AsyncStorage from "@react-native-async-storage/async-storage";
 import { BackgroundTaskResult } from "expo-background-task";
-import {
-  createDepartment,
-  getShownTitles,
-  runBackgroundTask,
-  storeSession,
-  type TestDepartment,
-} from "./support/alerts";
+import { alertHod, department, getShownTitles, runBackgroundTask, storeSession } from "./support/alerts";
 import { company } from "./support/company";
 import { setConnectedWithoutEvent } from "./support/device";
 import { notifications } from "./support/notifications";
 
-let department: TestDepartment;
-
-beforeEach(async () => {
-  department = await createDepartment();
+beforeEach(() => {
   notifications.permission = "granted";
 });
 
 test("an HOD is alerted once to a submission", async () => {
-  await storeSession(department.hod);
-  const nfa = await department.nfaIn("submitted");
+  const nfa = await alertHod();
 
-  await runBackgroundTask();
   await runBackgroundTask();
 
   expect(getShownTitles()).toEqual([`${nfa.number} needs your approval`]);
@@ -54,9 +43,7 @@ test("a buyer is alerted once to a request that is ready to order", async () => 
 });
 
 test("submissions since the previous check become one summary", async () => {
-  await storeSession(department.hod);
-  const firstNfa = await department.nfaIn("submitted");
-  await runBackgroundTask();
+  const firstNfa = await alertHod();
   await department.nfaIn("submitted");
   await department.nfaIn("submitted");
 
@@ -78,9 +65,7 @@ test("the badge and the reminders give the count of what waits", async () => {
 });
 
 test("the reminders are cancelled once nothing waits", async () => {
-  await storeSession(department.hod);
-  const nfa = await department.nfaIn("submitted");
-  await runBackgroundTask();
+  const nfa = await alertHod();
   expect(notifications.scheduled.size).toBeGreaterThan(0);
 
   await company.act("decideNfa", department.hod, nfa, { decision: "approve" });
@@ -90,9 +75,7 @@ test("the reminders are cancelled once nothing waits", async () => {
 });
 
 test("deactivation clears the notifications, the reminders and their storage", async () => {
-  await storeSession(department.hod);
-  await department.nfaIn("submitted");
-  await runBackgroundTask();
+  await alertHod();
   expect(notifications.presented.size).toBe(1);
 
   await department.deactivateUser(department.hod);

@@ -4,33 +4,12 @@ import { createURL } from "expo-linking";
 import { Share } from "react-native";
 import { paths } from "../../lib/paths";
 import { findEnabledControl, pressButton } from "./support/actions";
-import {
-  createDepartment,
-  getShownTitles,
-  runBackgroundTask,
-  storeSession,
-  type TestDepartment,
-} from "./support/alerts";
+import { alertHod, department, getShownTitles, runBackgroundTask } from "./support/alerts";
 import { launchApp, launchAppAs, terminateApp } from "./support/app";
 import { registeredTasks } from "./support/backgroundTasks";
 import { notifications, tapNotification } from "./support/notifications";
 
-let department: TestDepartment;
-
-beforeEach(async () => {
-  department = await createDepartment();
-});
-
 const findAlertsSwitch = () => screen.findByLabelText("Alerts");
-
-/** Returns the submitted NFA once the background task has alerted its HOD. */
-async function alertHod() {
-  notifications.permission = "granted";
-  await storeSession(department.hod);
-  const nfa = await department.nfaIn("submitted");
-  await runBackgroundTask();
-  return nfa;
-}
 
 async function approveOpenRecord() {
   await pressButton("Approve");

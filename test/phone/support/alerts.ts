@@ -7,8 +7,7 @@ import { runDefinedTask } from "./backgroundTasks";
 import { company, createAdministration, PASSWORD } from "./company";
 import { notifications } from "./notifications";
 
-/** A department with its own requester and HOD, whose updates and counts no other test changes. */
-export async function createDepartment() {
+async function createDepartment() {
   const { addPerson, addDepartment, addCostCentre, change } = await createAdministration();
   const hod = await addPerson("Meera", ["hod"]);
   const department = await addDepartment("Design", { hodUserId: hod.id });
@@ -27,7 +26,12 @@ export async function createDepartment() {
   };
 }
 
-export type TestDepartment = Awaited<ReturnType<typeof createDepartment>>;
+/** The current test's department, with a requester and an HOD whose updates and counts no other test changes. */
+export let department: Awaited<ReturnType<typeof createDepartment>>;
+
+beforeEach(async () => {
+  department = await createDepartment();
+});
 
 /** Leaves `user` signed in on the phone, with the app not running. */
 export async function storeSession(user: Member) {
@@ -41,6 +45,15 @@ export async function runBackgroundTask() {
   const result = await runDefinedTask();
   await terminateApp();
   return result;
+}
+
+/** Submits an NFA, and returns it once the background task has alerted the department's HOD. */
+export async function alertHod() {
+  notifications.permission = "granted";
+  await storeSession(department.hod);
+  const nfa = await department.nfaIn("submitted");
+  await runBackgroundTask();
+  return nfa;
 }
 
 export const getShownTitles = () => notifications.history.map(({ content }) => content.title);
