@@ -19,6 +19,9 @@ interface Fixtures {
 /** Firestore's SDK logs this when it starts without a connection. */
 export const FIRESTORE_UNREACHABLE = /Could not reach Cloud Firestore backend/;
 
+/** Firestore Lite logs this for any read that gets no response, such as one that a reload aborts. */
+const FIRESTORE_REQUEST_FAILED = /RPC_ERROR HTTP error has no status/;
+
 // After a connection error, Firestore's transport loads this image from Google to test the network.
 const CONNECTIVITY_PROBE = /\/cleardot\.gif/;
 
@@ -32,7 +35,7 @@ function isBackendNetworkLog(message: ConsoleMessage): boolean {
 export const test = base.extend<Fixtures>({
   company: async ({}, provide) => provide(await makeCompany(connect())),
 
-  allowedConsoleErrors: async ({}, provide) => provide([]),
+  allowedConsoleErrors: async ({}, provide) => provide([FIRESTORE_REQUEST_FAILED]),
 
   openApp: async ({ browser, allowedConsoleErrors }, provide) => {
     const cleanups: (() => Promise<void>)[] = [];
