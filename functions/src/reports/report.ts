@@ -2,7 +2,7 @@ import type { Person } from "../../../domain/access";
 import { DAY_MS } from "../../../domain/days";
 import { getLargestOverrunLookups } from "../../../domain/lookups/reports";
 import { STATUSES } from "../../../domain/model";
-import { getSpend, type OverrunEntry, type Spend, type Totals } from "../../../domain/reports/documents";
+import { getSpend, type Spend, type Totals } from "../../../domain/reports/documents";
 import { MAX_FLAGGED_ROWS, type Report, type SpendRow } from "../../../domain/reports/model";
 import { listFlaggedRows } from "../../../domain/reports/registerRows";
 import { addSums } from "../../../domain/reports/sums";
@@ -13,7 +13,7 @@ import { Reader } from "../store/reader";
 import { checkReportCaller } from "./checks";
 import { readCurrentName } from "./names";
 import { readEntryRequest } from "./register";
-import { addSubtotals, readSubtotals } from "./totals";
+import { addSubtotals, readSubtotals, type Subtotal } from "./totals";
 
 type SpendGroup = Spend & { id: string };
 
@@ -45,35 +45,27 @@ async function buildSpendRows(
   return rows.sort((a, b) => b.spendPaise - a.spendPaise);
 }
 
-async function readLargestOverruns(reader: Reader, caller: Person, filters: ReportFilters): Promise<OverrunEntry[]> {
+/** The requests with the largest overruns. */
+async function readFlaggedRows(reader: Reader, caller: Person, filters: ReportFilters) {
   const lookups = getLargestOverrunLookups(caller, filters);
   const overruns = (await Promise.all(lookups.map((lookup) => reader.find(lookup, MAX_FLAGGED_ROWS)))).flat();
-  return overruns.sort((a, b) => b.overrunPaise - a.overrunPaise).slice(0, MAX_FLAGGED_ROWS);
+  const largestOverruns = overruns.sort((a, b) => b.overrunPaise - a.overrunPaise).slice(0, MAX_FLAGGED_ROWS);
+  const requests = await Promise.all(largestOverruns.map((entry) => readEntryRequest(reader, entry)));
+  return requests.flatMap(listFlaggedRows);
 }
 
-export const getReport: Handler<Report> = async ({ db, signIn }, callerId, data) => {
-  const filters = checkInput(reportFilters, data);
-  const reader = new Reader(db);
-  const caller = await checkReportCaller(reader, callerId, signIn);
-  const [subtotals, overruns] = await Promise.all([
-    readSubtotals(db, caller, filters),
-    readLargestOverruns(reader, caller, filters),
-  ]);
-
+async function buildFigures(reader: Reader, subtotals: Subtotal[]) {
   const byMonth = groupSpend(subtotals.map(({ month, totals }) => ({ [month]: getSpend(totals) })));
   const byDepartment = groupSpend(subtotals.map(({ departmentId, totals }) => ({ [departmentId]: getSpend(totals) })));
   const byCostCentre = groupSpend(subtotals.map(({ totals }) => totals.spendByCostCentreId ?? {}));
-  const [spendByDepartment, spendByCostCentre, flaggedRequests, department] = await Promise.all([
+  const [spendByDepartment, spendByCostCentre] = await Promise.all([
     buildSpendRows(reader, "departments", byDepartment),
     buildSpendRows(reader, "costCentres", byCostCentre),
-    Promise.all(overruns.map((entry) => readEntryRequest(reader, entry))),
-    reader.get("departments", filters.departmentId),
   ]);
 
   const totals = addSubtotals(subtotals);
   const { spendPaise, orderCount } = getSpend(totals);
   return {
-    departmentName: department?.name ?? null,
     totalSpendPaise: spendPaise,
     orderCount,
     spendByMonth: byMonth.sort((a, b) => a.id.localeCompare(b.id)).map(({ id, ...spend }) => ({ month: id, ...spend })),
@@ -83,6 +75,17 @@ export const getReport: Handler<Report> = async ({ db, signIn }, callerId, data)
     approvalCount: totals.approvalCount ?? 0,
     averageApprovalDays: getAverageApprovalDays(totals),
     flaggedCount: totals.flaggedCount ?? 0,
-    flaggedRequests: flaggedRequests.flatMap(listFlaggedRows),
   };
+}
+
+export const getReport: Handler<Report> = async ({ db, signIn }, callerId, data) => {
+  const filters = checkInput(reportFilters, data);
+  const reader = new Reader(db);
+  const caller = await checkReportCaller(reader, callerId, signIn);
+  const [figures, flaggedRequests, department] = await Promise.all([
+    readSubtotals(db, caller, filters).then((subtotals) => buildFigures(reader, subtotals)),
+    readFlaggedRows(reader, caller, filters),
+    reader.get("departments", filters.departmentId),
+  ]);
+  return { departmentName: department?.name ?? null, ...figures, flaggedRequests };
 };

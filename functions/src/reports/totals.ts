@@ -8,7 +8,7 @@ import type { ReportFilters } from "../../../domain/schemas/reports";
 import { toQuery } from "../store/queries";
 
 /** One department's totals for those days of `month` that are within the report's range. */
-interface Subtotal {
+export interface Subtotal {
   departmentId: string;
   month: Month;
   totals: Totals;
