@@ -9,15 +9,15 @@ test("the financial year changes between 31 March and 1 April", () => {
 
 test("in January the presets reach back into earlier calendar years", () => {
   assert.deepEqual(getPresetPeriods("2027-01-31"), [
-    { label: "This month", from: "2027-01-01", to: "2027-01-31" },
-    { label: "Last month", from: "2026-12-01", to: "2026-12-31" },
     { label: "This financial year", from: "2026-04-01", to: "2027-03-31" },
     { label: "Last financial year", from: "2025-04-01", to: "2026-03-31" },
+    { label: "This month", from: "2027-01-01", to: "2027-01-31" },
+    { label: "Last month", from: "2026-12-01", to: "2026-12-31" },
   ]);
 });
 
 test("February ends on the 29th in a leap year", () => {
-  const [, lastMonth] = getPresetPeriods("2028-03-01");
+  const lastMonth = getPresetPeriods("2028-03-01").find(({ label }) => label === "Last month");
   assert.equal(lastMonth.to, "2028-02-29");
 });
 

@@ -81,9 +81,9 @@ export function getPresetPeriods(today: Day): (DateRange & { label: string })[] 
   const month = getMonthRange(getMonth(today));
   const financialYear = getFinancialYearRange(today);
   return [
-    { label: "This month", ...month },
-    { label: "Last month", ...getMonthRange(getMonth(addDays(month.from, -1))) },
     { label: "This financial year", ...financialYear },
     { label: "Last financial year", ...getFinancialYearRange(addDays(financialYear.from, -1)) },
+    { label: "This month", ...month },
+    { label: "Last month", ...getMonthRange(getMonth(addDays(month.from, -1))) },
   ];
 }
