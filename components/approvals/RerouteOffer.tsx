@@ -7,6 +7,7 @@ import { formatCount } from "../../domain/text";
 import { useReroutePlan } from "../../lib/admin/useReroutePlan";
 import { toFailure } from "../../lib/commands/failure";
 import { useRerouting } from "../../lib/commands/useRerouting";
+import type { QueryResult } from "../../lib/reading/hooks";
 import { useViewer } from "../../lib/session/viewer";
 import { ActionButton } from "../kit/ActionButton";
 import { Callout, FailureCallout } from "../kit/Callout";
@@ -48,6 +49,14 @@ export function RerouteCallout({ group, isRefreshing }: { group: RerouteGroup; i
   );
 }
 
+export function ReroutePlanFailure({ query }: { query: QueryResult<unknown> }) {
+  return (
+    <Callout tone="quiet" icon="cloud-off" message="Could not check for records to reroute">
+      <RetryButton query={query} />
+    </Callout>
+  );
+}
+
 interface Props {
   /** They find submitted records. */
   lookups: RecordLookups;
@@ -58,13 +67,7 @@ interface Props {
 /** Offers to reroute records wherever that helps, with their count and their next approver. */
 export function RerouteOffer({ lookups, renderRemaining }: Props) {
   const { plan, isRefreshing, failedQuery } = useReroutePlan(lookups);
-  if (failedQuery) {
-    return (
-      <Callout tone="quiet" icon="cloud-off" message="Could not check for records to reroute">
-        <RetryButton query={failedQuery} />
-      </Callout>
-    );
-  }
+  if (failedQuery) return <ReroutePlanFailure query={failedQuery} />;
   if (!plan) return null;
   return (
     <>

@@ -28,10 +28,12 @@ interface Props extends PropsWithChildren {
   priorityRecords?: AnyRecord[];
   /** Shown above the rows, if there are any. */
   filters?: ReactNode;
+  /** Shown above the rows. They replace the text of an empty view. */
+  notices?: ReactNode[];
 }
 
 /** A view's count and first rows. `children` are further rows at the foot of the card. */
-export function ViewCard({ view, needsAction, priorityRecords = [], filters, children }: Props) {
+export function ViewCard({ view, needsAction, priorityRecords = [], filters, notices = [], children }: Props) {
   const count = useCount(useView(view)).data;
   const preview = useViewPreview(view);
   const { title, rowContext } = viewDefinitions[view];
@@ -41,9 +43,11 @@ export function ViewCard({ view, needsAction, priorityRecords = [], filters, chi
   // If every loaded row has left the view, the following ones are being read.
   const emptyState =
     preview.data && !preview.hasNextPage ? (
-      <Txt color={palette.second} style={styles.empty}>
-        Nothing here yet
-      </Txt>
+      notices.length === 0 && (
+        <Txt color={palette.second} style={styles.empty}>
+          Nothing here yet
+        </Txt>
+      )
     ) : (
       <NotLoaded query={preview} what="this list" />
     );
@@ -70,6 +74,7 @@ export function ViewCard({ view, needsAction, priorityRecords = [], filters, chi
             <Icon name="chevron-right" />
           </HStack>
         </Tappable>
+        {notices.length > 0 && <View style={styles.notices}>{notices}</View>}
         {filters && records.length > 0 ? <View style={styles.filters}>{filters}</View> : null}
       </View>
       {records.map((record) => (
@@ -91,6 +96,7 @@ const styles = StyleSheet.create({
     backgroundColor: palette.inset,
   },
   highlighted: { backgroundColor: palette.action },
+  notices: { gap: space.s, paddingBottom: space.m },
   filters: { paddingBottom: space.s },
   empty: { paddingVertical: space.l },
 });

@@ -61,6 +61,20 @@ test("an HOD whose last day away has passed takes everything back from Home", as
   await expect(getRecordRows(page)).toHaveCount(2);
 });
 
+test("the Take over offer replaces the empty text of the HOD's queue", async ({ company, openAs }) => {
+  await company.setAway(company.hod, LAST_DAY_AWAY);
+  await company.nfaIn("submitted");
+  await company.setAway(company.hod, null);
+
+  const page = await openAs(company.hod);
+
+  await expect(getButton(page, "Take over")).toBeVisible();
+  await expect(page.getByRole("progressbar")).toHaveCount(0);
+  // The requester's cards below have the same empty text.
+  const [queueText] = (await getScreen(page).textContent()).split("Raised by you");
+  expect(queueText).not.toContain("Nothing here yet");
+});
+
 test("a deactivated head's page asks for a new head, and then offers Reroute", async ({ company, openAs }) => {
   const nfa = await company.nfaIn("submitted");
   await company.change("users", company.hod, { active: false });
