@@ -59,3 +59,15 @@ export const textStyles = {
   fine: { fontFamily: typefaces.plain, fontSize: 12, lineHeight: 18, color: palette.hint },
   badge: { fontFamily: typefaces.bold, fontSize: 12, lineHeight: 18 },
 } as const satisfies Record<string, TextStyle>;
+
+/** How far the system's text size can enlarge text. Large styles grow less, as in iOS's and Android's own type scales. */
+export const maxFontScales: Partial<Record<keyof typeof textStyles, number>> = {
+  display: 1.25,
+  title: 1.35,
+  heading: 1.6,
+};
+
+export const DEFAULT_MAX_FONT_SCALE = 2;
+
+/** For the text in a screen's header, which does not scroll away. */
+export const HEADER_MAX_FONT_SCALE = 1.25;

@@ -22,7 +22,7 @@ export function AdminCards() {
       <Caption>Needs attention</Caption>
       <AttentionList maxRowCount={MAX_ATTENTION_ROWS} />
       <Caption>The company</Caption>
-      <HStack align="stretch">
+      <HStack wrap align="stretch">
         <CollectionTile collection="users" />
         <CollectionTile collection="departments" />
         <CollectionTile collection="costCentres" />

@@ -1,5 +1,5 @@
 import { router } from "expo-router";
-import { StyleSheet } from "react-native";
+import { StyleSheet, useWindowDimensions } from "react-native";
 import { hasAnyRole } from "../../domain/access";
 import type { ViewName } from "../../domain/lookups/records";
 import { groupDigits } from "../../domain/text";
@@ -14,6 +14,9 @@ import { Staleness } from "../kit/Loaded";
 import { Tappable } from "../kit/Tappable";
 import { Txt } from "../kit/Txt";
 import { viewDefinitions } from "../lists/viewDefinitions";
+
+/** Holds the longest word of a title at the default text size. */
+const MIN_TILE_WIDTH = 100;
 
 /** A figure that could not be read never shows as zero. */
 export function describeMissingFigure({ isError, fetchStatus }: QueryResult<number>): string {
@@ -34,11 +37,12 @@ interface CountTileProps {
 }
 
 export function CountTile({ title, icon, count, onPress }: CountTileProps) {
+  const { fontScale } = useWindowDimensions();
   return (
     <Tappable
       aria-label={`${title}: ${formatCountResult(count)}`}
       onPress={onPress}
-      style={[surfaces.card, styles.card]}
+      style={[surfaces.card, styles.card, { flexBasis: MIN_TILE_WIDTH * fontScale }]}
     >
       <Icon name={icon} />
       <VStack style={styles.figure}>
@@ -59,7 +63,7 @@ export function CountCards({ caption, views }: { caption?: string; views: ViewNa
   return (
     <>
       {caption !== undefined && <Caption>{caption}</Caption>}
-      <HStack align="stretch">
+      <HStack wrap align="stretch">
         {views.map((view) => (
           <CountCard key={view} view={view} />
         ))}
@@ -83,11 +87,12 @@ export function HomeStaleness() {
 
 const styles = StyleSheet.create({
   card: {
-    flex: 1,
+    flexGrow: 1,
+    flexShrink: 1,
     justifyContent: "flex-start",
     paddingVertical: space.m,
     paddingLeft: space.m,
-    paddingRight: space.xs,
+    paddingRight: space.s,
   },
   figure: { minHeight: textStyles.title.lineHeight, marginTop: space.xs, justifyContent: "center" },
 });

@@ -3,7 +3,7 @@ import { KeyboardAvoidingView, StyleSheet, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { useFooterPadding } from "../../lib/device/useFooterPadding";
 import { goBack } from "../../lib/paths";
-import { palette, space } from "../../lib/tokens";
+import { HEADER_MAX_FONT_SCALE, palette, space } from "../../lib/tokens";
 import { IconButton } from "./IconButton";
 import { HStack, VStack, surfaces } from "./layout";
 import { OfflineBanner } from "./OfflineBanner";
@@ -47,7 +47,7 @@ export function Page({ title, trailing, ...frame }: Props) {
       <HStack style={styles.side}>
         <IconButton icon="chevron-left" size={24} label="Back" onPress={goBack} />
       </HStack>
-      <Txt as="lead" role="heading" aria-level={1} centred fill>
+      <Txt as="lead" role="heading" aria-level={1} maxFontSizeMultiplier={HEADER_MAX_FONT_SCALE} centred fill>
         {title}
       </Txt>
       <HStack style={[styles.side, styles.end]}>{trailing}</HStack>
@@ -65,7 +65,7 @@ export function TabPage({ title, above, trailing, ...frame }: Props & { above?: 
     <HStack style={[surfaces.column, styles.masthead]}>
       <VStack fill>
         {above ? (
-          <Txt as="detail" numberOfLines={1}>
+          <Txt as="detail" maxFontSizeMultiplier={HEADER_MAX_FONT_SCALE} numberOfLines={1}>
             {above}
           </Txt>
         ) : null}
@@ -73,8 +73,8 @@ export function TabPage({ title, above, trailing, ...frame }: Props & { above?: 
           as={title.length > MAX_LARGE_TITLE_LENGTH ? "heading" : "title"}
           role="heading"
           aria-level={1}
-          numberOfLines={1}
-          adjustsFontSizeToFit
+          maxFontSizeMultiplier={HEADER_MAX_FONT_SCALE}
+          numberOfLines={2}
         >
           {title}
         </Txt>

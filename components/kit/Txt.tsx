@@ -1,5 +1,6 @@
 import { Text, type TextProps } from "react-native";
-import { palette, textStyles } from "../../lib/tokens";
+import { DEFAULT_MAX_FONT_SCALE, maxFontScales, palette, textStyles } from "../../lib/tokens";
+import { preventRecordNumberBreaks } from "./lineBreaks";
 
 interface Props extends TextProps {
   as?: keyof typeof textStyles;
@@ -9,10 +10,10 @@ interface Props extends TextProps {
   centred?: boolean;
 }
 
-export function Txt({ as = "body", color, fill, centred, style, ...props }: Props) {
+export function Txt({ as = "body", color, fill, centred, style, children, ...props }: Props) {
   return (
     <Text
-      maxFontSizeMultiplier={2}
+      maxFontSizeMultiplier={maxFontScales[as] ?? DEFAULT_MAX_FONT_SCALE}
       {...props}
       style={[
         { color: palette.ink, flexShrink: 1, minWidth: 0 },
@@ -22,6 +23,9 @@ export function Txt({ as = "body", color, fill, centred, style, ...props }: Prop
         centred && { textAlign: "center" },
         style,
       ]}
-    />
+    >
+      {/* A heading shares its row with buttons, and can be narrower than a record number. */}
+      {props.role === "heading" ? children : preventRecordNumberBreaks(children)}
+    </Text>
   );
 }

@@ -17,7 +17,7 @@ import { ADD_INVOICE_LABEL, getSingleOrderRules } from "./singleOrderActions";
 
 function RefundLine({ refund }: { refund: Refund }) {
   return (
-    <HStack wrap spaceBetween align="baseline">
+    <HStack wrap spaceBetween align="baseline" style={styles.refund}>
       <Txt as="detail" style={surfaces.besideAmount}>
         Refund, {formatNearDay(refund.refundDate, useNow())}: {refund.note}
       </Txt>
@@ -49,7 +49,7 @@ export function OrderRow({ request, order }: { request: PurchaseRequest; order: 
           {formatRupees(order.actualAmountPaise)}
         </Txt>
       </HStack>
-      <HStack gap="xs" style={styles.details}>
+      <HStack gap="xs" style={[styles.details, actions.length > 0 && styles.withMenu]}>
         <VStack fill style={styles.detailLines}>
           <Txt as="detail" selectable>
             {joinWithDots(order.sellerName, order.invoiceRef && `Invoice ${order.invoiceRef}`)}
@@ -73,7 +73,9 @@ export function OrderRow({ request, order }: { request: PurchaseRequest; order: 
 // The negative margins let 44-point targets take no more room than what they show.
 const styles = StyleSheet.create({
   row: { paddingBottom: space.m },
-  details: { marginTop: -space.xs, marginRight: -space.m },
+  details: { marginTop: -space.xs },
+  withMenu: { marginRight: -space.m },
+  refund: { marginTop: space.xs },
   detailLines: { gap: 2 },
   link: { marginLeft: -space.l, marginBottom: -space.m },
   cancelled: { color: palette.hint, textDecorationLine: "line-through" },

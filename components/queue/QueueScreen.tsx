@@ -4,7 +4,7 @@ import { formatCount } from "../../domain/text";
 import { goHome, type RecordRef } from "../../lib/paths";
 import { usePrefetchRecord } from "../../lib/reading/prefetching";
 import { useQueue } from "../../lib/reading/useQueue";
-import { space } from "../../lib/tokens";
+import { HEADER_MAX_FONT_SCALE, space } from "../../lib/tokens";
 import { ActionButton } from "../kit/ActionButton";
 import { Icon } from "../kit/Icon";
 import { HStack, VStack } from "../kit/layout";
@@ -22,7 +22,9 @@ const openInQueue = ({ kind, id }: RecordRef) => router.setParams({ kind, id });
 function QueuePosition({ label, next }: { label: string | null; next?: RecordRef }) {
   const content = (
     <HStack gap="xs" style={{ paddingHorizontal: space.m }}>
-      <Txt as="detail">{label ?? (next && "Next")}</Txt>
+      <Txt as="detail" maxFontSizeMultiplier={HEADER_MAX_FONT_SCALE}>
+        {label ?? (next && "Next")}
+      </Txt>
       {next && <Icon name="chevrons-right" size={16} />}
     </HStack>
   );
