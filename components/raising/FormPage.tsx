@@ -91,9 +91,11 @@ export function FormPage({ title, state, departmentId, totalPaise, totalPrefix, 
     </>
   );
 
+  const isWithRequester = stored?.status === "sent_back" || stored?.status === "draft";
+
   return (
     <Page title={title} footer={footer} trailing={saveState && !sending && <DiscardButton onDiscard={state.discard} />}>
-      {stored?.status === "sent_back" && stored.sentBack && <PinnedRemarks sentBack={stored.sentBack} />}
+      {isWithRequester && stored.sentBack && <PinnedRemarks sentBack={stored.sentBack} />}
       <Scroller>
         <FormNotices state={state} />
         <Fieldset readOnly={sending !== null}>{children}</Fieldset>

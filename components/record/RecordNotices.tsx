@@ -1,27 +1,19 @@
-import { useState } from "react";
+import { useState, type ReactNode } from "react";
 import { getContentChanges } from "../../domain/changes";
 import type { AnyRecord } from "../../domain/model";
 import { kindNouns } from "../../domain/words/labels";
 import { describePartialApproval } from "../../domain/words/partialApproval";
+import { describeRemarks, getDeclinedLines } from "../../domain/words/remarks";
 import { describeDepartures } from "../../domain/words/standing";
 import { useScreenReaderAnnouncement } from "../../lib/announce";
 import { useViewer } from "../../lib/session/viewer";
+import type { Tone } from "../../lib/tokens";
 import { statusTones } from "../kit/Badge";
 import { Callout } from "../kit/Callout";
 
-/** The remarks that explain the record's present status, and their author. */
-function getStatusRemarks({ status, lastChange, sentBack, hodName, remarks }: AnyRecord) {
-  if (status === "cancelled") return { authorName: lastChange.actorName, text: lastChange.remarks };
-  return { authorName: status === "sent_back" ? sentBack?.byName : hodName, text: remarks };
-}
-
-function RemarksCallout({ record }: { record: AnyRecord }) {
-  const { authorName, text } = getStatusRemarks(record);
-  const isApproved = record.approvedAt !== null && record.status !== "cancelled";
-  const tone = isApproved ? "good" : statusTones[record.status];
-  return (
-    text !== null && <Callout tone={tone} icon="message-square" message={`Remarks from ${authorName}`} help={text} />
-  );
+function getRemarksTone(record: AnyRecord): Tone {
+  if (record.status === "cancelled" || getDeclinedLines(record).length > 0) return "quiet";
+  return record.approvedAt === null ? statusTones[record.status] : "good";
 }
 
 function WithdrawalAlert({ record }: { record: AnyRecord }) {
@@ -35,16 +27,19 @@ function WithdrawalAlert({ record }: { record: AnyRecord }) {
 interface Props {
   record: AnyRecord;
   isDeciding: boolean;
+  /** Shown below the remarks. */
+  remarksButtons: ReactNode;
 }
 
 /** What the reader should know before reading the record itself. */
-export function RecordNotices({ record, isDeciding }: Props) {
+export function RecordNotices({ record, isDeciding, remarksButtons }: Props) {
   const viewer = useViewer();
   const isOwnRecord = viewer.id === record.requesterId;
   const [initialRecord] = useState(record);
   const hasChangedOnScreen = !isOwnRecord && getContentChanges(initialRecord, record).length > 0;
   const isWithRequester = record.status === "sent_back" || record.status === "draft";
   const partialApproval = isWithRequester && record.sentBack && describePartialApproval(record.sentBack);
+  const remarks = describeRemarks(record, viewer.id);
 
   return (
     <>
@@ -60,7 +55,11 @@ export function RecordNotices({ record, isDeciding }: Props) {
       {describeDepartures(record, viewer).map((departure) => (
         <Callout key={departure.help} icon="user-x" {...departure} />
       ))}
-      <RemarksCallout record={record} />
+      {remarks && (
+        <Callout tone={getRemarksTone(record)} icon="message-square" {...remarks}>
+          {remarksButtons}
+        </Callout>
+      )}
       {partialApproval && <Callout tone="quiet" {...partialApproval} />}
       {isDeciding && record.requesterDepartmentId !== record.departmentId && (
         <Callout

@@ -22,7 +22,7 @@ import { UnavailableRecord } from "../shell/Unavailable";
 import { DecisionContents } from "./DecisionContents";
 import { LatestComment } from "./LatestComment";
 import { NfaContents } from "./NfaContents";
-import { footerRules, replyRules, standingRules, timelineRules } from "./recordActions";
+import { footerRules, remarksRules, replyRules, standingRules, timelineRules } from "./recordActions";
 import { RecordHeading } from "./RecordHeading";
 import { RecordMenu } from "./RecordMenu";
 import { RecordNotices } from "./RecordNotices";
@@ -90,7 +90,7 @@ function OpenRecord({
           <RecordHeading record={record} />
           {!isDeciding && latestComment}
           {record.kind === "pr" && record.problem && <ProblemCallout problem={record.problem} />}
-          <RecordNotices record={record} isDeciding={isDeciding} />
+          <RecordNotices record={record} isDeciding={isDeciding} remarksButtons={renderButtons(remarksRules)} />
           {isDeciding ? (
             <DecisionContents record={record} latestComment={latestComment}>
               {standingCard}

@@ -1,5 +1,6 @@
 import { router } from "expo-router";
 import type { AnyRecord } from "../../domain/model";
+import { getDeclinedLines } from "../../domain/words/remarks";
 import { canCreateRequest, getBuyerId, IN_TRANSIT, isLive, isRecordRequester } from "../../domain/workflow";
 import { paths } from "../../lib/paths";
 import { shareRecord } from "../../lib/shareRecord";
@@ -28,8 +29,8 @@ const isBeingBought: ActionPredicate = ({ record }) =>
   record.status === "with_buyer" || IN_TRANSIT.some((status) => status === record.status);
 const isAssignedBuyer: ActionPredicate = ({ viewer, record }) => getBuyerId(record) === viewer.id;
 const canRaiseAgain: ActionPredicate = (context) => isRequester(context) && !can("edit", "withdraw")(context);
-const mayNeedRaisingAgain: ActionPredicate = ({ record }) =>
-  !isLive(record.status) || record.status === "closed" || (record.kind === "pr" && record.declinedLineIds.length > 0);
+const hasEnded: ActionPredicate = ({ record }) => !isLive(record.status) || record.status === "closed";
+const hasDeclinedLines: ActionPredicate = ({ record }) => getDeclinedLines(record).length > 0;
 
 const openEditForm = (record: AnyRecord) => router.navigate(paths.edit(record));
 const openCopyForm = (record: AnyRecord) => router.navigate(paths.copy(record));
@@ -92,7 +93,7 @@ export const menuRules: ActionRule<MenuAction>[] = [
     SheetComponent: ReturnSheet,
   },
   ...orderMenuRules,
-  { ...raiseAgain, detail: "Start a new one from a copy", when: [canRaiseAgain, not(mayNeedRaisingAgain)] },
+  { ...raiseAgain, detail: "Start a new one from a copy", when: [canRaiseAgain, not(hasEnded), not(hasDeclinedLines)] },
   { ...noLongerNeeded, when: [can("void")], SheetComponent: NoLongerNeededSheet },
   voidForRequester,
   { ...noLongerNeeded, label: "Cannot be bought", when: [can("void_by_buyer")], SheetComponent: CannotBeBoughtSheet },
@@ -102,10 +103,13 @@ export const menuRules: ActionRule<MenuAction>[] = [
 export const standingRules: ActionRule[] = [
   { label: "Remind", icon: "share", when: [isRequester, isSubmitted], run: shareRecord },
   { label: "Submit as it is", icon: "send", when: [can("submit"), isSentBack], SheetComponent: SubmitSheet },
-  { ...raiseAgain, when: [canRaiseAgain, mayNeedRaisingAgain] },
+  { ...raiseAgain, when: [canRaiseAgain, hasEnded, not(hasDeclinedLines)] },
   voidForRequester,
   ...rerouteRules,
 ];
+
+/** The buttons below the remarks. After a partial approval, Raise again starts from the declined lines. */
+export const remarksRules: ActionRule[] = [{ ...raiseAgain, when: [canRaiseAgain, hasDeclinedLines] }];
 
 export const replyRules: ActionRule[] = [{ label: "Reply", when: [can("comment")], SheetComponent: CommentSheet }];
 
