@@ -9,7 +9,7 @@ import { paths } from "../../lib/paths";
 import { useList } from "../../lib/reading/hooks";
 import { useMarkUpdatesSeen } from "../../lib/reading/updates";
 import { useViewer } from "../../lib/session/viewer";
-import { space } from "../../lib/tokens";
+import { space, type Tone } from "../../lib/tokens";
 import { useNow } from "../../lib/useNow";
 import { actionIcons } from "../actions/actionIcons";
 import { Badge, statusTones } from "../kit/Badge";
@@ -23,14 +23,18 @@ import { Tappable } from "../kit/Tappable";
 import { Txt } from "../kit/Txt";
 import { WaitingRecords } from "./WaitingRecords";
 
+function getEventTone(event: RecordEvent): Tone {
+  if (event.action === "report_problem") return "bad";
+  return event.toStatus && describeStatusChange(event) ? statusTones[event.toStatus] : "quiet";
+}
+
 function UpdateRow({ event, unseen }: { event: RecordEvent; unseen: boolean }) {
   const now = useNow();
-  const tone = event.toStatus && describeStatusChange(event) ? statusTones[event.toStatus] : "quiet";
   const open = () => router.navigate(paths.record({ kind: event.entityType, id: event.entityId }));
   return (
     <Tappable testID="update-row" onPress={open} style={{ paddingVertical: space.m }}>
       <HStack gap="m" align="flex-start">
-        <IconCircle icon={actionIcons[event.action]} tone={tone} />
+        <IconCircle icon={actionIcons[event.action]} tone={getEventTone(event)} />
         <VStack fill>
           <Txt as="strong" numberOfLines={2}>
             {event.title}

@@ -12,7 +12,7 @@ import { DateField } from "../kit/DateField";
 import { DepartmentField } from "../kit/DepartmentField";
 import { FieldFrame } from "../kit/FieldFrame";
 
-const UNSUBMITTED_HINT = "Any leaves out what other people never submitted. Choose Draft or Cancelled to see those.";
+const UNSUBMITTED_HINT = "“Any” leaves out what other people never submitted. Choose Draft or Cancelled to see those.";
 
 const mapNullToUndefined = <T extends z.ZodType>(schema: T) =>
   schema.nullable().transform((value) => value ?? undefined);

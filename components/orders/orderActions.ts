@@ -6,6 +6,7 @@ import { StatusSheet } from "./StatusSheet";
 import { ConfirmDeliverySheet, TakeOverSheet } from "./TrackingSheets";
 
 const isClosed: ActionPredicate = ({ record }) => record.status === "closed";
+const isWithBuyer: ActionPredicate = ({ record }) => record.status === "with_buyer";
 
 /** The ordering and tracking buttons in a record's footer. */
 export const orderFooterRules: ActionRule[] = [
@@ -28,6 +29,8 @@ export const orderFooterRules: ActionRule[] = [
   },
 ];
 
+const undoLastStep = { label: "Undo last step", icon: "rotate-ccw", SheetComponent: UndoStatusSheet } as const;
+
 /** The ordering and tracking rows of a record's More menu. */
 export const orderMenuRules: ActionRule<MenuAction>[] = [
   {
@@ -37,13 +40,8 @@ export const orderMenuRules: ActionRule<MenuAction>[] = [
     when: [can("add_order")],
     SheetComponent: AddOrderSheet,
   },
-  {
-    label: "Undo last step",
-    detail: "Go back to the status before",
-    icon: "rotate-ccw",
-    when: [can("undo_status")],
-    SheetComponent: UndoStatusSheet,
-  },
+  { ...undoLastStep, detail: "Put it back in Ready to order", when: [can("undo_status"), isWithBuyer] },
+  { ...undoLastStep, detail: "Go back to the status before", when: [can("undo_status"), not(isWithBuyer)] },
   {
     label: "Take over",
     detail: "To correct an order or record a refund",

@@ -65,7 +65,7 @@ export function SubmitSheet({ record, onClose }: SheetProps) {
       announceSuccess={(message) => announceHandoff(message, record)}
       onClose={onClose}
     >
-      <Txt>Once submitted, it cannot be changed unless it is sent back.</Txt>
+      <Txt>Until it is decided, you can withdraw it to make changes.</Txt>
       <GoesTo departmentId={record.departmentId} />
     </CommandSheet>
   );

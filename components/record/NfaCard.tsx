@@ -39,7 +39,7 @@ function NfaAmounts({ nfa, request }: { nfa: Nfa | null | undefined; request: Pu
       <AmountPair
         left={{ label: "Expected", value: nfa && !hasItems ? "Not given" : formatAmount(nfa?.estimatedTotalPaise) }}
         right={{
-          label: `Requested, ${isCountedOnNfa(request.status) ? "with" : "without"} this one`,
+          label: isCountedOnNfa(request.status) ? "Requested, with this one" : "Other requests",
           value: formatAmount(nfa?.requestedPaise),
         }}
       />

@@ -12,6 +12,11 @@ const UPDATE_NEEDED = {
   help: "Your company now uses a newer version. Ask your administrator for it. Your unsent forms are kept.",
 };
 
+const UPGRADE_PENDING = {
+  message: refusals["upgrade-pending"].message,
+  help: "It opens by itself when your administrator has finished. Your records and unsent forms are kept.",
+};
+
 function FormatMismatchScreen(notice: UserMessage) {
   // They can hold documents of the other format.
   useEffect(() => void forgetCopies(), []);
@@ -28,5 +33,5 @@ function FormatMismatchScreen(notice: UserMessage) {
 export function DataFormatGate({ children }: PropsWithChildren) {
   const format = useDataFormat();
   if (format === DATA_FORMAT) return children;
-  return <FormatMismatchScreen {...(format > DATA_FORMAT ? UPDATE_NEEDED : refusals["upgrade-pending"])} />;
+  return <FormatMismatchScreen {...(format > DATA_FORMAT ? UPDATE_NEEDED : UPGRADE_PENDING)} />;
 }

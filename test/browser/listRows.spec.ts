@@ -25,7 +25,7 @@ test("the filter says that other people's unsubmitted records are left out", asy
 
   await tapButton(page, "Filter");
 
-  await expect(getSheet(page)).toContainText("Any leaves out what other people never submitted");
+  await expect(getSheet(page)).toContainText("“Any” leaves out what other people never submitted");
 });
 
 test("the requester sees that their order is late", async ({ company, openAs }) => {

@@ -1,5 +1,20 @@
+import type { Locator } from "@playwright/test";
+import { REMARKS } from "../support/records";
 import { expect, test } from "./support/fixtures";
-import { getRecordPath, getRecordRows, getScreen } from "./support/ui";
+import { getButton, getRecordPath, getRecordRows, getScreen, getSheet, tapButton } from "./support/ui";
+
+/** How many lines `substring` occupies within the text of `locator`. */
+const countRenderedLines = (locator: Locator, substring: string) =>
+  locator.evaluate((element, text) => {
+    const walker = document.createTreeWalker(element, NodeFilter.SHOW_TEXT);
+    let node = walker.nextNode();
+    while (!node.textContent.includes(text)) node = walker.nextNode();
+    const startIndex = node.textContent.indexOf(text);
+    const range = document.createRange();
+    range.setStart(node, startIndex);
+    range.setEnd(node, startIndex + text.length);
+    return range.getClientRects().length;
+  }, substring);
 
 test("a resubmission marks only the words that changed", async ({ company, openAs }) => {
   const buildJustification = (count: string, cost: string) =>
@@ -37,4 +52,56 @@ test("an NFA whose only request was cancelled does not claim to have none", asyn
 
   await expect(getRecordRows(page)).toHaveCount(1);
   expect(await getScreen(page).textContent()).toContain("Nothing is requested now");
+});
+
+test("a partial approval's remarks name the declined line, beside Raise again", async ({ company, openAs }) => {
+  const request = await company.requestIn("submitted");
+  const approval = { decision: "approve", declinedLineIds: [request.lines[1].id], remarks: "Already in stock." };
+  await company.act("decideRequest", company.hod, request, approval);
+
+  const page = await openAs(company.requester, getRecordPath(request));
+
+  const callout = getScreen(page).getByText(`${company.hod.displayName} left out Wireless mouse`).locator("..");
+  await expect(callout).toContainText("Already in stock.");
+  await expect(getButton(callout, "Raise again")).toBeVisible();
+});
+
+test("the form of a withdrawn resubmission keeps the send-back's remarks in view", async ({ company, openAs }) => {
+  const resubmitted = await company.act("submitNfa", company.requester, await company.nfaIn("sent_back"));
+  await company.act("withdrawRecord", company.requester, resubmitted);
+
+  const page = await openAs(company.requester, `${getRecordPath(resubmitted)}/edit`);
+
+  await expect(getScreen(page)).toContainText(`Remarks from ${company.hod.displayName}${REMARKS}`);
+});
+
+test("the Submit sheet says that the record can be withdrawn", async ({ company, openAs }) => {
+  const page = await openAs(company.requester, getRecordPath(await company.nfaIn("draft")));
+
+  await tapButton(page, "Submit");
+
+  await expect(getSheet(page)).toContainText("you can withdraw it");
+});
+
+test("after a cancelled order, Undo last step says that it unassigns the request", async ({ company, openAs }) => {
+  const request = await company.requestIn("placed");
+  const { marketplaceOrderId } = request.order;
+  await company.act("cancelOrder", company.buyer, request, { marketplaceOrderId, note: "Out of stock." });
+  const page = await openAs(company.buyer, getRecordPath(request));
+
+  await tapButton(page, "More");
+
+  await expect(getButton(getSheet(page), "Undo last step")).toContainText("Put it back in Ready to order");
+});
+
+test("a record number in a sentence stays on one line at every width", async ({ company, openAs }) => {
+  const nfa = await company.nfaIn("submitted");
+  const page = await openAs(company.hod, getRecordPath(nfa));
+  await tapButton(page, "Reject");
+  const sentence = getSheet(page).getByText("This is final");
+
+  for (const width of [180, 200, 220, 360]) {
+    await page.setViewportSize({ width, height: 640 });
+    expect(await countRenderedLines(sentence, nfa.number)).toBe(1);
+  }
 });

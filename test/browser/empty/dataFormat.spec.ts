@@ -25,7 +25,7 @@ test("an app older than the data asks to be updated, and keeps its unsent form",
 test("an app newer than the data waits for the migration, then opens by itself", async ({ company, openAs }) => {
   await setFormat(DATA_FORMAT - 1);
   const page = await openAs(company.requester);
-  await expect(getScreen(page)).toContainText("Mohar is being upgraded");
+  await expect(getScreen(page)).toContainText("Mohar is being upgradedIt opens by itself");
 
   await setFormat(DATA_FORMAT);
 
