@@ -1,6 +1,5 @@
 import { Text, type TextProps } from "react-native";
 import { DEFAULT_MAX_FONT_SCALE, maxFontScales, palette, textStyles } from "../../lib/tokens";
-import { preventRecordNumberBreaks } from "./lineBreaks";
 
 interface Props extends TextProps {
   as?: keyof typeof textStyles;
@@ -10,7 +9,7 @@ interface Props extends TextProps {
   centred?: boolean;
 }
 
-export function Txt({ as = "body", color, fill, centred, style, children, ...props }: Props) {
+export function Txt({ as = "body", color, fill, centred, style, ...props }: Props) {
   return (
     <Text
       maxFontSizeMultiplier={maxFontScales[as] ?? DEFAULT_MAX_FONT_SCALE}
@@ -23,9 +22,6 @@ export function Txt({ as = "body", color, fill, centred, style, children, ...pro
         centred && { textAlign: "center" },
         style,
       ]}
-    >
-      {/* A heading shares its row with buttons, and can be narrower than a record number. */}
-      {props.role === "heading" ? children : preventRecordNumberBreaks(children)}
-    </Text>
+    />
   );
 }
