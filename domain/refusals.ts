@@ -83,7 +83,7 @@ export const refusals = {
   "last-admin": { message: "The last active admin cannot be removed", help: "Make someone else an admin first." },
   "upgrade-pending": {
     message: "Mohar is being upgraded",
-    help: "It works again once your administrator has migrated the data. Nothing is lost.",
+    help: "It works again once your administrator has finished the upgrade. Nothing is lost.",
   },
   busy: { message: "Too many changes at once", help: "Nothing was saved. Try again in a moment." },
 } as const satisfies Record<string, UserMessage>;

@@ -58,6 +58,7 @@ test("an HOD whose last day away has passed takes everything back from Home", as
 
   await tapButton(page, "Take over");
 
+  await expect(page.getByText("2 records rerouted to you")).toBeVisible();
   await expect(getRecordRows(page)).toHaveCount(2);
 });
 
