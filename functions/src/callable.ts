@@ -37,12 +37,18 @@ const ERROR_CODES: Partial<Record<Reason, FunctionsErrorCode>> = {
 export const FULL_CPU = { cpu: 1, maxInstances: 10 };
 const FRACTIONAL_CPU = { cpu: 0.25, concurrency: 1, maxInstances: 20 };
 
+/** An empty commit reads and writes nothing, but makes the SDK load its gRPC client and open its connection. */
+async function warmUp(): Promise<null> {
+  await getFirestore(app).batch().commit();
+  return null;
+}
+
 export const callable = <Result>(handler: Handler<Result>, resources: CallableOptions = FRACTIONAL_CPU) =>
   onCall({ region: REGION, ...resources }, async ({ auth, data }) => {
     try {
       // A token without the claim predates the account's set-up, so it may belong to whoever signed up first.
       if (!auth || !Array.isArray(auth.token.roles)) throw new Refusal("no-access");
-      if (equal(data, WARM_UP_INPUT)) return null;
+      if (equal(data, WARM_UP_INPUT)) return await warmUp();
       const signIn = { email: auth.token.email, authTimeSeconds: auth.token.auth_time };
       return await handler({ ...createContext(), signIn }, auth.uid, data);
     } catch (error) {
