@@ -4,7 +4,6 @@ import type { AnyRecord } from "../../domain/model";
 import { isRecordCollection, recordCollections, type Collection } from "../../domain/stored";
 import type { AppQueryKey } from "./keys";
 import { getField } from "./matching";
-import { PAGE_SIZE } from "./paging";
 
 const ADMINISTERED_COLLECTIONS: Collection[] = ["users", "departments", "costCentres", "deliveryLocations"];
 const IMMUTABLE_RECORD_FIELDS = ["requesterId", "nfaId"];
@@ -36,9 +35,7 @@ export function isAffectedByRecord(key: AppQueryKey, record: AnyRecord): boolean
   if (key[0] === "departmentSpend")
     return key[1] === record.departmentId && record.kind === "pr" && record.orders.length > 0;
   if (getCollections(key).some(isDerivedCollection)) return record.kind === "pr";
-  // A card's few rows and its count both depend on records that are not loaded.
-  const isSummary = key[0] === "count" || (key[0] === "list" && key[2] < PAGE_SIZE);
-  return isSummary && key[1].some((lookup) => canEverFind(lookup, record));
+  return key[0] === "count" && key[1].some((lookup) => canEverFind(lookup, record));
 }
 
 /** For a change to a user or to master data. */
