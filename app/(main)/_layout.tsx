@@ -1,6 +1,6 @@
 import { Tabs } from "expo-router/js-tabs";
 import { BottomBar } from "../../components/shell/BottomBar";
-import { usePrefetchForms } from "../../lib/reading/prefetching";
+import { usePrefetchForms } from "../../lib/reading/usePrefetchForms";
 
 export default function MainLayout() {
   usePrefetchForms();

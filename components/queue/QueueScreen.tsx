@@ -2,7 +2,6 @@ import { router } from "expo-router";
 import { useEffect } from "react";
 import { formatCount } from "../../domain/text";
 import { goHome, type RecordRef } from "../../lib/paths";
-import { usePrefetchRecord } from "../../lib/reading/prefetching";
 import { useQueue } from "../../lib/reading/useQueue";
 import { HEADER_MAX_FONT_SCALE, space } from "../../lib/tokens";
 import { ActionButton } from "../kit/ActionButton";
@@ -16,6 +15,7 @@ import { Txt } from "../kit/Txt";
 import { viewDefinitions } from "../lists/viewDefinitions";
 import { RecordScreen } from "../record/RecordScreen";
 import { Seal } from "../record/Seal";
+import { RecordPreloader } from "./RecordPreloader";
 
 const openInQueue = ({ kind, id }: RecordRef) => router.setParams({ kind, id });
 
@@ -68,7 +68,6 @@ function QueueEnd({ queue: { list, decidedCount } }: { queue: ReturnType<typeof 
 export function QueueScreen(opened: RecordRef) {
   const queue = useQueue(opened);
   const { current, next, positionLabel, markDecided } = queue;
-  usePrefetchRecord(next);
 
   useEffect(() => {
     if (current && current.id !== opened.id) openInQueue(current);
@@ -81,12 +80,15 @@ export function QueueScreen(opened: RecordRef) {
 
   if (!current) return <QueueEnd queue={queue} />;
   return (
-    <RecordScreen
-      key={current.id}
-      kind={current.kind}
-      id={current.id}
-      trailing={<QueuePosition label={positionLabel} next={next} />}
-      onDecided={markDecided}
-    />
+    <>
+      <RecordScreen
+        key={current.id}
+        kind={current.kind}
+        id={current.id}
+        trailing={<QueuePosition label={positionLabel} next={next} />}
+        onDecided={markDecided}
+      />
+      {next && <RecordPreloader record={next} />}
+    </>
   );
 }

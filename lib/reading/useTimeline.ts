@@ -23,7 +23,7 @@ const mergeEvents = (events: RecordEvent[]) =>
   [...new Map(events.map((event) => [event.seq, event])).values()].sort((a, b) => a.seq - b.seq);
 
 /** Events never change, so the query reads only those from `firstSeq` to `lastSeq` that the cache lacks. */
-export function getTimelineOptions(db: Firestore, record: AnyRecord, firstSeq = getPageStartSeq(record.lastSeq)) {
+function getTimelineOptions(db: Firestore, record: AnyRecord, firstSeq: number) {
   const { kind, id, lastSeq } = record;
   return queryOptions({
     queryKey: keys.timeline(kind, id),

@@ -99,6 +99,22 @@ test("deciding a record before its page of the queue has loaded opens the one af
   await expect(page.getByRole("heading", { name: nfas[27].number })).toBeVisible();
 });
 
+test("after missed writes, the queue's next record is read again before it is opened", async ({ company, openApp }) => {
+  const [first, next] = [await company.requestIn("submitted"), await company.requestIn("submitted")];
+  const page = await openApp(`/queue?kind=pr&id=${first.id}`);
+  const waitForNextNfa = () =>
+    page.waitForResponse(
+      (response) => response.url().includes(":batchGet") && response.request().postData().includes(next.nfaId),
+    );
+  const startFeed = await holdQueries(page, WRITE_TIME_FIELD);
+  await Promise.all([waitForNextNfa(), submitSignIn(page, company.hod.email)]);
+  await company.requestIn("submitted", { fields: { nfaId: next.nfaId } });
+
+  const [response] = await Promise.all([waitForNextNfa(), startFeed()]);
+
+  expect(await response.json()).toMatchObject([{ found: { fields: { requestCount: { integerValue: "2" } } } }]);
+});
+
 test("the queue says that all is done after its last record", async ({ company, openAs }) => {
   const [nfa] = await submitNfas(company, 1);
   const page = await openAs(company.hod, `/queue?kind=nfa&id=${nfa.id}`);

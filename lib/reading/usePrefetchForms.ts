@@ -2,30 +2,12 @@ import { useQueryClient, type FetchQueryOptions, type QueryClient, type QueryKey
 import { useEffect, useEffectEvent } from "react";
 import { hasAnyRole } from "../../domain/access";
 import { getAllItemsLookup, getCostCentresLookup } from "../../domain/lookups/administered";
-import type { AnyRecord, User } from "../../domain/model";
+import type { User } from "../../domain/model";
 import { useServices, type Services } from "../backend/services";
-import { canReadDepartmentMonth, getDepartmentMonthQueries } from "../reports/useDepartmentMonth";
 import { useViewer } from "../session/viewer";
-import { getDocumentOptions, getDocumentsOptions } from "./hooks";
+import { getDocumentsOptions } from "./hooks";
 import { getApprovalRouteOptions } from "./useApprovalRoute";
-import { canReadItemHistory, getItemHistoryOptions } from "./useItemHistory";
 import { PINNED_OPTIONS } from "./useScreenOptions";
-import { getTimelineOptions } from "./useTimeline";
-
-/**
- * Reads what the screen of `record` shows its approver. Each query here needs `LIVE_STALE_TIME_MS`, or that screen
- * reads it again.
- */
-function prefetchRecordScreen(client: QueryClient, { db }: Services, viewer: User, record: AnyRecord) {
-  void client.prefetchQuery(getTimelineOptions(db, record));
-  if (record.kind === "pr") void client.prefetchQuery(getDocumentOptions(db, "nfas", record.nfaId));
-  if (canReadItemHistory(viewer, record)) void client.prefetchQuery(getItemHistoryOptions(db, record));
-  if (canReadDepartmentMonth(viewer, record.departmentId)) {
-    const { spend, unordered } = getDepartmentMonthQueries(db, record.departmentId, Date.now());
-    void client.prefetchQuery(spend);
-    void client.prefetchQuery(unordered);
-  }
-}
 
 function prefetchPinned<T, Key extends QueryKey>(client: QueryClient, options: FetchQueryOptions<T, Error, T, Key>) {
   // A default, because a screen's options replace those of the prefetch.
@@ -40,16 +22,6 @@ function prefetchForms(client: QueryClient, { db, functions }: Services, { id, d
   if (departmentId === null) return;
   prefetchPinned(client, getDocumentsOptions(db, getCostCentresLookup(departmentId)));
   prefetchPinned(client, getApprovalRouteOptions(functions, departmentId, id));
-}
-
-/** Lets the screen of `record` open complete, with no round trip. */
-export function usePrefetchRecord(record: AnyRecord | undefined) {
-  const services = useServices();
-  const client = useQueryClient();
-  const viewer = useViewer();
-  useEffect(() => {
-    if (record) prefetchRecordScreen(client, services, viewer, record);
-  }, [client, services, viewer, record]);
 }
 
 /** Lets a requester's forms open usable, with no round trip and offline. */
