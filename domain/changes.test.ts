@@ -28,7 +28,7 @@ function apply(content, change) {
   return { ...content, [field]: to, ...(names && { [field.replace(/Id$/, "Name")]: names.to }) };
 }
 
-const nameOf = (id) => id && `Name of ${id}`;
+const getName = (id) => id && `Name of ${id}`;
 const line = (id, more = {}) => ({
   id,
   description: "Mouse",
@@ -41,7 +41,7 @@ const request = (lines, deliveryLocationId = "pune") => ({
   lines,
   estimatedTotalPaise: getTotalPaise(lines),
   deliveryLocationId,
-  deliveryLocationName: nameOf(deliveryLocationId),
+  deliveryLocationName: getName(deliveryLocationId),
 });
 
 // Few values, so that two versions often agree in part.
@@ -69,8 +69,8 @@ const nfas = fc
   .map((nfa) => ({
     ...nfa,
     estimatedTotalPaise: getTotalPaise(nfa.lines),
-    departmentName: nameOf(nfa.departmentId),
-    costCentreName: nameOf(nfa.costCentreId),
+    departmentName: getName(nfa.departmentId),
+    costCentreName: getName(nfa.costCentreId),
   }));
 
 for (const [kind, contents] of Object.entries({ NFA: nfas, request: requests })) {

@@ -15,5 +15,5 @@ interface Props extends Binding<string | null> {
 
 export function DepartmentField({ label = fieldLabels.departmentId, filter, ...props }: Props) {
   const departments = useDepartments();
-  return <MasterDataField label={label} query={departments} nameOf={({ name }) => name} filter={filter} {...props} />;
+  return <MasterDataField label={label} query={departments} getName={({ name }) => name} filter={filter} {...props} />;
 }

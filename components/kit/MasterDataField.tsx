@@ -7,7 +7,7 @@ import { SelectField, type SelectFieldProps } from "./SelectField";
 
 interface Props<T> extends Omit<SelectFieldProps, "choices"> {
   query: QueryResult<T[]>;
-  nameOf: (item: T) => string;
+  getName: (item: T) => string;
   /** Which items are offered; by default the active ones. The chosen one always shows. */
   filter?: (item: T) => boolean;
 }
@@ -15,7 +15,7 @@ interface Props<T> extends Omit<SelectFieldProps, "choices"> {
 /** Picks one of the things that an admin keeps, and says so while their list is not there. */
 export function MasterDataField<T extends Administered>({
   query,
-  nameOf,
+  getName,
   filter = (item) => item.active,
   ...pick
 }: Props<T>) {
@@ -23,7 +23,7 @@ export function MasterDataField<T extends Administered>({
   const isUnavailable = !query.data && !pick.disabled;
   const choices = (query.data ?? [])
     .filter((item) => filter(item) || item.id === pick.value)
-    .map((item) => ({ value: item.id, label: item.active ? nameOf(item) : `${nameOf(item)} (inactive)` }));
+    .map((item) => ({ value: item.id, label: item.active ? getName(item) : `${getName(item)} (inactive)` }));
 
   const onlinePlaceholder = query.isError ? "Could not load the list" : "Loading…";
   const unavailableProps = {

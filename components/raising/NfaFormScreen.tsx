@@ -90,7 +90,7 @@ function NfaForm({ title, start }: { title: string; start: FormStart<TypedNfa> }
       <MasterDataField
         label={fieldLabels.costCentreId}
         query={costCentres}
-        nameOf={formatCostCentre}
+        getName={formatCostCentre}
         disabled={!departmentId}
         placeholder={departmentId ? undefined : "Choose a department first"}
         {...bind("costCentreId")}

@@ -125,7 +125,7 @@ function RequestForm({ title, start, copyId }: { title: string; start: FormStart
         label={fieldLabels.deliveryLocationId}
         hint={locations.data?.find(({ id }) => id === deliveryLocationId)?.addressText}
         query={locations}
-        nameOf={({ label }) => label}
+        getName={({ label }) => label}
         {...form.bind("deliveryLocationId")}
       />
     </FormPage>

@@ -3,7 +3,7 @@ import type { ErrorBoundaryProps } from "expo-router";
 import { Platform } from "react-native";
 import { announce } from "../../lib/announce";
 import { shareText } from "../../lib/device/sharing";
-import { forgetCopies } from "../../lib/storage/copies";
+import { clearCopies } from "../../lib/storage/copies";
 import { ActionButton } from "../kit/ActionButton";
 import { EmptyState } from "../kit/EmptyState";
 import { PageFrame } from "../kit/Page";
@@ -21,7 +21,7 @@ function shareError(error: Error) {
 
 export function CrashScreen({ error, retry }: ErrorBoundaryProps) {
   // A damaged saved copy would crash the same screen at every try.
-  const restart = () => void forgetCopies().then(retry, retry);
+  const restart = () => void clearCopies().then(retry, retry);
   return (
     <PageFrame>
       <Scroller style={{ justifyContent: "center" }}>

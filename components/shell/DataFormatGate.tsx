@@ -2,7 +2,7 @@ import { useEffect, type PropsWithChildren } from "react";
 import { DATA_FORMAT } from "../../domain/dataFormat";
 import { refusals, type UserMessage } from "../../domain/refusals";
 import { useDataFormat } from "../../lib/session/useDataFormat";
-import { forgetCopies } from "../../lib/storage/copies";
+import { clearCopies } from "../../lib/storage/copies";
 import { EmptyState } from "../kit/EmptyState";
 import { PageFrame } from "../kit/Page";
 import { Scroller } from "../kit/Scroller";
@@ -19,7 +19,7 @@ const UPGRADE_PENDING = {
 
 function FormatMismatchScreen(notice: UserMessage) {
   // They can hold documents of the other format.
-  useEffect(() => void forgetCopies(), []);
+  useEffect(() => void clearCopies(), []);
   return (
     <PageFrame>
       <Scroller style={{ justifyContent: "center" }}>

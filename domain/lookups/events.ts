@@ -1,7 +1,7 @@
 import type { Person } from "../access";
 import type { AdminEvent, AuditEvent, RecordEvent } from "../events";
 import type { Instant, Kind } from "../model";
-import { given, is, type Lookup } from "./lookup";
+import { compactConditions, is, type Lookup } from "./lookup";
 
 /** `seqRange` includes both of its ends. */
 export const getTimelineLookup = (
@@ -11,7 +11,7 @@ export const getTimelineLookup = (
 ): Lookup<RecordEvent> => ({
   collection: "auditEvents",
   anyOf: [
-    given(
+    compactConditions(
       is("entityType", kind),
       is("entityId", id),
       seqRange && ["seq", ">=", seqRange.from],

@@ -31,9 +31,9 @@ const MAX_BRANCHES = 14;
 export const splitBranches = (branches: Condition[][]) => splitIntoChunks(branches, MAX_BRANCHES);
 
 /** The conditions of the filters that are set. */
-export const given = (...conditions: (Condition | false | "" | null | undefined)[]) =>
+export const compactConditions = (...conditions: (Condition | false | "" | null | undefined)[]) =>
   conditions.filter((condition): condition is Condition => Boolean(condition));
 
 /** Conditions that keep the timestamp `field` within the IST days `from` and `to`, inclusive. Either may be absent. */
 export const getDayRangeConditions = (field: string, from?: Day, to?: Day) =>
-  given(from ? [field, ">=", getDayStart(from)] : null, to ? [field, "<", getDayEnd(to)] : null);
+  compactConditions(from ? [field, ">=", getDayStart(from)] : null, to ? [field, "<", getDayEnd(to)] : null);

@@ -3,7 +3,7 @@ import { getDayStart, getMonthStart } from "../days";
 import { KINDS, type AnyRecord, type Day, type Instant, type Kind, type Status } from "../model";
 import { recordCollections } from "../stored";
 import { APPROVED_UNORDERED, CLOSE_AFTER_MS, IN_TRANSIT, OPEN_ORDER, OPEN_REQUEST } from "../workflow";
-import { getDayRangeConditions, given, is, splitBranches, type Condition, type Lookup } from "./lookup";
+import { getDayRangeConditions, compactConditions, is, splitBranches, type Condition, type Lookup } from "./lookup";
 
 export type RecordLookups = Lookup<AnyRecord>[];
 
@@ -38,16 +38,19 @@ function getReadableBranches(viewer: Person, filters: ListFilters, ...extraCondi
   const submitted = status ? null : is("everSubmitted", true);
 
   const branches: Condition[][] = [];
-  if (hasAnyRole(viewer, "requester")) branches.push(given(is("requesterId", viewer.id), inDepartment));
+  if (hasAnyRole(viewer, "requester")) branches.push(compactConditions(is("requesterId", viewer.id), inDepartment));
   if (!mine && canReadAllRecords(viewer)) {
-    branches.push(given(submitted, inDepartment));
+    branches.push(compactConditions(submitted, inDepartment));
   } else if (!mine && hasAnyRole(viewer, "hod")) {
     const headedIds = viewer.headedDepartmentIds.filter((id) => !departmentId || id === departmentId);
-    branches.push(given(is("hodId", viewer.id), inDepartment));
-    branches.push(...headedIds.map((id) => given(submitted, is("departmentId", id))));
+    branches.push(compactConditions(is("hodId", viewer.id), inDepartment));
+    branches.push(...headedIds.map((id) => compactConditions(submitted, is("departmentId", id))));
   }
 
-  const sharedConditions = given(status && is("status", status), ...getDayRangeConditions("createdAt", from, to));
+  const sharedConditions = compactConditions(
+    status && is("status", status),
+    ...getDayRangeConditions("createdAt", from, to),
+  );
   return branches.map((branch) => [...branch, ...sharedConditions, ...extraConditions]);
 }
 

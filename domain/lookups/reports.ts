@@ -6,7 +6,7 @@ import type { DatedEntry, DepartmentTotals, MonthlySpend, OverrunEntry } from ".
 import { getMonth, type DateRange, type Month } from "../reports/periods";
 import type { CountFilters, RegisterFilters, ReportFilters } from "../schemas/reports";
 import { APPROVED_UNORDERED } from "../workflow";
-import { getDayRangeConditions, given, is, type Condition, type Lookup } from "./lookup";
+import { getDayRangeConditions, compactConditions, is, type Condition, type Lookup } from "./lookup";
 
 // Firestore expands `in` to one branch per value, and allows a query 100 filters and sort orders in total.
 const MAX_IN_VALUES = 24;
@@ -47,7 +47,13 @@ export const getRegisterLookups = (
 ) =>
   getScopes(caller, departmentId).map((scope): Lookup<DatedEntry> => ({
     collection: flagged ? "overruns" : "registerEntries",
-    anyOf: [given(...scope, costCentreId && is("costCentreId", costCentreId), ...getRangeConditions("date", range))],
+    anyOf: [
+      compactConditions(
+        ...scope,
+        costCentreId && is("costCentreId", costCentreId),
+        ...getRangeConditions("date", range),
+      ),
+    ],
     orderBy: ["date", "asc"],
   }));
 
@@ -62,7 +68,7 @@ export function getCountedRequestLookups(viewer: Person, { from, to, departmentI
   const timeField = status ? "createdAt" : "approvedAt";
   return getScopes(viewer, departmentId).map((scope): Lookup<PurchaseRequest> => ({
     collection: "purchaseRequests",
-    anyOf: [given(...scope, status && is("status", status), ...getDayRangeConditions(timeField, from, to))],
+    anyOf: [compactConditions(...scope, status && is("status", status), ...getDayRangeConditions(timeField, from, to))],
     orderBy: [timeField, "desc"],
   }));
 }
@@ -83,6 +89,6 @@ export const getDepartmentMonthLookup = (departmentId: string, month: Month): Lo
 /** For a sum of its sort field. `departmentId` is null for the whole company. */
 export const getUnorderedAmountLookup = (departmentId: string | null): Lookup<PurchaseRequest> => ({
   collection: "purchaseRequests",
-  anyOf: [given(departmentId && is("departmentId", departmentId), ["status", "in", APPROVED_UNORDERED])],
+  anyOf: [compactConditions(departmentId && is("departmentId", departmentId), ["status", "in", APPROVED_UNORDERED])],
   orderBy: ["approvedTotalPaise", "asc"],
 });

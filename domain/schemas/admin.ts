@@ -10,7 +10,7 @@ const roles = z
   .array(z.unknown(), "Must be a list of roles")
   .max(ROLES.length, "Name each role once")
   .pipe(z.array(z.enum(ROLES)))
-  .transform((given) => ROLES.filter((role) => given.includes(role)));
+  .transform((roles) => ROLES.filter((role) => roles.includes(role)));
 
 export const userFields = z.object({ email, displayName: name, roles, departmentId: orNull(id()), active });
 

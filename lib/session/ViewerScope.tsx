@@ -5,7 +5,7 @@ import { AttemptsProvider } from "../commands/AttemptsProvider";
 import { ReachabilityProvider } from "../device/ReachabilityProvider";
 import { ChangeFeedProvider } from "../reading/ChangeFeedProvider";
 import { createQueryClient } from "../reading/queryClient";
-import { createCopyStore, forgetCopies } from "../storage/copies";
+import { createCopyStore, clearCopies } from "../storage/copies";
 import { useFromStorage } from "../storage/useFromStorage";
 import { ViewerContext } from "./viewer";
 
@@ -17,7 +17,7 @@ function useClearCacheOnLostAccess({ roles, headedDepartmentIds }: User, client:
     if (previousGrants.current.some((grant) => !grants.includes(grant))) {
       // In this order, so that nothing from the cache is saved again meanwhile.
       void client.resetQueries();
-      void forgetCopies();
+      void clearCopies();
     }
     previousGrants.current = grants;
   }, [roles, headedDepartmentIds, client]);

@@ -4,7 +4,7 @@ import type { User } from "../../domain/model";
 import { clearAlerts } from "../alerts/backgroundTask";
 import { useServices } from "../backend/services";
 import { deleteSharedFiles } from "../device/sharing";
-import { forgetCopies } from "../storage/copies";
+import { clearCopies } from "../storage/copies";
 import { subscribeWithRetry } from "../subscribeWithRetry";
 import { lastViewer } from "./lastViewer";
 import { watchAccess } from "./watchAccess";
@@ -51,7 +51,7 @@ export function useSession(): Session {
   useEffect(() => {
     if (account !== null) return;
     void lastViewer.clear();
-    void forgetCopies();
+    void clearCopies();
     void clearAlerts();
     deleteSharedFiles();
   }, [account]);

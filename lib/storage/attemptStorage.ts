@@ -1,7 +1,7 @@
 import * as z from "zod";
 import type { AttemptStorage, StoredAttempt } from "../commands/attemptManager";
 import type { Intent } from "../commands/intent";
-import { forgetCopies } from "./copies";
+import { clearCopies } from "./copies";
 import { format1FormSchema, format1SheetSchema, migrateForms, migrateSheets } from "./format1";
 import { createJsonStore, type JsonStore } from "./jsonStore";
 
@@ -30,7 +30,7 @@ export function createAttemptStorage(userId: string): AttemptStorage {
   const { put, remove } = getAttemptStore(userId);
   return {
     // When storage is full, saved copies are evicted, since they can be loaded again.
-    put: (key, attempt) => put(key, attempt).catch(() => forgetCopies().then(() => put(key, attempt))),
+    put: (key, attempt) => put(key, attempt).catch(() => clearCopies().then(() => put(key, attempt))),
     remove,
   };
 }

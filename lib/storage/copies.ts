@@ -24,7 +24,7 @@ type Copy = z.output<typeof copySchema>;
 
 const ROOT = "mohar/copy/";
 
-export const forgetCopies = () => createJsonStore(ROOT, copySchema).clear();
+export const clearCopies = () => createJsonStore(ROOT, copySchema).clear();
 
 const isPaged = (data: unknown): data is InfiniteData<ListPage<object>> =>
   typeof data === "object" && data !== null && "pages" in data;
@@ -87,7 +87,7 @@ export function createCopyStore(client: QueryClient, userId: string) {
   async function restore() {
     const copies = (await store.all()).sort((a, b) => a.sequence - b.sequence);
     // Whatever is stored then is unreadable, as the copies of an older format are.
-    if (copies.length === 0) return forgetCopies();
+    if (copies.length === 0) return clearCopies();
 
     for (const copy of copies) {
       addToPool(hashKey(copy.key), copy);

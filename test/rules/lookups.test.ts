@@ -40,7 +40,7 @@ after(() => Promise.all([clients.close(), backend.wipe()]));
 const idsOf = (documents: { id: string }[]) => new Set(documents.map(({ id }) => id));
 
 /** Reads with the app's own code. */
-async function appOf(person: { id: string }) {
+async function connectAs(person: { id: string }) {
   const db = await clients.createLiteClient(person);
   const find = async <T>(lookups: Lookup<T> | Lookup<T>[]) =>
     (await Promise.all([lookups].flat().map((lookup) => readMany(db, lookup, PAGE)))).flat();
@@ -48,7 +48,7 @@ async function appOf(person: { id: string }) {
 }
 
 async function assertEveryLookupRuns(person: { id: string }, { id: requestId, nfaId, departmentId } = request) {
-  const { db, viewer } = await appOf(person);
+  const { db, viewer } = await connectAs(person);
   const lookups = appLookups(viewer, { departmentIds: [departmentId, elsewhere.department.id], nfaId, requestId });
   const check = async (lookup: Lookup<unknown>) => {
     const [rows, count] = await Promise.all([readMany(db, lookup, PAGE), readCount(db, lookup)]).catch((error) =>
@@ -74,14 +74,14 @@ test("an HOD of 40 departments can run every lookup, and finds the first departm
   await last.change("departments", last.department, { hodUserId: head.id });
 
   await assertEveryLookupRuns(head, requests[1]);
-  const { find, viewer } = await appOf(head);
+  const { find, viewer } = await connectAs(head);
   assert.deepEqual(idsOf(await find(getRecordListLookups("pr", viewer, {}))), idsOf(requests));
 });
 
 test("a requester or an HOD is refused any lookup that reaches past their own", async () => {
-  const { viewer: finance } = await appOf(company.finance);
-  const { viewer: requester } = await appOf(company.requester);
-  const { viewer: hod } = await appOf(elsewhere.hod);
+  const { viewer: finance } = await connectAs(company.finance);
+  const { viewer: requester } = await connectAs(company.requester);
+  const { viewer: hod } = await connectAs(elsewhere.hod);
   const lookups = [
     ...getRecordListLookups("pr", finance, {}),
     ...getRecordListLookups("nfa", requester, {}),
@@ -97,7 +97,7 @@ test("a requester or an HOD is refused any lookup that reaches past their own", 
     getAdminEventsLookup(),
   ];
 
-  for (const { find } of [await appOf(elsewhere.requester), await appOf(elsewhere.hod)]) {
+  for (const { find } of [await connectAs(elsewhere.requester), await connectAs(elsewhere.hod)]) {
     for (const lookup of lookups) assert.equal(await isAllowed(find<unknown>(lookup)), false, JSON.stringify(lookup));
   }
 });
@@ -106,7 +106,7 @@ test("another's draft stays out of lists unless a status filter asks for it", as
   const own = await makeCompany(backend);
   const [draft, submitted] = [await own.nfaIn("draft"), await own.nfaIn("submitted")];
   const listed = async (person: { id: string }, filters: ListFilters) => {
-    const { find, viewer } = await appOf(person);
+    const { find, viewer } = await connectAs(person);
     return idsOf(await find(getRecordListLookups("nfa", viewer, { departmentId: own.department.id, ...filters })));
   };
 
@@ -123,7 +123,7 @@ test("5 March to 5 March holds that day's first and last millisecond in India, a
   const [first, last] = [Date.parse("2027-03-04T18:30:00.000Z"), Date.parse("2027-03-05T18:29:59.999Z")];
   for (const now of [first - 1, first, last, last + 1]) await company.nfaIn("draft", { by, now });
 
-  const { find, viewer } = await appOf(by);
+  const { find, viewer } = await connectAs(by);
   const found = await find(getRecordListLookups("nfa", viewer, { from: "2027-03-05", to: "2027-03-05" }));
   assert.deepEqual(
     found.map(({ createdAt }) => createdAt),
@@ -135,7 +135,7 @@ test("a request closed at 18:40 UTC on 31 March counts as closed in April", asyn
   await elsewhere.requestIn("closed", { now: Date.parse("2027-03-31T18:20:00Z") });
   const april = await elsewhere.requestIn("closed", { now: Date.parse("2027-03-31T18:40:00Z") });
 
-  const { find, viewer } = await appOf(company.finance);
+  const { find, viewer } = await connectAs(company.finance);
   assert.deepEqual(idsOf(await find(views["closed-this-month"](viewer, "2027-04-01"))), idsOf([april]));
 });
 
@@ -143,7 +143,7 @@ test("the HOD's queue is oldest first, and once two of three are decided both co
   const waiting = await Promise.all(
     times(3, (index) => company.nfaIn("submitted", { now: Date.now() + index * 1000 })),
   );
-  const { db, find, viewer } = await appOf(company.hod);
+  const { db, find, viewer } = await connectAs(company.hod);
   const findPendingIds = async () => (await find(views.pending(viewer))).map(({ id }) => id);
   const waitingIds = waiting.map(({ id }) => id);
   assert.deepEqual(await findPendingIds(), waitingIds);
@@ -161,7 +161,7 @@ test("an earlier approver still opens the request, its NFA and both timelines, a
   await setAway(hod, null);
   const takenOver = await company.act("rerouteApproval", hod, standIns);
 
-  const { db, find } = await appOf(parentHod);
+  const { db, find } = await connectAs(parentHod);
   const actionsIn = async (lookup: ReturnType<typeof getTimelineLookup>) =>
     (await find(lookup)).map(({ action }) => action);
   assert.equal((await readOne(db, ["purchaseRequests", takenOver.id])).hodId, hod.id);
@@ -174,7 +174,7 @@ test("an earlier approver still opens the request, its NFA and both timelines, a
 test("Updates hold what others did, newest first, and close to an old token at deactivation", async () => {
   const by = await company.addPerson("Omar", ["requester"]);
   const own = await company.requestIn("with_buyer", { by });
-  const { find, viewer } = await appOf(by);
+  const { find, viewer } = await connectAs(by);
   assert.deepEqual(
     (await find(getUpdatesLookup(by.id))).map(({ entityType, action }) => `${entityType} ${action}`),
     ["pr assign", "pr approve", "nfa approve"],
@@ -193,7 +193,7 @@ test("Updates hold what others did, newest first, and close to an old token at d
 test("the rules and the callables agree on who may open each record", async () => {
   const records = [...(await backend.all("nfas")), ...(await backend.all("purchaseRequests"))];
   for (const person of [company.requester, company.hod, company.parentHod, company.buyer]) {
-    const { db, viewer } = await appOf(person);
+    const { db, viewer } = await connectAs(person);
     const opened = await Promise.all(records.map(({ kind, id }) => readOne(db, [recordCollections[kind], id])));
     assert.deepEqual(idsOf(opened.filter(Boolean)), idsOf(records.filter((record) => canReadRecord(viewer, record))));
   }
