@@ -1,14 +1,19 @@
 import type { QueryClient } from "@tanstack/react-query";
+import equal from "fast-deep-equal";
+import type { Firestore } from "firebase/firestore/lite";
 import type { AuditEvent, RecordEvent } from "../../domain/events";
 import type { Lookup } from "../../domain/lookups/lookup";
 import type { AnyRecord, Instant } from "../../domain/model";
 import type { Services } from "../backend/services";
 import { isAffectedByAdminChange, isAffectedByRecord } from "./affectedQueries";
 import { appendToTimeline, cacheRecords, isRecord, patchLists } from "./cacheUpdates";
-import { readMany } from "./firestore";
+import { readMany, readSince } from "./firestore";
 import { getField } from "./matching";
 import { refreshQueries } from "./refresh";
 import { watchWritesAfter, type Head } from "./writeListener";
+
+const LATE_WRITE_WINDOW_MS = 5000;
+const MAX_LATE_WRITE_COUNT = 25;
 
 type FeedDocument = AnyRecord | AuditEvent;
 
@@ -60,6 +65,18 @@ function createWriteHandler(client: QueryClient, head: Head<FeedDocument>, obser
   };
 }
 
+/** A write gets its time before it commits, so one that was in flight when `head` was read can land behind it. */
+async function deliverLateWrites(
+  db: Firestore,
+  head: Head<FeedDocument>,
+  onWrites: (documents: FeedDocument[]) => void,
+) {
+  const since = getHeadTime(head) - LATE_WRITE_WINDOW_MS;
+  const recentDocuments = await readSince(db, head.lookup, since, MAX_LATE_WRITE_COUNT);
+  const documents = recentDocuments.filter((document) => !equal(document, head.document));
+  if (documents.length > 0) onWrites(documents);
+}
+
 /**
  * Keeps the cache current with every write to the documents of `lookups`, at one read each. Resolves when the feed has
  * to be started again or `signal` aborts; rejects if Firestore cannot be reached or refuses.
@@ -75,7 +92,15 @@ export async function runChangeFeed(
   const heads = await Promise.all(lookups.map(readHead));
   if (signal.aborted) return;
 
-  const watches = heads.map((head) => watchWritesAfter(liveDb, head, createWriteHandler(client, head, observer)));
+  const watches = heads.map((head) => {
+    const handleWrites = createWriteHandler(client, head, observer);
+    const watch = watchWritesAfter(liveDb, head, handleWrites);
+    const timer = setTimeout(
+      () => void deliverLateWrites(db, head, handleWrites).catch(watch.stop),
+      LATE_WRITE_WINDOW_MS,
+    );
+    return { ...watch, ended: watch.ended.finally(() => clearTimeout(timer)) };
+  });
   const stopWatches = () => watches.forEach(({ stop }) => stop());
   signal.addEventListener("abort", stopWatches);
 

@@ -4,6 +4,7 @@ import { FirebaseError } from "firebase/app";
 import * as sdk from "firebase/firestore/lite";
 import pTimeout from "p-timeout";
 import type { Lookup } from "../../domain/lookups/lookup";
+import type { Instant } from "../../domain/model";
 import { fromStoredWithWriteTime, type Collection, type Documents } from "../../domain/stored";
 import type { Cursor } from "./paging";
 import { createQueryBuilder, toCursorValues } from "./queryBuilder";
@@ -31,6 +32,9 @@ export async function readOne<C extends Collection>(
   }
 }
 
+const runQuery = async <T>(query: sdk.Query) =>
+  (await withTimeout(sdk.getDocs(query))).docs.map((snapshot) => fromStoredWithWriteTime<T>(snapshot.data()));
+
 export async function readMany<T>(
   db: sdk.Firestore,
   lookup: Lookup<T>,
@@ -42,8 +46,12 @@ export async function readMany<T>(
     ...(after ? [sdk.startAfter(...toCursorValues(lookup, after))] : []),
     ...(maxCount ? [sdk.limit(maxCount)] : []),
   );
-  return (await withTimeout(sdk.getDocs(bounded))).docs.map((snapshot) => fromStoredWithWriteTime<T>(snapshot.data()));
+  return runQuery<T>(bounded);
 }
+
+/** For a lookup that sorts by a time, newest first. */
+export const readSince = async <T>(db: sdk.Firestore, lookup: Lookup<T>, since: Instant, maxCount: number) =>
+  runQuery<T>(sdk.query(toQuery(db, lookup), sdk.endAt(new Date(since)), sdk.limit(maxCount)));
 
 export const readCount = async (db: sdk.Firestore, lookup: Lookup<unknown>) =>
   (await withTimeout(sdk.getCount(toQuery(db, lookup)))).data().count;

@@ -64,6 +64,24 @@ test("a submission between Home's first read and the start of the change feed ap
   await expect(getRecordRows(page)).toHaveCount(2);
 });
 
+test("a write that commits late, behind the point where the change feed started, appears", async ({
+  company,
+  openApp,
+}) => {
+  const [older, newest] = (await submitNfas(company, 2)).map(({ id }) => company.backend.db.doc(`nfas/${id}`));
+  const page = await openApp();
+  const releaseRecheck = await holdQueries(page, "endAt");
+  await submitSignIn(page, company.hod.email);
+  await expect(getButton(page, "Updates, with unread ones")).toBeVisible();
+  await expect(getRecordRows(page)).toHaveCount(2);
+  const startTime = (await newest.get()).get(WRITE_TIME_FIELD).toMillis();
+
+  await older.update({ title: "Committed late", [WRITE_TIME_FIELD]: new Date(startTime - 1) });
+  releaseRecheck();
+
+  await expect(getRecordRows(page).first()).toContainText("Committed late");
+});
+
 test("a record resubmitted while its approver is in the queue comes up again", async ({ company, openAs }) => {
   const [first] = await submitNfas(company, 2);
   const page = await openAs(company.hod, `/queue?kind=nfa&id=${first.id}`);
